@@ -1,0 +1,37 @@
+import { getCurrency, getMinorUnitFactor } from "./currencies";
+
+const MINUS_SIGN = "\u2212";
+const NO_BREAK_SPACE = "\u00A0";
+
+/** Inserts a comma between the three-digit groups of the leading integer in `numberText`. */
+export function groupDigits(numberText: string): string {
+  return numberText.replace(/^\d+/, (integerText) => integerText.replace(/\B(?=(\d{3})+$)/g, ","));
+}
+
+/** Formats without a symbol or groups and with every minor digit: "1250.00". */
+export function formatAmountDecimal(amountMinor: number, currency: string): string {
+  const { minorDigits } = getCurrency(currency);
+  if (minorDigits === 0) return String(amountMinor);
+  const digits = String(Math.abs(amountMinor)).padStart(minorDigits + 1, "0");
+  return `${amountMinor < 0 ? "-" : ""}${digits.slice(0, -minorDigits)}.${digits.slice(-minorDigits)}`;
+}
+
+/** Formats a non-negative amount for a text field: "1,250.75", or "1,250" if the fraction is zero. */
+export function formatAmountInput(amountMinor: number, currency: string): string {
+  const factor = getMinorUnitFactor(currency);
+  const hasFraction = amountMinor % factor !== 0;
+  return groupDigits(hasFraction ? formatAmountDecimal(amountMinor, currency) : String(amountMinor / factor));
+}
+
+/** Formats with the currency's symbol: "$47.65", "$810", "₫100,000", "RM 12.50". */
+export function formatAmount(amountMinor: number, currency: string): string {
+  const { symbol } = getCurrency(currency);
+  const sign = amountMinor < 0 ? MINUS_SIGN : "";
+  const separator = /\p{Letter}$/u.test(symbol) ? NO_BREAK_SPACE : "";
+  return `${sign}${symbol}${separator}${formatAmountInput(Math.abs(amountMinor), currency)}`;
+}
+
+/** Like `formatAmount`, with a plus sign before a positive amount. */
+export function formatSignedAmount(amountMinor: number, currency: string): string {
+  return `${amountMinor > 0 ? "+" : ""}${formatAmount(amountMinor, currency)}`;
+}
