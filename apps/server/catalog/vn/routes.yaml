@@ -145,7 +145,7 @@
   fareMin: 300000
   fareMax: 350000
   currency: VND
-  notes: "Gia Lam is across the Red River from the Old Quarter. Night buses arrive in the small hours: sleep before you start riding."
+  notes: "Gia Lam is across the Red River from the Old Quarter. Night buses arrive in the small hours: sleep before you start riding. Listed journey times range from 5 h 30 min to 7 h 45 min."
   source:
     name: Vexere coach listings (third-party copy)
     date: "2025-11"
@@ -1061,7 +1061,7 @@
   fareMin: 280000
   fareMax: 350000
   currency: VND
-  notes: A cabin bus to the northern bus station, about 6 km from central Vinh.
+  notes: A cabin bus to the northern bus station, about 6 km from central Vinh. Listed journey times range from 5 h 55 min to 6 h 30 min.
   source:
     name: Vexere coach listings (third-party copy)
     date: "2025-11"
@@ -1087,29 +1087,29 @@
   toStopId: dong-hoi-railway-station
   mode: train
   operator: Vietnam Railways
-  durationMin: 599
-  departures: ["08:00", "19:20", "19:45", "21:45"]
+  durationMin: 576
+  departures: ["19:20", "19:45", "21:45"]
   fareMin: 450000
   fareMax: 1050000
   currency: VND
-  notes: "Dong Hoi is the station for Phong Nha, about 45 km inland. Trains in order of departure: SE5, SE3, SE19, SE1. The quickest arrives 34 minutes sooner than shown. Times are from the timetable; the fare is an estimate."
+  notes: "Dong Hoi is the station for Phong Nha, about 45 km inland. Trains in order of departure: SE3, SE19, SE1. The quickest arrives 11 minutes sooner than shown. Times are from the timetable; the fare is an estimate."
   source:
     name: Vietnam Railways timetable (third-party copy)
     url: https://dsvn.vn/
     date: "2026-10-26"
   isEstimate: true
 
-- id: hanoi-dong-hoi-train-se7
+- id: hanoi-dong-hoi-train-se7-se5
   fromStopId: hanoi-railway-station
   toStopId: dong-hoi-railway-station
   mode: train
   operator: Vietnam Railways
   durationMin: 615
-  departures: ["06:00"]
+  departures: ["06:00", "08:00"]
   fareMin: 450000
   fareMax: 1050000
   currency: VND
-  notes: Dong Hoi is the station for Phong Nha, about 45 km inland. Train SE7. Times are from the timetable; the fare is an estimate.
+  notes: "Dong Hoi is the station for Phong Nha, about 45 km inland. Trains in order of departure: SE7, SE5. The quickest arrives 16 minutes sooner than shown. Times are from the timetable; the fare is an estimate."
   source:
     name: Vietnam Railways timetable (third-party copy)
     url: https://dsvn.vn/
@@ -1187,29 +1187,29 @@
   toStopId: hanoi-railway-station
   mode: train
   operator: Vietnam Railways
-  durationMin: 843
-  departures: ["02:17", "15:10", "15:54"]
+  durationMin: 806
+  departures: ["15:10"]
   fareMin: 569000
   fareMax: 1218000
   currency: VND
-  notes: "Lower bunks sell out first. Trains in order of departure: SE8, SE4, SE2. The quickest arrives 37 minutes sooner than shown. Times are from the timetable; the fare is an estimate."
+  notes: Lower bunks sell out first. Train SE4. Times are from the timetable; the fare is an estimate.
   source:
     name: Vietnam Railways timetable (third-party copy)
     url: https://dsvn.vn/
     date: "2026-10-26"
   isEstimate: true
 
-- id: hue-hanoi-train-se6-se20
+- id: hue-hanoi-train-se8-se6-se2-se20
   fromStopId: hue-railway-station
   toStopId: hanoi-railway-station
   mode: train
   operator: Vietnam Railways
   durationMin: 865
-  departures: ["04:49", "20:48"]
+  departures: ["02:17", "04:49", "15:54", "20:48"]
   fareMin: 569000
   fareMax: 1218000
   currency: VND
-  notes: "Lower bunks sell out first. Trains in order of departure: SE6, SE20. Times are from the timetable; the fare is an estimate."
+  notes: "Lower bunks sell out first. Trains in order of departure: SE8, SE6, SE2, SE20. The quickest arrives 37 minutes sooner than shown. Times are from the timetable; the fare is an estimate."
   source:
     name: Vietnam Railways timetable (third-party copy)
     url: https://dsvn.vn/
@@ -1287,28 +1287,28 @@
   toStopId: ho-chi-minh-city-railway-station
   mode: train
   operator: Vietnam Railways
-  durationMin: 2050
-  departures: ["19:20", "21:45"]
+  durationMin: 1965
+  departures: ["21:45"]
   fareMin: 1225000
   fareMax: 1792000
   currency: VND
-  notes: "The whole 1,726 km Reunification line. Fares are for six-berth and four-berth cabins; a ticket allows no stopovers. Trains in order of departure: SE3, SE1. The quickest arrives 85 minutes sooner than shown."
+  notes: The whole 1,726 km Reunification line. Fares are for six-berth and four-berth cabins; a ticket allows no stopovers. Train SE1.
   source:
     name: Vietnam Railways timetable (third-party copy)
     url: https://dsvn.vn/
     date: "2026-10-26"
 
-- id: hanoi-ho-chi-minh-city-train-se7-se5
+- id: hanoi-ho-chi-minh-city-train-se7-se5-se3
   fromStopId: hanoi-railway-station
   toStopId: ho-chi-minh-city-railway-station
   mode: train
   operator: Vietnam Railways
   durationMin: 2100
-  departures: ["06:00", "08:00"]
+  departures: ["06:00", "08:00", "19:20"]
   fareMin: 1225000
   fareMax: 1792000
   currency: VND
-  notes: "The whole 1,726 km Reunification line. Fares are for six-berth and four-berth cabins; a ticket allows no stopovers. Trains in order of departure: SE7, SE5. The quickest arrives 40 minutes sooner than shown."
+  notes: "The whole 1,726 km Reunification line. Fares are for six-berth and four-berth cabins; a ticket allows no stopovers. Trains in order of departure: SE7, SE5, SE3. The quickest arrives 50 minutes sooner than shown."
   source:
     name: Vietnam Railways timetable (third-party copy)
     url: https://dsvn.vn/
@@ -1386,29 +1386,29 @@
   toStopId: dong-hoi-railway-station
   mode: train
   operator: Vietnam Railways
-  durationMin: 463
-  departures: ["00:03", "10:16", "21:36", "21:57"]
+  durationMin: 439
+  departures: ["00:03", "21:36", "21:57"]
   fareMin: 350000
   fareMax: 900000
   currency: VND
-  notes: "Change at Dong Hoi for the bus to Phong Nha. Trains in order of departure: SE1, SE5, SE3, SE19. The quickest arrives 34 minutes sooner than shown. Times are from the timetable; the fare is an estimate."
+  notes: "Change at Dong Hoi for the bus to Phong Nha. Trains in order of departure: SE1, SE3, SE19. The quickest arrives 10 minutes sooner than shown. Times are from the timetable; the fare is an estimate."
   source:
     name: Vietnam Railways timetable (third-party copy)
     url: https://dsvn.vn/
     date: "2026-10-26"
   isEstimate: true
 
-- id: ninh-binh-dong-hoi-train-se7
+- id: ninh-binh-dong-hoi-train-se7-se5
   fromStopId: ninh-binh-railway-station
   toStopId: dong-hoi-railway-station
   mode: train
   operator: Vietnam Railways
   durationMin: 479
-  departures: ["08:16"]
+  departures: ["08:16", "10:16"]
   fareMin: 350000
   fareMax: 900000
   currency: VND
-  notes: Change at Dong Hoi for the bus to Phong Nha. Train SE7. Times are from the timetable; the fare is an estimate.
+  notes: "Change at Dong Hoi for the bus to Phong Nha. Trains in order of departure: SE7, SE5. The quickest arrives 16 minutes sooner than shown. Times are from the timetable; the fare is an estimate."
   source:
     name: Vietnam Railways timetable (third-party copy)
     url: https://dsvn.vn/
@@ -1742,29 +1742,29 @@
   toStopId: nha-trang-railway-station
   mode: train
   operator: Vietnam Railways
-  durationMin: 581
-  departures: ["00:36", "13:29"]
+  durationMin: 546
+  departures: ["13:29"]
   fareMin: 350000
   fareMax: 900000
   currency: VND
-  notes: "From Hoi An, allow an hour to reach Da Nang station. Trains in order of departure: SE5, SE1. The quickest arrives 35 minutes sooner than shown. Times are from the timetable; the fare is an estimate."
+  notes: From Hoi An, allow an hour to reach Da Nang station. Train SE1. Times are from the timetable; the fare is an estimate.
   source:
     name: Vietnam Railways timetable (third-party copy)
     url: https://dsvn.vn/
     date: "2026-10-26"
   isEstimate: true
 
-- id: da-nang-nha-trang-train-se3-se7
+- id: da-nang-nha-trang-train-se5-se3-se7
   fromStopId: da-nang-railway-station
   toStopId: nha-trang-railway-station
   mode: train
   operator: Vietnam Railways
   durationMin: 622
-  departures: ["10:43", "22:30"]
+  departures: ["00:36", "10:43", "22:30"]
   fareMin: 350000
   fareMax: 900000
   currency: VND
-  notes: "From Hoi An, allow an hour to reach Da Nang station. Trains in order of departure: SE3, SE7. The quickest arrives 12 minutes sooner than shown. Times are from the timetable; the fare is an estimate."
+  notes: "From Hoi An, allow an hour to reach Da Nang station. Trains in order of departure: SE5, SE3, SE7. The quickest arrives 41 minutes sooner than shown. Times are from the timetable; the fare is an estimate."
   source:
     name: Vietnam Railways timetable (third-party copy)
     url: https://dsvn.vn/
@@ -1878,29 +1878,29 @@
   toStopId: da-nang-railway-station
   mode: train
   operator: Vietnam Railways
-  durationMin: 1021
-  departures: ["08:45", "19:20", "20:35"]
+  durationMin: 991
+  departures: ["20:35"]
   fareMin: 694000
   fareMax: 1250000
   currency: VND
-  notes: "Long enough to be worth a bunk. Trains in order of departure: SE6, SE4, SE2. The quickest arrives 30 minutes sooner than shown. Times are from the timetable; the fare is an estimate."
+  notes: Long enough to be worth a bunk. Train SE2. Times are from the timetable; the fare is an estimate.
   source:
     name: Vietnam Railways timetable (third-party copy)
     url: https://dsvn.vn/
     date: "2026-10-26"
   isEstimate: true
 
-- id: ho-chi-minh-city-da-nang-train-se8
+- id: ho-chi-minh-city-da-nang-train-se8-se6-se4
   fromStopId: ho-chi-minh-city-railway-station
   toStopId: da-nang-railway-station
   mode: train
   operator: Vietnam Railways
   durationMin: 1041
-  departures: ["06:00"]
+  departures: ["06:00", "08:45", "19:20"]
   fareMin: 694000
   fareMax: 1250000
   currency: VND
-  notes: Long enough to be worth a bunk. Train SE8. Times are from the timetable; the fare is an estimate.
+  notes: "Long enough to be worth a bunk. Trains in order of departure: SE8, SE6, SE4. The quickest arrives 28 minutes sooner than shown. Times are from the timetable; the fare is an estimate."
   source:
     name: Vietnam Railways timetable (third-party copy)
     url: https://dsvn.vn/
@@ -2082,28 +2082,28 @@
   toStopId: nha-trang-railway-station
   mode: train
   operator: Vietnam Railways
-  durationMin: 470
-  departures: ["06:00", "08:45", "10:15", "19:20", "20:35"]
+  durationMin: 441
+  departures: ["08:45", "19:20", "20:35"]
   fareMin: 404000
   fareMax: 869000
   currency: VND
-  notes: "Saigon station is in District 3, about 3 km from Pham Ngu Lao. Trains in order of departure: SE8, SE6, SE22, SE4, SE2. The quickest arrives 41 minutes sooner than shown."
+  notes: "Saigon station is in District 3, about 3 km from Pham Ngu Lao. Trains in order of departure: SE6, SE4, SE2. The quickest arrives 12 minutes sooner than shown."
   source:
     name: Vietnam Railways timetable (third-party copy), fares relayed from The Man in Seat 61
     url: https://dsvn.vn/
     date: "2026-10-26"
 
-- id: ho-chi-minh-city-nha-trang-train-snt2
+- id: ho-chi-minh-city-nha-trang-train-se8-se22-snt2
   fromStopId: ho-chi-minh-city-railway-station
   toStopId: nha-trang-railway-station
   mode: train
   operator: Vietnam Railways
   durationMin: 475
-  departures: ["21:45"]
+  departures: ["06:00", "10:15", "21:45"]
   fareMin: 404000
   fareMax: 869000
   currency: VND
-  notes: Saigon station is in District 3, about 3 km from Pham Ngu Lao. Train SNT2.
+  notes: "Saigon station is in District 3, about 3 km from Pham Ngu Lao. Trains in order of departure: SE8, SE22, SNT2. The quickest arrives 12 minutes sooner than shown."
   source:
     name: Vietnam Railways timetable (third-party copy), fares relayed from The Man in Seat 61
     url: https://dsvn.vn/
@@ -2372,7 +2372,7 @@
   fareMin: 600000
   fareMax: 650000
   currency: VND
-  notes: Goes into Tam Coc itself, where many other buses stop on the highway. The later departures avoid a pre-dawn arrival.
+  notes: Goes into Tam Coc itself, where many other buses stop on the highway. The later departures avoid a pre-dawn arrival. Listed journey times range from 12 h to 13 h 15 min.
   source:
     name: Vexere coach listings (third-party copy)
     date: "2025-11"
@@ -2569,7 +2569,7 @@
   fareMin: 503000
   fareMax: 626000
   currency: VND
-  notes: A night bus that ends at the operator's Nha Trang office.
+  notes: A night bus that ends at the operator's Nha Trang office. Listed journey times range from 10 h 50 min to 11 h 45 min.
   source:
     name: Vexere coach listings (third-party copy)
     date: "2025-11"
@@ -3005,7 +3005,7 @@
   fareMin: 299000
   fareMax: 350000
   currency: VND
-  notes: Boards at the operator's District 5 office, about 2 km west of Pham Ngu Lao, and ends at its Da Lat office.
+  notes: Boards at the operator's District 5 office, about 2 km west of Pham Ngu Lao, and ends at its Da Lat office. Listed journey times range from 6 h to 8 h 50 min.
   source:
     name: Vexere coach listings (third-party copy)
     date: "2025-11"
