@@ -1,0 +1,50 @@
+"""Database engine, sessions and the request dependency."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+POOL_SIZE = 10
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+def build_sqlalchemy_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def build_libpq_url(database_url: str) -> str:
+    return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
+
+
+@asynccontextmanager
+async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
+    """Yield a session factory for `database_url` and close its connection pool on exit."""
+    engine = create_async_engine(
+        build_sqlalchemy_url(database_url),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_pre_ping=True,
+        # Statement parameters are users' data and must not reach the log through an exception.
+        hide_parameters=True,
+    )
+    try:
+        yield async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+    finally:
+        await engine.dispose()
+
+
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    session_factory: SessionFactory = request.app.state.session_factory
+    async with session_factory() as session:
+        yield session
+
+
+# Function scope releases the connection when the handler returns, so a streaming response holds
+# none. Services commit explicitly; anything uncommitted is rolled back.
+DatabaseSession = Annotated[AsyncSession, Depends(get_session, scope="function")]

@@ -1,0 +1,38 @@
+"""Application factories. In production, `uvicorn --factory` calls `create_production_app`."""
+
+import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from slowboat.api import create_api
+from slowboat.clock import Clock, get_system_time
+from slowboat.database import open_database
+from slowboat.jobs import run_scheduler
+from slowboat.settings import Settings, load_settings
+
+
+def configure_logging() -> None:
+    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s %(message)s")
+    logging.getLogger("slowboat").setLevel(logging.INFO)
+    # RequestLogMiddleware replaces the access log, which includes query strings.
+    logging.getLogger("uvicorn.access").disabled = True
+
+
+def create_app(settings: Settings, *, clock: Clock = get_system_time) -> FastAPI:
+    @asynccontextmanager
+    async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+        async with open_database(settings.database_url) as session_factory:
+            app.state.settings = settings
+            app.state.clock = clock
+            app.state.session_factory = session_factory
+            with run_scheduler(settings, session_factory, clock):
+                yield
+
+    return create_api(lifespan)
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    return create_app(load_settings(Settings))
