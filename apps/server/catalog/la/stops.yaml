@@ -68,6 +68,12 @@
   lon: 102.21355
   sourceId: "osm:n6584169582"
 
+- id: luang-prabang-slow-boat-transfer
+  name: Luang Prabang (tuk-tuk stop for the slow boat)
+  destinationId: luang-prabang
+  lat: 19.8879
+  lon: 102.13211
+
 - id: nong-khiaw-bus-station
   name: Nong Khiaw bus station
   destinationId: nong-khiaw
@@ -116,6 +122,12 @@
   lat: 20.28508
   lon: 100.40664
   sourceId: "osm:n10978020630"
+
+- id: pakbeng-village
+  name: Pakbeng village (above the boat landing)
+  destinationId: pakbeng
+  lat: 19.89296
+  lon: 101.1302
 
 - id: phonsavan-bus-station
   name: Xieng Khouang bus station, Phonsavan

@@ -193,6 +193,13 @@
   lon: 102.51357
   sourceId: "osm:w232881185"
 
+- id: trat-ao-thammachat-pier
+  name: Ao Thammachat pier, Trat
+  destinationId: trat
+  lat: 12.18713
+  lon: 102.3014
+  sourceId: "osm:n325802036"
+
 - id: koh-chang-ao-sapparot-pier
   name: Ao Sapparot pier, Koh Chang
   destinationId: koh-chang
