@@ -1,0 +1,65 @@
+- id: dong-ha-vinh-moc-tunnels
+  name: "Vinh Moc Tunnels"
+  localName: "Địa đạo Vịnh Mốc"
+  category: attraction
+  kind: Tunnels
+  lat: 17.0742
+  lon: 107.1113
+  address: "28 km north of Dong Ha"
+  sourceId: "wikivoyage:bf6cbb00f7"
+  summary: "A whole village lived in these coastal tunnels during the bombing, and most are high enough to walk through stooping."
+
+- id: dong-ha-hien-luong-bridge
+  name: "Hien Luong Bridge"
+  localName: "Cầu Hiền Lương"
+  category: attraction
+  kind: Historic site
+  lat: 17.0044
+  lon: 107.0517
+  address: "21 km north of Dong Ha"
+  sourceId: "wikivoyage:68a40edf3f"
+  summary: "Walk across the Ben Hai River where Vietnam was divided in 1954, on the way to Vinh Moc."
+
+- id: dong-ha-khe-sanh-combat-base
+  name: "Khe Sanh Combat Base"
+  category: attraction
+  kind: Battlefield
+  lat: 16.6538
+  lon: 106.7242
+  address: "44 km south-west of Dong Ha"
+  sourceId: "wikivoyage:98cfd9f67c"
+  summary: "Aircraft and rebuilt bunkers stand on the old US airstrip, near the road to Laos."
+
+- id: dong-ha-mine-action-visitor-centre
+  name: "Mine Action Visitor Centre"
+  category: attraction
+  kind: Museum
+  lat: 16.79893
+  lon: 107.10517
+  address: "Kid First Village, Dong Ha"
+  sourceId: "wikivoyage:7abf7f097d"
+  summary: "Explains the continuing work of clearing unexploded bombs, and why you keep to paths in this province."
+  cover: museum
+
+- id: dong-ha-market
+  name: "Dong Ha Market"
+  localName: "Chợ Đông Hà"
+  category: food
+  kind: Market
+  lat: 16.82392
+  lon: 107.09928
+  address: "Dong Ha"
+  sourceId: "osm:n1633652258"
+  summary: "The simplest place to find breakfast and supplies before a day among the battlefields."
+  cover: night-market
+
+- id: dong-ha-muong-thanh-grand-quang-tri
+  name: "Muong Thanh Grand Quang Tri"
+  category: stay
+  kind: Hotel
+  lat: 16.81894
+  lon: 107.10545
+  address: "68 Lê Duẩn, Dong Ha"
+  sourceId: "osm:n4714980122"
+  summary: "A large chain hotel on the main north–south road, in a town with few backpacker beds."
+  cover: guesthouse
