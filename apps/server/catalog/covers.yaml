@@ -1,0 +1,27 @@
+# Cover illustrations that the app bundles.
+- bungalow
+- cave-river
+- city-skyline
+- coastal-train
+- coffee
+- golden-temple
+- guesthouse
+- highland-lake
+- hostel-dorm
+- imperial-gate
+- island-beach
+- jungle-waterfall
+- karst-bay
+- kayak
+- khmer-temple
+- lantern-town
+- mountain-pass
+- museum
+- night-market
+- noodle-bowl
+- old-quarter
+- rice-plate
+- rice-terraces
+- river-slowboat
+- sleeper-bus
+- volcano

@@ -1,0 +1,21 @@
+"""Great-circle distance."""
+
+from math import asin, cos, radians, sin, sqrt
+from typing import Protocol
+
+EARTH_RADIUS_KM = 6371.0088
+
+
+class Point(Protocol):
+    lat: float
+    lon: float
+
+
+def compute_distance_km(start: Point, end: Point) -> float:
+    haversine = (
+        sin(radians(end.lat - start.lat) / 2) ** 2
+        + cos(radians(start.lat))
+        * cos(radians(end.lat))
+        * sin(radians(end.lon - start.lon) / 2) ** 2
+    )
+    return 2 * EARTH_RADIUS_KM * asin(min(1, sqrt(haversine)))
