@@ -1,6 +1,8 @@
 from datetime import date
 from typing import Literal
 
+from pydantic import Field
+
 from slowboat.content.schemas.common import (
     ContentModel,
     CountryCode,
