@@ -1,0 +1,42 @@
+- id: denpasar-pasar-badung
+  name: Pasar Badung
+  category: thingsToDo
+  kind: Market
+  lat: -8.65655
+  lon: 115.21248
+  address: Jalan Gajah Mada
+  sourceId: osm:w847886880
+  summary: Bali's biggest market is busiest soon after dawn, with fruit, spices and temple offerings.
+
+- id: denpasar-bajra-sandhi-monument
+  name: Bajra Sandhi Monument
+  localName: Monumen Bajra Sandhi
+  category: attraction
+  kind: Monument
+  lat: -8.67167
+  lon: 115.23389
+  address: Jl. Raya Puputan No.142, Panjer, Kec. Denpasar Sel
+  priceHint: Rp100,000
+  sourceId: wikivoyage:8febc34431
+  summary: A bell-shaped tower of history dioramas, in a park where the city comes to jog.
+
+- id: denpasar-warung-mak-beng
+  name: Warung Mak Beng
+  category: food
+  kind: Warung
+  lat: -8.67364
+  lon: 115.263
+  address: Sanur
+  sourceId: osm:n4182767353
+  summary: Fried fish and fish soup close to Sanur's harbour, well timed for lunch off the Penida boat.
+  cover: rice-plate
+
+- id: denpasar-kubu-tako-sanur-homestay
+  name: Kubu Tako Sanur Homestay
+  category: stay
+  kind: Homestay
+  lat: -8.70822
+  lon: 115.2544
+  address: Jalan Belanjong No. 17
+  sourceId: osm:n14060452047
+  summary: At the southern end of Sanur; allow for a 4 km ride to the Nusa Penida boats.

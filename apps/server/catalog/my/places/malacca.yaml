@@ -1,0 +1,88 @@
+- id: malacca-a-famosa
+  name: A Famosa
+  localName: Kota A Famosa
+  category: attraction
+  kind: Ruined fort
+  lat: 2.19237
+  lon: 102.24962
+  address: Malacca
+  sourceId: osm:w599113639
+  summary: One gate survives from the Portuguese fortress; the steps behind it climb to the roofless St Paul's Church.
+
+- id: malacca-stadthuys
+  name: Stadthuys
+  category: attraction
+  kind: Museum
+  lat: 2.19411
+  lon: 102.24931
+  address: Jalan Gereja
+  priceHint: RM10
+  sourceId: wikivoyage:117ad10308
+  summary: The red Dutch town hall anchors the main square and houses the city's history museum.
+  cover: museum
+
+- id: malacca-baba-nyonya-heritage-museum
+  name: Baba Nyonya Heritage Museum
+  localName: Muzium Warisan Baba Nyonya
+  category: attraction
+  kind: Museum
+  lat: 2.19602
+  lon: 102.2457
+  address: 48-50 Jalan Tun Tan Cheng Lock
+  priceHint: RM16
+  sourceId: wikivoyage:e03679f526
+  summary: A Peranakan family home kept as it was lived in; it closes on Mondays.
+  cover: museum
+
+- id: malacca-jonker-walk
+  name: Jonker Walk
+  category: food
+  kind: Night market
+  lat: 2.19613
+  lon: 102.24711
+  address: Jalan Hang Jebat
+  sourceId: wikivoyage:7524a612ec
+  summary: Chinatown's main street fills with food stalls on Friday, Saturday and Sunday evenings.
+  cover: night-market
+
+- id: malacca-cheng-hoon-teng-temple
+  name: Cheng Hoon Teng Temple
+  localName: Cheng Hoon Teng
+  category: attraction
+  kind: Temple
+  lat: 2.19747
+  lon: 102.247
+  address: 25, Jalan Tokong
+  sourceId: wikivoyage:e619f2efca
+  summary: Malaysia's oldest working Chinese temple shares a street with a mosque and a Hindu shrine.
+
+- id: malacca-jonker-88
+  name: Jonker 88
+  category: food
+  kind: Restaurant
+  lat: 2.19667
+  lon: 102.24664
+  address: Jalan Hang Jebat No. 88
+  sourceId: osm:n2645016487
+  summary: A daytime stop for Malaccan dishes on Jonker Street, useful when the night market is not on.
+  cover: noodle-bowl
+
+- id: malacca-dragons-tale-hostel
+  name: Dragon's Tale Hostel
+  category: stay
+  kind: Hostel
+  lat: 2.20043
+  lon: 102.24531
+  address: Jalan Tan Chay Yan 91A No. 91A
+  sourceId: osm:n6536539286
+  summary: About ten minutes' walk from the Stadthuys; its listed hours end at 22:00, so warn them of a late bus.
+
+- id: malacca-vintage-inn
+  name: Vintage Inn
+  category: stay
+  kind: Hostel
+  lat: 2.19988
+  lon: 102.24903
+  address: Jalan Munshi Abdullah No. 30
+  sourceId: osm:n11034509271
+  summary: Across the river from Jonker Street, close enough to walk home from the night market.

@@ -1,0 +1,20 @@
+- id: padang-besar-gua-kelam
+  name: Gua Kelam
+  category: thingsToDo
+  kind: Cave
+  lat: 6.64411
+  lon: 100.2017
+  address: Kaki Bukit
+  sourceId: wikivoyage:475d252b7b
+  summary: A walkway follows a stream through an old tin-mining cave; go by taxi if you have half a day between trains.
+  cover: cave-river
+
+- id: padang-besar-arked-niaga
+  name: Arked Niaga
+  category: thingsToDo
+  kind: Market
+  lat: 6.6608
+  lon: 100.32442
+  address: Jalan Arked Pasar
+  sourceId: wikivoyage:ac72f801e2
+  summary: The border bazaar is the place to buy snacks and use up your last ringgit.

@@ -1,0 +1,21 @@
+- id: dumaguete-sans-rival
+  name: Sans Rival
+  category: food
+  kind: Cake shop
+  lat: 9.3085
+  lon: 123.30949
+  address: Dumaguete
+  sourceId: wikivoyage:e4eb8803be
+  summary: Buy silvanas, the town's chilled buttercream wafers, and eat them on the seafront.
+  cover: coffee
+
+- id: dumaguete-silliman-anthropology-museum
+  name: Silliman Anthropology Museum
+  category: attraction
+  kind: Museum
+  lat: 9.3105
+  lon: 123.3068
+  address: Rizal Boulevard
+  sourceId: wikivoyage:67f84f0837
+  summary: The university's collection gives useful background on island cultures before you cross to Siquijor.
+  cover: museum
