@@ -1,0 +1,98 @@
+code: "PH"
+name: Philippines
+cover: island-beach
+summary: "Lagoons, reefs and rice terraces across more than 7,000 islands, with English spoken nearly everywhere. Each hop takes most of a day, so choose Palawan or the Visayas and leave slack for the weather."
+currency: PHP
+mainDestinationId: el-nido
+language: Filipino and English
+plugTypes: [A, B, C]
+voltage: 220
+emergencyNumbers:
+  - { service: general, number: "911" }
+phrases:
+  - english: "Hello"
+    local: "Kumusta"
+    pronunciation: "koo-moos-TAH"
+  - english: "Good morning"
+    local: "Magandang umaga"
+    pronunciation: "mah-gan-DANG oo-MAH-gah"
+  - english: "Thank you"
+    local: "Salamat po"
+    pronunciation: "sah-LAH-mat poh"
+  - english: "Sorry"
+    local: "Pasensya na po"
+    pronunciation: "pah-SEN-shah nah poh"
+  - english: "Yes"
+    local: "Opo"
+    pronunciation: "OH-poh"
+  - english: "No"
+    local: "Hindi po"
+    pronunciation: "hin-DEE poh"
+  - english: "I don't understand"
+    local: "Hindi ko naiintindihan"
+    pronunciation: "hin-DEE koh nah-ee-in-tin-dee-HAN"
+  - english: "How much is it?"
+    local: "Magkano po?"
+    pronunciation: "mag-KAH-noh poh"
+  - english: "Too expensive"
+    local: "Masyadong mahal"
+    pronunciation: "mah-SHAH-dong mah-HAL"
+  - english: "The bill, please"
+    local: "Pahingi po ng bill"
+    pronunciation: "pah-hee-NGEE poh nang bill"
+  - english: "Delicious"
+    local: "Masarap"
+    pronunciation: "mah-sah-RAP"
+  - english: "I don't eat meat"
+    local: "Hindi ako kumakain ng karne"
+    pronunciation: "hin-DEE ah-KOH koo-mah-KAH-in nang kar-NEH"
+  - english: "I'm allergic to peanuts"
+    local: "Allergic ako sa mani"
+    pronunciation: "ah-LER-jik ah-KOH sah mah-NEE"
+  - english: "Water, please"
+    local: "Pahingi po ng tubig"
+    pronunciation: "pah-hee-NGEE poh nang TOO-big"
+  - english: "Where is the toilet?"
+    local: "Nasaan ang CR?"
+    pronunciation: "nah-sah-AHN ang see-ar"
+  - english: "Here is my fare"
+    local: "Bayad po"
+    pronunciation: "BAH-yad poh"
+  - english: "Stop here"
+    local: "Para po"
+    pronunciation: "PAH-rah poh"
+  - english: "What time does it leave?"
+    local: "Anong oras ang alis?"
+    pronunciation: "ah-NONG OH-ras ang ah-LEES"
+  - english: "Help!"
+    local: "Saklolo!"
+    pronunciation: "sak-LOH-loh"
+  - english: "I need a doctor"
+    local: "Kailangan ko ng doktor"
+    pronunciation: "kai-LAH-ngan koh nang dok-TOR"
+  - english: "Good morning (Cebuano)"
+    local: "Maayong buntag"
+    pronunciation: "mah-AH-yong BOON-tag"
+  - english: "How much is it? (Cebuano)"
+    local: "Tagpila ni?"
+    pronunciation: "tag-PEE-lah nee"
+holidayNotes:
+  - match: ["Maundy Thursday", "Good Friday", "Black Saturday"]
+    name: Holy Week
+    note: "This is the busiest travel week of the year. Ferries, flights and beach rooms sell out, and on Good Friday many shops close and some boats and buses stop."
+  - match: ["All Saints", "All Souls"]
+    name: Undas
+    note: "Families travel home to visit graves, crowding bus terminals and ports for days either side. Buy tickets ahead."
+  - match: ["Christmas", "Rizal Day", "New Year's Eve", "New Year's Day"]
+    name: Christmas and New Year
+    note: "Fares peak and seats are scarce from mid-December to early January. Restaurants close early on both eves, and street fireworks are best watched from a distance."
+sources:
+  - name: "UK Foreign Office travel advice (second-hand)"
+    url: "https://www.gov.uk/foreign-travel-advice/philippines"
+    date: "2026-11-01"
+  - name: "Bureau of Immigration (second-hand)"
+    url: "https://immigration.gov.ph/visas/visa-waiver/"
+    date: "2026-10-16"
+  - name: "Smart, on SIM registration for visitors"
+    url: "https://blog.smart.com.ph/are-tourists-foreign-nationals-required-to-register-their-sim"
+    date: "2023-05-12"
