@@ -8,19 +8,13 @@ export function groupDigits(numberText: string): string {
   return numberText.replace(/^\d+/, (integerText) => integerText.replace(/\B(?=(\d{3})+$)/g, ","));
 }
 
-/** Formats without a symbol or groups and with every minor digit: "1250.00". */
-export function formatAmountDecimal(amountMinor: number, currency: string): string {
-  const { minorDigits } = getCurrency(currency);
-  if (minorDigits === 0) return String(amountMinor);
-  const digits = String(Math.abs(amountMinor)).padStart(minorDigits + 1, "0");
-  return `${amountMinor < 0 ? "-" : ""}${digits.slice(0, -minorDigits)}.${digits.slice(-minorDigits)}`;
-}
-
 /** Formats a non-negative amount for a text field: "1,250.75", or "1,250" if the fraction is zero. */
 export function formatAmountInput(amountMinor: number, currency: string): string {
   const factor = getMinorUnitFactor(currency);
-  const hasFraction = amountMinor % factor !== 0;
-  return groupDigits(hasFraction ? formatAmountDecimal(amountMinor, currency) : String(amountMinor / factor));
+  const integerText = groupDigits(String(Math.floor(amountMinor / factor)));
+  const fraction = amountMinor % factor;
+  if (fraction === 0) return integerText;
+  return `${integerText}.${String(fraction).padStart(getCurrency(currency).minorDigits, "0")}`;
 }
 
 /** Formats with the currency's symbol: "$47.65", "$810", "₫100,000", "RM 12.50". */

@@ -1,10 +1,59 @@
+export { buildMemberStatement, computeBalances, type MemberStatement, type StatementLine } from "./balances";
+export { computeDailyAverage, summarizeBudget, type BudgetStatus, type BudgetSummary } from "./budget";
+export { convertAmount, invertRate, type Conversion } from "./conversion";
 export {
   CURRENCIES,
   getCurrency,
   getMaxAmountMinor,
+  getMinorUnitFactor,
   getRegionCurrency,
   isQuotedInThousands,
   type Currency,
 } from "./currencies";
-export { formatAmount, formatAmountInput, formatSignedAmount } from "./format-amount";
+export { buildExpenseCsv } from "./expense-csv";
+export { formatAmount, formatAmountInput, formatSignedAmount, groupDigits } from "./format-amount";
+export {
+  EXPENSE_CATEGORIES,
+  EXPENSE_SCOPES,
+  SPLIT_MODES,
+  sumAmounts,
+  type Expense,
+  type ExpenseCategory,
+  type ExpenseEntry,
+  type ExpenseScope,
+  type ExpenseShare,
+  type Ledger,
+  type MemberAmounts,
+  type Settlement,
+  type SplitMode,
+  type Transfer,
+} from "./ledger";
 export { parseAmount } from "./parse-amount";
+export {
+  buildRateQuote,
+  getQuotedRate,
+  isQuoteValueInRange,
+  MAX_QUOTE_VALUE,
+  MIN_QUOTE_VALUE,
+  parseQuoteValue,
+  type RateQuote,
+} from "./rate-quote";
+export {
+  BUNDLED_RATE_TABLE,
+  convertAtTableRate,
+  getTableRate,
+  selectRateTable,
+  type RateTable,
+} from "./rate-table";
+export {
+  computeBaseAmounts,
+  computeShares,
+  getUnassignedAmount,
+  isWithinSplitTolerance,
+  MAX_SHARE_WEIGHT,
+  parseShareWeight,
+} from "./shares";
+export { computeSpending, type CategoryTotal, type Spending } from "./spending";
+export { suggestTransfers, summarizeLedger, type LedgerSummary } from "./transfers";
+export { getDefaultCurrency, getDefaultRate, getLocalConversion } from "./trip-rates";
+export { applyAmountEdit, groupTypedAmount } from "./typed-amount";

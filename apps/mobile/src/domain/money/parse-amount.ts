@@ -1,9 +1,10 @@
 import type Big from "big.js";
 
 import { getCurrency, getMinorUnitFactor } from "./currencies";
-import { parseGroupedNumber, parseUngroupedNumber } from "./parse-number";
+import { parseGroupedNumber, parseUngroupedNumber, splitMultiplier } from "./parse-number";
 
-const MULTIPLIER_BY_SUFFIX: Record<string, number | undefined> = { k: 1000, m: 1_000_000 };
+/** Allows "1.25m" in every currency. */
+const ABBREVIATED_FRACTION_DIGITS = 2;
 
 /** Spellings on local price tags that are neither the code nor the symbol. */
 const LOCAL_LABELS: Record<string, string[] | undefined> = {
@@ -43,13 +44,11 @@ function parseValue(text: string, maxFractionDigits: number): Big | null {
  * malformed, ambiguous or finer than the minor unit. The caller checks for zero and for the upper limit.
  */
 export function parseAmount(text: string, currency: string): number | null {
-  const numberText = stripCurrencyLabel(text, currency);
-  const multiplier = MULTIPLIER_BY_SUFFIX[numberText.slice(-1)];
-  const value = multiplier
-    ? parseValue(numberText.slice(0, -1).trim(), 2)?.times(multiplier)
-    : parseValue(numberText, getCurrency(currency).minorDigits);
+  const { numberText, multiplier } = splitMultiplier(stripCurrencyLabel(text, currency));
+  const maxFractionDigits = multiplier > 1 ? ABBREVIATED_FRACTION_DIGITS : getCurrency(currency).minorDigits;
+  const value = parseValue(numberText, maxFractionDigits);
   if (!value) return null;
 
-  const amountMinor = value.times(getMinorUnitFactor(currency));
+  const amountMinor = value.times(multiplier * getMinorUnitFactor(currency));
   return amountMinor.mod(1).eq(0) && amountMinor.lte(Number.MAX_SAFE_INTEGER) ? amountMinor.toNumber() : null;
 }

@@ -10,6 +10,8 @@ export type ParsedNumber = {
 const GROUPED_PATTERN = /^([1-9]\d{0,2}([.,'’ ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 const UNGROUPED_PATTERN = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;
 
+const MULTIPLIER_BY_SUFFIX: Record<string, number | undefined> = { k: 1000, m: 1_000_000 };
+
 function buildNumber(integerText: string, fractionText: string, groupSeparator: string | null): ParsedNumber {
   const value = new Big(`0${integerText.replace(/\D/g, "")}.${fractionText}0`);
   return { value, groupSeparator, fractionDigitCount: fractionText.length };
@@ -29,4 +31,12 @@ export function parseUngroupedNumber(text: string): ParsedNumber | null {
   if (!match) return null;
   const [, integerText = "", fractionText = ""] = match;
   return buildNumber(integerText, fractionText, null);
+}
+
+/** Splits a lowercase "k" or "m" suffix from `text`. Without one, `multiplier` is 1. */
+export function splitMultiplier(text: string): { numberText: string; multiplier: number } {
+  const multiplier = MULTIPLIER_BY_SUFFIX[text.slice(-1)];
+  return multiplier
+    ? { numberText: text.slice(0, -1).trim(), multiplier }
+    : { numberText: text, multiplier: 1 };
 }

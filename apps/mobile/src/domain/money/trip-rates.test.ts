@@ -1,0 +1,41 @@
+import { buildExpense } from "./__fixtures__/builders";
+import { getDefaultCurrency, getDefaultRate, getLocalConversion } from "./trip-rates";
+
+const TABLE = { date: "2027-01-01", source: "Test", perUsd: { USD: "1", THB: "32", VND: "26000" } };
+const EMPTY_TRIP = { baseCurrency: "USD", expenses: [] };
+const TRIP = {
+  baseCurrency: "USD",
+  expenses: [
+    buildExpense({ currency: "VND", rateToBase: "0.00004", createdAt: 3 }),
+    buildExpense({ currency: "VND", rateToBase: "0.00005", createdAt: 1 }),
+    buildExpense({ currency: "USD", createdAt: 2 }),
+  ],
+};
+
+test("defaults to the currency of the last entered expense", () => {
+  expect(getDefaultCurrency(TRIP)).toBe("VND");
+});
+
+test("defaults to the base currency for the first expense", () => {
+  expect(getDefaultCurrency(EMPTY_TRIP)).toBe("USD");
+});
+
+test("defaults to the trip's last rate for the currency", () => {
+  expect(getDefaultRate(TRIP, "VND", TABLE)).toBe("0.00004");
+});
+
+test("defaults to the table rate for a currency new to the trip", () => {
+  expect(getDefaultRate(TRIP, "THB", TABLE)).toBe("0.03125");
+});
+
+test("has no default rate for a currency that the table lacks", () => {
+  expect(getDefaultRate(TRIP, "LAK", TABLE)).toBeNull();
+});
+
+test("converts to the last local currency at its last rate", () => {
+  expect(getLocalConversion(TRIP)).toEqual({ fromCurrency: "USD", toCurrency: "VND", rate: "25000" });
+});
+
+test("has no local conversion without an expense in another currency", () => {
+  expect(getLocalConversion(EMPTY_TRIP)).toBeNull();
+});
