@@ -27,14 +27,17 @@ rules:
     source:
       name: "Mekonging"
       url: "https://github.com/SamuelLClemens/Mekonging"
-      date: "2026-07-08"
+      date: "2026-12-17"
     isEstimate: true
   - passports: ["SG", "MY", "ID", "PH", "VN"]
     kind: visaFree
     maxStayDays: 30
-    isEstimate: true
+    source:
+      name: "Cambodian foreign ministry, via Mekonging"
+      url: "https://www.mfaic.gov.kh/en/2025-03-26-visa-exemption-list-of-visa-exemption-between-cambodia-and-other-countries-15-22-56"
+      date: "2026-10-20"
   - passports: ["TH"]
     kind: visaFree
     maxStayDays: 14
-    note: "The land border is closed, and shorter stays may be given during the dispute. Ask the embassy before you fly."
+    note: "The land border is closed, and reported stays range from 7 to 60 days during the dispute. Ask the embassy before you fly."
     isEstimate: true

@@ -96,4 +96,4 @@ sources:
     url: "https://jclao.com/police-issue-list-of-items-banned-on-trains/"
   - name: "Mekonging"
     url: "https://github.com/SamuelLClemens/Mekonging"
-    date: "2026-07-08"
+    date: "2026-12-17"

@@ -6,36 +6,32 @@ arrivalCard:
   opensDaysBefore: 3
   note: "Free. Needed on both arrival and departure at Vientiane, Luang Prabang and Pakse airports and the Nong Khai bridge; other borders may follow."
   source:
-    name: "Lao Department of Immigration (second-hand)"
-    url: "https://immigration.gov.la/en/news-detail/submit-arrival-or-departure-digital-card"
-    date: "2026-08"
+    name: "Lao Department of Immigration, via Mekonging"
+    url: "https://immigration.gov.la/en/news"
+    date: "2026-12-17"
 rules:
-  - passports: ["GB"]
+  - passports: ["US", "GB", "IE", "CA", "AU", "NZ", "ZA", "DE", "FR", "NL", "BE", "AT", "IT", "ES", "PT", "SE", "NO", "DK", "FI", "PL", "CZ", "IL", "BR", "AR", "CL", "MX"]
     kind: eVisaOrVisaOnArrival
     maxStayDays: 30
-    feeUsd: 40
-    note: "About US$40 in cash on arrival, or about US$50 online. Each works only at certain borders; coming overland from Vietnam, get a consular visa unless you cross at Lao Bao."
+    feeUsd: 50
+    note: "US$50 online, or about US$40 in cash on arrival. Each works only at certain borders. Overland from Vietnam you need a consular visa, except at Lao Bao, which sells one on arrival."
     source:
-      name: "UK Foreign Office travel advice (second-hand)"
-      url: "https://www.gov.uk/foreign-travel-advice/laos/entry-requirements"
-      date: "2026-11-24"
-    isEstimate: true
-  - passports: ["US", "IE", "CA", "AU", "NZ", "ZA", "DE", "FR", "NL", "BE", "AT", "IT", "ES", "PT", "SE", "NO", "DK", "FI", "PL", "CZ", "IL", "BR", "AR", "CL", "MX"]
-    kind: eVisaOrVisaOnArrival
-    maxStayDays: 30
-    feeUsd: 40
-    note: "About US$40 in cash on arrival, or about US$50 online. Each works only at certain borders; coming overland from Vietnam, get a consular visa unless you cross at Lao Bao."
-    source:
-      name: "Mekonging"
-      url: "https://github.com/SamuelLClemens/Mekonging"
-      date: "2026-07-08"
-    isEstimate: true
-  - passports: ["CH", "JP"]
+      name: "Lao eVisa, via Mekonging"
+      url: "https://laoevisa.gov.la/faq"
+      date: "2026-12-17"
+  - passports: ["CH"]
     kind: visaFree
     maxStayDays: 15
-    note: "For a longer stay, get a 30-day tourist visa instead."
-    isEstimate: true
-  - passports: ["KR", "SG", "MY", "TH", "ID", "PH", "VN"]
+    note: "A visa-free stay cannot be extended. For longer, get a 30-day tourist visa instead."
+    source:
+      name: "Lao eVisa, via Mekonging"
+      url: "https://laoevisa.gov.la/fee-calculator"
+      date: "2026-12-17"
+  - passports: ["JP", "KR", "SG", "MY", "TH", "ID", "PH", "VN"]
     kind: visaFree
     maxStayDays: 30
-    isEstimate: true
+    note: "A visa-free stay cannot be extended."
+    source:
+      name: "Lao eVisa, via Mekonging"
+      url: "https://laoevisa.gov.la/fee-calculator"
+      date: "2026-12-17"

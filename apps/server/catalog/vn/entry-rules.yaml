@@ -51,17 +51,38 @@ rules:
     source:
       name: "Mekonging"
       url: "https://github.com/SamuelLClemens/Mekonging"
-      date: "2026-07-08"
+      date: "2026-12-17"
     isEstimate: true
   - passports: ["CL"]
     kind: visaFree
     maxStayDays: 90
+    source:
+      name: "Mekonging"
+      url: "https://github.com/SamuelLClemens/Mekonging"
+      date: "2026-12-17"
     isEstimate: true
-  - passports: ["SG", "MY", "TH", "ID"]
+  - passports: ["SG", "MY", "TH"]
     kind: visaFree
     maxStayDays: 30
+    source:
+      name: "Mekonging"
+      url: "https://github.com/SamuelLClemens/Mekonging"
+      date: "2026-12-17"
+    isEstimate: true
+  - passports: ["ID"]
+    kind: visaFree
+    maxStayDays: 14
+    note: "Some listings give 30 days. Plan on 14 unless the embassy confirms more."
+    source:
+      name: "Mekonging"
+      url: "https://github.com/SamuelLClemens/Mekonging"
+      date: "2026-12-17"
     isEstimate: true
   - passports: ["PH"]
     kind: visaFree
     maxStayDays: 21
+    source:
+      name: "Mekonging"
+      url: "https://github.com/SamuelLClemens/Mekonging"
+      date: "2026-12-17"
     isEstimate: true
