@@ -28,7 +28,34 @@ rules:
       name: "Indonesian Immigration (second-hand)"
       url: "https://evisa.imigrasi.go.id/web/visa-selection"
       date: "2026-10-13"
-  - passports: ["IE", "CA", "AU", "NZ", "ZA", "DE", "FR", "NL", "BE", "CH", "AT", "IT", "ES", "PT", "SE", "NO", "DK", "FI", "PL", "CZ", "AR", "CL", "MX", "JP", "KR"]
+  - passports:
+      [
+        "IE",
+        "CA",
+        "AU",
+        "NZ",
+        "ZA",
+        "DE",
+        "FR",
+        "NL",
+        "BE",
+        "CH",
+        "AT",
+        "IT",
+        "ES",
+        "PT",
+        "SE",
+        "NO",
+        "DK",
+        "FI",
+        "PL",
+        "CZ",
+        "AR",
+        "CL",
+        "MX",
+        "JP",
+        "KR",
+      ]
     kind: eVisaOrVisaOnArrival
     maxStayDays: 30
     feeUsd: 30

@@ -19,7 +19,37 @@ rules:
       name: "UK Foreign Office travel advice (second-hand)"
       url: "https://www.gov.uk/foreign-travel-advice/cambodia/entry-requirements"
       date: "2026-11-24"
-  - passports: ["US", "IE", "CA", "AU", "NZ", "ZA", "DE", "FR", "NL", "BE", "CH", "AT", "IT", "ES", "PT", "SE", "NO", "DK", "FI", "PL", "CZ", "IL", "BR", "AR", "CL", "MX", "JP", "KR"]
+  - passports:
+      [
+        "US",
+        "IE",
+        "CA",
+        "AU",
+        "NZ",
+        "ZA",
+        "DE",
+        "FR",
+        "NL",
+        "BE",
+        "CH",
+        "AT",
+        "IT",
+        "ES",
+        "PT",
+        "SE",
+        "NO",
+        "DK",
+        "FI",
+        "PL",
+        "CZ",
+        "IL",
+        "BR",
+        "AR",
+        "CL",
+        "MX",
+        "JP",
+        "KR",
+      ]
     kind: eVisaOrVisaOnArrival
     maxStayDays: 30
     feeUsd: 30

@@ -10,7 +10,35 @@ arrivalCard:
     url: "https://immigration.gov.la/en/news"
     date: "2026-12-17"
 rules:
-  - passports: ["US", "GB", "IE", "CA", "AU", "NZ", "ZA", "DE", "FR", "NL", "BE", "AT", "IT", "ES", "PT", "SE", "NO", "DK", "FI", "PL", "CZ", "IL", "BR", "AR", "CL", "MX"]
+  - passports:
+      [
+        "US",
+        "GB",
+        "IE",
+        "CA",
+        "AU",
+        "NZ",
+        "ZA",
+        "DE",
+        "FR",
+        "NL",
+        "BE",
+        "AT",
+        "IT",
+        "ES",
+        "PT",
+        "SE",
+        "NO",
+        "DK",
+        "FI",
+        "PL",
+        "CZ",
+        "IL",
+        "BR",
+        "AR",
+        "CL",
+        "MX",
+      ]
     kind: eVisaOrVisaOnArrival
     maxStayDays: 30
     feeUsd: 50

@@ -1,7 +1,38 @@
 officialUrl: https://evisa.moip.gov.mm/
 passportValidityMonths: 6
 rules:
-  - passports: ["US", "GB", "IE", "CA", "AU", "NZ", "ZA", "DE", "FR", "NL", "BE", "CH", "AT", "IT", "ES", "PT", "SE", "NO", "DK", "FI", "PL", "CZ", "IL", "BR", "AR", "CL", "MX", "JP", "KR"]
+  - passports:
+      [
+        "US",
+        "GB",
+        "IE",
+        "CA",
+        "AU",
+        "NZ",
+        "ZA",
+        "DE",
+        "FR",
+        "NL",
+        "BE",
+        "CH",
+        "AT",
+        "IT",
+        "ES",
+        "PT",
+        "SE",
+        "NO",
+        "DK",
+        "FI",
+        "PL",
+        "CZ",
+        "IL",
+        "BR",
+        "AR",
+        "CL",
+        "MX",
+        "JP",
+        "KR",
+      ]
     kind: eVisa
     maxStayDays: 28
     feeUsd: 50

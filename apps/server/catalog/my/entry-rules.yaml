@@ -18,7 +18,29 @@ rules:
       name: "Immigration Department of Malaysia (second-hand)"
       url: "https://www.imi.gov.my"
       date: "2026-07-22"
-  - passports: ["IE", "NZ", "ZA", "NL", "BE", "CH", "AT", "IT", "ES", "PT", "SE", "NO", "DK", "FI", "PL", "CZ", "BR", "AR", "JP", "KR"]
+  - passports:
+      [
+        "IE",
+        "NZ",
+        "ZA",
+        "NL",
+        "BE",
+        "CH",
+        "AT",
+        "IT",
+        "ES",
+        "PT",
+        "SE",
+        "NO",
+        "DK",
+        "FI",
+        "PL",
+        "CZ",
+        "BR",
+        "AR",
+        "JP",
+        "KR",
+      ]
     kind: visaFree
     maxStayDays: 90
     note: "Sabah and Sarawak run their own passport checks and may give a shorter stay."

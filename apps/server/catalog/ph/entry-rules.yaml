@@ -18,7 +18,40 @@ rules:
       name: "UK Foreign Office travel advice (second-hand)"
       url: "https://www.gov.uk/foreign-travel-advice/philippines/entry-requirements"
       date: "2026-11-01"
-  - passports: ["US", "IE", "CA", "AU", "NZ", "ZA", "DE", "FR", "NL", "BE", "CH", "AT", "IT", "ES", "PT", "SE", "NO", "DK", "FI", "PL", "CZ", "AR", "CL", "MX", "JP", "KR", "SG", "MY", "TH", "ID", "VN"]
+  - passports:
+      [
+        "US",
+        "IE",
+        "CA",
+        "AU",
+        "NZ",
+        "ZA",
+        "DE",
+        "FR",
+        "NL",
+        "BE",
+        "CH",
+        "AT",
+        "IT",
+        "ES",
+        "PT",
+        "SE",
+        "NO",
+        "DK",
+        "FI",
+        "PL",
+        "CZ",
+        "AR",
+        "CL",
+        "MX",
+        "JP",
+        "KR",
+        "SG",
+        "MY",
+        "TH",
+        "ID",
+        "VN",
+      ]
     kind: visaFree
     maxStayDays: 30
     note: "You must show an onward ticket. A paid extension adds 29 days."

@@ -18,7 +18,29 @@ rules:
       name: "UK Foreign Office travel advice (second-hand)"
       url: "https://www.gov.uk/foreign-travel-advice/singapore/entry-requirements"
       date: "2026-11-18"
-  - passports: ["US", "IE", "AU", "NZ", "DE", "FR", "NL", "BE", "CH", "AT", "IT", "ES", "PT", "SE", "NO", "DK", "FI", "PL", "CZ", "KR"]
+  - passports:
+      [
+        "US",
+        "IE",
+        "AU",
+        "NZ",
+        "DE",
+        "FR",
+        "NL",
+        "BE",
+        "CH",
+        "AT",
+        "IT",
+        "ES",
+        "PT",
+        "SE",
+        "NO",
+        "DK",
+        "FI",
+        "PL",
+        "CZ",
+        "KR",
+      ]
     kind: visaFree
     maxStayDays: 90
     note: "This is the maximum, and you may be given only 30 days. Your emailed visit pass shows the last day."

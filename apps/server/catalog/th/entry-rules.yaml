@@ -10,7 +10,34 @@ arrivalCard:
     url: "https://www.gov.uk/foreign-travel-advice/thailand/entry-requirements"
     date: "2026-11-23"
 rules:
-  - passports: ["US", "GB", "IE", "CA", "AU", "NZ", "ZA", "DE", "FR", "NL", "BE", "CH", "AT", "IT", "ES", "PT", "SE", "NO", "DK", "FI", "PL", "CZ", "IL", "JP", "PH"]
+  - passports:
+      [
+        "US",
+        "GB",
+        "IE",
+        "CA",
+        "AU",
+        "NZ",
+        "ZA",
+        "DE",
+        "FR",
+        "NL",
+        "BE",
+        "CH",
+        "AT",
+        "IT",
+        "ES",
+        "PT",
+        "SE",
+        "NO",
+        "DK",
+        "FI",
+        "PL",
+        "CZ",
+        "IL",
+        "JP",
+        "PH",
+      ]
     kind: visaFree
     maxStayDays: 30
     note: "Cut from 60 days on 15 September 2026. For tourism only, with at most two visa-free land entries per calendar year."
