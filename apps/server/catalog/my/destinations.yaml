@@ -82,6 +82,7 @@
   dailyCostUsd: {min: 20, max: 35}
   bestMonths: [1, 2, 3, 6, 7]
   cover: night-market
+  isMain: true
   source:
     name: Wikivoyage contributors; coordinates from OpenStreetMap contributors
     url: https://en.wikivoyage.org/wiki/Malacca

@@ -970,28 +970,30 @@
     url: https://github.com/doug-commits/Trains
   isEstimate: true
 
-- id: bandar-seri-begawan-kota-kinabalu-bus
-  fromStopId: bandar-seri-begawan-city-centre
+- id: miri-kota-kinabalu-bus
+  fromStopId: miri-sentral
   toStopId: kota-kinabalu-city-centre
   mode: bus
   operator: Several operators
-  durationMin: 510
-  departures: []
-  fareMin: 45
-  fareMax: 55
-  currency: BND
-  notes: The road passes in and out of Brunei and Sarawak, with several passport checks. Confirm that the bus runs on your day. Time and fare are estimates.
-  isEstimate: true
-
-- id: kota-kinabalu-bandar-seri-begawan-bus
-  fromStopId: kota-kinabalu-city-centre
-  toStopId: bandar-seri-begawan-city-centre
-  mode: bus
-  operator: Several operators
-  durationMin: 510
+  durationMin: 660
   departures: []
   fareMin: 100
-  fareMax: 140
+  fareMax: 150
   currency: MYR
-  notes: The road passes in and out of Brunei and Sarawak, with several passport checks. Confirm that the bus runs on your day. Time and fare are estimates.
+  borderCrossingId: sungai-tujuh
+  notes: The road crosses Brunei twice, so you must be eligible to enter it and have spare passport pages. Confirm that the bus runs on your day. Time and fare are estimates.
+  isEstimate: true
+
+- id: kota-kinabalu-miri-bus
+  fromStopId: kota-kinabalu-city-centre
+  toStopId: miri-sentral
+  mode: bus
+  operator: Several operators
+  durationMin: 660
+  departures: []
+  fareMin: 100
+  fareMax: 150
+  currency: MYR
+  borderCrossingId: sungai-tujuh
+  notes: The road crosses Brunei twice, so you must be eligible to enter it and have spare passport pages. Confirm that the bus runs on your day. Time and fare are estimates.
   isEstimate: true

@@ -33,7 +33,6 @@
 
 - id: yogyakarta-taman-sari
   name: Taman Sari
-  localName: Taman Sari Yogyakarta
   category: attraction
   kind: Water palace
   lat: -7.81003
@@ -176,4 +175,45 @@
   lon: 110.36434
   address: Yogyakarta
   sourceId: osm:n10647906400
-  summary: About a kilometre from the foot of Malioboro, so the city sights need no transport.
+  summary: About five minutes on foot from both Tugu station and Malioboro, which suits a late train.
+
+- id: yogyakarta-masjid-gedhe-kauman
+  name: Masjid Gedhe Kauman
+  category: attraction
+  kind: Mosque
+  lat: -7.80388
+  lon: 110.36237
+  address: Kauman
+  sourceId: osm:w121243138
+  summary: The sultan's mosque has a three-tiered Javanese roof instead of a dome; look in between prayers, modestly dressed.
+
+- id: yogyakarta-angkringan-kr
+  name: Angkringan KR
+  category: food
+  kind: Night stall
+  lat: -7.78562
+  lon: 110.36681
+  address: Jalan P Mangkubumi
+  sourceId: osm:n4414655896
+  summary: Pavement snacks and hot drinks just north of Tugu station, open from 19:30 until dawn.
+  cover: night-market
+
+- id: yogyakarta-tugu-monument
+  name: Tugu Monument
+  category: attraction
+  kind: Landmark
+  lat: -7.78291
+  lon: 110.36707
+  address: Yogyakarta
+  sourceId: osm:n5380216213
+  summary: The white pillar stands on the line that joins Mount Merapi, the palace and the southern sea.
+
+- id: yogyakarta-alun-alun-kidul-gate
+  name: Alun-Alun Kidul gate
+  category: thingsToDo
+  kind: Square
+  lat: -7.81153
+  lon: 110.364
+  address: Langenastran Lor
+  sourceId: osm:n9837661568
+  summary: Beyond this gate, families pedal neon cars around the southern square at night and try to walk blindfolded between two banyans.

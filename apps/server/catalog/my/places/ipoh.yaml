@@ -52,4 +52,4 @@
   lon: 101.08539
   address: Jalan Dato Onn Jaafar No. 139
   sourceId: osm:n13267228546
-  summary: On the new town side of the river, close to the bean sprout chicken restaurants.
+  summary: On the new town side of the river, about ten minutes' walk from bean sprout chicken at Lou Wong.

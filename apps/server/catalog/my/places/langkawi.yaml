@@ -1,11 +1,10 @@
 - id: langkawi-skycab
   name: SkyCab
-  localName: Langkawi Sky Bridge
   category: thingsToDo
   kind: Cable car
   lat: 6.38644
   lon: 99.66241
-  address: Langkawi
+  address: Gunung Machinchang
   sourceId: wikivoyage:907d366dc3
   summary: A very steep ride up Gunung Machinchang to the Sky Bridge; go on a clear morning, as wind stops it.
 

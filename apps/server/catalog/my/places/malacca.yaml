@@ -47,7 +47,6 @@
 
 - id: malacca-cheng-hoon-teng-temple
   name: Cheng Hoon Teng Temple
-  localName: Cheng Hoon Teng
   category: attraction
   kind: Temple
   lat: 2.19747
@@ -85,4 +84,24 @@
   lon: 102.24903
   address: Jalan Munshi Abdullah No. 30
   sourceId: osm:n11034509271
-  summary: Across the river from Jonker Street, close enough to walk home from the night market.
+  summary: On the northern edge of the old town, close enough to walk home from the night market.
+
+- id: malacca-ringos-foyer-guest-house
+  name: Ringo's Foyer Guest House
+  category: stay
+  kind: Hostel
+  lat: 2.19946
+  lon: 102.24664
+  address: Jalan Portugis No. 46-A
+  sourceId: osm:n1331046118
+  summary: A few streets north of Jonker Walk, so the weekend crowds are near but not under your window.
+
+- id: malacca-ola-hostel
+  name: Ola Hostel
+  category: stay
+  kind: Hostel
+  lat: 2.19582
+  lon: 102.24829
+  address: Malacca
+  sourceId: osm:n12633499162
+  summary: In the heart of the old town, a few minutes from both Jonker Walk and the Stadthuys.

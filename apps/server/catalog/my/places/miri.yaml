@@ -1,6 +1,5 @@
 - id: miri-grand-old-lady
   name: Grand Old Lady
-  localName: Muzium Petroleum
   category: attraction
   kind: Landmark
   lat: 4.38942

@@ -1,6 +1,5 @@
 - id: banaue-hungduan-rice-terraces
   name: Hungduan Rice Terraces
-  localName: Mga Hagdan-Hagdang Palayan ng Kordilyera ng Pilipinas
   category: attraction
   kind: Rice terraces
   lat: 16.88381

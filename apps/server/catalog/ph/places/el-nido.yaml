@@ -49,3 +49,24 @@
   address: Puerto Princesa North Road, Corong-Corong
   sourceId: osm:n4924452421
   summary: Pods and a cafe on the highway at Corong-Corong, about 500 m from the van terminal.
+
+- id: el-nido-frendz-hostel
+  name: Frendz Hostel
+  category: stay
+  kind: Hostel
+  lat: 11.18133
+  lon: 119.39185
+  address: El Nido town
+  sourceId: osm:n11148374216
+  summary: A hostel in the town centre that hosts Filipino dinner nights, an easy way to find people to share a boat.
+
+- id: el-nido-nacpan-beach-shuttle
+  name: Nacpan Beach shuttle
+  category: tour
+  kind: Beach shuttle
+  lat: 11.17854
+  lon: 119.3911
+  address: El Nido town
+  sourceId: osm:n13518302626
+  summary: Shuttles leave here several times a day for the long beach to the north, a good plan when boats are cancelled.
+  cover: island-beach

@@ -32,3 +32,14 @@
   sourceId: wikivoyage:c9bb430332
   summary: Sandbars and shallow reefs north of town; team up at the wharf to share a boat.
   cover: island-beach
+
+- id: puerto-princesa-carpe-diem-villas-resort
+  name: Carpe Diem Villas & Resort
+  category: stay
+  kind: Resort
+  lat: 9.76056
+  lon: 118.7678
+  address: F. Ponce de Leon Road, San Pedro
+  sourceId: wikivoyage:592ce69653
+  summary: About 5 km north-east of the centre, with its own restaurant; count on a tricycle into town.
+  cover: bungalow

@@ -58,7 +58,7 @@
 
 - id: singapore-sultan-mosque
   name: Sultan Mosque
-  localName: 苏丹回教堂
+  localName: Masjid Sultan
   category: attraction
   kind: Mosque
   lat: 1.30214
@@ -186,3 +186,49 @@
   address: Arab Street No. 48
   sourceId: osm:n4302906085
   summary: On Arab Street, handy for Sultan Mosque and the Queen Street buses to Malaysia.
+
+- id: singapore-amoy-street-food-centre
+  name: Amoy Street Food Centre
+  category: food
+  kind: Hawker centre
+  lat: 1.27935
+  lon: 103.84667
+  address: Maxwell Road No. 7
+  sourceId: osm:n1829443947
+  summary: Office workers eat here, so come on a weekday just before noon; many stalls shut after lunch.
+  cover: noodle-bowl
+
+- id: singapore-song-fa-bak-kut-teh
+  name: Song Fa Bak Kut Teh
+  category: food
+  kind: Restaurant
+  lat: 1.28902
+  lon: 103.84771
+  address: New Bridge Road No. 11
+  sourceId: osm:n5698916957
+  summary: Peppery pork rib soup by Clarke Quay, a small step up in price from a hawker meal.
+  cover: noodle-bowl
+
+- id: singapore-city-gallery
+  name: Singapore City Gallery
+  localName: 新加坡城市展览馆
+  category: attraction
+  kind: Museum
+  lat: 1.27945
+  lon: 103.84517
+  address: 45 Maxwell Rd
+  priceHint: Free
+  sourceId: wikivoyage:8133a43604
+  summary: A huge scale model of the city helps you get your bearings out of the heat; closed on Sundays.
+  cover: museum
+
+- id: singapore-asian-civilisations-museum
+  name: Asian Civilisations Museum
+  category: attraction
+  kind: Museum
+  lat: 1.28741
+  lon: 103.8514
+  address: Empress Place No. 1
+  sourceId: osm:w46595390
+  summary: See the cargo of a ninth-century shipwreck beside the river; it stays open until 21:00 on Fridays.
+  cover: museum
