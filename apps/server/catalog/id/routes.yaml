@@ -40,7 +40,7 @@
   fareMin: 400000
   fareMax: 750000
   currency: IDR
-  notes: Executive class; later and overnight trains also run. Fares move with demand and are estimated.
+  notes: Executive class; later and overnight trains also run. Confirm the time with KAI; fares move with demand and are estimated.
   source:
     name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
     url: https://www.seat61.com/Indonesia.htm
@@ -297,7 +297,7 @@
   fareMin: 88000
   fareMax: 290000
   currency: IDR
-  notes: Stay on to Ketapang, a five-minute walk from the Bali ferry. An overnight train also runs.
+  notes: Stay on to Ketapang, a five-minute walk from the Bali ferry. An overnight train also runs. Confirm the time with KAI.
   source:
     name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
     url: https://www.seat61.com/Indonesia.htm

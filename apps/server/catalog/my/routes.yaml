@@ -980,7 +980,6 @@
   fareMin: 100
   fareMax: 150
   currency: MYR
-  borderCrossingId: sungai-tujuh
   notes: The road crosses Brunei twice, so you must be eligible to enter it and have spare passport pages. Confirm that the bus runs on your day. Time and fare are estimates.
   isEstimate: true
 
@@ -994,6 +993,5 @@
   fareMin: 100
   fareMax: 150
   currency: MYR
-  borderCrossingId: sungai-tujuh
   notes: The road crosses Brunei twice, so you must be eligible to enter it and have spare passport pages. Confirm that the bus runs on your day. Time and fare are estimates.
   isEstimate: true

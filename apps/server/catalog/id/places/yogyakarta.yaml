@@ -217,3 +217,13 @@
   address: Langenastran Lor
   sourceId: osm:n9837661568
   summary: Beyond this gate, families pedal neon cars around the southern square at night and try to walk blindfolded between two banyans.
+
+- id: yogyakarta-pulo-kenanga
+  name: Pulo Kenanga
+  category: attraction
+  kind: Ruin
+  lat: -7.8079
+  lon: 110.36055
+  address: Taman Sari
+  sourceId: osm:n5669763821
+  summary: The tallest ruin of the water palace once stood on an artificial island; find it in the lanes north of the pools.
