@@ -1,0 +1,52 @@
+- id: battambang-phnom-sampeau-bat-cave
+  name: Phnom Sampeau Bat Cave
+  category: attraction
+  kind: Bat cave
+  lat: 13.02668
+  lon: 103.09958
+  address: Phnom Sampeau, Battambang
+  sourceId: "osm:n2393687557"
+  summary: Be at the foot of the hill before dusk, when bats stream out in a ribbon that lasts half an hour or more.
+  cover: cave-river
+
+- id: battambang-phare-ponleu-selpak-circus
+  name: Phare Ponleu Selpak Circus
+  category: thingsToDo
+  kind: Circus
+  lat: 13.11147
+  lon: 103.18534
+  address: West of the centre, Battambang
+  sourceId: "osm:n12133637067"
+  summary: Students of the arts school perform on a few evenings a week, so check the schedule before you fix your nights.
+
+- id: battambang-soksabike
+  name: Soksabike
+  category: tour
+  kind: Bicycle tours
+  lat: 13.10103
+  lon: 103.19906
+  address: Town centre, Battambang
+  sourceId: "osm:n4265463889"
+  summary: Guided rides on flat lanes visit families who make rice paper and other village staples.
+
+- id: battambang-jaan-bai
+  name: Jaan Bai
+  category: food
+  kind: Restaurant
+  lat: 13.10152
+  lon: 103.19872
+  address: Street 2, Battambang
+  sourceId: "osm:n4156700490"
+  summary: A social-enterprise restaurant among the old shophouses, open for lunch and dinner.
+  cover: rice-plate
+
+- id: battambang-social-backpacker-hostel
+  name: Social Backpacker Hostel
+  category: stay
+  kind: Hostel
+  lat: 13.10257
+  lon: 103.19672
+  address: Town centre, Battambang
+  sourceId: "osm:n13673675457"
+  summary: About 500 m from the bus offices and an easy walk from the old streets by the river.
+  cover: hostel-dorm

@@ -1,0 +1,43 @@
+- id: koh-rong-long-set-beach
+  name: Long Set Beach
+  category: thingsToDo
+  kind: Beach
+  lat: 10.68158
+  lon: 103.28636
+  address: North-east of Koh Touch, Koh Rong
+  sourceId: "osm:w184298552"
+  summary: Walk about half an hour from the pier for cleaner water, and darkness enough to see the plankton glow.
+  cover: island-beach
+
+- id: koh-rong-sok-san-beach
+  name: Sok San Beach
+  category: attraction
+  kind: Beach
+  lat: 10.6929
+  lon: 103.24991
+  address: West coast, Koh Rong
+  sourceId: "osm:w184298543"
+  summary: Kilometres of white sand face the sunset; arrange your ride back before you go.
+  cover: island-beach
+
+- id: koh-rong-palm-pepper-hostel
+  name: Palm & Pepper Hostel
+  category: stay
+  kind: Hostel
+  lat: 10.679
+  lon: 103.27572
+  address: Near Long Set Beach, Koh Rong
+  sourceId: "osm:n13595556501"
+  summary: A hostel with its own restaurant, 1.5 km from the Koh Touch bars; ask which pier is closest.
+  cover: hostel-dorm
+
+- id: koh-rong-white-beach-bungalows
+  name: White Beach Bungalows
+  category: stay
+  kind: Bungalows
+  lat: 10.66994
+  lon: 103.27706
+  address: Koh Touch, Koh Rong
+  sourceId: "osm:n9868103517"
+  summary: Close enough to the main pier to carry your bag along the sand.
+  cover: bungalow

@@ -1,0 +1,43 @@
+- id: khao-sok-cheow-lan-lake
+  name: Cheow Lan Lake
+  category: attraction
+  kind: Lake
+  lat: 8.95402
+  lon: 98.61008
+  address: Khao Sok National Park
+  sourceId: "osm:n6377281685"
+  summary: Limestone towers rise from a flooded valley; boats leave from Ratchaprapha Dam, and a night in a raft house adds the dawn gibbon chorus.
+  cover: karst-bay
+
+- id: khao-sok-visitor-centre
+  name: Khao Sok Visitor Centre
+  category: thingsToDo
+  kind: Jungle trails
+  lat: 8.91568
+  lon: 98.5278
+  address: Khlong Sok, Khao Sok
+  sourceId: "wikivoyage:6d46be4e68"
+  summary: Pay the park fee and check which trails are open; the longer ones need a guide, and leeches come with the rain.
+  cover: jungle-waterfall
+
+- id: khao-sok-blackstone
+  name: Blackstone
+  category: food
+  kind: Thai restaurant
+  lat: 8.90775
+  lon: 98.52323
+  address: Khlong Sok village, Khao Sok
+  sourceId: "osm:n10591507905"
+  summary: Thai dishes with vegetarian choices and Wi-Fi, useful before you lose signal on the lake.
+  cover: rice-plate
+
+- id: khao-sok-friendly-hostel
+  name: Friendly Hostel
+  category: stay
+  kind: Hostel
+  lat: 8.90171
+  lon: 98.52219
+  address: 54/14 Khlong Sok, Khao Sok
+  sourceId: "osm:n13010806877"
+  summary: A dorm base at the park-gate end of Khao Sok, from which the lake is a full-day or overnight trip.
+  cover: hostel-dorm
