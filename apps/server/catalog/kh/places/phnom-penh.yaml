@@ -173,6 +173,17 @@
   summary: About 200 m from the National Museum, with the palace just beyond.
   cover: hostel-dorm
 
+- id: phnom-penh-aura
+  name: Aura
+  category: stay
+  kind: Hostel
+  lat: 11.56281
+  lon: 104.92835
+  address: Street 19, Daun Penh, Phnom Penh
+  sourceId: "osm:n4226241789"
+  summary: In the streets behind the Royal Palace, close enough to be at the gate when it opens.
+  cover: hostel-dorm
+
 - id: phnom-penh-base-villa
   name: Base Villa
   category: stay

@@ -22,17 +22,6 @@
   summary: A cool, brightly lit cavern that makes an easy stop on the loop's first day.
   cover: cave-river
 
-- id: thakhek-the-rock-viewpoint
-  name: The Rock Viewpoint
-  category: thingsToDo
-  kind: Viewpoint and zip lines
-  lat: 18.17811
-  lon: 104.48386
-  address: Route 8, Khammouane
-  sourceId: "osm:n7062475686"
-  summary: Stop on the way back from Kong Lor to look over a forest of black limestone spikes.
-  cover: mountain-pass
-
 - id: thakhek-wang-wang-motor-rental
   name: Wang Wang Motor Rental
   category: tour

@@ -104,7 +104,7 @@
   summary: The daytime market where locals buy sai ua sausage, green chilli dip and dried fruit for long bus rides.
   cover: rice-plate
 
-- id: chiang-mai-chiang-mai-gate-food-market
+- id: chiang-mai-gate-food-market
   name: Chiang Mai Gate Food Market
   localName: ตลาดประตูเชียงใหม่
   category: food
@@ -182,6 +182,17 @@
   address: North-east Old City, Chiang Mai
   sourceId: "osm:n1491363959"
   summary: In the lanes by Sompet Market, the old city's main backpacker corner.
+  cover: hostel-dorm
+
+- id: chiang-mai-sunday-backpacker
+  name: Sunday Backpacker
+  category: stay
+  kind: Hostel
+  lat: 18.79105
+  lon: 98.99392
+  address: North-east Old City, Chiang Mai
+  sourceId: "osm:n4696764891"
+  summary: Under 400 m from Tha Phae Gate, where the Sunday market begins.
   cover: hostel-dorm
 
 - id: chiang-mai-ping-hostel
