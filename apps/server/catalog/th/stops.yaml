@@ -306,10 +306,11 @@
   sourceId: "osm:n4704126719"
 
 - id: khao-sok-village
-  name: Khao Sok village
+  name: Khao Sok minivan station
   destinationId: khao-sok
-  lat: 8.90407
-  lon: 98.535
+  lat: 8.90099
+  lon: 98.52129
+  sourceId: "osm:n2426943825"
 
 - id: krabi-bus-terminal
   name: Krabi bus terminal
