@@ -54,7 +54,7 @@ days:
       - routeId: sukhothai-chiang-mai-bus
       - placeId: chiang-mai-baan-klang-vieng
         nightCount: 2
-      - placeId: chiang-mai-chiang-mai-gate-food-market
+      - placeId: chiang-mai-gate-food-market
         time: "19:00"
   - destinationId: chiang-mai
     title: The monks' trail

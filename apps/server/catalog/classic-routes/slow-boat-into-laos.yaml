@@ -10,7 +10,7 @@ days:
         nightCount: 1
       - placeId: chiang-mai-wat-chedi-luang
         time: "15:00"
-      - placeId: chiang-mai-chiang-mai-gate-food-market
+      - placeId: chiang-mai-gate-food-market
         time: "18:30"
       - title: Get ready for the Lao border
         kind: text
