@@ -13,6 +13,10 @@ def get_system_time() -> datetime:
     return datetime.now(UTC)
 
 
+def to_epoch_ms(time: datetime) -> int:
+    return round(time.timestamp() * 1000)
+
+
 async def get_request_time(request: Request) -> datetime:
     clock: Clock = request.app.state.clock
     return clock()

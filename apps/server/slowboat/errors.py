@@ -11,6 +11,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from slowboat.schemas import Schema
 
@@ -44,6 +45,11 @@ class NotFoundError(ApiError):
     code = "notFound"
 
 
+class ConflictError(ApiError):
+    status = HTTPStatus.CONFLICT
+    code = "conflict"
+
+
 def build_error_response(
     status: int, code: str, message: str, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:
@@ -68,6 +74,10 @@ def register_error_handlers(app: FastAPI) -> None:
             for detail in error.errors()[:MAX_REPORTED_VALIDATION_ERRORS]
         )
         return build_error_response(InvalidRequestError.status, InvalidRequestError.code, message)
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_client_disconnect(_: Request, __: ClientDisconnect) -> JSONResponse:
+        return build_error_response(ApiError.status, ApiError.code, "The body is incomplete")
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)

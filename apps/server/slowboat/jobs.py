@@ -3,13 +3,18 @@
 from collections.abc import Awaitable, Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime
+from functools import partial
 from typing import Protocol
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from slowboat.auth.service import delete_expired_codes
 from slowboat.clock import Clock
 from slowboat.database import SessionFactory
+from slowboat.documents.storage import delete_orphaned_files
+from slowboat.invites.service import delete_expired_invites
+from slowboat.rate_limits.service import delete_expired_counters
 from slowboat.settings import Settings
 
 
@@ -19,7 +24,13 @@ class Job(Protocol):
 
 def list_jobs(settings: Settings) -> list[tuple[str, Job, int]]:
     """Return each job's name, function and interval in minutes."""
-    return []
+    delete_files = partial(delete_orphaned_files, directory=settings.document_directory)
+    return [
+        ("delete expired codes", delete_expired_codes, 10),
+        ("delete expired rate limit counters", delete_expired_counters, 10),
+        ("delete expired invites", delete_expired_invites, 60),
+        ("delete orphaned files", delete_files, 60),
+    ]
 
 
 @contextmanager

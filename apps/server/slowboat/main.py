@@ -7,10 +7,12 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from slowboat.api import create_api
+from slowboat.auth.mailer import Mailer, SmtpMailer
 from slowboat.clock import Clock, get_system_time
 from slowboat.database import open_database
 from slowboat.jobs import run_scheduler
-from slowboat.settings import Settings, load_settings
+from slowboat.settings import Settings, SmtpSettings, load_settings
+from slowboat.sync.events import run_event_broker
 
 
 def configure_logging() -> None:
@@ -20,10 +22,16 @@ def configure_logging() -> None:
     logging.getLogger("uvicorn.access").disabled = True
 
 
-def create_app(settings: Settings, *, clock: Clock = get_system_time) -> FastAPI:
+def create_app(settings: Settings, mailer: Mailer, *, clock: Clock = get_system_time) -> FastAPI:
     @asynccontextmanager
     async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-        async with open_database(settings.database_url) as session_factory:
+        settings.document_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+        async with (
+            open_database(settings.database_url) as session_factory,
+            run_event_broker(settings.database_url) as event_broker,
+        ):
+            app.state.event_broker = event_broker
+            app.state.mailer = mailer
             app.state.settings = settings
             app.state.clock = clock
             app.state.session_factory = session_factory
@@ -35,4 +43,4 @@ def create_app(settings: Settings, *, clock: Clock = get_system_time) -> FastAPI
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    return create_app(load_settings(Settings))
+    return create_app(load_settings(Settings), SmtpMailer(load_settings(SmtpSettings)))

@@ -3,6 +3,7 @@
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
+from fastapi import Depends, Request
 from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -46,3 +47,11 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
             f"{prefix}{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()
         ]
         raise SystemExit(f"Invalid environment. {'; '.join(problems)}") from None
+
+
+async def get_settings(request: Request) -> Settings:
+    settings: Settings = request.app.state.settings
+    return settings
+
+
+AppSettings = Annotated[Settings, Depends(get_settings)]

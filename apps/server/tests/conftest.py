@@ -4,6 +4,7 @@ import pytest
 from sqlmodel import SQLModel
 
 from dev.database import DatabaseSetupError, create_temporary_database
+from dev.mailer import ConsoleMailer
 from slowboat.database import build_libpq_url
 from slowboat.main import create_app
 from slowboat.settings import Settings
@@ -48,8 +49,13 @@ def clock():
 
 
 @pytest.fixture
-async def app(settings, clock):
-    app = create_app(settings, clock=clock)
+def mailer():
+    return ConsoleMailer()
+
+
+@pytest.fixture
+async def app(settings, mailer, clock):
+    app = create_app(settings, mailer, clock=clock)
     async with app.router.lifespan_context(app):
         yield app
 

@@ -1,0 +1,43 @@
+"""Access tokens."""
+
+from datetime import datetime, timedelta
+from http import HTTPStatus
+from types import MappingProxyType
+from uuid import UUID
+
+import jwt
+from pydantic import SecretStr
+
+from slowboat.errors import ApiError
+
+ALGORITHM = "HS256"
+# Longer than the longest trip (120 days), which can be spent entirely offline.
+TOKEN_LIFETIME = timedelta(days=180)
+
+
+class UnauthorizedError(ApiError):
+    status = HTTPStatus.UNAUTHORIZED
+    code = "unauthorized"
+    headers = MappingProxyType({"WWW-Authenticate": "Bearer"})
+
+
+def create_access_token(user_id: UUID, secret: SecretStr, *, now: datetime) -> str:
+    claims = {"sub": str(user_id), "iat": now, "exp": now + TOKEN_LIFETIME}
+    return jwt.encode(claims, secret.get_secret_value(), ALGORITHM)
+
+
+def verify_access_token(token: str, secret: SecretStr, *, now: datetime) -> UUID:
+    """Return the user id in `token`, or raise UnauthorizedError."""
+    try:
+        claims = jwt.decode(
+            token,
+            secret.get_secret_value(),
+            algorithms=[ALGORITHM],
+            # PyJWT compares with the system time; the expiry is compared with `now` below.
+            options={"require": ["sub", "exp"], "verify_exp": False, "verify_iat": False},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("The access token is invalid") from error
+    if claims["exp"] <= now.timestamp():
+        raise UnauthorizedError("The access token has expired")
+    return UUID(claims["sub"])

@@ -1,0 +1,37 @@
+from fastapi import APIRouter, Request
+from sse_starlette import EventSourceResponse
+
+from slowboat.auth.dependencies import CurrentUser
+from slowboat.clock import RequestTime
+from slowboat.database import DatabaseSession
+from slowboat.settings import AppSettings
+from slowboat.sync import service
+from slowboat.sync.events import LINE_SEPARATOR, EventBroker
+from slowboat.sync.schemas import SyncRequest, SyncResponse
+
+router = APIRouter(tags=["sync"])
+
+
+@router.post("/trips/sync")
+async def sync_trips(
+    body: SyncRequest,
+    user: CurrentUser,
+    session: DatabaseSession,
+    settings: AppSettings,
+    now: RequestTime,
+) -> SyncResponse:
+    """Push at most 500 changes, and pull each trip's records after its cursor."""
+    return await service.sync_trips(
+        session, body, user.id, document_directory=settings.document_directory, now=now
+    )
+
+
+@router.get(
+    "/events",
+    response_class=EventSourceResponse,
+    responses={200: {"content": {"text/event-stream": {"schema": {"type": "string"}}}}},
+)
+async def stream_events(request: Request, user: CurrentUser) -> EventSourceResponse:
+    """Send a `changed` event on connection and whenever one of the caller's trips changes."""
+    broker: EventBroker = request.app.state.event_broker
+    return EventSourceResponse(broker.stream_events(user.id), sep=LINE_SEPARATOR)

@@ -1,0 +1,136 @@
+"""Push and pull for `POST /trips/sync`."""
+
+from datetime import datetime
+from pathlib import Path
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from slowboat.clock import to_epoch_ms
+from slowboat.documents.storage import delete_files, delete_uploads
+from slowboat.sync.models import TripCommit
+from slowboat.sync.push import push_changes
+from slowboat.sync.repository import generate_commit_id, get_page, has_commit
+from slowboat.sync.schemas import (
+    SyncMembership,
+    SyncRequest,
+    SyncResponse,
+    TripSyncRefusal,
+    TripSyncRequest,
+    TripSyncSuccess,
+)
+from slowboat.trips.models import MemberRole, Membership, Trip
+from slowboat.trips.state import load_trip_state
+
+
+async def create_trip_if_unknown(
+    session: AsyncSession, trip_id: str, owner_member_id: str, user_id: UUID, now: datetime
+) -> None:
+    commit_id = generate_commit_id()
+    inserted = await session.exec(
+        insert(Trip)
+        .values(id=trip_id, version=0, commit_id=commit_id)
+        .on_conflict_do_nothing()
+        .returning(col(Trip.id))
+    )
+    if inserted.first() is None:
+        return
+    session.add(TripCommit(trip_id=trip_id, id=commit_id))
+    session.add(
+        Membership(
+            trip_id=trip_id,
+            member_id=owner_member_id,
+            user_id=user_id,
+            role=MemberRole.OWNER,
+            joined_at=now,
+        )
+    )
+
+
+def serialize_membership(membership: Membership) -> SyncMembership:
+    return SyncMembership(
+        member_id=membership.member_id,
+        user_id=membership.user_id,
+        role=membership.role,
+        joined_at=to_epoch_ms(membership.joined_at),
+        removed_at=to_epoch_ms(membership.removed_at) if membership.removed_at else None,
+    )
+
+
+async def sync_trip(
+    session: AsyncSession,
+    request: TripSyncRequest,
+    user_id: UUID,
+    document_directory: Path,
+    now: datetime,
+) -> TripSyncSuccess | TripSyncRefusal:
+    trip_id = request.trip_id
+    if request.owner_member_id is not None and request.cursor is None:
+        await create_trip_if_unknown(session, trip_id, request.owner_member_id, user_id, now)
+
+    state = await load_trip_state(session, trip_id, lock=bool(request.changes))
+    caller = state.find_by_user(user_id) if state else None
+    if state is None or caller is None:
+        return TripSyncRefusal(trip_id=trip_id, status="notFound")
+    if not caller.is_active:
+        return TripSyncRefusal(trip_id=trip_id, status="removed")
+    if state.trip.deleted_at is not None:
+        return TripSyncRefusal(trip_id=trip_id, status="deleted")
+
+    after_version = 0
+    if request.cursor is not None:
+        version_text, commit_id = request.cursor.split(":")
+        if not await has_commit(session, state.trip, commit_id):
+            return TripSyncRefusal(trip_id=trip_id, status="reset")
+        after_version = int(version_text)
+
+    push = await push_changes(session, state, request, user_id, now)
+    file_ids = await delete_uploads(session, trip_id, push.deleted_document_ids)
+    page = await get_page(session, state.trip, user_id, after_version)
+    await session.commit()
+    await delete_files(document_directory, file_ids)
+
+    records = {record.id: record for record in page.records} | push.winners
+    return TripSyncSuccess.model_validate(
+        {
+            "trip_id": trip_id,
+            "status": "ok",
+            "cursor": f"{page.end_version}:{state.trip.commit_id}",
+            "has_more": page.has_more,
+            "records": records.values(),
+            "memberships": map(serialize_membership, state.memberships),
+            "rejections": push.rejections,
+        }
+    )
+
+
+async def list_active_trip_ids(session: AsyncSession, user_id: UUID) -> list[str]:
+    trip_ids = await session.exec(
+        select(Trip.id)
+        .join(Membership)
+        .where(
+            Membership.user_id == user_id,
+            col(Membership.removed_at).is_(None),
+            col(Trip.deleted_at).is_(None),
+        )
+        .order_by(Trip.id)
+    )
+    return list(trip_ids)
+
+
+async def sync_trips(
+    session: AsyncSession,
+    request: SyncRequest,
+    user_id: UUID,
+    *,
+    document_directory: Path,
+    now: datetime,
+) -> SyncResponse:
+    results = []
+    for trip_request in request.trips:
+        results.append(await sync_trip(session, trip_request, user_id, document_directory, now))
+        # Ends the transaction of a refusal, so that a request never holds two trip locks.
+        await session.rollback()
+    return SyncResponse(trip_ids=await list_active_trip_ids(session, user_id), trips=results)

@@ -1,0 +1,5 @@
+from slowboat.schemas import EntityId, Schema
+
+
+class TransferOwnershipRequest(Schema):
+    member_id: EntityId

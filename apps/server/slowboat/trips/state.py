@@ -1,0 +1,57 @@
+"""A trip together with its memberships, optionally under the trip's row lock."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from slowboat.trips.models import Membership, Trip
+
+MAX_MEMBER_COUNT = 12
+
+
+@dataclass
+class TripState:
+    trip: Trip
+    memberships: list[Membership]
+
+    @property
+    def active_memberships(self) -> list[Membership]:
+        return [membership for membership in self.memberships if membership.is_active]
+
+    @property
+    def active_user_ids(self) -> list[UUID]:
+        return [member.user_id for member in self.active_memberships if member.user_id]
+
+    @property
+    def is_full(self) -> bool:
+        return len(self.active_memberships) >= MAX_MEMBER_COUNT
+
+    def find_by_user(self, user_id: UUID) -> Membership | None:
+        return next((member for member in self.memberships if member.user_id == user_id), None)
+
+    def find_by_member(self, member_id: str) -> Membership | None:
+        return next((member for member in self.memberships if member.member_id == member_id), None)
+
+
+async def load_trip_state(session: AsyncSession, trip_id: str, *, lock: bool) -> TripState | None:
+    """Load a trip and its memberships, oldest first.
+
+    Every write to a trip passes `lock=True`, which makes version order equal commit order.
+    Memberships are read after the lock is granted, so a concurrent removal is visible.
+    """
+    trip_query = select(Trip).where(Trip.id == trip_id).execution_options(populate_existing=True)
+    if lock:
+        # FOR NO KEY UPDATE, which does not block foreign key checks.
+        trip_query = trip_query.with_for_update(key_share=True)
+    trip = (await session.exec(trip_query)).first()
+    if trip is None:
+        return None
+    memberships = await session.exec(
+        select(Membership)
+        .where(Membership.trip_id == trip_id)
+        .order_by(col(Membership.joined_at), col(Membership.member_id))
+        .execution_options(populate_existing=True)
+    )
+    return TripState(trip, list(memberships))
