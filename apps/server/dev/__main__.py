@@ -11,6 +11,7 @@ from typing import Annotated
 import typer
 import uvicorn
 
+from dev.catalog import publish_development_catalog
 from dev.database import (
     DatabaseSetupError,
     create_temporary_database,
@@ -29,6 +30,7 @@ def run_dev_server(
     temporary: Annotated[
         bool, typer.Option(help="Use a new database and document directory; drop both on exit.")
     ] = False,
+    catalog: Annotated[bool, typer.Option(help="Publish the catalog at startup.")] = True,
 ) -> None:
     # The default SIGTERM action would end the process without unwinding the ExitStack.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit(0))
@@ -44,6 +46,8 @@ def run_dev_server(
             prepare_database(database_url)
             os.environ.setdefault("DOCUMENT_DIRECTORY", str(DEFAULT_DOCUMENT_DIRECTORY))
         os.environ["DATABASE_URL"] = database_url
+        if catalog:
+            publish_development_catalog()
         os.environ.setdefault("JWT_SECRET", DEVELOPMENT_JWT_SECRET)
         # Runs first on exit, so that a repeated SIGTERM cannot interrupt the cleanup.
         stack.callback(signal.signal, signal.SIGTERM, signal.SIG_IGN)

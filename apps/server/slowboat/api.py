@@ -8,6 +8,7 @@ from starlette.types import Lifespan
 
 from slowboat.account.router import router as account_router
 from slowboat.auth.router import router as auth_router
+from slowboat.content.router import router as content_router
 from slowboat.documents.router import router as documents_router
 from slowboat.documents.service import MAX_UPLOAD_BODY_BYTES
 from slowboat.errors import ErrorResponse, register_error_handlers
@@ -48,6 +49,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     app.add_middleware(RequestLogMiddleware)
 
     app.include_router(health_router)
+    app.include_router(content_router)
     app.include_router(auth_router)
     app.include_router(account_router)
     app.include_router(sync_router)

@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.auth.service import delete_expired_codes
 from slowboat.clock import Clock
+from slowboat.content.publishing import publish_due_content
 from slowboat.database import SessionFactory
 from slowboat.documents.storage import delete_orphaned_files
 from slowboat.invites.service import delete_expired_invites
@@ -26,6 +27,7 @@ def list_jobs(settings: Settings) -> list[tuple[str, Job, int]]:
     """Return each job's name, function and interval in minutes."""
     delete_files = partial(delete_orphaned_files, directory=settings.document_directory)
     return [
+        ("publish content", publish_due_content, 5),
         ("delete expired codes", delete_expired_codes, 10),
         ("delete expired rate limit counters", delete_expired_counters, 10),
         ("delete expired invites", delete_expired_invites, 60),

@@ -4,6 +4,7 @@ from math import asin, cos, radians, sin, sqrt
 from typing import Protocol
 
 EARTH_RADIUS_KM = 6371.0088
+KM_PER_DEGREE = radians(EARTH_RADIUS_KM)
 
 
 class Point(Protocol):

@@ -8,6 +8,7 @@ from zoneinfo import ZoneInfo, ZoneInfoNotFoundError
 
 from pydantic import Discriminator, Field, Tag, field_validator, model_validator
 
+from slowboat.content.schemas.classic_routes import TransferMode
 from slowboat.content.schemas.common import (
     Address,
     ClockTime,
@@ -126,7 +127,7 @@ class PlaceItem(ContentModel):
 
 
 class TransferItem(ContentModel):
-    mode: Literal["motorbike", "flight", "taxi"]
+    mode: TransferMode
     from_destination_id: Slug
     to_destination_id: Slug
     title: Title
@@ -189,6 +190,11 @@ class Catalog:
     classic_routes: dict[str, ClassicRouteEntry] = field(default_factory=dict)
     # Ids of entries that failed their schema. A reference to one is not a second fault.
     rejected_ids: set[str] = field(default_factory=set)
+
+    def get_rates(self) -> RateTable:
+        if self.rates is None:
+            raise ValueError(f"directory={self.directory} has no valid rates.yaml")
+        return self.rates
 
     def get_photo_path(self, photo: PhotoReference) -> Path:
         return self.directory / "photos" / photo.file

@@ -35,7 +35,6 @@ class ContentModel(Schema):
 
     model_config = ConfigDict(
         json_schema_serialization_defaults_required=True,
-        use_attribute_docstrings=True,
         allow_inf_nan=False,
     )
 
@@ -68,6 +67,5 @@ class CostRange(ContentModel):
 
 
 class PhotoResponse(ContentModel):
-    url: str
-    """Path relative to the API's base URL."""
+    url: str = Field(description="Path relative to the API's base URL.")
     credit: str

@@ -37,6 +37,10 @@ class DestinationFields(DestinationLocation):
     is_main: bool = False
     source: Source
 
+    @property
+    def names(self) -> list[str]:
+        return [name for name in (self.name, self.local_name, *self.aliases) if name]
+
 
 class DestinationSummary(DestinationLocation):
     """The fields that a trip record copies from a destination."""

@@ -35,11 +35,12 @@ class FeedItemFields(ContentModel):
 class FeedItemResponse(FeedItemFields):
     kind: FeedItemKind
     summary: str
-    body: str
-    """Markdown with `place:ID` and `destination:ID` links; empty for a story."""
-    frames: list[StoryFrame]
-    """Empty for an article."""
+    body: str = Field(
+        description="Markdown with `place:ID` and `destination:ID` links; empty for a story."
+    )
+    frames: list[StoryFrame] = Field(description="Empty for an article.")
     reading_minutes: int
-    place_ids: list[str]
-    """Places that the body or the frames link to, in order of first mention."""
+    place_ids: list[str] = Field(
+        description="Places that the body or the frames link to, in order of first mention."
+    )
     photos: list[PhotoResponse]

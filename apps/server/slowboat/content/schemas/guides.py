@@ -48,8 +48,9 @@ class EntryRequirements(ContentModel):
     official_url: Url
     passport_validity_months: int | None = Field(default=None, ge=0)
     arrival_card: ArrivalCard | None = None
-    rules: list[EntryRule]
-    """A passport is in at most one rule. The rule for any other passport is unknown."""
+    rules: list[EntryRule] = Field(
+        description="A passport is in at most one rule. The rule for any other passport is unknown."
+    )
 
 
 class GuideSections(ContentModel):
@@ -68,10 +69,10 @@ class Holiday(ContentModel):
     date: datetime.date
     name: str
     is_major: bool
-    festival: str | None
-    """Name that all days of a major holiday share, such as Tet; null unless `isMajor`."""
-    note: str | None
-    """Effect on travel; null unless `isMajor`."""
+    festival: str | None = Field(
+        description="Shared by all days of a major holiday, such as Tet; null unless `isMajor`."
+    )
+    note: str | None = Field(description="Effect on travel; null unless `isMajor`.")
 
 
 class CountryFields(ContentModel):
@@ -96,8 +97,9 @@ class GuideContent(GuideFields):
     main_destination: DestinationSummary
     sections: GuideSections
     entry: EntryRequirements
-    holidays: list[Holiday]
-    """One element per day and holiday, ascending by date."""
+    holidays: list[Holiday] = Field(
+        description="One element per day and holiday, ascending by date."
+    )
 
 
 class GuideResponse(GuideContent):
@@ -108,7 +110,5 @@ class CountryResponse(CountryFields):
     code: CountryCode
     main_destination: DestinationSummary
     pack_version: int
-    pack_size_bytes: int
-    """Size of the pack's JSON."""
-    pack_download_bytes: int
-    """Size of the pack's JSON after gzip."""
+    pack_size_bytes: int = Field(description="Size of the pack's JSON.")
+    pack_download_bytes: int = Field(description="Size of the pack's JSON after gzip.")

@@ -39,12 +39,12 @@ class RouteFields(Sourced):
     mode: RouteMode
     operator: Text
     duration_min: int = Field(gt=0)
-    departures: list[ClockTime] = Field(default_factory=list)
-    """Local times at the origin, ascending; empty when unknown."""
-    fare_min: float = Field(ge=0)
-    """Major units of `currency`."""
-    fare_max: float = Field(ge=0)
-    """Major units of `currency`."""
+    departures: list[ClockTime] = Field(
+        default_factory=list,
+        description="Local times at the origin, ascending; empty when unknown.",
+    )
+    fare_min: float = Field(ge=0, description="Major units of `currency`.")
+    fare_max: float = Field(ge=0, description="Major units of `currency`.")
     currency: CurrencyCode
     border_crossing_id: Slug | None = None
     notes: Text | None = None
@@ -52,8 +52,9 @@ class RouteFields(Sourced):
 
 class RouteResponse(RouteFields):
     bookable: bool
-    booking_ref: str | None
-    """12Go slugs as `from/to`, such as `hanoi/sapa`; null unless `bookable`."""
+    booking_ref: str | None = Field(
+        description="12Go slugs as `from/to`, such as `hanoi/sapa`; null unless `bookable`."
+    )
 
 
 class BorderSide(ContentModel):

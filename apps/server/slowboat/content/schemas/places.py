@@ -1,3 +1,5 @@
+from pydantic import Field
+
 from slowboat.content.schemas.common import (
     Address,
     ContentModel,
@@ -29,12 +31,14 @@ class PlaceResponse(PlaceFields):
     summary: str | None
     cover: str | None
     photos: list[PhotoResponse]
-    is_curated: bool
-    """A curated place always has a kind, an address, a summary and a destination."""
+    is_curated: bool = Field(
+        description="A curated place always has a kind, an address, a summary and a destination."
+    )
     destination_id: str | None
     destination: DestinationSummary | None
 
 
 class PlaceResult(PlaceResponse):
-    distance_meters: int | None
-    """Distance from the centre of the search; null when the search has no centre."""
+    distance_meters: int | None = Field(
+        description="Distance from the centre of the search; null when the search has no centre."
+    )

@@ -3,7 +3,7 @@
 import datetime
 from typing import Annotated
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
 from slowboat.content.schemas.common import ContentModel, Text, Url
 
@@ -15,8 +15,9 @@ PositiveDecimalText = Annotated[
 class RateTable(ContentModel):
     date: datetime.date
     source: Text
-    per_usd: dict[str, PositiveDecimalText]
-    """Units that one US dollar buys, as decimal strings by ISO 4217 code."""
+    per_usd: dict[str, PositiveDecimalText] = Field(
+        description="Units that one US dollar buys, as decimal strings by ISO 4217 code."
+    )
 
 
 class Credit(ContentModel):

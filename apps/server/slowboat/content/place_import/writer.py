@@ -1,0 +1,79 @@
+"""Stores imported places."""
+
+import json
+from collections.abc import Callable
+
+from sqlalchemy import text
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from slowboat.content.geo import KM_PER_DEGREE, compute_distance_km
+from slowboat.content.models import Place
+from slowboat.content.publishing.lock import lock_content
+from slowboat.content.repository import find_destinations
+from slowboat.content.schemas.destinations import DestinationResponse
+from slowboat.content.schemas.places import PlaceFields
+from slowboat.content.search.place_columns import build_place_search_columns
+
+BATCH_SIZE = 2000
+DESTINATION_RADIUS_KM = 30
+
+# A batch is one JSON parameter, so the driver binds one value instead of one per cell.
+UPSERT_STATEMENT = text(f"""
+    INSERT INTO place SELECT * FROM jsonb_populate_recordset(NULL::place, CAST(:rows AS jsonb))
+    ON CONFLICT (source_id) DO UPDATE
+    SET {", ".join(f"{name} = excluded.{name}" for name in Place.model_fields)}
+    WHERE NOT place.is_curated AND place IS DISTINCT FROM excluded
+""")
+
+
+async def import_places(
+    session: AsyncSession, places: list[PlaceFields], report_progress: Callable[[int], None]
+) -> int:
+    """Upserts `places` by source id in one transaction and returns the count of rows written.
+
+    A curated place is never overwritten. `report_progress` receives the size of each batch.
+    """
+    await lock_content(session)
+    destinations = await find_destinations(session)
+    connection = await session.connection()
+    written_count = 0
+    for start in range(0, len(places), BATCH_SIZE):
+        rows = [_build_row(place, destinations) for place in places[start : start + BATCH_SIZE]]
+        result = await connection.execute(UPSERT_STATEMENT, {"rows": json.dumps(rows)})
+        written_count += result.rowcount
+        report_progress(len(rows))
+    # Without these, searches are slow until autovacuum next visits the table.
+    await connection.execute(text("SELECT gin_clean_pending_list('ix_place_search_text')"))
+    await connection.execute(text("ANALYZE place"))
+    await session.commit()
+    return written_count
+
+
+def _build_row(place: PlaceFields, destinations: list[DestinationResponse]) -> dict[str, object]:
+    destination = _find_nearest_destination(place, destinations)
+    return {
+        **place.model_dump(by_alias=False),
+        **build_place_search_columns(place, destination),
+        # A source id contains a colon, so it never equals a curated place's id.
+        "id": place.source_id,
+        "position": len(place.name),
+        "is_curated": False,
+        "photos": [],
+        "destination_id": destination.id if destination else None,
+        "country": destination.country if destination else None,
+    }
+
+
+def _find_nearest_destination(
+    place: PlaceFields, destinations: list[DestinationResponse]
+) -> DestinationResponse | None:
+    lat_span = DESTINATION_RADIUS_KM / KM_PER_DEGREE
+    south, north = place.lat - lat_span, place.lat + lat_span
+    nearest = min(
+        (destination for destination in destinations if south <= destination.lat <= north),
+        key=lambda destination: compute_distance_km(place, destination),
+        default=None,
+    )
+    if nearest and compute_distance_km(place, nearest) <= DESTINATION_RADIUS_KM:
+        return nearest
+    return None

@@ -1,0 +1,70 @@
+"""Writes a validated catalog to the database."""
+
+from datetime import UTC, datetime
+
+from sqlmodel import col, delete, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from slowboat.content.catalog import Catalog
+from slowboat.content.models import (
+    ClassicRoute,
+    Country,
+    CountryPack,
+    Dataset,
+    Destination,
+    FeedItem,
+    Photo,
+    Place,
+)
+from slowboat.content.publishing.lock import lock_content
+from slowboat.content.publishing.packs import rebuild_pack
+from slowboat.content.publishing.resolver import CatalogResolver
+from slowboat.content.publishing.rows import build_rows
+
+
+async def publish_catalog(session: AsyncSession, catalog: Catalog, *, now: datetime) -> list[str]:
+    """Replaces the curated content in one transaction. Returns the countries that changed."""
+    rows = build_rows(CatalogResolver(catalog, now))
+    await lock_content(session)
+    await _delete_replaced_rows(session, catalog)
+    session.add_all(rows)
+    await _mark_due_feed_items(session, now)
+    changed_codes = [
+        code for code in catalog.countries if await rebuild_pack(session, code, now=now)
+    ]
+    await session.commit()
+    return changed_codes
+
+
+async def publish_due_content(session: AsyncSession, *, now: datetime) -> None:
+    """Adds the feed items whose date has come to the feed and to their countries' packs."""
+    await lock_content(session)
+    for country_code in await _mark_due_feed_items(session, now):
+        await rebuild_pack(session, country_code, now=now)
+    await session.commit()
+
+
+async def _delete_replaced_rows(session: AsyncSession, catalog: Catalog) -> None:
+    for model in (Country, Destination, FeedItem, ClassicRoute, Dataset, Photo):
+        await session.exec(delete(model))
+    await session.exec(
+        delete(CountryPack).where(col(CountryPack.id).not_in(list(catalog.countries)))
+    )
+    # An imported place stays unless the catalog now has a curated entry for the same source.
+    source_ids = [place.source_id for place in catalog.places.values()]
+    await session.exec(
+        delete(Place).where(col(Place.is_curated) | col(Place.source_id).in_(source_ids))
+    )
+
+
+async def _mark_due_feed_items(session: AsyncSession, now: datetime) -> set[str]:
+    """Returns the countries of the items that became published."""
+    result = await session.exec(
+        update(FeedItem)
+        .where(
+            ~col(FeedItem.is_published), col(FeedItem.published_at) <= now.astimezone(UTC).date()
+        )
+        .values(is_published=True)
+        .returning(col(FeedItem.country))
+    )
+    return set(result.scalars())

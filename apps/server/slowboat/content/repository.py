@@ -1,0 +1,80 @@
+"""Reads of published content that requests, packs and imports share."""
+
+from collections.abc import Iterable, Sequence
+from typing import TypeVar
+
+from pydantic import BaseModel
+from sqlalchemy import ColumnElement
+from sqlmodel import SQLModel, col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from slowboat.content.models import Dataset, DatasetId, Destination, FeedItem, Place, SearchableRow
+from slowboat.content.schemas.destinations import DestinationResponse, DestinationSummary
+from slowboat.content.schemas.feed import FeedItemResponse
+from slowboat.content.schemas.places import PlaceResponse
+from slowboat.errors import NotFoundError
+
+RowT = TypeVar("RowT", bound=SQLModel)
+SearchableRowT = TypeVar("SearchableRowT", bound=SearchableRow)
+SchemaT = TypeVar("SchemaT", bound=BaseModel)
+
+IS_PUBLISHED = col(FeedItem.is_published).is_(True)
+
+
+async def get_row(session: AsyncSession, model: type[RowT], row_id: str) -> RowT:
+    row = await session.get(model, row_id)
+    if row is None:
+        raise NotFoundError(f"{model.__name__} with id={row_id!r} does not exist")
+    return row
+
+
+async def get_dataset(
+    session: AsyncSession, dataset_id: DatasetId, schema: type[SchemaT]
+) -> SchemaT:
+    return schema.model_validate((await get_row(session, Dataset, dataset_id)).data)
+
+
+async def find_rows(
+    session: AsyncSession, model: type[SearchableRowT], *conditions: ColumnElement[bool]
+) -> list[SearchableRowT]:
+    return list(await session.exec(select(model).where(*conditions).order_by(col(model.position))))
+
+
+async def find_destinations(
+    session: AsyncSession, *conditions: ColumnElement[bool]
+) -> list[DestinationResponse]:
+    rows = await find_rows(session, Destination, *conditions)
+    return [DestinationResponse.model_validate(row.data) for row in rows]
+
+
+async def find_feed_items(
+    session: AsyncSession, *conditions: ColumnElement[bool]
+) -> list[FeedItemResponse]:
+    rows = await find_rows(session, FeedItem, IS_PUBLISHED, *conditions)
+    return [FeedItemResponse.model_validate(row.data) for row in rows]
+
+
+async def find_curated_places(
+    session: AsyncSession, *conditions: ColumnElement[bool]
+) -> list[PlaceResponse]:
+    statement = (
+        select(Place).where(col(Place.is_curated), *conditions).order_by(col(Place.position))
+    )
+    return await build_place_responses(session, list(await session.exec(statement)))
+
+
+async def build_place_responses(
+    session: AsyncSession, places: Sequence[Place]
+) -> list[PlaceResponse]:
+    summaries = await _find_summaries(session, {place.destination_id for place in places})
+    return [
+        PlaceResponse(**place.model_dump(), destination=summaries.get(place.destination_id))
+        for place in places
+    ]
+
+
+async def _find_summaries(
+    session: AsyncSession, destination_ids: Iterable[str | None]
+) -> dict[str | None, DestinationSummary]:
+    rows = await find_rows(session, Destination, col(Destination.id).in_(destination_ids))
+    return {row.id: DestinationSummary.model_validate(row.data) for row in rows}

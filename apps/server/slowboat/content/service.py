@@ -1,0 +1,151 @@
+"""Answers the public content requests."""
+
+from sqlalchemy import ColumnElement, func
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from slowboat.content import repository
+from slowboat.content.models import (
+    ClassicRoute,
+    Country,
+    CountryPack,
+    Destination,
+    FeedItem,
+    Place,
+    ResponseRow,
+)
+from slowboat.content.repository import IS_PUBLISHED, SchemaT
+from slowboat.content.schemas.classic_routes import ClassicRouteResponse
+from slowboat.content.schemas.common import Page
+from slowboat.content.schemas.destinations import DestinationResponse
+from slowboat.content.schemas.details import DestinationDetail, FeedItemDetail, PlaceDetail
+from slowboat.content.schemas.feed import FeedItemResponse
+from slowboat.content.schemas.guides import CountryResponse, GuideContent, GuideResponse
+from slowboat.content.schemas.queries import CountryQuery, FeedQuery, ListQuery, PlaceQuery
+from slowboat.content.search.matching import iterate_text_matches
+from slowboat.content.search.places import search_places
+from slowboat.errors import NotFoundError
+
+NEARBY_RADIUS_METERS = 1000
+NEARBY_SEARCH_LIMIT = 60
+
+
+async def list_countries(session: AsyncSession, query: ListQuery) -> Page[CountryResponse]:
+    guides = await _search_rows(session, Country, GuideContent, query)
+    pack_columns = select(
+        CountryPack.id,
+        CountryPack.version,
+        func.length(CountryPack.body),
+        CountryPack.download_bytes,
+    )
+    packs = {code: values for code, *values in await session.exec(pack_columns)}
+    countries = []
+    for guide in guides.items:
+        version, size_bytes, download_bytes = packs[guide.country]
+        countries.append(
+            CountryResponse(
+                **dict(guide),
+                code=guide.country,
+                pack_version=version,
+                pack_size_bytes=size_bytes,
+                pack_download_bytes=download_bytes,
+            )
+        )
+    return Page(items=countries, next_cursor=guides.next_cursor)
+
+
+async def get_guide(session: AsyncSession, country_code: str) -> GuideResponse:
+    country = await repository.get_row(session, Country, country_code)
+    version = await session.exec(select(CountryPack.version).where(CountryPack.id == country_code))
+    return GuideResponse(**country.data, version=version.one())
+
+
+async def list_destinations(
+    session: AsyncSession, query: CountryQuery
+) -> Page[DestinationResponse]:
+    filters = [col(Destination.country) == query.country] if query.country else []
+    return await _search_rows(session, Destination, DestinationResponse, query, *filters)
+
+
+async def get_destination(session: AsyncSession, destination_id: str) -> DestinationDetail:
+    destination = await repository.get_row(session, Destination, destination_id)
+    return DestinationDetail(
+        destination=DestinationResponse.model_validate(destination.data),
+        places=await repository.find_curated_places(
+            session, col(Place.destination_id) == destination_id
+        ),
+        feed_items=await repository.find_feed_items(
+            session, col(FeedItem.destination_ids).contains([destination_id])
+        ),
+    )
+
+
+async def get_place(session: AsyncSession, place_id: str) -> PlaceDetail:
+    row = await repository.get_row(session, Place, place_id)
+    [place] = await repository.build_place_responses(session, [row])
+    query = PlaceQuery(
+        lat=place.lat, lon=place.lon, radius_meters=NEARBY_RADIUS_METERS, limit=NEARBY_SEARCH_LIMIT
+    )
+    results = await search_places(session, query)
+    nearby = [result for result in results.items if result.id != place_id]
+    return PlaceDetail(
+        place=place, nearby=sorted(nearby, key=lambda result: result.distance_meters or 0)
+    )
+
+
+async def list_feed_items(session: AsyncSession, query: FeedQuery) -> Page[FeedItemResponse]:
+    pairs = [
+        (FeedItem.country, query.country),
+        (FeedItem.category, query.category),
+        (FeedItem.kind, query.kind),
+    ]
+    filters = [col(column) == value for column, value in pairs if value is not None]
+    if query.destination_id:
+        filters.append(col(FeedItem.destination_ids).contains([query.destination_id]))
+    return await _search_rows(session, FeedItem, FeedItemResponse, query, IS_PUBLISHED, *filters)
+
+
+async def get_feed_item(session: AsyncSession, item_id: str) -> FeedItemDetail:
+    items = await repository.find_feed_items(session, col(FeedItem.id) == item_id)
+    if not items:
+        raise NotFoundError(f"FeedItem with id={item_id!r} does not exist")
+    [item] = items
+    places = await repository.find_curated_places(session, col(Place.id).in_(item.place_ids))
+    return FeedItemDetail(
+        item=item,
+        places=sorted(places, key=lambda place: item.place_ids.index(place.id)),
+        destinations=await repository.find_destinations(
+            session, col(Destination.id).in_(item.destination_ids)
+        ),
+    )
+
+
+async def list_classic_routes(
+    session: AsyncSession, query: CountryQuery
+) -> Page[ClassicRouteResponse]:
+    filters = [col(ClassicRoute.countries).contains([query.country])] if query.country else []
+    return await _search_rows(session, ClassicRoute, ClassicRouteResponse, query, *filters)
+
+
+async def get_classic_route(session: AsyncSession, route_id: str) -> ClassicRouteResponse:
+    row = await repository.get_row(session, ClassicRoute, route_id)
+    return ClassicRouteResponse.model_validate(row.data)
+
+
+async def _search_rows(
+    session: AsyncSession,
+    model: type[ResponseRow],
+    schema: type[SchemaT],
+    query: ListQuery,
+    *filters: ColumnElement[bool],
+) -> Page[SchemaT]:
+    for match in iterate_text_matches(model, query.query):
+        statement = (
+            select(model)
+            .where(match.condition, *filters)
+            .order_by(*match.order, col(model.position))
+        )
+        rows = list(await session.exec(statement.offset(query.offset).limit(query.fetch_count)))
+        if rows:
+            break
+    return query.build_page([schema.model_validate(row.data) for row in rows])
