@@ -1,0 +1,7 @@
+module.exports = function createBabelConfig(api) {
+  api.cache(true);
+  return {
+    presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"],
+    plugins: [["inline-import", { extensions: [".sql"] }]],
+  };
+};

@@ -1,0 +1,63 @@
+import { memoizePerServices, type ExecuteSql, type Services, type Unsubscribe } from "@/services";
+
+import { createConnection, runTransaction, type Connection } from "./connection";
+import { applyMigrations } from "./migrate";
+
+const WRITTEN_TABLE_PATTERN = /^(?:insert into|update|delete from) "(\w+)"/;
+
+export interface WriteContext {
+  db: Connection;
+  /** The time of the transaction, in milliseconds. */
+  now: number;
+  createId(): string;
+}
+
+/** Tasks run one at a time, so awaiting `read` or `write` inside another task deadlocks. */
+export interface Database {
+  read<Result>(task: (db: Connection) => Promise<Result>): Promise<Result>;
+  /** Runs `task` in one transaction. */
+  write<Result>(task: (context: WriteContext) => Promise<Result>): Promise<Result>;
+  /** Calls `listener` after each commit, with the SQL names of the tables that it wrote. */
+  subscribe(listener: (tableNames: ReadonlySet<string>) => void): Unsubscribe;
+}
+
+function createDatabase({ executeSql, getCurrentTime, createId }: Services): Database {
+  const listeners = new Set<(tableNames: ReadonlySet<string>) => void>();
+  let writtenTableNames = new Set<string>();
+  let isMigrated = false;
+  let queue: Promise<unknown> = Promise.resolve();
+
+  const executeAndTrackWrites: ExecuteSql = (sql, params) => {
+    const tableName = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
+    if (tableName) writtenTableNames.add(tableName);
+    return executeSql(sql, params);
+  };
+  const db = createConnection(executeAndTrackWrites);
+
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = queue.then(async () => {
+      if (!isMigrated) await applyMigrations(executeSql);
+      isMigrated = true;
+      return task();
+    });
+    queue = result.catch(() => {});
+    return result;
+  }
+
+  return {
+    read: (task) => enqueueTask(() => task(db)),
+    write: (task) =>
+      enqueueTask(async () => {
+        writtenTableNames = new Set();
+        const result = await runTransaction(executeSql, () => task({ db, now: getCurrentTime().getTime(), createId }));
+        if (writtenTableNames.size > 0) listeners.forEach((listener) => listener(writtenTableNames));
+        return result;
+      }),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
+export const getDatabase = memoizePerServices(createDatabase);

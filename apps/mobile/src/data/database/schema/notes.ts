@@ -1,0 +1,18 @@
+import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+import { createRecordIndexes } from "./record-indexes";
+import { recordColumns } from "./trips";
+
+export const notes = sqliteTable(
+  "notes",
+  {
+    ...recordColumns,
+    text: text().notNull(),
+    editedBy: text().notNull(),
+    /** The `updatedAt` of the synced version that the edit started from; the server detects concurrent edits by it. */
+    baseUpdatedAt: integer(),
+    isConflictCopy: integer({ mode: "boolean" }).notNull().default(false),
+    createdAt: integer().notNull(),
+  },
+  (table) => createRecordIndexes("notes", table),
+);

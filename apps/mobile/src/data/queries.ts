@@ -1,0 +1,47 @@
+import { QueryClient, useQuery, type QueryKey, type UseQueryResult } from "@tanstack/react-query";
+import { getTableName, type Table } from "drizzle-orm";
+
+import { memoizePerServices, useServices } from "@/services";
+
+import { getDatabase, type Connection } from "./database";
+
+declare module "@tanstack/react-query" {
+  interface Register {
+    queryMeta: { tableNames?: string[] };
+  }
+}
+
+/** A commit invalidates every query whose `meta.tableNames` names a table that it wrote. */
+export const getQueryClient = memoizePerServices((services) => {
+  // The default network mode pauses queries and mutations while offline.
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { networkMode: "always", retry: false }, mutations: { networkMode: "always" } },
+  });
+  getDatabase(services).subscribe((writtenTableNames) => {
+    const predicate = ({ meta }: { meta?: { tableNames?: string[] } }): boolean =>
+      meta?.tableNames?.some((name) => writtenTableNames.has(name)) ?? false;
+    // An unobserved result is dropped, so that a form never takes its initial values from stale rows.
+    queryClient.removeQueries({ predicate: (query) => predicate(query) && query.getObserversCount() === 0 && query.state.fetchStatus === "idle" });
+    void queryClient.invalidateQueries({ predicate });
+  });
+  return queryClient;
+});
+
+interface LocalQueryOptions<Data> {
+  queryKey: QueryKey;
+  /** The tables that `read` selects from. */
+  tables: Table[];
+  read(db: Connection): Promise<Data>;
+  enabled?: boolean;
+}
+
+export function useLocalQuery<Data>({ queryKey, tables, read, enabled }: LocalQueryOptions<Data>): UseQueryResult<Data> {
+  const database = getDatabase(useServices());
+  return useQuery({
+    queryKey,
+    queryFn: () => database.read(read),
+    meta: { tableNames: tables.map(getTableName) },
+    staleTime: Infinity,
+    enabled,
+  });
+}

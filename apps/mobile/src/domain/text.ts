@@ -1,0 +1,24 @@
+/** File systems allow 255 bytes, and a code point takes at most 4. */
+const MAX_FILE_STEM_LENGTH = 60;
+
+/** Folds case, Latin diacritics, spacing and punctuation, as the server's search does. Thai and Lao marks stay. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/đ/g, "d")
+    .replace(/[^\p{L}\p{M}\p{N}]/gu, "");
+}
+
+export function matchesSearchQuery(text: string, query: string): boolean {
+  return normalizeSearchText(text).includes(normalizeSearchText(query));
+}
+
+/** Replaces path separators and reserved characters, and shortens the name before its extension. */
+export function sanitizeFileName(fileName: string): string {
+  const safeName = fileName.replace(/[\\/:*?"<>|%#\p{Cc}]/gu, "-").replace(/^\./, "-");
+  const extension = /\.\w{1,5}$/.exec(safeName)?.[0] ?? "";
+  const stem = safeName.slice(0, safeName.length - extension.length);
+  return [...stem].slice(0, MAX_FILE_STEM_LENGTH).join("") + extension;
+}

@@ -1,0 +1,17 @@
+import type { DateRange } from "./dates";
+
+export const MAX_TRIP_NAME_LENGTH = 60;
+export const MAX_TRIP_DAYS = 120;
+export const MAX_ACTIVE_MEMBERS = 12;
+export const MAX_MEMBER_NAME_LENGTH = 40;
+
+/** The countries that the app can name before it has ever reached the server. */
+export const REGION_COUNTRIES = ["VN", "TH", "LA", "KH", "MY", "SG", "ID", "PH", "MM", "BN", "TL"] as const;
+export type RegionCountry = (typeof REGION_COUNTRIES)[number];
+
+export type TripPhase = "current" | "upcoming" | "past";
+
+export function getTripPhase(trip: DateRange, today: string): TripPhase {
+  if (today < trip.startDate) return "upcoming";
+  return today > trip.endDate ? "past" : "current";
+}
