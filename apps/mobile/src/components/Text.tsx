@@ -1,0 +1,35 @@
+import { FONT_FAMILIES, TYPOGRAPHY, type ColorName, type FontWeight, type TypographyRole } from "@slowboat/tokens";
+import type { ReactNode } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
+
+import { useTheme } from "@/theme";
+
+export interface TextProps extends NativeTextProps {
+  variant?: TypographyRole;
+  color?: ColorName;
+  weight?: FontWeight;
+  /** Uses figures of equal width, for amounts and times. */
+  tabular?: boolean;
+}
+
+export function getTextStyle(variant: TypographyRole, weight?: FontWeight): TextStyle {
+  const role = TYPOGRAPHY[variant];
+  return {
+    fontFamily: FONT_FAMILIES[weight ?? role.fontWeight],
+    fontSize: role.fontSize,
+    lineHeight: role.lineHeight,
+    letterSpacing: "letterSpacing" in role ? role.letterSpacing : 0,
+    textTransform: variant === "label" ? "uppercase" : "none",
+  };
+}
+
+export function Text({ variant = "body", color = "text", weight, tabular, style, ...props }: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={TYPOGRAPHY[variant].maxFontSizeMultiplier}
+      style={[getTextStyle(variant, weight), { color: colors[color] }, tabular && { fontVariant: ["tabular-nums"] }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useEffectEvent, useRef } from "react";
+import type { FieldValues, UseFormReturn } from "react-hook-form";
+
+import { playHaptic } from "@/theme";
+
+import { navigateBack } from "../screens/Screen";
+import { useDiscardGuard } from "./useDiscardGuard";
+
+export interface FormSubmission {
+  submit(): void;
+  isSaving: boolean;
+}
+
+interface FormSubmissionOptions<Input extends FieldValues, Output, Result> {
+  form: UseFormReturn<Input, unknown, Output>;
+  /** Resolves to null to stay on the form, such as after a cancelled question. */
+  save(values: Output): Promise<Result | null>;
+  /** Defaults to going back. */
+  onSaved?(result: Result): void;
+}
+
+/** Validates and saves a form exactly once, and asks before unsaved changes are discarded. */
+export function useFormSubmission<Input extends FieldValues, Output, Result>({ form, save, onSaved = navigateBack }: FormSubmissionOptions<Input, Output, Result>): FormSubmission {
+  const mutation = useMutation({ mutationFn: (values: Output) => save(values) });
+  const isSaved = mutation.isSuccess && mutation.data !== null;
+  // A second tap can arrive before the render that disables the button.
+  const isLocked = useRef(false);
+
+  useDiscardGuard(form.formState.isDirty && !isSaved);
+
+  // Navigation waits for the render that lifts the discard guard.
+  const completeSubmission = useEffectEvent(() => {
+    playHaptic("success");
+    onSaved(mutation.data as Result);
+  });
+  useEffect(() => {
+    if (isSaved) completeSubmission();
+  }, [isSaved]);
+
+  function saveOnce(values: Output): void {
+    if (isLocked.current) return;
+    isLocked.current = true;
+    mutation.mutate(values, {
+      onSettled(result, error) {
+        isLocked.current = !error && result !== null;
+      },
+    });
+  }
+
+  return {
+    submit: () => void form.handleSubmit(saveOnce, () => playHaptic("warning"))(),
+    isSaving: mutation.isPending || isSaved,
+  };
+}

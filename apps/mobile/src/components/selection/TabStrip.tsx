@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { useEffect, useRef } from "react";
+import { Pressable, ScrollView, View } from "react-native";
+
+import { playHaptic } from "@/theme";
+
+import { Text } from "../Text";
+import type { SelectionProps } from "./SegmentedControl";
+
+/** Keeps the previous tab partly visible beside the selected one. */
+const LEADING_OFFSET = 130;
+
+export function TabStrip<Value extends string>({ testID, options, value, onChange }: SelectionProps<Value>): ReactNode {
+  const scrollView = useRef<ScrollView>(null);
+  const tabOffsets = useRef(new Map<Value, number>());
+
+  function scrollToTab(tab: Value, animated: boolean): void {
+    scrollView.current?.scrollTo({ x: Math.max(0, (tabOffsets.current.get(tab) ?? 0) - LEADING_OFFSET), animated });
+  }
+  useEffect(() => scrollToTab(value, true), [value]);
+
+  return (
+    <View className="border-b border-border bg-surface">
+      <ScrollView ref={scrollView} role="tablist" horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="px-[5px]">
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Pressable
+              key={option.value}
+              testID={`${testID}-${option.value}`}
+              role="tab"
+              aria-selected={isSelected}
+              onLayout={({ nativeEvent }) => {
+                tabOffsets.current.set(option.value, nativeEvent.layout.x);
+                if (isSelected) scrollToTab(value, false);
+              }}
+              onPress={() => {
+                playHaptic("selection");
+                onChange(option.value);
+              }}
+              className="min-h-touch min-w-touch justify-end px-[11px] active:opacity-60"
+            >
+              <Text variant="subheading" weight={isSelected ? 700 : 600} color={isSelected ? "primary" : "textSecondary"} className="py-2.5">{option.label}</Text>
+              <View className={`h-[3px] ${isSelected ? "bg-primary" : "bg-surface"}`} />
+            </Pressable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}

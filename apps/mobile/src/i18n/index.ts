@@ -1,0 +1,21 @@
+import i18next from "i18next";
+import { initReactI18next } from "react-i18next";
+
+import * as en from "./en";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+// eslint-disable-next-line import/no-named-as-default-member -- the named export would be mistaken for React's use().
+void i18next.use(initReactI18next).init({
+  lng: "en",
+  resources: { en: { translation: { ...en } } },
+  initAsync: false,
+  // React Native renders strings as text, never as markup.
+  interpolation: { escapeValue: false },
+});
+
+export * from "./format";

@@ -1,0 +1,4 @@
+export * from "./artwork";
+export * from "./haptics";
+export * from "./ThemeProvider";
+export * from "./visuals";
