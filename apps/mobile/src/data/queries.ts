@@ -27,21 +27,21 @@ export const getQueryClient = memoizePerServices((services) => {
   return queryClient;
 });
 
-interface LocalQueryOptions<Data> {
+interface LocalQueryOptions<Data, Selection> {
   queryKey: QueryKey;
   /** The tables that `read` selects from. */
   tables: Table[];
   read(db: Connection): Promise<Data>;
+  select?(data: Data): Selection;
   enabled?: boolean;
 }
 
-export function useLocalQuery<Data>({ queryKey, tables, read, enabled }: LocalQueryOptions<Data>): UseQueryResult<Data> {
+export function useLocalQuery<Data, Selection = Data>({ tables, read, ...options }: LocalQueryOptions<Data, Selection>): UseQueryResult<Selection> {
   const database = getDatabase(useServices());
   return useQuery({
-    queryKey,
+    ...options,
     queryFn: () => database.read(read),
     meta: { tableNames: tables.map(getTableName) },
     staleTime: Infinity,
-    enabled,
   });
 }

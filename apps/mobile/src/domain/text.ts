@@ -20,5 +20,10 @@ export function sanitizeFileName(fileName: string): string {
   const safeName = fileName.replace(/[\\/:*?"<>|%#\p{Cc}]/gu, "-").replace(/^\./, "-");
   const extension = /\.\w{1,5}$/.exec(safeName)?.[0] ?? "";
   const stem = safeName.slice(0, safeName.length - extension.length);
-  return [...stem].slice(0, MAX_FILE_STEM_LENGTH).join("") + extension;
+  return truncateText(stem, MAX_FILE_STEM_LENGTH) + extension;
+}
+
+/** Counts code points, so that no surrogate pair is split. */
+export function truncateText(text: string, maxLength: number): string {
+  return [...text].slice(0, maxLength).join("");
 }

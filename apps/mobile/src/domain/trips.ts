@@ -1,4 +1,5 @@
 import type { DateRange } from "./dates";
+import { compareStrings } from "./ordering";
 
 export const MAX_TRIP_NAME_LENGTH = 60;
 export const MAX_TRIP_DAYS = 120;
@@ -14,4 +15,15 @@ export type TripPhase = "current" | "upcoming" | "past";
 export function getTripPhase(trip: DateRange, today: string): TripPhase {
   if (today < trip.startDate) return "upcoming";
   return today > trip.endDate ? "past" : "current";
+}
+
+/** Orders current trips first, then upcoming ones from the soonest, then past ones from the latest. */
+export function sortTripsByPhase<Entry extends { trip: DateRange }>(entries: readonly Entry[], today: string): Entry[] {
+  const sortedEntries = [...entries].sort((first, second) => compareStrings(first.trip.startDate, second.trip.startDate));
+  const filterByPhase = (phase: TripPhase): Entry[] => sortedEntries.filter(({ trip }) => getTripPhase(trip, today) === phase);
+  return [...filterByPhase("current").reverse(), ...filterByPhase("upcoming"), ...filterByPhase("past").reverse()];
+}
+
+export function findFeaturedTrip<Entry extends { trip: DateRange }>(entries: readonly Entry[], today: string): Entry | null {
+  return sortTripsByPhase(entries, today).find(({ trip }) => getTripPhase(trip, today) !== "past") ?? null;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { FadeOut } from "react-native-reanimated";
 import { MOTION_DURATION_MS } from "@slowboat/tokens";
@@ -14,7 +14,11 @@ import { ToastHost } from "./ToastHost";
  * present a picker, a share sheet or another modal while one is being dismissed.
  */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
-  const overlays = useStore(getOverlayStore(useServices()), (state) => state.overlays);
+  const store = getOverlayStore(useServices());
+  const overlays = useStore(store, (state) => state.overlays);
+  // A sheet that throws unmounts this host, and must not open again when the error boundary retries.
+  useEffect(() => () => store.setState({ overlays: [] }), [store]);
+
   return (
     <>
       <View aria-hidden={overlays.length > 0} collapsable={false} className="flex-1">{children}</View>

@@ -1,7 +1,10 @@
+import { getTableName } from "drizzle-orm";
+
 import { memoizePerServices, type ExecuteSql, type Services, type Unsubscribe } from "@/services";
 
 import { createConnection, runTransaction, type Connection } from "./connection";
 import { applyMigrations } from "./migrate";
+import * as schema from "./schema";
 
 const WRITTEN_TABLE_PATTERN = /^(?:insert into|update|delete from) "(\w+)"/;
 
@@ -21,6 +24,12 @@ export interface Database {
   subscribe(listener: (tableNames: ReadonlySet<string>) => void): Unsubscribe;
 }
 
+function listWrittenTables(sql: string): string[] {
+  // Deleting a trip cascades to the other tables.
+  if (sql.startsWith('delete from "trips"')) return Object.values(schema).map(getTableName);
+  return WRITTEN_TABLE_PATTERN.exec(sql)?.slice(1) ?? [];
+}
+
 function createDatabase({ executeSql, getCurrentTime, createId }: Services): Database {
   const listeners = new Set<(tableNames: ReadonlySet<string>) => void>();
   let writtenTableNames = new Set<string>();
@@ -28,8 +37,7 @@ function createDatabase({ executeSql, getCurrentTime, createId }: Services): Dat
   let queue: Promise<unknown> = Promise.resolve();
 
   const executeAndTrackWrites: ExecuteSql = (sql, params) => {
-    const tableName = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
-    if (tableName) writtenTableNames.add(tableName);
+    for (const tableName of listWrittenTables(sql)) writtenTableNames.add(tableName);
     return executeSql(sql, params);
   };
   const db = createConnection(executeAndTrackWrites);

@@ -6,9 +6,13 @@ import { createKeysAfter } from "@/domain/ordering";
 
 import { days, insertRecords, items, matchLiveRecords, updateRecord, type Connection, type RecordKey, type WriteContext } from "../database";
 
+export function listDays(db: Connection, tripId: string): Promise<ItineraryDay[]> {
+  return db.select().from(days).where(matchLiveRecords(days, tripId)).orderBy(days.id);
+}
+
 export async function getItinerary(db: Connection, tripId: string): Promise<Itinerary> {
   return {
-    days: await db.select().from(days).where(matchLiveRecords(days, tripId)).orderBy(days.id),
+    days: await listDays(db, tripId),
     items: await db.select().from(items).where(matchLiveRecords(items, tripId)).orderBy(items.dayId, items.orderKey, items.id),
   };
 }

@@ -1,6 +1,6 @@
-import { and, eq, isNull, or, type SQL } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
-import { createChangeFields, trips, type Connection, type WriteContext } from "../database";
+import { createChangeFields, expenses, matchLiveRecords, settlements, trips, type Connection, type WriteContext } from "../database";
 import { insertMember, listMembers, type Member } from "./members";
 
 export type Trip = typeof trips.$inferSelect;
@@ -13,18 +13,18 @@ export interface TripWithMembers {
 }
 
 /** A synced trip is hidden from every account but its own. */
-export function matchVisibleTrips(accountId: string | null): SQL | undefined {
-  return or(isNull(trips.accountId), accountId === null ? undefined : eq(trips.accountId, accountId));
+export function isTripVisible(trip: Pick<Trip, "accountId">, accountId: string | null): boolean {
+  return trip.accountId === null || trip.accountId === accountId;
 }
 
-export async function listTrips(db: Connection, accountId: string | null): Promise<TripWithMembers[]> {
-  const rows = await db.select().from(trips).where(matchVisibleTrips(accountId)).orderBy(trips.startDate, trips.name);
+/** Includes the trips of other accounts. */
+export async function listAllTrips(db: Connection): Promise<TripWithMembers[]> {
+  const rows = await db.select().from(trips).orderBy(trips.startDate, trips.name);
   return Promise.all(rows.map(async (trip) => ({ trip, members: await listMembers(db, trip.id) })));
 }
 
-export async function findTrip(db: Connection, tripId: string, accountId: string | null): Promise<TripWithMembers | null> {
-  const [trip] = await db.select().from(trips).where(and(eq(trips.id, tripId), matchVisibleTrips(accountId)));
-  return trip ? { trip, members: await listMembers(db, tripId) } : null;
+export async function listTrips(db: Connection, accountId: string | null): Promise<TripWithMembers[]> {
+  return (await listAllTrips(db)).filter(({ trip }) => isTripVisible(trip, accountId));
 }
 
 /** Creates the trip with its owner as the only member, and returns the stored row. */
@@ -39,4 +39,15 @@ export async function createTrip(context: WriteContext, { ownerName, ...fields }
 
 export async function updateTrip({ db, now }: WriteContext, tripId: string, fields: Partial<TripFields>): Promise<void> {
   await db.update(trips).set({ ...fields, ...createChangeFields(trips, now) }).where(eq(trips.id, tripId));
+}
+
+/** Removes the trip and, by cascade, its records from this device. */
+export async function deleteLocalTrip({ db }: WriteContext, tripId: string): Promise<void> {
+  await db.delete(trips).where(eq(trips.id, tripId));
+}
+
+/** Expenses and settlements are stored against the base currency, which therefore cannot change once one exists. */
+export async function hasLedgerEntries(db: Connection, tripId: string): Promise<boolean> {
+  const expenseCount = await db.$count(expenses, matchLiveRecords(expenses, tripId));
+  return expenseCount + (await db.$count(settlements, matchLiveRecords(settlements, tripId))) > 0;
 }

@@ -1,0 +1,5 @@
+import type { DocumentServices } from "@/services";
+
+export function createBrowserDocumentServices(): DocumentServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MapServices } from "@/services";
+
+export function createBrowserMapServices(): MapServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReminderServices } from "@/services";
+
+export function createBrowserReminderServices(): ReminderServices {
+  return {};
+}

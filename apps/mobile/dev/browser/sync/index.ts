@@ -1,0 +1,5 @@
+import type { SyncServices } from "@/services";
+
+export function createBrowserSyncServices(): SyncServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FakeRoute } from "../router";
+
+export function createAccountRoutes(): FakeRoute[] {
+  return [];
+}

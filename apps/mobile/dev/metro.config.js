@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+const config = getDefaultConfig(__dirname);
+// expo-sqlite loads SQLite as WebAssembly in a browser.
+config.resolver.assetExts.push("wasm");
+
+module.exports = withNativeWind(config, { input: "./global.css", inlineRem: 16 });

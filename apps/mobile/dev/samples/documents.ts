@@ -1,0 +1,3 @@
+import type { SampleContext } from "./sample";
+
+export async function addSampleDocuments(_context: SampleContext): Promise<void> {}

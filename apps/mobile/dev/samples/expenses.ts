@@ -1,0 +1,3 @@
+import type { SampleContext } from "./sample";
+
+export async function addSampleExpenses(_context: SampleContext): Promise<void> {}

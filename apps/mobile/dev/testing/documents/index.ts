@@ -1,0 +1,5 @@
+import type { DocumentServices } from "@/services";
+
+export function createTestDocumentServices(): DocumentServices {
+  return {};
+}

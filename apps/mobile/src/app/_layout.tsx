@@ -1,0 +1,1 @@
+export { AppShell as default, CrashScreen as ErrorBoundary } from "@/features/shell";

@@ -1,0 +1,1 @@
+export { TripSections as default } from "@/features/trip-detail";

@@ -1,0 +1,1 @@
+export { ItineraryScreen } from "./ItineraryScreen";

@@ -1,0 +1,18 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { RowGroup, ScrollBody, SectionHeader, TabScreen } from "@/components";
+
+import { AppearanceRow, CurrencyRow } from "./PreferenceRows";
+
+export function ProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TabScreen testID="profile-screen" title={t("profile.title")}>
+      <ScrollBody>
+        <SectionHeader title={t("profile.preferences")} variant="label" />
+        <RowGroup><CurrencyRow /><AppearanceRow /></RowGroup>
+      </ScrollBody>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+
+import { Icon, Text } from "@/components";
+import { playHaptic, useTheme } from "@/theme";
+
+const TABS = [
+  { name: "index", icon: "map" },
+  { name: "explore", icon: "compass" },
+  { name: "transport", icon: "bus" },
+  { name: "handbook", icon: "book" },
+  { name: "profile", icon: "person-circle" },
+] as const;
+
+function MainTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View role="tablist" className="flex-row border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
+      {TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, icon }) => {
+        const isSelected = state.routes[state.index].name === name;
+        const color = isSelected ? "primary" : "textSecondary";
+        return (
+          <Pressable
+            key={name}
+            testID={`tab-${name}`}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => {
+              playHaptic("selection");
+              navigation.navigate(name);
+            }}
+            className="min-h-[52px] flex-1 items-center justify-center pt-1 active:opacity-60"
+          >
+            <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+            <Text variant="badge" weight={isSelected ? 700 : 500} color={color} numberOfLines={1} adjustsFontSizeToFit>{t(`common.tabs.${name}`)}</Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function MainTabs(): ReactNode {
+  const { colors } = useTheme();
+  return <Tabs tabBar={(props) => <MainTabBar {...props} />} screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.screen } }} />;
+}

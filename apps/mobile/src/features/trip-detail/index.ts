@@ -1,0 +1,1 @@
+export { TripSections } from "./TripSections";

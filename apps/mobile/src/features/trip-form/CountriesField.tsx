@@ -1,0 +1,33 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Chip, ChipGroup, Field, Flag } from "@/components";
+import { REGION_COUNTRIES } from "@/domain/trips";
+import { getCountryName } from "@/i18n";
+
+const COLLAPSED_COUNTRY_COUNT = 5;
+
+export function CountriesField({ value, onChange }: { value: string[]; onChange(countries: string[]): void }): ReactNode {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleCountries = REGION_COUNTRIES.filter((country, index) => isExpanded || index < COLLAPSED_COUNTRY_COUNT || value.includes(country));
+  const hiddenCount = REGION_COUNTRIES.length - visibleCountries.length;
+
+  return (
+    <Field label={t("tripForm.countries")}>
+      <ChipGroup>
+        {visibleCountries.map((country) => (
+          <Chip
+            key={country}
+            testID={`country-${country}`}
+            label={getCountryName(country)}
+            leading={<Flag country={country} width={18} />}
+            isSelected={value.includes(country)}
+            onPress={() => onChange(value.includes(country) ? value.filter((code) => code !== country) : [...value, country])}
+          />
+        ))}
+        {hiddenCount > 0 && <Chip testID="more-countries" label={t("tripForm.moreCountries", { count: hiddenCount })} onPress={() => setIsExpanded(true)} />}
+      </ChipGroup>
+    </Field>
+  );
+}

@@ -1,0 +1,2 @@
+export { EditTripScreen } from "./EditTripScreen";
+export { NewTripScreen } from "./NewTripScreen";

@@ -1,0 +1,72 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, View } from "react-native";
+
+import { Button, EmptyState, IconButton, QueryView, SectionHeader, Skeleton, SkeletonBlock, TabScreen } from "@/components";
+import type { TripWithMembers } from "@/data/repositories/trips";
+import { findFeaturedTrip, getTripPhase, sortTripsByPhase } from "@/domain/trips";
+import { useTrips } from "@/features/trips";
+import { useToday } from "@/services";
+
+import { FeaturedTripCard } from "./FeaturedTripCard";
+import { TripCard } from "./TripCard";
+
+const openTripForm = (): void => router.push("/trips/new");
+
+function TripList({ entries }: { entries: TripWithMembers[] }): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const featuredEntry = findFeaturedTrip(entries, today);
+  const otherEntries = sortTripsByPhase(entries, today).filter((entry) => entry !== featuredEntry);
+  const phases = otherEntries.map(({ trip }) => getTripPhase(trip, today));
+
+  return (
+    <FlatList
+      data={otherEntries}
+      keyExtractor={({ trip }) => trip.id}
+      contentContainerClassName="gap-3 px-gutter pb-6"
+      ListHeaderComponent={featuredEntry && <FeaturedTripCard {...featuredEntry} />}
+      renderItem={({ item, index }) => (
+        <View className="gap-1.5">
+          {phases[index] !== phases[index - 1] && <SectionHeader title={t(`trips.phases.${phases[index]}`)} />}
+          <TripCard {...item} />
+        </View>
+      )}
+    />
+  );
+}
+
+function NoTrips(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState illustration="no-trips" title={t("trips.empty.title")} message={t("trips.empty.message")}>
+      <Button testID="create-trip" icon="add" title={t("trips.create")} onPress={openTripForm} />
+    </EmptyState>
+  );
+}
+
+function TripListSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <View className="gap-3 px-gutter">
+        <SkeletonBlock className="h-56" />
+        <SkeletonBlock className="h-[100px]" />
+        <SkeletonBlock className="h-[100px]" />
+      </View>
+    </Skeleton>
+  );
+}
+
+export function TripListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useTrips();
+  const actions = Boolean(query.data?.length) && <IconButton testID="create-trip" icon="add" label={t("trips.create")} variant="primary" onPress={openTripForm} />;
+  return (
+    <TabScreen testID="trips-screen" title={t("trips.title")} actions={actions}>
+      <QueryView query={query} skeleton={<TripListSkeleton />}>
+        {(entries) => (entries.length === 0 ? <NoTrips /> : <TripList entries={entries} />)}
+      </QueryView>
+    </TabScreen>
+  );
+}

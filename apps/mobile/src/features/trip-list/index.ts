@@ -1,0 +1,1 @@
+export { TripListScreen } from "./TripListScreen";

@@ -1,0 +1,5 @@
+export * from "./CurrentTripProvider";
+export * from "./format";
+export * from "./queries";
+export * from "./SyncBadge";
+export * from "./useTripPicker";

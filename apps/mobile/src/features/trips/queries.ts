@@ -1,0 +1,50 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { useAuthState } from "@/data/auth-store";
+import { days, items, members, memberships, trips } from "@/data/database";
+import { useLocalQuery } from "@/data/queries";
+import { getItinerary } from "@/data/repositories/itinerary";
+import { isTripVisible, listAllTrips, type TripWithMembers } from "@/data/repositories/trips";
+import type { Itinerary } from "@/domain/itinerary";
+import { findFeaturedTrip } from "@/domain/trips";
+import { useToday } from "@/services";
+
+export function useAccountId(): string | null {
+  return useAuthState(({ account }) => account?.id ?? null);
+}
+
+/** Returns the traveller's member name for a new trip. */
+export function useOwnerName(): string {
+  const { t } = useTranslation();
+  return useAuthState(({ account }) => account?.displayName) ?? t("trips.ownerName");
+}
+
+/** Every trip hook shares one query, so opening a trip or signing in waits for no read. */
+function useVisibleTrips<Data>(selectData: (entries: TripWithMembers[]) => Data): UseQueryResult<Data> {
+  const accountId = useAccountId();
+  return useLocalQuery({
+    queryKey: ["trips"],
+    tables: [trips, members, memberships],
+    read: listAllTrips,
+    select: (entries) => selectData(entries.filter(({ trip }) => isTripVisible(trip, accountId))),
+  });
+}
+
+export function useTrips(): UseQueryResult<TripWithMembers[]> {
+  return useVisibleTrips((entries) => entries);
+}
+
+export function useTrip(tripId: string): UseQueryResult<TripWithMembers | null> {
+  return useVisibleTrips((entries) => entries.find(({ trip }) => trip.id === tripId) ?? null);
+}
+
+/** Returns the current trip, else the next one, else null. */
+export function useFeaturedTrip(): UseQueryResult<TripWithMembers | null> {
+  const today = useToday();
+  return useVisibleTrips((entries) => findFeaturedTrip(entries, today));
+}
+
+export function useItinerary(tripId: string): UseQueryResult<Itinerary> {
+  return useLocalQuery({ queryKey: ["itinerary", tripId], tables: [days, items], read: (db) => getItinerary(db, tripId) });
+}

@@ -1,0 +1,1 @@
+export const checklists = {} as const;

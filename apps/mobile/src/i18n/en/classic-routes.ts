@@ -1,0 +1,1 @@
+export const classicRoutes = {} as const;

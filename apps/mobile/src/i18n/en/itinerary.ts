@@ -1,0 +1,1 @@
+export const itinerary = {} as const;

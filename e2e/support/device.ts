@@ -1,0 +1,90 @@
+import { join } from "node:path";
+
+import { test, type Page } from "@playwright/test";
+
+import type { DevCommands } from "@dev/panel/commands";
+import type { SampleOptions } from "@dev/samples";
+
+const SCREENSHOT_DIRECTORY = join(__dirname, "../../screenshots");
+const SCREENSHOT_SETTLE_MS = 400;
+
+/** One simulated phone: a browser context with its own database and storage. */
+export class Device {
+  constructor(readonly page: Page) {}
+
+  /** Loads the page afresh, which is a restart of the app. */
+  async launchApp(path = "/") {
+    await this.page.goto(process.env.APP_URL + path);
+    await this.page.locator("main [data-testid]").first().waitFor();
+  }
+
+  async restartApp() {
+    const { pathname, search } = new URL(this.page.url());
+    await this.launchApp(pathname + search);
+  }
+
+  /** Navigates inside the running app. */
+  openPath(path: string) {
+    return this.page.evaluate((value) => window.slowboatDev.openPath(value), path);
+  }
+
+  loadSampleTrip(options: SampleOptions = {}) {
+    return this.page.evaluate((value) => window.slowboatDev.loadSampleTrip(value), options);
+  }
+
+  /** Loads a sample trip, opens `/trips/{id}/{path}` and returns the id. */
+  async openSampleTrip(path: string, options?: SampleOptions) {
+    const tripId = await this.loadSampleTrip(options);
+    await this.openPath(`/trips/${tripId}/${path}`);
+    return tripId;
+  }
+
+  changeSettings(settings: Parameters<DevCommands["changeSettings"]>[0]) {
+    return this.page.evaluate((value) => window.slowboatDev.changeSettings(value), settings);
+  }
+
+  changePreferences(preferences: Parameters<DevCommands["changePreferences"]>[0]) {
+    return this.page.evaluate((value) => window.slowboatDev.changePreferences(value), preferences);
+  }
+
+  /** Cuts the browser's network. The app's own files still load, as those of an installed app do. */
+  async goOffline() {
+    const context = this.page.context();
+    await context.route(`${process.env.APP_URL}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+    await context.setOffline(true);
+  }
+
+  async goOnline() {
+    await this.page.context().setOffline(false);
+  }
+
+  /** Matches only on the visible screen, because a navigator keeps its other screens mounted. */
+  getByTestId(testId: string | RegExp) {
+    return this.page.getByTestId(testId).and(this.getActiveElements());
+  }
+
+  getByText(text: string | RegExp) {
+    return this.page.getByText(text, { exact: true }).and(this.getActiveElements());
+  }
+
+  pressTestId(testId: string) {
+    return this.getByTestId(testId).click();
+  }
+
+  async pickDateTime(testId: string, value: string) {
+    await this.pressTestId(testId);
+    await this.getByTestId("picker-input").fill(value);
+    await this.pressTestId("picker-done");
+  }
+
+  async saveScreenshot(name: string) {
+    await this.page.waitForTimeout(SCREENSHOT_SETTLE_MS);
+    await this.page.evaluate(() => Promise.allSettled([...document.images].filter((image) => image.currentSrc).map((image) => image.decode())));
+    const variant = test.info().project.name.replace("screenshots-", "");
+    await this.page.screenshot({ path: join(SCREENSHOT_DIRECTORY, variant, `${name}.png`) });
+  }
+
+  private getActiveElements() {
+    return this.page.locator("main :visible:not([aria-hidden=true] *)");
+  }
+}
