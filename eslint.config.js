@@ -22,17 +22,41 @@ const SHARED_IMPORT_PATTERNS = [
   { group: ["@/features/*/*"], message: "Import another feature through its index.ts." },
 ];
 
-const DOMAIN_IMPORT_PATTERN = { regex: "^(react|expo|axios|drizzle)", message: "domain/ has no React or I/O." };
+const DOMAIN_IMPORT_PATTERN = {
+  regex: "^(react|expo|axios|drizzle)",
+  message: "domain/ has no React or I/O.",
+};
 
 /** Patterns that work in a browser and fail on a phone. */
 const PHONE_RESTRICTIONS = [
-  ["JSXAttribute[name.name='style'] > JSXExpressionContainer > :function", "NativeWind drops a function style. Use active: classes."],
-  ["JSXAttribute[name.name=/[cC]lassName$/] :matches(Literal[value=/(^| )(grid|space-[xy]-|divide-)/], TemplateElement[value.raw=/(^| )(grid|space-[xy]-|divide-)/])", "NativeWind ignores grid, space-* and divide-*. Use flex and gap-*."],
-  ["JSXAttribute[name.name='className'] :matches(ConditionalExpression, LogicalExpression) > Literal[value=/(^| )(shadow-|scale-)/]", "A conditional shadow-* or scale-* class remounts the children."],
-  ["JSXOpeningElement:matches([name.object.name='Animated'], [name.name=/^(Image|FlashList|ReorderableList|LinearGradient|Keyboard.*View)$/]) > JSXAttribute[name.name=/[cC]lassName$/]", "This component drops className. Use style, or an inner View."],
-  ["MemberExpression[property.name=/^(formatToParts|toSorted)$/]", "Hermes lacks this method or aborts on it."],
-  ["MemberExpression[object.name=/^(Object|Map)$/][property.name='groupBy']", "Hermes lacks groupBy. Use groupByKey."],
-  ["MemberExpression[object.name='Intl'][property.name=/^(DisplayNames|ListFormat|PluralRules|RelativeTimeFormat|Segmenter)$/]", "Hermes lacks this Intl API."],
+  [
+    "JSXAttribute[name.name='style'] > JSXExpressionContainer > :function",
+    "NativeWind drops a function style. Use active: classes.",
+  ],
+  [
+    "JSXAttribute[name.name=/[cC]lassName$/] :matches(Literal[value=/(^| )(grid|space-[xy]-|divide-)/], TemplateElement[value.raw=/(^| )(grid|space-[xy]-|divide-)/])",
+    "NativeWind ignores grid, space-* and divide-*. Use flex and gap-*.",
+  ],
+  [
+    "JSXAttribute[name.name='className'] :matches(ConditionalExpression, LogicalExpression) > Literal[value=/(^| )(shadow-|scale-)/]",
+    "A conditional shadow-* or scale-* class remounts the children.",
+  ],
+  [
+    "JSXOpeningElement:matches([name.object.name='Animated'], [name.name=/^(Image|FlashList|ReorderableList|LinearGradient|Keyboard.*View)$/]) > JSXAttribute[name.name=/[cC]lassName$/]",
+    "This component drops className. Use style, or an inner View.",
+  ],
+  [
+    "MemberExpression[property.name=/^(formatToParts|toSorted)$/]",
+    "Hermes lacks this method or aborts on it.",
+  ],
+  [
+    "MemberExpression[object.name=/^(Object|Map)$/][property.name='groupBy']",
+    "Hermes lacks groupBy. Use groupByKey.",
+  ],
+  [
+    "MemberExpression[object.name='Intl'][property.name=/^(DisplayNames|ListFormat|PluralRules|RelativeTimeFormat|Segmenter)$/]",
+    "Hermes lacks this Intl API.",
+  ],
   ["MemberExpression[object.name='crypto']", "Hermes has no crypto global. Use Services.createId."],
   ["BinaryExpression[left.property.name='OS'][right.value='web']", "Hand a stand-in in through Services."],
 ].map(([selector, message]) => ({ selector, message }));
@@ -41,7 +65,10 @@ module.exports = defineConfig([
   { ignores: ["**/dist*/**", "**/.expo/**", "**/migrations/**", "**/*.generated.*", "apps/server/**"] },
   expoConfig,
   {
-    settings: { "import/resolver": { typescript: { project: "apps/mobile/tsconfig.json" } }, "import/ignore": ["node_modules"] },
+    settings: {
+      "import/resolver": { typescript: { project: "apps/mobile/tsconfig.json" } },
+      "import/ignore": ["node_modules"],
+    },
     // tsc reports these faults, without parsing every imported module again.
     rules: { "import/namespace": "off" },
   },
@@ -60,13 +87,19 @@ module.exports = defineConfig([
     files: [`${SOURCE_DIRECTORY}/${layer}/**/*.{ts,tsx}`],
     ignores: TEST_FILES,
     rules: {
-      "no-restricted-imports": ["error", {
-        patterns: [
-          ...SHARED_IMPORT_PATTERNS,
-          ...(layer === "domain" ? [DOMAIN_IMPORT_PATTERN] : []),
-          { regex: `^@/(${forbiddenLayers.join("|")})(/|$)`, message: `${layer}/ must not import this layer.` },
-        ],
-      }],
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            ...SHARED_IMPORT_PATTERNS,
+            ...(layer === "domain" ? [DOMAIN_IMPORT_PATTERN] : []),
+            {
+              regex: `^@/(${forbiddenLayers.join("|")})(/|$)`,
+              message: `${layer}/ must not import this layer.`,
+            },
+          ],
+        },
+      ],
     },
   })),
 ]);

@@ -6,7 +6,9 @@ import { defineConfig } from "@playwright/test";
 const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 function findChromium(): string {
-  const candidates = (process.env.PATH ?? "").split(delimiter).flatMap((directory) => CHROMIUM_NAMES.map((name) => join(directory, name)));
+  const candidates = (process.env.PATH ?? "")
+    .split(delimiter)
+    .flatMap((directory) => CHROMIUM_NAMES.map((name) => join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
   return executablePath;
@@ -32,8 +34,16 @@ export default defineConfig({
   projects: [
     { name: "tests", testDir: "tests" },
     { name: "benchmarks", testDir: "benchmarks", timeout: 900_000 },
-    { name: "screenshots-light", testDir: "screenshots", use: { colorScheme: "light", deviceScaleFactor: 2 } },
+    {
+      name: "screenshots-light",
+      testDir: "screenshots",
+      use: { colorScheme: "light", deviceScaleFactor: 2 },
+    },
     { name: "screenshots-dark", testDir: "screenshots", use: { colorScheme: "dark", deviceScaleFactor: 2 } },
-    { name: "screenshots-narrow", testDir: "screenshots", use: { viewport: { width: 320, height: 640 }, deviceScaleFactor: 2 } },
+    {
+      name: "screenshots-narrow",
+      testDir: "screenshots",
+      use: { viewport: { width: 320, height: 640 }, deviceScaleFactor: 2 },
+    },
   ],
 });

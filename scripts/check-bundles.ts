@@ -16,10 +16,12 @@ function checkBundle(platform: string): void {
     throw new Error(`The source map of platform=${platform} lists no module under apps/mobile/src`);
   }
   const devModules = sources.filter((source) => DEV_MODULE_PATTERN.test(source));
-  if (devModules.length > 0) throw new Error(`platform=${platform} bundles dev modules: ${devModules.join(", ")}`);
+  if (devModules.length > 0)
+    throw new Error(`platform=${platform} bundles dev modules: ${devModules.join(", ")}`);
 
   const { size } = statSync(bundlePath);
-  if (size > MAX_BUNDLE_BYTES) throw new Error(`platform=${platform} size=${size} exceeds MAX_BUNDLE_BYTES=${MAX_BUNDLE_BYTES}`);
+  if (size > MAX_BUNDLE_BYTES)
+    throw new Error(`platform=${platform} size=${size} exceeds MAX_BUNDLE_BYTES=${MAX_BUNDLE_BYTES}`);
   console.log(`${platform}: ${(size / 1e6).toFixed(1)} MB, ${sources.length} modules, none from dev/`);
 }
 

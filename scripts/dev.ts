@@ -8,8 +8,16 @@ console.log(`App: http://localhost:${appPort}\nAPI: ${apiUrl}\n`);
 
 // The app works without the server, so a server failure does not end Metro.
 const { result } = concurrently([
-  { name: "api", command: "poetry -C apps/server run python -m dev", env: { PORT: apiPort, PYTHONUNBUFFERED: "1" } },
-  { name: "app", command: `npm run dev -w apps/mobile -- --port ${appPort}`, env: { EXPO_PUBLIC_API_URL: apiUrl } },
+  {
+    name: "api",
+    command: "poetry -C apps/server run python -m dev",
+    env: { PORT: apiPort, PYTHONUNBUFFERED: "1" },
+  },
+  {
+    name: "app",
+    command: `npm run dev -w apps/mobile -- --port ${appPort}`,
+    env: { EXPO_PUBLIC_API_URL: apiUrl },
+  },
 ]);
 
 result.catch(() => {

@@ -1,4 +1,11 @@
-const ES_MODULE_PACKAGES = ["@shopify/flash-list", "fractional-indexing", "supercluster", "kdbush", "d3-", "internmap"];
+const ES_MODULE_PACKAGES = [
+  "@shopify/flash-list",
+  "fractional-indexing",
+  "supercluster",
+  "kdbush",
+  "d3-",
+  "internmap",
+];
 
 function createProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

@@ -28,10 +28,24 @@ test("trip form", async ({ device }) => {
 test("trip list", async ({ device }) => {
   await device.changePreferences({ passportCountry: "GB" });
   await device.loadSampleTrip({ kind: "showcase" });
-  await device.loadSampleTrip({ memberNames: ["Alex", "Mia"], trip: { name: "Laos by slow boat", startDate: "2027-03-22", endDate: "2027-04-02", countries: ["LA", "TH"], cover: "river-slowboat" } });
+  await device.loadSampleTrip({
+    memberNames: ["Alex", "Mia"],
+    trip: {
+      name: "Laos by slow boat",
+      startDate: "2027-03-22",
+      endDate: "2027-04-02",
+      countries: ["LA", "TH"],
+      cover: "river-slowboat",
+    },
+  });
   await device.loadSampleTrip({
     memberNames: [..."ABCDEFGHIJKL"],
-    trip: { name: "Islands, volcanoes and night trains all the way down to Bali", startDate: "2026-11-03", countries: ["TH", "MY", "SG", "ID", "TL"], cover: "island-beach" },
+    trip: {
+      name: "Islands, volcanoes and night trains all the way down to Bali",
+      startDate: "2026-11-03",
+      countries: ["TH", "MY", "SG", "ID", "TL"],
+      cover: "island-beach",
+    },
   });
   await expect(device.getByTestId("trip-card")).toHaveCount(3);
   await device.saveScreenshot("trips-list");

@@ -50,7 +50,9 @@ export class Device {
   /** Cuts the browser's network. The app's own files still load, as those of an installed app do. */
   async goOffline() {
     const context = this.page.context();
-    await context.route(`${process.env.APP_URL}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+    await context.route(`${process.env.APP_URL}/**`, async (route) =>
+      route.fulfill({ response: await route.fetch() }),
+    );
     await context.setOffline(true);
   }
 
@@ -79,7 +81,11 @@ export class Device {
 
   async saveScreenshot(name: string) {
     await this.page.waitForTimeout(SCREENSHOT_SETTLE_MS);
-    await this.page.evaluate(() => Promise.allSettled([...document.images].filter((image) => image.currentSrc).map((image) => image.decode())));
+    await this.page.evaluate(() =>
+      Promise.allSettled(
+        [...document.images].filter((image) => image.currentSrc).map((image) => image.decode()),
+      ),
+    );
     const variant = test.info().project.name.replace("screenshots-", "");
     await this.page.screenshot({ path: join(SCREENSHOT_DIRECTORY, variant, `${name}.png`) });
   }

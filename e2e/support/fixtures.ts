@@ -6,7 +6,8 @@ import { Device } from "./device";
 const START_TIME = "2027-03-04T14:00:00+07:00";
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 /** Chromium logs each failed request, and reanimated reports the reduced motion that tests ask for. */
-const EXPECTED_CONSOLE_PATTERN = /^Failed to load resource|Reduced motion setting|^WebSocket connection|^Disconnected from Metro/;
+const EXPECTED_CONSOLE_PATTERN =
+  /^Failed to load resource|Reduced motion setting|^WebSocket connection|^Disconnected from Metro/;
 
 interface Fixtures {
   /** Launches another phone with an empty database. */
@@ -28,12 +29,17 @@ export const test = baseTest.extend<Fixtures>({
     const consoleProblems: string[] = [];
 
     await provide(async (options) => {
-      const context = await browser.newContext({ reducedMotion: "reduce", storageState: createStorageState(), ...options });
+      const context = await browser.newContext({
+        reducedMotion: "reduce",
+        storageState: createStorageState(),
+        ...options,
+      });
       contexts.push(context);
       const page = await context.newPage();
       page.on("pageerror", (error) => consoleProblems.push(error.stack ?? error.message));
       page.on("console", (message) => {
-        const isProblem = ["warning", "error"].includes(message.type()) && !EXPECTED_CONSOLE_PATTERN.test(message.text());
+        const isProblem =
+          ["warning", "error"].includes(message.type()) && !EXPECTED_CONSOLE_PATTERN.test(message.text());
         if (isProblem) consoleProblems.push(message.text());
       });
       // Links to other sites get an empty page, so that no test sends a request beyond this machine.

@@ -23,7 +23,8 @@ async function startApi() {
   server.stderr.on("data", (chunk) => (errorOutput = (errorOutput + chunk).slice(-4_000)));
 
   while (!(await fetch(`${url}/health`).catch(() => null))?.ok) {
-    if (server.exitCode !== null) throw new Error(`The API exited with code=${server.exitCode}:\n${errorOutput}`);
+    if (server.exitCode !== null)
+      throw new Error(`The API exited with code=${server.exitCode}:\n${errorOutput}`);
     await setTimeout(HEALTH_POLL_INTERVAL_MS);
   }
   process.env.API_URL = url;
@@ -36,7 +37,9 @@ async function startApi() {
 async function startApp() {
   await promisify(execFile)("npm", ["run", "build:preview", "-w", "apps/mobile"], { cwd: ROOT_DIRECTORY });
   const port = await getPort();
-  const server = createServer(sirv(join(ROOT_DIRECTORY, "apps/mobile/dev/dist-web"), { single: true, etag: true }));
+  const server = createServer(
+    sirv(join(ROOT_DIRECTORY, "apps/mobile/dev/dist-web"), { single: true, etag: true }),
+  );
   await once(server.listen(port, "127.0.0.1"), "listening");
   process.env.APP_URL = `http://127.0.0.1:${port}`;
   return () => server.close();

@@ -16,7 +16,11 @@ const App = createApp(services);
 window.slowboatDev = commands;
 
 function DevApp(): ReactNode {
-  return <DevFrame services={services} commands={commands}><App /></DevFrame>;
+  return (
+    <DevFrame services={services} commands={commands}>
+      <App />
+    </DevFrame>
+  );
 }
 
 registerRootComponent(DevApp);

@@ -16,7 +16,10 @@ const combinePairs = (foregrounds, backgrounds) =>
   foregrounds.flatMap((foreground) => backgrounds.map((background) => [foreground, background]));
 
 const TEXT_PAIRS = [
-  ...combinePairs(["text", "textSecondary"], ["screen", "surface", "surfaceRaised", "inset", "primarySubtle"]),
+  ...combinePairs(
+    ["text", "textSecondary"],
+    ["screen", "surface", "surfaceRaised", "inset", "primarySubtle"],
+  ),
   ...combinePairs(["primary", "success", "warning", "danger"], ["screen", "surface"]),
   ...["primary", "success", "warning", "danger"].map((name) => [name, `${name}Subtle`]),
   ...combinePairs(["onPrimary"], ["primary", "primaryPressed"]),

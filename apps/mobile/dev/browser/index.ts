@@ -44,7 +44,8 @@ export function createBrowserServices(): Services {
       return () => window.removeEventListener("keyup", handleKey);
     },
     shareText: async (text) => downloadBlob(new Blob([text], { type: "text/plain" }), "shared.txt"),
-    shareTextFile: async ({ fileName, mimeType, text }) => downloadBlob(new Blob([text], { type: mimeType }), sanitizeFileName(fileName)),
+    shareTextFile: async ({ fileName, mimeType, text }) =>
+      downloadBlob(new Blob([text], { type: mimeType }), sanitizeFileName(fileName)),
     openBrowser: openPopup,
     openExternalUrl: async (url) => void window.open(url, "_blank", "noopener"),
     ...createBrowserDocumentServices(),

@@ -5,13 +5,15 @@ import type { Network } from "@/services";
 import { createFakeApi } from "../fake-api";
 import { devSettings, simulateDelay } from "./settings";
 
-export const apiUrl = devSettings.getState().apiUrl || (process.env.EXPO_PUBLIC_API_URL ?? "http://127.0.0.1:8000");
+export const apiUrl =
+  devSettings.getState().apiUrl || (process.env.EXPO_PUBLIC_API_URL ?? "http://127.0.0.1:8000");
 
 export const network: Network = {
   isOnline: () => navigator.onLine && !devSettings.getState().isOffline,
   subscribe(listener) {
     const controller = new AbortController();
-    for (const event of ["online", "offline"]) window.addEventListener(event, listener, { signal: controller.signal });
+    for (const event of ["online", "offline"])
+      window.addEventListener(event, listener, { signal: controller.signal });
     const unsubscribe = devSettings.subscribe((settings, previous) => {
       if (settings.isOffline !== previous.isOffline) listener();
     });

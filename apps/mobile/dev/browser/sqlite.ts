@@ -17,7 +17,8 @@ export function openBrowserSqlite(): ExecuteSql {
   return async (sql, params) => {
     await reset;
     if (devSettings.getState().hasDatabaseDelay) await simulateDelay();
-    if (devSettings.getState().hasDatabaseError && sql !== "ROLLBACK") throw new Error("Simulated disk I/O error");
+    if (devSettings.getState().hasDatabaseError && sql !== "ROLLBACK")
+      throw new Error("Simulated disk I/O error");
     return executeSql(sql, params);
   };
 }

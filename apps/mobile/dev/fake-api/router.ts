@@ -32,7 +32,9 @@ export function createRouter(routes: FakeRoute[]): AxiosAdapter {
     const { method, url = "", params = {}, data, headers } = config;
     const response = { statusText: "", headers: {}, config };
     try {
-      const route = routes.find((candidate) => candidate.method === method && compilePath(candidate.path).test(url));
+      const route = routes.find(
+        (candidate) => candidate.method === method && compilePath(candidate.path).test(url),
+      );
       if (!route) throw new FakeApiError(404, "notFound");
       const body = await route.handleRequest({
         pathParams: compilePath(route.path).exec(decodeURIComponent(url))?.groups ?? {},
@@ -43,7 +45,11 @@ export function createRouter(routes: FakeRoute[]): AxiosAdapter {
       return { ...response, status: body === undefined ? 204 : 200, data: JSON.stringify(body) };
     } catch (error) {
       if (!(error instanceof FakeApiError)) throw error;
-      return { ...response, status: error.status, data: { code: error.message, message: `${method} ${url}` } };
+      return {
+        ...response,
+        status: error.status,
+        data: { code: error.message, message: `${method} ${url}` },
+      };
     }
   };
 }

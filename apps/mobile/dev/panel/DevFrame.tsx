@@ -27,7 +27,11 @@ function DevPanel({ commands }: { commands: DevCommands }): ReactNode {
       <strong>Dev panel</strong>
       {SWITCHES.map(([name, label]) => (
         <label key={name}>
-          <input type="checkbox" checked={settings[name]} onChange={(event) => commands.changeSettings({ [name]: event.target.checked })} />
+          <input
+            type="checkbox"
+            checked={settings[name]}
+            onChange={(event) => commands.changeSettings({ [name]: event.target.checked })}
+          />
           {label}
         </label>
       ))}
@@ -40,7 +44,15 @@ function DevPanel({ commands }: { commands: DevCommands }): ReactNode {
 }
 
 /** Shows the app alone at phone width, and beside the dev panel in a wide window. */
-export function DevFrame({ services, commands, children }: { services: Services; commands: DevCommands; children: ReactNode }): ReactNode {
+export function DevFrame({
+  services,
+  commands,
+  children,
+}: {
+  services: Services;
+  commands: DevCommands;
+  children: ReactNode;
+}): ReactNode {
   return (
     <div className="dev-frame">
       <main className="dev-phone">{isGallery ? <Gallery services={services} /> : children}</main>

@@ -12,7 +12,20 @@ import { addSampleItinerary } from "./itinerary";
 import { addSampleLists } from "./lists";
 import { createRandom, SAMPLE_SIZES, type SampleKind } from "./sample";
 
-const MEMBER_NAMES = ["Alex", "Mia", "Tom", "Linh", "Noor", "Sam", "Ines", "Kai", "Yuki", "Omar", "Bea", "Đức"];
+const MEMBER_NAMES = [
+  "Alex",
+  "Mia",
+  "Tom",
+  "Linh",
+  "Noor",
+  "Sam",
+  "Ines",
+  "Kai",
+  "Yuki",
+  "Omar",
+  "Bea",
+  "Đức",
+];
 /** Today is day 4 of a sample trip. */
 const ELAPSED_DAY_COUNT = 3;
 
@@ -27,7 +40,11 @@ export interface SampleOptions {
   items?: NewItem[];
 }
 
-async function insertTrip(context: WriteContext, kind: SampleKind, options: SampleOptions): Promise<TripWithMembers> {
+async function insertTrip(
+  context: WriteContext,
+  kind: SampleKind,
+  options: SampleOptions,
+): Promise<TripWithMembers> {
   const { dayCount, memberCount } = SAMPLE_SIZES[kind];
   const [ownerName, ...companionNames] = options.memberNames ?? MEMBER_NAMES.slice(0, memberCount);
   const startDate = options.trip?.startDate ?? addDays(formatIsoDate(context.now), -ELAPSED_DAY_COUNT);
@@ -43,7 +60,10 @@ async function insertTrip(context: WriteContext, kind: SampleKind, options: Samp
     ...options.trip,
   });
   for (const [index, displayName] of companionNames.entries()) {
-    await insertMember({ ...context, now: context.now + index + 1 }, { tripId: trip.id, id: context.createId(), displayName, role: "member" });
+    await insertMember(
+      { ...context, now: context.now + index + 1 },
+      { tripId: trip.id, id: context.createId(), displayName, role: "member" },
+    );
   }
   for (const { id, ...day } of options.days ?? []) await saveDay(context, { tripId: trip.id, id }, day);
   await appendItems(context, trip.id, options.items ?? []);
@@ -52,7 +72,9 @@ async function insertTrip(context: WriteContext, kind: SampleKind, options: Samp
 
 export async function loadSampleTrip(services: Services, options: SampleOptions = {}): Promise<Trip> {
   const { kind = "blank", seed = 1 } = options;
-  const { trip, members } = await getDatabase(services).write((context) => insertTrip(context, kind, options));
+  const { trip, members } = await getDatabase(services).write((context) =>
+    insertTrip(context, kind, options),
+  );
   if (kind === "blank") return trip;
 
   const context = { services, kind, trip, members, random: createRandom(seed) };

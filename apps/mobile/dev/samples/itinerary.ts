@@ -13,12 +13,32 @@ export async function addSampleItinerary({ services, trip }: SampleContext): Pro
   const dates = listDates(trip);
   const items: NewItem[] = [
     { dayId: dates[0], kind: "stay", title: "Old Quarter hostel", nightCount: 3 },
-    { dayId: dates[3], kind: "place", title: "Temple of Literature", time: "09:00", note: "Go early, before the groups" },
-    { dayId: dates[3], kind: "transport", title: "Sleeper bus to Sa Pa", time: "22:00",
-      leg: { mode: "sleeperBus", from: { name: "Hanoi", destination: HANOI }, to: { name: "Sa Pa", destination: SA_PA }, arrivalTime: "04:00", arrivalDayOffset: 1, routeId: null, borderCrossingId: null } },
+    {
+      dayId: dates[3],
+      kind: "place",
+      title: "Temple of Literature",
+      time: "09:00",
+      note: "Go early, before the groups",
+    },
+    {
+      dayId: dates[3],
+      kind: "transport",
+      title: "Sleeper bus to Sa Pa",
+      time: "22:00",
+      leg: {
+        mode: "sleeperBus",
+        from: { name: "Hanoi", destination: HANOI },
+        to: { name: "Sa Pa", destination: SA_PA },
+        arrivalTime: "04:00",
+        arrivalDayOffset: 1,
+        routeId: null,
+        borderCrossingId: null,
+      },
+    },
   ];
   await getDatabase(services).write(async (context) => {
     await appendItems(context, trip.id, items);
-    for (const [index, destination] of [HANOI, HANOI, HANOI, HANOI, SA_PA].entries()) await saveDay(context, { tripId: trip.id, id: dates[index] }, { destination });
+    for (const [index, destination] of [HANOI, HANOI, HANOI, HANOI, SA_PA].entries())
+      await saveDay(context, { tripId: trip.id, id: dates[index] }, { destination });
   });
 }

@@ -19,18 +19,38 @@ function Calendar({ value, onSelect }: { value: string; onSelect(date: string): 
   return (
     <Card className="p-2">
       <View className="flex-row items-center justify-between">
-        <IconButton testID="previous-month" icon="chevron-back" label="Previous month" variant="plain" onPress={() => setMonthStart(getMonthStart(addDays(monthStart, -1)))} />
+        <IconButton
+          testID="previous-month"
+          icon="chevron-back"
+          label="Previous month"
+          variant="plain"
+          onPress={() => setMonthStart(getMonthStart(addDays(monthStart, -1)))}
+        />
         <Text variant="subheading">{formatDate(monthStart, "monthYear")}</Text>
-        <IconButton testID="next-month" icon="chevron-forward" label="Next month" variant="plain" onPress={() => setMonthStart(getMonthStart(addDays(monthStart, 31)))} />
+        <IconButton
+          testID="next-month"
+          icon="chevron-forward"
+          label="Next month"
+          variant="plain"
+          onPress={() => setMonthStart(getMonthStart(addDays(monthStart, 31)))}
+        />
       </View>
       <View className="flex-row flex-wrap">
         {dates.slice(0, 7).map((date) => (
-          <Text key={date} variant="label" color="textSecondary" className="w-[14.28%] text-center">{formatDate(date, "weekday")}</Text>
+          <Text key={date} variant="label" color="textSecondary" className="w-[14.28%] text-center">
+            {formatDate(date, "weekday")}
+          </Text>
         ))}
         {dates.map((date) => {
           const idleColor = getMonthStart(date) === monthStart ? "text" : "borderStrong";
           return (
-            <Pressable key={date} role="button" aria-label={date} onPress={() => onSelect(date)} className={`h-touch w-[14.28%] items-center justify-center rounded-tile ${date === value ? "bg-primary" : ""}`}>
+            <Pressable
+              key={date}
+              role="button"
+              aria-label={date}
+              onPress={() => onSelect(date)}
+              className={`h-touch w-[14.28%] items-center justify-center rounded-tile ${date === value ? "bg-primary" : ""}`}
+            >
               <Text color={date === value ? "onPrimary" : idleColor}>{formatDate(date, "day")}</Text>
             </Pressable>
           );
@@ -40,12 +60,24 @@ function Calendar({ value, onSelect }: { value: string; onSelect(date: string): 
   );
 }
 
-export function DateTimePickerStandIn({ mode, title, value, onConfirm, onCancel }: DateTimePickerProps): ReactNode {
+export function DateTimePickerStandIn({
+  mode,
+  title,
+  value,
+  onConfirm,
+  onCancel,
+}: DateTimePickerProps): ReactNode {
   const [text, setText] = useState(value);
   const pattern = VALUE_PATTERNS[mode];
   const isValid = text.length === pattern.length && isMatch(text, pattern);
   return (
-    <Sheet title={title} onClose={onCancel} footer={<Button testID="picker-done" title="Done" isDisabled={!isValid} onPress={() => onConfirm(text)} />}>
+    <Sheet
+      title={title}
+      onClose={onCancel}
+      footer={
+        <Button testID="picker-done" title="Done" isDisabled={!isValid} onPress={() => onConfirm(text)} />
+      }
+    >
       {mode === "date" && <Calendar value={value} onSelect={onConfirm} />}
       <TextField testID="picker-input" label={pattern.toUpperCase()} value={text} onChangeText={setText} />
     </Sheet>

@@ -9,13 +9,19 @@ import { createTestServices, type TestServices } from "./services";
 /** Renders the real routes at `initialUrl`. The router's testing library turns on fake timers. */
 export async function renderApp(initialUrl = "/", services?: TestServices): Promise<TestServices> {
   const appServices = services ?? (await createTestServices());
-  renderRouter("./src/app", { initialUrl, wrapper: ({ children }) => <ServicesContext value={appServices}>{children}</ServicesContext> });
+  renderRouter("./src/app", {
+    initialUrl,
+    wrapper: ({ children }) => <ServicesContext value={appServices}>{children}</ServicesContext>,
+  });
   await flushUpdates();
   return appServices;
 }
 
 /** Loads a sample trip and renders `/trips/{id}/{path}`. */
-export async function renderTrip(path: string, options?: SampleOptions): Promise<{ services: TestServices; trip: Trip }> {
+export async function renderTrip(
+  path: string,
+  options?: SampleOptions,
+): Promise<{ services: TestServices; trip: Trip }> {
   const services = await createTestServices();
   const trip = await loadSampleTrip(services, options);
   await renderApp(`/trips/${trip.id}/${path}`, services);

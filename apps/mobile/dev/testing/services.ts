@@ -47,7 +47,8 @@ export async function createTestServices(overrides: Partial<Services> = {}): Pro
     setOnline: (isOnline) => onlineStore.setState(isOnline),
     apiUrl: "http://api.test",
     httpAdapter: createFakeApi(),
-    DateTimePicker: (props) => jest.requireActual("../stand-ins/DateTimePickerStandIn").DateTimePickerStandIn(props),
+    DateTimePicker: (props) =>
+      jest.requireActual("../stand-ins/DateTimePickerStandIn").DateTimePickerStandIn(props),
     getCurrentTime: () => new Date(TEST_TIME),
     createId: () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, "0")}`,
     getRegionCode: () => "US",

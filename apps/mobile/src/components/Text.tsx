@@ -1,4 +1,10 @@
-import { FONT_FAMILIES, TYPOGRAPHY, type ColorName, type FontWeight, type TypographyRole } from "@slowboat/tokens";
+import {
+  FONT_FAMILIES,
+  TYPOGRAPHY,
+  type ColorName,
+  type FontWeight,
+  type TypographyRole,
+} from "@slowboat/tokens";
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
 
@@ -23,12 +29,24 @@ export function getTextStyle(variant: TypographyRole, weight?: FontWeight): Text
   };
 }
 
-export function Text({ variant = "body", color = "text", weight, tabular, style, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = "body",
+  color = "text",
+  weight,
+  tabular,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const { colors } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={TYPOGRAPHY[variant].maxFontSizeMultiplier}
-      style={[getTextStyle(variant, weight), { color: colors[color] }, tabular && { fontVariant: ["tabular-nums"] }, style]}
+      style={[
+        getTextStyle(variant, weight),
+        { color: colors[color] },
+        tabular && { fontVariant: ["tabular-nums"] },
+        style,
+      ]}
       {...props}
     />
   );

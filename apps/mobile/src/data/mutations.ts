@@ -17,5 +17,8 @@ export function useLocalMutation<Result, Variables = void>(
   options?: UseMutationOptions<Result, Error, Variables>,
 ): UseMutationResult<Result, Error, Variables> {
   const database = getDatabase(useServices());
-  return useMutation({ mutationFn: (variables) => database.write((context) => write(context, variables)), ...options });
+  return useMutation({
+    mutationFn: (variables) => database.write((context) => write(context, variables)),
+    ...options,
+  });
 }

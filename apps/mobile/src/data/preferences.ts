@@ -14,10 +14,16 @@ export interface Preferences {
 }
 
 export const getPreferencesStore = memoizePerServices(({ settingsStorage }) =>
-  createPersistedStore<Preferences>(settingsStorage, "preferences", { appearance: "system", defaultCurrency: null, passportCountry: null }),
+  createPersistedStore<Preferences>(settingsStorage, "preferences", {
+    appearance: "system",
+    defaultCurrency: null,
+    passportCountry: null,
+  }),
 );
 
-export function usePreference<Key extends keyof Preferences>(key: Key): [Preferences[Key], (value: Preferences[Key]) => void] {
+export function usePreference<Key extends keyof Preferences>(
+  key: Key,
+): [Preferences[Key], (value: Preferences[Key]) => void] {
   const store = getPreferencesStore(useServices());
   return [useStore(store, (preferences) => preferences[key]), (value) => store.setState({ [key]: value })];
 }

@@ -15,13 +15,19 @@ declare module "@tanstack/react-query" {
 export const getQueryClient = memoizePerServices((services) => {
   // The default network mode pauses queries and mutations while offline.
   const queryClient = new QueryClient({
-    defaultOptions: { queries: { networkMode: "always", retry: false }, mutations: { networkMode: "always" } },
+    defaultOptions: {
+      queries: { networkMode: "always", retry: false },
+      mutations: { networkMode: "always" },
+    },
   });
   getDatabase(services).subscribe((writtenTableNames) => {
     const predicate = ({ meta }: { meta?: { tableNames?: string[] } }): boolean =>
       meta?.tableNames?.some((name) => writtenTableNames.has(name)) ?? false;
     // An unobserved result is dropped, so that a form never takes its initial values from stale rows.
-    queryClient.removeQueries({ predicate: (query) => predicate(query) && query.getObserversCount() === 0 && query.state.fetchStatus === "idle" });
+    queryClient.removeQueries({
+      predicate: (query) =>
+        predicate(query) && query.getObserversCount() === 0 && query.state.fetchStatus === "idle",
+    });
     void queryClient.invalidateQueries({ predicate });
   });
   return queryClient;
@@ -36,7 +42,11 @@ interface LocalQueryOptions<Data, Selection> {
   enabled?: boolean;
 }
 
-export function useLocalQuery<Data, Selection = Data>({ tables, read, ...options }: LocalQueryOptions<Data, Selection>): UseQueryResult<Selection> {
+export function useLocalQuery<Data, Selection = Data>({
+  tables,
+  read,
+  ...options
+}: LocalQueryOptions<Data, Selection>): UseQueryResult<Selection> {
   const database = getDatabase(useServices());
   return useQuery({
     ...options,

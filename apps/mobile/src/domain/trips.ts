@@ -18,12 +18,25 @@ export function getTripPhase(trip: DateRange, today: string): TripPhase {
 }
 
 /** Orders current trips first, then upcoming ones from the soonest, then past ones from the latest. */
-export function sortTripsByPhase<Entry extends { trip: DateRange }>(entries: readonly Entry[], today: string): Entry[] {
-  const sortedEntries = [...entries].sort((first, second) => compareStrings(first.trip.startDate, second.trip.startDate));
-  const filterByPhase = (phase: TripPhase): Entry[] => sortedEntries.filter(({ trip }) => getTripPhase(trip, today) === phase);
-  return [...filterByPhase("current").reverse(), ...filterByPhase("upcoming"), ...filterByPhase("past").reverse()];
+export function sortTripsByPhase<Entry extends { trip: DateRange }>(
+  entries: readonly Entry[],
+  today: string,
+): Entry[] {
+  const sortedEntries = [...entries].sort((first, second) =>
+    compareStrings(first.trip.startDate, second.trip.startDate),
+  );
+  const filterByPhase = (phase: TripPhase): Entry[] =>
+    sortedEntries.filter(({ trip }) => getTripPhase(trip, today) === phase);
+  return [
+    ...filterByPhase("current").reverse(),
+    ...filterByPhase("upcoming"),
+    ...filterByPhase("past").reverse(),
+  ];
 }
 
-export function findFeaturedTrip<Entry extends { trip: DateRange }>(entries: readonly Entry[], today: string): Entry | null {
+export function findFeaturedTrip<Entry extends { trip: DateRange }>(
+  entries: readonly Entry[],
+  today: string,
+): Entry | null {
   return sortTripsByPhase(entries, today).find(({ trip }) => getTripPhase(trip, today) !== "past") ?? null;
 }

@@ -16,7 +16,10 @@ const THEMES: Record<ColorScheme, Theme> = {
   light: { scheme: "light", colors: COLORS.light },
   dark: { scheme: "dark", colors: COLORS.dark },
 };
-const COLOR_VARIABLES = { light: vars(createColorVariables("light")), dark: vars(createColorVariables("dark")) };
+const COLOR_VARIABLES = {
+  light: vars(createColorVariables("light")),
+  dark: vars(createColorVariables("dark")),
+};
 
 const ThemeContext = createContext(THEMES.light);
 
@@ -24,7 +27,13 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-export function ThemeProvider({ appearance, children }: { appearance: Appearance; children: ReactNode }): ReactNode {
+export function ThemeProvider({
+  appearance,
+  children,
+}: {
+  appearance: Appearance;
+  children: ReactNode;
+}): ReactNode {
   const { setNativeAppearance } = useServices();
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = appearance === "system" ? systemScheme : appearance;
@@ -35,7 +44,9 @@ export function ThemeProvider({ appearance, children }: { appearance: Appearance
   return (
     <ThemeContext value={THEMES[scheme]}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-      <View className="flex-1 bg-screen" style={COLOR_VARIABLES[scheme]}>{children}</View>
+      <View className="flex-1 bg-screen" style={COLOR_VARIABLES[scheme]}>
+        {children}
+      </View>
     </ThemeContext>
   );
 }

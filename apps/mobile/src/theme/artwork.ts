@@ -1,22 +1,22 @@
 const COVERS = {
-  "bungalow": require("../../assets/covers/bungalow.webp"),
+  bungalow: require("../../assets/covers/bungalow.webp"),
   "cave-river": require("../../assets/covers/cave-river.webp"),
   "city-skyline": require("../../assets/covers/city-skyline.webp"),
   "coastal-train": require("../../assets/covers/coastal-train.webp"),
-  "coffee": require("../../assets/covers/coffee.webp"),
+  coffee: require("../../assets/covers/coffee.webp"),
   "golden-temple": require("../../assets/covers/golden-temple.webp"),
-  "guesthouse": require("../../assets/covers/guesthouse.webp"),
+  guesthouse: require("../../assets/covers/guesthouse.webp"),
   "highland-lake": require("../../assets/covers/highland-lake.webp"),
   "hostel-dorm": require("../../assets/covers/hostel-dorm.webp"),
   "imperial-gate": require("../../assets/covers/imperial-gate.webp"),
   "island-beach": require("../../assets/covers/island-beach.webp"),
   "jungle-waterfall": require("../../assets/covers/jungle-waterfall.webp"),
   "karst-bay": require("../../assets/covers/karst-bay.webp"),
-  "kayak": require("../../assets/covers/kayak.webp"),
+  kayak: require("../../assets/covers/kayak.webp"),
   "khmer-temple": require("../../assets/covers/khmer-temple.webp"),
   "lantern-town": require("../../assets/covers/lantern-town.webp"),
   "mountain-pass": require("../../assets/covers/mountain-pass.webp"),
-  "museum": require("../../assets/covers/museum.webp"),
+  museum: require("../../assets/covers/museum.webp"),
   "night-market": require("../../assets/covers/night-market.webp"),
   "noodle-bowl": require("../../assets/covers/noodle-bowl.webp"),
   "old-quarter": require("../../assets/covers/old-quarter.webp"),
@@ -24,7 +24,7 @@ const COVERS = {
   "rice-terraces": require("../../assets/covers/rice-terraces.webp"),
   "river-slowboat": require("../../assets/covers/river-slowboat.webp"),
   "sleeper-bus": require("../../assets/covers/sleeper-bus.webp"),
-  "volcano": require("../../assets/covers/volcano.webp"),
+  volcano: require("../../assets/covers/volcano.webp"),
 };
 
 export const ILLUSTRATIONS = {
@@ -35,7 +35,7 @@ export const ILLUSTRATIONS = {
   "no-notes": require("../../assets/empty-states/no-notes.webp"),
   "no-results": require("../../assets/empty-states/no-results.webp"),
   "no-trips": require("../../assets/empty-states/no-trips.webp"),
-  "offline": require("../../assets/empty-states/offline.webp"),
+  offline: require("../../assets/empty-states/offline.webp"),
 };
 
 export const APP_ICON: number = require("../../assets/brand/icon.png");

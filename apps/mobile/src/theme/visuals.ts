@@ -11,7 +11,14 @@ export interface Visual {
 }
 
 export const TRANSPORT_MODE_ICONS: Record<TransportMode, IconName> = {
-  bus: "bus", sleeperBus: "bus", train: "train", van: "car", ferry: "boat", motorbike: "bicycle", flight: "airplane", taxi: "car-sport",
+  bus: "bus",
+  sleeperBus: "bus",
+  train: "train",
+  van: "car",
+  ferry: "boat",
+  motorbike: "bicycle",
+  flight: "airplane",
+  taxi: "car-sport",
 };
 
 export const PLACE_CATEGORY_VISUALS: Record<PlaceCategory, Visual> = {
@@ -32,5 +39,7 @@ export const ITEM_KIND_VISUALS: Record<ItemKind, Visual> = {
 
 export function getItemVisual({ kind, leg, place }: Pick<ItineraryItem, "kind" | "leg" | "place">): Visual {
   if (leg) return { icon: TRANSPORT_MODE_ICONS[leg.mode], color: "transport" };
-  return kind === "place" && place?.category ? PLACE_CATEGORY_VISUALS[place.category] : ITEM_KIND_VISUALS[kind];
+  return kind === "place" && place?.category
+    ? PLACE_CATEGORY_VISUALS[place.category]
+    : ITEM_KIND_VISUALS[kind];
 }

@@ -11,7 +11,13 @@ import { useTheme } from "@/theme";
 /** A date without a daylight saving transition, on which every clock time exists. */
 const TIME_REFERENCE_DATE = "2024-01-15";
 
-export function NativeDateTimePicker({ mode, title, value, onConfirm, onCancel }: DateTimePickerProps): ReactNode {
+export function NativeDateTimePicker({
+  mode,
+  title,
+  value,
+  onConfirm,
+  onCancel,
+}: DateTimePickerProps): ReactNode {
   const { t } = useTranslation();
   const { scheme, colors } = useTheme();
   const [selection, setSelection] = useState(() =>
@@ -21,11 +27,27 @@ export function NativeDateTimePicker({ mode, title, value, onConfirm, onCancel }
 
   if (Platform.OS === "android") {
     return (
-      <DateTimePicker mode={mode} value={selection} is24Hour onValueChange={(_event, date) => onConfirm(formatValue(date))} onDismiss={onCancel} />
+      <DateTimePicker
+        mode={mode}
+        value={selection}
+        is24Hour
+        onValueChange={(_event, date) => onConfirm(formatValue(date))}
+        onDismiss={onCancel}
+      />
     );
   }
   return (
-    <Sheet title={title} onClose={onCancel} footer={<Button testID="picker-done" title={t("common.done")} onPress={() => onConfirm(formatValue(selection))} />}>
+    <Sheet
+      title={title}
+      onClose={onCancel}
+      footer={
+        <Button
+          testID="picker-done"
+          title={t("common.done")}
+          onPress={() => onConfirm(formatValue(selection))}
+        />
+      }
+    >
       <View className="items-center">
         <DateTimePicker
           mode={mode}

@@ -35,7 +35,8 @@ export function createNativeCoreServices(): CoreServices {
     getCurrentTime: () => new Date(),
     createId: randomUUID,
     getRegionCode: () => getLocales()[0].regionCode,
-    setNativeAppearance: (appearance) => Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
+    setNativeAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
     interceptBackButton(listener) {
       const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
         listener();

@@ -33,7 +33,18 @@ export interface ButtonProps {
   className?: string;
 }
 
-export function Button({ testID, title, onPress, variant = "primary", size = "medium", icon, isLoading, isDisabled, accessibilityLabel = title, className = "" }: ButtonProps): ReactNode {
+export function Button({
+  testID,
+  title,
+  onPress,
+  variant = "primary",
+  size = "medium",
+  icon,
+  isLoading,
+  isDisabled,
+  accessibilityLabel = title,
+  className = "",
+}: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { color } = VARIANTS[variant];
   return (
@@ -46,8 +57,14 @@ export function Button({ testID, title, onPress, variant = "primary", size = "me
       onPress={() => onPress()}
       className={`flex-row items-center justify-center gap-2 rounded-control py-2 ${VARIANTS[variant].className} ${SIZES[size].className} ${isDisabled ? "opacity-40" : ""} ${className}`}
     >
-      {isLoading ? <ActivityIndicator color={colors[color]} /> : icon && <Icon name={icon} size={SIZES[size].iconSize} color={color} />}
-      <Text variant={SIZES[size].textVariant} weight={700} color={color} className="shrink text-center">{title}</Text>
+      {isLoading ? (
+        <ActivityIndicator color={colors[color]} />
+      ) : (
+        icon && <Icon name={icon} size={SIZES[size].iconSize} color={color} />
+      )}
+      <Text variant={SIZES[size].textVariant} weight={700} color={color} className="shrink text-center">
+        {title}
+      </Text>
     </Pressable>
   );
 }

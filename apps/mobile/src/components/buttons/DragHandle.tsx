@@ -10,7 +10,15 @@ import { Icon } from "../Icon";
 export const DRAG_DELAY_MS = 180;
 
 /** Holding starts a drag in the enclosing ReorderableList. `onPress` must offer Move up and Move down. */
-export function DragHandle({ testID, name, onPress }: { testID: string; name: string; onPress(): void }): ReactNode {
+export function DragHandle({
+  testID,
+  name,
+  onPress,
+}: {
+  testID: string;
+  name: string;
+  onPress(): void;
+}): ReactNode {
   const { t } = useTranslation();
   const startDrag = useReorderableDrag();
   return (

@@ -16,7 +16,12 @@ export function useListBottomPadding(): number {
   return useSafeAreaInsets().bottom + LIST_CLEARANCE;
 }
 
-export function FloatingButton({ testID, title, onPress, icon = "add" }: Pick<ButtonProps, "testID" | "title" | "onPress" | "icon">): ReactNode {
+export function FloatingButton({
+  testID,
+  title,
+  onPress,
+  icon = "add",
+}: Pick<ButtonProps, "testID" | "title" | "onPress" | "icon">): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const { colors } = useTheme();
   return (
@@ -29,7 +34,9 @@ export function FloatingButton({ testID, title, onPress, icon = "add" }: Pick<Bu
       style={{ bottom: bottom + BOTTOM_MARGIN, boxShadow: `0 6px 18px ${colors.scrim}47` }}
     >
       <Icon name={icon} size={22} color="onPrimary" />
-      <Text variant="subheading" color="onPrimary">{title}</Text>
+      <Text variant="subheading" color="onPrimary">
+        {title}
+      </Text>
     </Pressable>
   );
 }

@@ -21,7 +21,14 @@ export interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({ testID, icon, label, onPress, variant = "surface", isDisabled }: IconButtonProps): ReactNode {
+export function IconButton({
+  testID,
+  icon,
+  label,
+  onPress,
+  variant = "surface",
+  isDisabled,
+}: IconButtonProps): ReactNode {
   return (
     <Pressable
       testID={testID}

@@ -12,10 +12,29 @@ export interface Person {
   colorIndex: number;
 }
 
-function AvatarCircle({ text, colorIndex, size }: { text: string; colorIndex: number; size: number }): ReactNode {
+function AvatarCircle({
+  text,
+  colorIndex,
+  size,
+}: {
+  text: string;
+  colorIndex: number;
+  size: number;
+}): ReactNode {
   return (
-    <View aria-hidden className="items-center justify-center rounded-pill" style={{ width: size, height: size, backgroundColor: AVATAR_COLORS[colorIndex % AVATAR_COLORS.length] }}>
-      <Text color="onCover" weight={700} allowFontScaling={false} style={{ fontSize: size * INITIAL_SIZE_RATIO, lineHeight: size * 0.6 }}>{text}</Text>
+    <View
+      aria-hidden
+      className="items-center justify-center rounded-pill"
+      style={{ width: size, height: size, backgroundColor: AVATAR_COLORS[colorIndex % AVATAR_COLORS.length] }}
+    >
+      <Text
+        color="onCover"
+        weight={700}
+        allowFontScaling={false}
+        style={{ fontSize: size * INITIAL_SIZE_RATIO, lineHeight: size * 0.6 }}
+      >
+        {text}
+      </Text>
     </View>
   );
 }
@@ -26,16 +45,26 @@ export function Avatar({ person, size = 32 }: { person: Person; size?: number })
 }
 
 export function AvatarStack({ people, size = 26 }: { people: Person[]; size?: number }): ReactNode {
-  const visiblePeople = people.length > MAX_STACKED_AVATARS ? people.slice(0, MAX_STACKED_AVATARS - 1) : people;
+  const visiblePeople =
+    people.length > MAX_STACKED_AVATARS ? people.slice(0, MAX_STACKED_AVATARS - 1) : people;
   const hiddenCount = people.length - visiblePeople.length;
   const ringClassName = "-ml-2 rounded-pill border-2 border-surface";
   return (
-    <View accessible role="img" aria-label={people.map((person) => person.displayName).join(", ")} className="flex-row pl-2">
+    <View
+      accessible
+      role="img"
+      aria-label={people.map((person) => person.displayName).join(", ")}
+      className="flex-row pl-2"
+    >
       {visiblePeople.map((person, index) => (
-        <View key={index} className={ringClassName}><Avatar person={person} size={size} /></View>
+        <View key={index} className={ringClassName}>
+          <Avatar person={person} size={size} />
+        </View>
       ))}
       {hiddenCount > 0 && (
-        <View className={ringClassName}><AvatarCircle text={`+${hiddenCount}`} colorIndex={AVATAR_COLORS.length - 1} size={size} /></View>
+        <View className={ringClassName}>
+          <AvatarCircle text={`+${hiddenCount}`} colorIndex={AVATAR_COLORS.length - 1} size={size} />
+        </View>
       )}
     </View>
   );

@@ -17,9 +17,14 @@ export interface BadgeProps {
 export function Badge({ label, tone = "neutral", icon, testID }: BadgeProps): ReactNode {
   const { className, color } = TONES[tone];
   return (
-    <View testID={testID} className={`min-h-6 shrink flex-row items-center gap-1 rounded-pill px-2.5 ${className}`}>
+    <View
+      testID={testID}
+      className={`min-h-6 shrink flex-row items-center gap-1 rounded-pill px-2.5 ${className}`}
+    >
       {icon && <Icon name={icon} size={13} color={color} />}
-      <Text variant="badge" color={color} numberOfLines={1} className="shrink">{label}</Text>
+      <Text variant="badge" color={color} numberOfLines={1} className="shrink">
+        {label}
+      </Text>
     </View>
   );
 }

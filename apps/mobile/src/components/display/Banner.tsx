@@ -20,10 +20,27 @@ export function Banner({ testID, message, icon, tone = "warning", onPress }: Ban
   const content = (
     <View className={`min-h-touch flex-row items-center gap-2.5 rounded-tile px-3 py-2 ${className}`}>
       <Icon name={icon} size={18} color={color} />
-      <Text variant="caption" weight={600} color={color} className="flex-1">{message}</Text>
+      <Text variant="caption" weight={600} color={color} className="flex-1">
+        {message}
+      </Text>
       {onPress && <Icon name="chevron-forward" size={16} color={color} />}
     </View>
   );
-  if (!onPress) return <View testID={testID} aria-live="polite">{content}</View>;
-  return <Pressable testID={testID} role="button" aria-label={message} onPress={() => onPress()} className="active:opacity-70">{content}</Pressable>;
+  if (!onPress)
+    return (
+      <View testID={testID} aria-live="polite">
+        {content}
+      </View>
+    );
+  return (
+    <Pressable
+      testID={testID}
+      role="button"
+      aria-label={message}
+      onPress={() => onPress()}
+      className="active:opacity-70"
+    >
+      {content}
+    </Pressable>
+  );
 }

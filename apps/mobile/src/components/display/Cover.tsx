@@ -13,12 +13,32 @@ export interface CoverProps extends ViewProps {
 }
 
 /** Fills its box with a cover illustration and draws `children` above it. Size it with `className`. */
-export function Cover({ name, hasScrim, position = "center", className = "", children, ...props }: CoverProps): ReactNode {
+export function Cover({
+  name,
+  hasScrim,
+  position = "center",
+  className = "",
+  children,
+  ...props
+}: CoverProps): ReactNode {
   const { scrim } = useTheme().colors;
   return (
     <View className={`overflow-hidden bg-inset ${className}`} {...props}>
-      <Image source={getCoverSource(name)} recyclingKey={name} alt="" contentFit="cover" contentPosition={position} style={StyleSheet.absoluteFill} />
-      {hasScrim && <LinearGradient colors={[`${scrim}40`, `${scrim}00`, `${scrim}4D`, `${scrim}D9`]} locations={[0, 0.3, 0.58, 1]} style={StyleSheet.absoluteFill} />}
+      <Image
+        source={getCoverSource(name)}
+        recyclingKey={name}
+        alt=""
+        contentFit="cover"
+        contentPosition={position}
+        style={StyleSheet.absoluteFill}
+      />
+      {hasScrim && (
+        <LinearGradient
+          colors={[`${scrim}40`, `${scrim}00`, `${scrim}4D`, `${scrim}D9`]}
+          locations={[0, 0.3, 0.58, 1]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {children}
     </View>
   );

@@ -4,11 +4,25 @@ import { View } from "react-native";
 
 import { Text } from "../Text";
 
-export function Stat({ label, value, color, testID }: { label: string; value: string; color?: ColorName; testID?: string }): ReactNode {
+export function Stat({
+  label,
+  value,
+  color,
+  testID,
+}: {
+  label: string;
+  value: string;
+  color?: ColorName;
+  testID?: string;
+}): ReactNode {
   return (
     <View accessible className="max-w-full grow gap-0.5">
-      <Text variant="label" color="textSecondary">{label}</Text>
-      <Text testID={testID} variant="subheading" color={color} tabular>{value}</Text>
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
+      <Text testID={testID} variant="subheading" color={color} tabular>
+        {value}
+      </Text>
     </View>
   );
 }

@@ -23,7 +23,11 @@ export function DateField({ value, onChange, ...props }: PickerFieldProps & { va
 export function TimeField({ onChange, ...props }: PickerFieldProps): ReactNode {
   const dialogs = useDialogs();
   async function pickTime(): Promise<void> {
-    const time = await dialogs.pickDateTime({ mode: "time", title: props.label, value: props.value ?? DEFAULT_TIME });
+    const time = await dialogs.pickDateTime({
+      mode: "time",
+      title: props.label,
+      value: props.value ?? DEFAULT_TIME,
+    });
     if (time) onChange(time);
   }
   return <SelectField icon="time-outline" onPress={pickTime} {...props} />;

@@ -12,7 +12,13 @@ export interface FieldProps {
   className?: string;
 }
 
-export function getControlClassName({ hasError, isFocused }: { hasError: boolean; isFocused?: boolean }): string {
+export function getControlClassName({
+  hasError,
+  isFocused,
+}: {
+  hasError: boolean;
+  isFocused?: boolean;
+}): string {
   const idleBorder = isFocused ? "border-primary" : "border-border";
   return `min-h-[50px] flex-row items-center rounded-control border bg-surface ${hasError ? "border-danger" : idleBorder}`;
 }
@@ -22,18 +28,32 @@ export function FieldError({ message }: { message?: string }): ReactNode {
   return (
     <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5">
       <Icon name="alert-circle" size={16} color="danger" />
-      <Text variant="caption" color="danger" className="shrink">{message}</Text>
+      <Text variant="caption" color="danger" className="shrink">
+        {message}
+      </Text>
     </View>
   );
 }
 
-export function Field({ label, error, hint, className = "", children }: FieldProps & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  error,
+  hint,
+  className = "",
+  children,
+}: FieldProps & { children: ReactNode }): ReactNode {
   return (
     <View className={`gap-1.5 ${className}`}>
-      <Text variant="caption" weight={600} color="textSecondary">{label}</Text>
+      <Text variant="caption" weight={600} color="textSecondary">
+        {label}
+      </Text>
       {children}
       <FieldError message={error} />
-      {!error && hint !== undefined && <Text variant="caption" color="textSecondary">{hint}</Text>}
+      {!error && hint !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      )}
     </View>
   );
 }

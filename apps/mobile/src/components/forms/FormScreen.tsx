@@ -17,7 +17,13 @@ interface FormScreenProps extends ScreenProps {
 }
 
 /** The submit button's test id is `form-submit`. */
-export function FormScreen({ submitLabel, submission, accessory, children, ...screenProps }: FormScreenProps): ReactNode {
+export function FormScreen({
+  submitLabel,
+  submission,
+  accessory,
+  children,
+  ...screenProps
+}: FormScreenProps): ReactNode {
   const keyboardOverlap = useKeyboardOverlap();
   return (
     <Screen isModal {...screenProps}>
@@ -27,7 +33,13 @@ export function FormScreen({ submitLabel, submission, accessory, children, ...sc
       <KeyboardStickyView offset={{ opened: keyboardOverlap }}>
         <BottomBar>
           {accessory}
-          <Button testID="form-submit" title={submitLabel} isLoading={submission.isSaving} onPress={submission.submit} className="flex-1" />
+          <Button
+            testID="form-submit"
+            title={submitLabel}
+            isLoading={submission.isSaving}
+            onPress={submission.submit}
+            className="flex-1"
+          />
         </BottomBar>
       </KeyboardStickyView>
     </Screen>

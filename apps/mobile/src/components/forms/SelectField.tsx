@@ -24,7 +24,19 @@ export interface SelectFieldProps extends FieldProps {
 }
 
 /** A field whose value is chosen in a picker. */
-export function SelectField({ testID, value, placeholder, detail, icon, leading, trailingIcon, isDisabled, onPress, onClear, ...fieldProps }: SelectFieldProps): ReactNode {
+export function SelectField({
+  testID,
+  value,
+  placeholder,
+  detail,
+  icon,
+  leading,
+  trailingIcon,
+  isDisabled,
+  onPress,
+  onClear,
+  ...fieldProps
+}: SelectFieldProps): ReactNode {
   const { t } = useTranslation();
   const { label, error } = fieldProps;
   const isClearable = onClear !== undefined && value !== null && !isDisabled;
@@ -47,7 +59,15 @@ export function SelectField({ testID, value, placeholder, detail, icon, leading,
           </Text>
           {trailingIcon && !isClearable && <Icon name={trailingIcon} size={18} color="textSecondary" />}
         </Pressable>
-        {isClearable && <IconButton testID={`${testID}-clear`} icon="close-circle" label={t("common.clearField", { label })} variant="plain" onPress={onClear} />}
+        {isClearable && (
+          <IconButton
+            testID={`${testID}-clear`}
+            icon="close-circle"
+            label={t("common.clearField", { label })}
+            variant="plain"
+            onPress={onClear}
+          />
+        )}
       </View>
     </Field>
   );

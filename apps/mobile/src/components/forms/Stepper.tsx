@@ -15,15 +15,37 @@ interface StepperProps extends FieldProps {
   onChange(value: number): void;
 }
 
-export function Stepper({ testID, value, valueText, min, max, onChange, ...fieldProps }: StepperProps): ReactNode {
+export function Stepper({
+  testID,
+  value,
+  valueText,
+  min,
+  max,
+  onChange,
+  ...fieldProps
+}: StepperProps): ReactNode {
   const { t } = useTranslation();
   const { label, error } = fieldProps;
   return (
     <Field {...fieldProps}>
       <View className={`pl-3.5 pr-1 ${getControlClassName({ hasError: Boolean(error) })}`}>
-        <Text testID={testID} aria-live="polite" className="flex-1">{valueText}</Text>
-        <IconButton testID={`${testID}-decrease`} icon="remove" label={t("common.decrease", { label })} isDisabled={value <= min} onPress={() => onChange(value - 1)} />
-        <IconButton testID={`${testID}-increase`} icon="add" label={t("common.increase", { label })} isDisabled={value >= max} onPress={() => onChange(value + 1)} />
+        <Text testID={testID} aria-live="polite" className="flex-1">
+          {valueText}
+        </Text>
+        <IconButton
+          testID={`${testID}-decrease`}
+          icon="remove"
+          label={t("common.decrease", { label })}
+          isDisabled={value <= min}
+          onPress={() => onChange(value - 1)}
+        />
+        <IconButton
+          testID={`${testID}-increase`}
+          icon="add"
+          label={t("common.increase", { label })}
+          isDisabled={value >= max}
+          onPress={() => onChange(value + 1)}
+        />
       </View>
     </Field>
   );

@@ -17,13 +17,28 @@ interface SwitchRowProps {
 export function SwitchRow({ testID, title, subtitle, value, onChange }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Pressable testID={testID} role="switch" aria-label={title} aria-checked={value} onPress={() => onChange(!value)} className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-3 active:opacity-70">
+    <Pressable
+      testID={testID}
+      role="switch"
+      aria-label={title}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-3 active:opacity-70"
+    >
       <View className="flex-1">
         <Text>{title}</Text>
-        {subtitle !== undefined && <Text variant="caption" color="textSecondary">{subtitle}</Text>}
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
       </View>
       <View aria-hidden style={{ pointerEvents: "none" }}>
-        <Switch value={value} thumbColor={colors.onCover} trackColor={{ true: colors.primary, false: colors.borderStrong }} />
+        <Switch
+          value={value}
+          thumbColor={colors.onCover}
+          trackColor={{ true: colors.primary, false: colors.borderStrong }}
+        />
       </View>
     </Pressable>
   );

@@ -11,7 +11,17 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   suffix?: string;
 }
 
-export function TextField({ label, error, hint, className, prefix, suffix, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  error,
+  hint,
+  className,
+  prefix,
+  suffix,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} error={error} hint={hint} className={className}>
@@ -30,7 +40,11 @@ export function TextField({ label, error, hint, className, prefix, suffix, onFoc
           }}
           {...inputProps}
         />
-        {suffix !== undefined && <Text variant="caption" color="textSecondary" className="max-w-[50%] text-right">{suffix}</Text>}
+        {suffix !== undefined && (
+          <Text variant="caption" color="textSecondary" className="max-w-[50%] text-right">
+            {suffix}
+          </Text>
+        )}
       </View>
     </Field>
   );
@@ -42,7 +56,23 @@ interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFiel
 }
 
 /** A `TextField` bound to a react-hook-form field. */
-export function FormTextField<Input extends FieldValues, Output>({ control, name, ...props }: FormTextFieldProps<Input, Output>): ReactNode {
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name });
-  return <TextField ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={fieldState.error?.message} {...props} />;
+export function FormTextField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormTextFieldProps<Input, Output>): ReactNode {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
 }

@@ -21,7 +21,11 @@ interface FormSubmissionOptions<Input extends FieldValues, Output, Result> {
 }
 
 /** Validates and saves a form exactly once, and asks before unsaved changes are discarded. */
-export function useFormSubmission<Input extends FieldValues, Output, Result>({ form, save, onSaved = navigateBack }: FormSubmissionOptions<Input, Output, Result>): FormSubmission {
+export function useFormSubmission<Input extends FieldValues, Output, Result>({
+  form,
+  save,
+  onSaved = navigateBack,
+}: FormSubmissionOptions<Input, Output, Result>): FormSubmission {
   const mutation = useMutation({ mutationFn: (values: Output) => save(values) });
   const isSaved = mutation.isSuccess && mutation.data !== null;
   // A second tap can arrive before the render that disables the button.

@@ -8,7 +8,9 @@ export function Card({ className = "", ...props }: ViewProps): ReactNode {
 }
 
 export function PressableCard({ className = "", ...props }: PressableProps & { testID: string }): ReactNode {
-  return <Pressable role="button" className={`${CARD_CLASS_NAME} active:opacity-80 ${className}`} {...props} />;
+  return (
+    <Pressable role="button" className={`${CARD_CLASS_NAME} active:opacity-80 ${className}`} {...props} />
+  );
 }
 
 export function Divider({ isInset }: { isInset?: boolean }): ReactNode {
@@ -19,20 +21,32 @@ export function Divider({ isInset }: { isInset?: boolean }): ReactNode {
 export function RowGroup({ children }: { children: ReactNode }): ReactNode {
   return (
     <Card>
-      {Children.toArray(children).filter(isValidElement).map((child, index) => (
-        <Fragment key={child.key}>
-          {index > 0 && <Divider isInset />}
-          {child}
-        </Fragment>
-      ))}
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child, index) => (
+          <Fragment key={child.key}>
+            {index > 0 && <Divider isInset />}
+            {child}
+          </Fragment>
+        ))}
     </Card>
   );
 }
 
 /** One row of a virtualized list, drawn so that consecutive rows form a `RowGroup`. */
-export function GroupedRow({ isFirst, isLast, children }: { isFirst: boolean; isLast: boolean; children: ReactNode }): ReactNode {
+export function GroupedRow({
+  isFirst,
+  isLast,
+  children,
+}: {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}): ReactNode {
   return (
-    <View className={`overflow-hidden border-x border-border bg-surface ${isFirst ? "rounded-t-card border-t" : ""} ${isLast ? "rounded-b-card border-b" : ""}`}>
+    <View
+      className={`overflow-hidden border-x border-border bg-surface ${isFirst ? "rounded-t-card border-t" : ""} ${isLast ? "rounded-b-card border-b" : ""}`}
+    >
       {!isFirst && <Divider isInset />}
       {children}
     </View>

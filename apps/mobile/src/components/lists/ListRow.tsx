@@ -25,16 +25,34 @@ export interface ListRowProps {
 
 function renderCaption(content: ReactNode, className = ""): ReactNode {
   if (typeof content !== "string") return content;
-  return <Text variant="caption" color="textSecondary" numberOfLines={2} className={className}>{content}</Text>;
+  return (
+    <Text variant="caption" color="textSecondary" numberOfLines={2} className={className}>
+      {content}
+    </Text>
+  );
 }
 
-export function ListRow({ testID, title, titleColor, isPlain, subtitle, leading, trailing, action, hasChevron, isChecked, onPress }: ListRowProps): ReactNode {
+export function ListRow({
+  testID,
+  title,
+  titleColor,
+  isPlain,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  hasChevron,
+  isChecked,
+  onPress,
+}: ListRowProps): ReactNode {
   const className = `min-h-[54px] flex-1 flex-row items-center gap-3 py-3 pl-3.5 ${action ? "pr-1" : "pr-3.5"}`;
   const content = (
     <>
       {leading}
       <View className="flex-1">
-        <Text variant={isPlain ? "body" : "subheading"} color={titleColor} numberOfLines={2}>{title}</Text>
+        <Text variant={isPlain ? "body" : "subheading"} color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
         {renderCaption(subtitle)}
       </View>
       {renderCaption(trailing, "max-w-[45%] text-right")}
@@ -44,9 +62,19 @@ export function ListRow({ testID, title, titleColor, isPlain, subtitle, leading,
   return (
     <View className={`flex-row items-center ${action ? "pr-2" : ""}`}>
       {onPress ? (
-        <Pressable testID={testID} role={isChecked === undefined ? "button" : "checkbox"} aria-checked={isChecked} onPress={() => onPress()} className={`${className} active:opacity-60`}>{content}</Pressable>
+        <Pressable
+          testID={testID}
+          role={isChecked === undefined ? "button" : "checkbox"}
+          aria-checked={isChecked}
+          onPress={() => onPress()}
+          className={`${className} active:opacity-60`}
+        >
+          {content}
+        </Pressable>
       ) : (
-        <View testID={testID} className={className}>{content}</View>
+        <View testID={testID} className={className}>
+          {content}
+        </View>
       )}
       {action}
     </View>

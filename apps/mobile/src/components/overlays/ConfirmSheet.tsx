@@ -12,7 +12,14 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
-export function ConfirmSheet({ title, message, confirmLabel, cancelLabel, isDestructive, onClose }: ConfirmOptions & { onClose(isConfirmed?: boolean): void }): ReactNode {
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onClose,
+}: ConfirmOptions & { onClose(isConfirmed?: boolean): void }): ReactNode {
   const { t } = useTranslation();
   return (
     <Sheet
@@ -21,8 +28,18 @@ export function ConfirmSheet({ title, message, confirmLabel, cancelLabel, isDest
       onClose={onClose}
       footer={
         <>
-          <Button testID="confirm" title={confirmLabel} variant={isDestructive ? "destructive" : "primary"} onPress={() => onClose(true)} />
-          <Button testID="cancel" title={cancelLabel ?? t("common.cancel")} variant="neutral" onPress={onClose} />
+          <Button
+            testID="confirm"
+            title={confirmLabel}
+            variant={isDestructive ? "destructive" : "primary"}
+            onPress={() => onClose(true)}
+          />
+          <Button
+            testID="cancel"
+            title={cancelLabel ?? t("common.cancel")}
+            variant="neutral"
+            onPress={onClose}
+          />
         </>
       }
     />

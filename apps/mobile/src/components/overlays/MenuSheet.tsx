@@ -24,22 +24,29 @@ export interface MenuOptions {
   actions: (MenuAction | false)[];
 }
 
-export function MenuSheet({ title, message, actions, onClose }: MenuOptions & { onClose(action?: MenuAction): void }): ReactNode {
+export function MenuSheet({
+  title,
+  message,
+  actions,
+  onClose,
+}: MenuOptions & { onClose(action?: MenuAction): void }): ReactNode {
   return (
     <Sheet title={title} message={message} onClose={onClose}>
       <RowGroup>
-        {actions.filter((action) => action !== false).map((action) => (
-          <ListRow
-            key={action.id}
-            testID={`menu-${action.id}`}
-            isPlain
-            title={action.label}
-            titleColor={action.isDestructive ? "danger" : "text"}
-            subtitle={action.description}
-            leading={<Icon name={action.icon} color={action.isDestructive ? "danger" : "textSecondary"} />}
-            onPress={() => onClose(action)}
-          />
-        ))}
+        {actions
+          .filter((action) => action !== false)
+          .map((action) => (
+            <ListRow
+              key={action.id}
+              testID={`menu-${action.id}`}
+              isPlain
+              title={action.label}
+              titleColor={action.isDestructive ? "danger" : "text"}
+              subtitle={action.description}
+              leading={<Icon name={action.icon} color={action.isDestructive ? "danger" : "textSecondary"} />}
+              onPress={() => onClose(action)}
+            />
+          ))}
       </RowGroup>
     </Sheet>
   );

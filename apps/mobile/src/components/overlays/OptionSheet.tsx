@@ -30,7 +30,14 @@ export interface SelectOptions<Value extends string> {
   searchLabel?: string;
 }
 
-export function OptionSheet<Value extends string>({ title, message, options, selectedValue, searchLabel, onClose }: SelectOptions<Value> & { onClose(value?: Value): void }): ReactNode {
+export function OptionSheet<Value extends string>({
+  title,
+  message,
+  options,
+  selectedValue,
+  searchLabel,
+  onClose,
+}: SelectOptions<Value> & { onClose(value?: Value): void }): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
 
@@ -48,20 +55,42 @@ export function OptionSheet<Value extends string>({ title, message, options, sel
   );
 
   if (searchLabel === undefined && options.length <= MAX_INLINE_OPTIONS) {
-    return <Sheet title={title} message={message} onClose={onClose}><RowGroup>{options.map(renderOption)}</RowGroup></Sheet>;
+    return (
+      <Sheet title={title} message={message} onClose={onClose}>
+        <RowGroup>{options.map(renderOption)}</RowGroup>
+      </Sheet>
+    );
   }
 
-  const matches = options.filter((option) => matchesSearchQuery(`${option.label} ${option.description ?? ""}`, query));
+  const matches = options.filter((option) =>
+    matchesSearchQuery(`${option.label} ${option.description ?? ""}`, query),
+  );
   return (
     <Sheet title={title} onClose={onClose} isFullHeight>
-      {searchLabel !== undefined && <SearchField testID="option-search" label={searchLabel} value={query} onChangeText={setQuery} className="mx-gutter mb-3" />}
+      {searchLabel !== undefined && (
+        <SearchField
+          testID="option-search"
+          label={searchLabel}
+          value={query}
+          onChangeText={setQuery}
+          className="mx-gutter mb-3"
+        />
+      )}
       <FlatList
         data={matches}
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="px-gutter"
-        renderItem={({ item, index }) => <GroupedRow isFirst={index === 0} isLast={index === matches.length - 1}>{renderOption(item)}</GroupedRow>}
-        ListEmptyComponent={<Text color="textSecondary" className="py-8 text-center">{t("common.noMatches", { query })}</Text>}
+        renderItem={({ item, index }) => (
+          <GroupedRow isFirst={index === 0} isLast={index === matches.length - 1}>
+            {renderOption(item)}
+          </GroupedRow>
+        )}
+        ListEmptyComponent={
+          <Text color="textSecondary" className="py-8 text-center">
+            {t("common.noMatches", { query })}
+          </Text>
+        }
       />
     </Sheet>
   );

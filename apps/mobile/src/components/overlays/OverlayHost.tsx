@@ -21,9 +21,18 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <>
-      <View aria-hidden={overlays.length > 0} collapsable={false} className="flex-1">{children}</View>
+      <View aria-hidden={overlays.length > 0} collapsable={false} className="flex-1">
+        {children}
+      </View>
       {overlays.map(({ id, element }, index) => (
-        <Animated.View key={id} aria-hidden={index < overlays.length - 1} exiting={FadeOut.duration(MOTION_DURATION_MS.fast)} style={StyleSheet.absoluteFill}>{element}</Animated.View>
+        <Animated.View
+          key={id}
+          aria-hidden={index < overlays.length - 1}
+          exiting={FadeOut.duration(MOTION_DURATION_MS.fast)}
+          style={StyleSheet.absoluteFill}
+        >
+          {element}
+        </Animated.View>
       ))}
       <ToastHost />
     </>

@@ -17,7 +17,17 @@ export interface PromptOptions {
   validate?(text: string): string | undefined;
 }
 
-export function PromptSheet({ title, label, maxLength, initialValue = "", placeholder, submitLabel, isOptional, validate, onClose }: PromptOptions & { onClose(text?: string): void }): ReactNode {
+export function PromptSheet({
+  title,
+  label,
+  maxLength,
+  initialValue = "",
+  placeholder,
+  submitLabel,
+  isOptional,
+  validate,
+  onClose,
+}: PromptOptions & { onClose(text?: string): void }): ReactNode {
   const { t } = useTranslation();
   const [value, setValue] = useState(initialValue);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -34,8 +44,22 @@ export function PromptSheet({ title, label, maxLength, initialValue = "", placeh
   }
 
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button testID="prompt-submit" title={submitLabel ?? t("common.save")} onPress={submitText} />}>
-      <TextField testID="prompt-input" autoFocus label={label} placeholder={placeholder} value={value} error={isSubmitted ? findError() : undefined} returnKeyType="done" onChangeText={setValue} onSubmitEditing={submitText} />
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button testID="prompt-submit" title={submitLabel ?? t("common.save")} onPress={submitText} />}
+    >
+      <TextField
+        testID="prompt-input"
+        autoFocus
+        label={label}
+        placeholder={placeholder}
+        value={value}
+        error={isSubmitted ? findError() : undefined}
+        returnKeyType="done"
+        onChangeText={setValue}
+        onSubmitEditing={submitText}
+      />
     </Sheet>
   );
 }

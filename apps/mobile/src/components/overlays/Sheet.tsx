@@ -48,25 +48,55 @@ export function Sheet({ title, message, onClose, isFullHeight, footer, children 
     .onEnd(({ translationY }) => (translationY > DISMISS_DISTANCE ? onClose() : offset.set(withTiming(0))));
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-keyboardOverlap} style={{ flex: 1, justifyContent: "flex-end", overflow: "hidden", paddingTop: top + EDGE_MARGIN }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-keyboardOverlap}
+      style={{ flex: 1, justifyContent: "flex-end", overflow: "hidden", paddingTop: top + EDGE_MARGIN }}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-        <Pressable testID="sheet-scrim" aria-hidden tabIndex={-1} onPress={() => onClose()} className="flex-1 bg-scrim/60" />
+        <Pressable
+          testID="sheet-scrim"
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onClose()}
+          className="flex-1 bg-scrim/60"
+        />
       </Animated.View>
       <Animated.View style={[isFullHeight ? { flex: 1 } : { flexShrink: 1 }, panelStyle]}>
-        <View testID="sheet" role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} className="shrink grow rounded-t-sheet border-t border-border bg-screen" style={{ paddingBottom: Math.max(bottom, EDGE_MARGIN) }}>
+        <View
+          testID="sheet"
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          className="shrink grow rounded-t-sheet border-t border-border bg-screen"
+          style={{ paddingBottom: Math.max(bottom, EDGE_MARGIN) }}
+        >
           <GestureDetector gesture={dismissGesture}>
             <View collapsable={false} className="pb-1 pl-gutter pr-2 pt-2">
               <View className="h-1 w-9 self-center rounded-pill bg-border-strong/50" />
               <View className="flex-row items-center gap-2 pt-1">
-                <Text role="heading" variant="heading" numberOfLines={3} className="flex-1">{title}</Text>
-                <IconButton testID="sheet-close" icon="close" label={t("common.close")} variant="plain" onPress={onClose} />
+                <Text role="heading" variant="heading" numberOfLines={3} className="flex-1">
+                  {title}
+                </Text>
+                <IconButton
+                  testID="sheet-close"
+                  icon="close"
+                  label={t("common.close")}
+                  variant="plain"
+                  onPress={onClose}
+                />
               </View>
             </View>
           </GestureDetector>
           {isFullHeight ? (
             <View className="flex-1">{children}</View>
           ) : (
-            <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3.5 px-gutter">
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-3.5 px-gutter"
+            >
               {message !== undefined && <Text color="textSecondary">{message}</Text>}
               {children}
             </ScrollView>

@@ -27,8 +27,13 @@ export function ToastHost(): ReactNode {
   const { message, action } = toast;
   return (
     <KeyboardStickyView style={{ position: "absolute", left: 0, right: 0, bottom }}>
-      <View testID="toast" className="mx-gutter min-h-[50px] flex-row items-center rounded-control bg-inverse">
-        <Text color="onInverse" numberOfLines={3} className="flex-1 px-4 py-3">{message}</Text>
+      <View
+        testID="toast"
+        className="mx-gutter min-h-[50px] flex-row items-center rounded-control bg-inverse"
+      >
+        <Text color="onInverse" numberOfLines={3} className="flex-1 px-4 py-3">
+          {message}
+        </Text>
         {action && (
           <Pressable
             testID="toast-action"
@@ -39,7 +44,9 @@ export function ToastHost(): ReactNode {
             }}
             className="min-h-touch justify-center px-4 active:opacity-60"
           >
-            <Text variant="subheading" color="onInverse">{action.label}</Text>
+            <Text variant="subheading" color="onInverse">
+              {action.label}
+            </Text>
           </Pressable>
         )}
       </View>

@@ -14,4 +14,6 @@ interface OverlayState {
   toast: Toast | null;
 }
 
-export const getOverlayStore = memoizePerServices(() => createStore<OverlayState>(() => ({ overlays: [], toast: null })));
+export const getOverlayStore = memoizePerServices(() =>
+  createStore<OverlayState>(() => ({ overlays: [], toast: null })),
+);

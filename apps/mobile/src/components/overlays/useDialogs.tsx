@@ -40,7 +40,8 @@ function createDialogs(services: Services): Dialogs {
       // A toast would cover the sheet's rows.
       store.setState(({ overlays }) => ({ overlays: [...overlays, { id, element }], toast: null }));
     });
-  const selectOption: Dialogs["selectOption"] = (options) => openOverlay((close) => <OptionSheet {...options} onClose={close} />);
+  const selectOption: Dialogs["selectOption"] = (options) =>
+    openOverlay((close) => <OptionSheet {...options} onClose={close} />);
   const showToast: Dialogs["showToast"] = (message, action) => store.setState({ toast: { message, action } });
 
   return {
@@ -51,17 +52,27 @@ function createDialogs(services: Services): Dialogs {
       const action = await openOverlay<MenuAction>((close) => <MenuSheet {...options} onClose={close} />);
       await action?.onPress();
     },
-    confirmAction: async (options) => (await openOverlay<boolean>((close) => <ConfirmSheet {...options} onClose={close} />)) ?? false,
+    confirmAction: async (options) =>
+      (await openOverlay<boolean>((close) => <ConfirmSheet {...options} onClose={close} />)) ?? false,
     promptText: (options) => openOverlay((close) => <PromptSheet {...options} onClose={close} />),
     selectCurrency: (selectedValue) =>
       selectOption({
         title: t("common.currencyPicker.title"),
         searchLabel: t("common.currencyPicker.search"),
         selectedValue,
-        options: CURRENCIES.map(({ code, name, flagCountry }) => ({ value: code, label: code, description: name, leading: <Flag country={flagCountry} width={30} /> })),
+        options: CURRENCIES.map(({ code, name, flagCountry }) => ({
+          value: code,
+          label: code,
+          description: name,
+          leading: <Flag country={flagCountry} width={30} />,
+        })),
       }),
-    pickDateTime: (options) => openOverlay((close) => <services.DateTimePicker {...options} onConfirm={close} onCancel={() => close()} />),
-    showUndoToast: (name, undoDelete) => showToast(t("common.deleted", { name }), { label: t("common.undo"), onPress: undoDelete }),
+    pickDateTime: (options) =>
+      openOverlay((close) => (
+        <services.DateTimePicker {...options} onConfirm={close} onCancel={() => close()} />
+      )),
+    showUndoToast: (name, undoDelete) =>
+      showToast(t("common.deleted", { name }), { label: t("common.undo"), onPress: undoDelete }),
   };
 }
 

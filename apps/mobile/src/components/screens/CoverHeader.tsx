@@ -20,17 +20,34 @@ interface CoverHeaderProps {
   children?: ReactNode;
 }
 
-export function CoverHeader({ cover, height = 0, position, title, actions, children }: CoverHeaderProps): ReactNode {
+export function CoverHeader({
+  cover,
+  height = 0,
+  position,
+  title,
+  actions,
+  children,
+}: CoverHeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   return (
-    <Cover name={cover} hasScrim position={position} className="justify-between" style={{ minHeight: top + height, paddingTop: top }}>
+    <Cover
+      name={cover}
+      hasScrim
+      position={position}
+      className="justify-between"
+      style={{ minHeight: top + height, paddingTop: top }}
+    >
       {isFocused && <StatusBar style="light" />}
       {title !== undefined && <View className="absolute inset-0 bg-scrim/30" />}
       <View className="min-h-14 flex-row items-center gap-2 px-3.5 py-1.5">
         <BackButton variant="cover" />
         <View className="flex-1">
-          {title !== undefined && <Text role="heading" variant="heading" color="onCover" numberOfLines={1} className="text-center">{title}</Text>}
+          {title !== undefined && (
+            <Text role="heading" variant="heading" color="onCover" numberOfLines={1} className="text-center">
+              {title}
+            </Text>
+          )}
         </View>
         <View className="min-w-touch flex-row">{actions}</View>
       </View>

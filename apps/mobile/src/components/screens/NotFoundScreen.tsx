@@ -10,8 +10,16 @@ export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen testID="not-found-screen" title="">
-      <EmptyState illustration="no-results" title={t("common.notFound.title")} message={t("common.notFound.message")}>
-        <Button testID="not-found-trips" title={t("common.notFound.action")} onPress={() => router.dismissTo("/")} />
+      <EmptyState
+        illustration="no-results"
+        title={t("common.notFound.title")}
+        message={t("common.notFound.message")}
+      >
+        <Button
+          testID="not-found-trips"
+          title={t("common.notFound.action")}
+          onPress={() => router.dismissTo("/")}
+        />
       </EmptyState>
     </Screen>
   );

@@ -14,7 +14,9 @@ export function QueryScreen<Data>({ query, skeleton, children }: QueryScreenProp
   if (query.data !== undefined) return children(query.data);
   return (
     <Screen testID="loading-screen" title="">
-      <QueryView query={query} skeleton={skeleton}>{() => null}</QueryView>
+      <QueryView query={query} skeleton={skeleton}>
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }

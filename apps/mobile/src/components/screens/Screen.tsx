@@ -15,9 +15,23 @@ export function navigateBack(): void {
   else router.replace("/");
 }
 
-export function BackButton({ variant, isClose }: { variant?: IconButtonProps["variant"]; isClose?: boolean }): ReactNode {
+export function BackButton({
+  variant,
+  isClose,
+}: {
+  variant?: IconButtonProps["variant"];
+  isClose?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
-  return <IconButton testID="back" icon={isClose ? "close" : "chevron-back"} label={t(isClose ? "common.close" : "common.back")} variant={variant} onPress={navigateBack} />;
+  return (
+    <IconButton
+      testID="back"
+      icon={isClose ? "close" : "chevron-back"}
+      label={t(isClose ? "common.close" : "common.back")}
+      variant={variant}
+      onPress={navigateBack}
+    />
+  );
 }
 
 export interface ScreenProps {
@@ -29,13 +43,21 @@ export interface ScreenProps {
 }
 
 /** A pushed screen with a back button and a centred title. */
-export function Screen({ testID, title, actions, isModal, children }: ScreenProps & { isModal?: boolean }): ReactNode {
+export function Screen({
+  testID,
+  title,
+  actions,
+  isModal,
+  children,
+}: ScreenProps & { isModal?: boolean }): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <View testID={testID} className="flex-1 bg-screen" style={{ paddingTop: top }}>
       <View className="min-h-14 flex-row items-center gap-2 px-3.5 py-1.5">
         <BackButton isClose={isModal} />
-        <Text role="heading" variant="heading" numberOfLines={1} className="flex-1 text-center">{title}</Text>
+        <Text role="heading" variant="heading" numberOfLines={1} className="flex-1 text-center">
+          {title}
+        </Text>
         <View className="min-w-touch flex-row">{actions}</View>
       </View>
       {children}
@@ -49,7 +71,9 @@ export function TabScreen({ testID, title, actions, children }: ScreenProps): Re
   return (
     <View testID={testID} className="flex-1 bg-screen" style={{ paddingTop: top }}>
       <View className="min-h-[68px] flex-row items-center gap-1 py-3 pl-gutter pr-3.5">
-        <Text role="heading" variant="display" numberOfLines={1} className="flex-1">{title}</Text>
+        <Text role="heading" variant="display" numberOfLines={1} className="flex-1">
+          {title}
+        </Text>
         {actions}
       </View>
       {children}
@@ -62,7 +86,9 @@ export function ScrollBody({ children, ...props }: ScrollViewProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" {...props}>
-      <View className="gap-3 px-gutter pt-1" style={{ paddingBottom: bottom + MIN_BOTTOM_PADDING }}>{children}</View>
+      <View className="gap-3 px-gutter pt-1" style={{ paddingBottom: bottom + MIN_BOTTOM_PADDING }}>
+        {children}
+      </View>
     </ScrollView>
   );
 }
@@ -71,7 +97,12 @@ export function ScrollBody({ children, ...props }: ScrollViewProps): ReactNode {
 export function BottomBar({ children }: { children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
-    <View className="flex-row items-center gap-2.5 border-t border-border bg-surface px-gutter pt-3" style={{ paddingBottom: Math.max(bottom, MIN_BOTTOM_PADDING) }}>{children}</View>
+    <View
+      className="flex-row items-center gap-2.5 border-t border-border bg-surface px-gutter pt-3"
+      style={{ paddingBottom: Math.max(bottom, MIN_BOTTOM_PADDING) }}
+    >
+      {children}
+    </View>
   );
 }
 

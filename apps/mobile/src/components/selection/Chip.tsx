@@ -17,7 +17,15 @@ interface ChipProps {
   trailingIcon?: IconName;
 }
 
-export function Chip({ testID, label, onPress, isSelected, icon, leading, trailingIcon }: ChipProps): ReactNode {
+export function Chip({
+  testID,
+  label,
+  onPress,
+  isSelected,
+  icon,
+  leading,
+  trailingIcon,
+}: ChipProps): ReactNode {
   const color = isSelected ? "onPrimary" : "text";
   return (
     <Pressable
@@ -31,10 +39,14 @@ export function Chip({ testID, label, onPress, isSelected, icon, leading, traili
       }}
       className="min-h-touch min-w-touch max-w-full justify-center py-1 active:opacity-70"
     >
-      <View className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-pill border px-3.5 ${isSelected ? "border-primary bg-primary" : "border-border bg-surface"}`}>
+      <View
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-pill border px-3.5 ${isSelected ? "border-primary bg-primary" : "border-border bg-surface"}`}
+      >
         {leading}
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="caption" weight={600} color={color} numberOfLines={1} className="shrink">{label}</Text>
+        <Text variant="caption" weight={600} color={color} numberOfLines={1} className="shrink">
+          {label}
+        </Text>
         {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
       </View>
     </Pressable>
@@ -45,7 +57,14 @@ export function Chip({ testID, label, onPress, isSelected, icon, leading, traili
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   return (
     <View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 px-gutter">{children}</ScrollView>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 px-gutter"
+      >
+        {children}
+      </ScrollView>
     </View>
   );
 }

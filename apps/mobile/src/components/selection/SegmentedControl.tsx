@@ -13,7 +13,12 @@ export interface SelectionProps<Value extends string> {
   onChange(value: Value): void;
 }
 
-export function SegmentedControl<Value extends string>({ testID, options, value, onChange }: SelectionProps<Value>): ReactNode {
+export function SegmentedControl<Value extends string>({
+  testID,
+  options,
+  value,
+  onChange,
+}: SelectionProps<Value>): ReactNode {
   return (
     <View role="radiogroup" className="flex-row rounded-control bg-inset px-[3px]">
       {options.map((option) => {
@@ -31,8 +36,17 @@ export function SegmentedControl<Value extends string>({ testID, options, value,
             }}
             className="min-h-touch flex-1 py-[3px] active:opacity-70"
           >
-            <View className={`grow items-center justify-center rounded-tile px-1 ${isSelected ? "bg-surface-raised" : "bg-inset"}`}>
-              <Text variant="caption" weight={600} color={isSelected ? "text" : "textSecondary"} className="text-center">{option.label}</Text>
+            <View
+              className={`grow items-center justify-center rounded-tile px-1 ${isSelected ? "bg-surface-raised" : "bg-inset"}`}
+            >
+              <Text
+                variant="caption"
+                weight={600}
+                color={isSelected ? "text" : "textSecondary"}
+                className="text-center"
+              >
+                {option.label}
+              </Text>
             </View>
           </Pressable>
         );

@@ -10,18 +10,32 @@ import type { SelectionProps } from "./SegmentedControl";
 /** Keeps the previous tab partly visible beside the selected one. */
 const LEADING_OFFSET = 130;
 
-export function TabStrip<Value extends string>({ testID, options, value, onChange }: SelectionProps<Value>): ReactNode {
+export function TabStrip<Value extends string>({
+  testID,
+  options,
+  value,
+  onChange,
+}: SelectionProps<Value>): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const tabOffsets = useRef(new Map<Value, number>());
 
   function scrollToTab(tab: Value, animated: boolean): void {
-    scrollView.current?.scrollTo({ x: Math.max(0, (tabOffsets.current.get(tab) ?? 0) - LEADING_OFFSET), animated });
+    scrollView.current?.scrollTo({
+      x: Math.max(0, (tabOffsets.current.get(tab) ?? 0) - LEADING_OFFSET),
+      animated,
+    });
   }
   useEffect(() => scrollToTab(value, true), [value]);
 
   return (
     <View className="border-b border-border bg-surface">
-      <ScrollView ref={scrollView} role="tablist" horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="px-[5px]">
+      <ScrollView
+        ref={scrollView}
+        role="tablist"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="px-[5px]"
+      >
         {options.map((option) => {
           const isSelected = option.value === value;
           return (
@@ -40,7 +54,14 @@ export function TabStrip<Value extends string>({ testID, options, value, onChang
               }}
               className="min-h-touch min-w-touch justify-end px-[11px] active:opacity-60"
             >
-              <Text variant="subheading" weight={isSelected ? 700 : 600} color={isSelected ? "primary" : "textSecondary"} className="py-2.5">{option.label}</Text>
+              <Text
+                variant="subheading"
+                weight={isSelected ? 700 : 600}
+                color={isSelected ? "primary" : "textSecondary"}
+                className="py-2.5"
+              >
+                {option.label}
+              </Text>
               <View className={`h-[3px] ${isSelected ? "bg-primary" : "bg-surface"}`} />
             </Pressable>
           );

@@ -22,19 +22,40 @@ interface EmptyStateProps {
 export function EmptyState({ illustration, title, message, testID, children }: EmptyStateProps): ReactNode {
   const height = useWindowDimensions().height * ILLUSTRATION_HEIGHT_RATIO;
   return (
-    <ScrollView testID={testID} keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center gap-2 px-9 pb-10 pt-4">
+    <ScrollView
+      testID={testID}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow justify-center gap-2 px-9 pb-10 pt-4"
+    >
       <Image source={ILLUSTRATIONS[illustration]} alt="" contentFit="contain" style={{ height }} />
-      <Text role="heading" variant="title" className="text-center">{title}</Text>
-      <Text color="textSecondary" className="text-center">{message}</Text>
+      <Text role="heading" variant="title" className="text-center">
+        {title}
+      </Text>
+      <Text color="textSecondary" className="text-center">
+        {message}
+      </Text>
       <View className="gap-2.5 pt-3">{children}</View>
     </ScrollView>
   );
 }
 
-export function ErrorState({ title, message, onRetry }: { title?: string; message?: string; onRetry(): void }): ReactNode {
+export function ErrorState({
+  title,
+  message,
+  onRetry,
+}: {
+  title?: string;
+  message?: string;
+  onRetry(): void;
+}): ReactNode {
   const { t } = useTranslation();
   return (
-    <EmptyState testID="error-state" illustration="offline" title={title ?? t("common.errors.loadFailedTitle")} message={message ?? t("common.errors.loadFailedMessage")}>
+    <EmptyState
+      testID="error-state"
+      illustration="offline"
+      title={title ?? t("common.errors.loadFailedTitle")}
+      message={message ?? t("common.errors.loadFailedMessage")}
+    >
       <Button testID="retry" title={t("common.retry")} icon="refresh" onPress={onRetry} />
     </EmptyState>
   );

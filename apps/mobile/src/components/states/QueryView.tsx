@@ -11,7 +11,11 @@ export interface QueryViewProps<Data> {
 }
 
 /** Renders the loading and error states of `query`, and `children` once it has data. */
-export function QueryView<Data>({ query, skeleton = <SkeletonRows />, children }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  skeleton = <SkeletonRows />,
+  children,
+}: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
   return query.isError ? <ErrorState onRetry={() => void query.refetch()} /> : skeleton;
 }

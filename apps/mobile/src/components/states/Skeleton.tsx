@@ -11,9 +11,22 @@ const PULSE_DURATION_MS = 800;
 export function Skeleton({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
-  useEffect(() => opacity.set(withRepeat(withTiming(0.6, { duration: PULSE_DURATION_MS }), -1, true)), [opacity]);
+  useEffect(
+    () => opacity.set(withRepeat(withTiming(0.6, { duration: PULSE_DURATION_MS }), -1, true)),
+    [opacity],
+  );
   const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  return <Animated.View testID="skeleton" accessible role="progressbar" aria-label={t("common.loading")} style={style}>{children}</Animated.View>;
+  return (
+    <Animated.View
+      testID="skeleton"
+      accessible
+      role="progressbar"
+      aria-label={t("common.loading")}
+      style={style}
+    >
+      {children}
+    </Animated.View>
+  );
 }
 
 export function SkeletonBlock({ className }: { className: string }): ReactNode {

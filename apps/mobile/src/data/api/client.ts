@@ -14,13 +14,22 @@ function findResponseError({ status, data, headers }: AxiosResponse): ApiError |
   if (typeof data !== "object" || data === null) return new ApiError("offline", { status });
   if (status < 300) return null;
   if (typeof data.code !== "string") return new ApiError("offline", { status });
-  return new ApiError("rejected", { status, code: data.code, retryAfterSeconds: Number(headers["retry-after"]) || undefined });
+  return new ApiError("rejected", {
+    status,
+    code: data.code,
+    retryAfterSeconds: Number(headers["retry-after"]) || undefined,
+  });
 }
 
 /** A JSON client whose requests reject with `ApiError`, unless they are cancelled. */
 export const getApiClient = memoizePerServices((services) => {
   const authStore = getAuthStore(services);
-  const client = create({ baseURL: services.apiUrl, adapter: services.httpAdapter, timeout: REQUEST_TIMEOUT_MS, validateStatus: () => true });
+  const client = create({
+    baseURL: services.apiUrl,
+    adapter: services.httpAdapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: () => true,
+  });
 
   client.interceptors.request.use((config) => {
     if (!services.network.isOnline()) throw new ApiError("offline");
@@ -33,8 +42,10 @@ export const getApiClient = memoizePerServices((services) => {
     (response) => {
       const error = findResponseError(response);
       if (!error) return response;
-      const isCurrentToken = response.config.headers.Authorization === `Bearer ${authStore.getState().accessToken}`;
-      if (error.kind === "rejected" && response.status === 401 && isCurrentToken) authStore.setState({ accessToken: null });
+      const isCurrentToken =
+        response.config.headers.Authorization === `Bearer ${authStore.getState().accessToken}`;
+      if (error.kind === "rejected" && response.status === 401 && isCurrentToken)
+        authStore.setState({ accessToken: null });
       throw error;
     },
     (error: unknown) => {

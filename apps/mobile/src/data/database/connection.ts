@@ -10,11 +10,16 @@ export function createConnection(executeSql: ExecuteSql): Connection {
       const rows = await executeSql(sql, params);
       return { rows: method === "get" ? rows[0] : rows };
     },
+    // The proxy driver reads `casing` only from its third argument.
+    undefined,
     { casing: "snake_case" },
   );
 }
 
-export async function runTransaction<Result>(executeSql: ExecuteSql, task: () => Promise<Result>): Promise<Result> {
+export async function runTransaction<Result>(
+  executeSql: ExecuteSql,
+  task: () => Promise<Result>,
+): Promise<Result> {
   await executeSql("BEGIN", []);
   try {
     const result = await task();

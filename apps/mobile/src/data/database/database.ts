@@ -57,7 +57,9 @@ function createDatabase({ executeSql, getCurrentTime, createId }: Services): Dat
     write: (task) =>
       enqueueTask(async () => {
         writtenTableNames = new Set();
-        const result = await runTransaction(executeSql, () => task({ db, now: getCurrentTime().getTime(), createId }));
+        const result = await runTransaction(executeSql, () =>
+          task({ db, now: getCurrentTime().getTime(), createId }),
+        );
         if (writtenTableNames.size > 0) listeners.forEach((listener) => listener(writtenTableNames));
         return result;
       }),

@@ -28,20 +28,43 @@ export function matchLiveRecords(table: RecordTable, tripId: string): SQL | unde
 }
 
 /** `updatedAt` always increases, so an edit beats the version it was made on even if this clock is slow. */
-export function createChangeFields(table: { updatedAt: SQLiteColumn }, now: number): { dirty: true; syncError: null; updatedAt: SQL } {
+export function createChangeFields(
+  table: { updatedAt: SQLiteColumn },
+  now: number,
+): { dirty: true; syncError: null; updatedAt: SQL } {
   return { dirty: true, syncError: null, updatedAt: sql`max(${now}, ${table.updatedAt} + 1)` };
 }
 
-export async function insertRows<Table extends SQLiteTable>(db: Connection, table: Table, rows: readonly Table["$inferInsert"][]): Promise<void> {
+export async function insertRows<Table extends SQLiteTable>(
+  db: Connection,
+  table: Table,
+  rows: readonly Table["$inferInsert"][],
+): Promise<void> {
   for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) await db.insert(table).values(chunk);
 }
 
-export async function insertRecords<Table extends RecordTable>({ db, now }: WriteContext, table: Table, records: readonly NewRecord<Table>[]): Promise<void> {
-  const rows = records.map((record) => ({ ...record, updatedAt: now, deleted: false, dirty: true, syncError: null }));
+export async function insertRecords<Table extends RecordTable>(
+  { db, now }: WriteContext,
+  table: Table,
+  records: readonly NewRecord<Table>[],
+): Promise<void> {
+  const rows = records.map((record) => ({
+    ...record,
+    updatedAt: now,
+    deleted: false,
+    dirty: true,
+    syncError: null,
+  }));
   await insertRows<SQLiteTable>(db, table, rows);
 }
 
-async function changeRecords({ db, now }: WriteContext, table: RecordTable, tripId: string, ids: string[], values: object): Promise<number> {
+async function changeRecords(
+  { db, now }: WriteContext,
+  table: RecordTable,
+  tripId: string,
+  ids: string[],
+  values: object,
+): Promise<number> {
   const changedRows = await db
     .update(table)
     .set({ ...values, ...createChangeFields(table, now) })
@@ -51,16 +74,30 @@ async function changeRecords({ db, now }: WriteContext, table: RecordTable, trip
 }
 
 /** Returns false if the record is missing or a tombstone, which an edit never revives. */
-export async function updateRecord<Table extends RecordTable>(context: WriteContext, table: Table, { tripId, id }: RecordKey, values: Partial<NewRecord<Table>>): Promise<boolean> {
+export async function updateRecord<Table extends RecordTable>(
+  context: WriteContext,
+  table: Table,
+  { tripId, id }: RecordKey,
+  values: Partial<NewRecord<Table>>,
+): Promise<boolean> {
   return (await changeRecords(context, table, tripId, [id], values)) > 0;
 }
 
-export async function deleteRecords(context: WriteContext, table: RecordTable, tripId: string, ids: string[]): Promise<void> {
+export async function deleteRecords(
+  context: WriteContext,
+  table: RecordTable,
+  tripId: string,
+  ids: string[],
+): Promise<void> {
   await changeRecords(context, table, tripId, ids, { deleted: true });
 }
 
 /** Undoes a delete. A tombstone is final once it has synced, so the record returns under a new id. */
-export async function recreateRecord<Table extends RecordTable>(context: WriteContext, table: Table, record: NewRecord<Table>): Promise<string> {
+export async function recreateRecord<Table extends RecordTable>(
+  context: WriteContext,
+  table: Table,
+  record: NewRecord<Table>,
+): Promise<string> {
   const id = context.createId();
   await insertRecords(context, table, [{ ...record, id }]);
   return id;

@@ -4,7 +4,16 @@ import { groupByKey } from "@/domain/collections";
 import type { Itinerary, ItineraryDay, NewItem } from "@/domain/itinerary";
 import { createKeysAfter } from "@/domain/ordering";
 
-import { days, insertRecords, items, matchLiveRecords, updateRecord, type Connection, type RecordKey, type WriteContext } from "../database";
+import {
+  days,
+  insertRecords,
+  items,
+  matchLiveRecords,
+  updateRecord,
+  type Connection,
+  type RecordKey,
+  type WriteContext,
+} from "../database";
 
 export function listDays(db: Connection, tripId: string): Promise<ItineraryDay[]> {
   return db.select().from(days).where(matchLiveRecords(days, tripId)).orderBy(days.id);
@@ -13,7 +22,11 @@ export function listDays(db: Connection, tripId: string): Promise<ItineraryDay[]
 export async function getItinerary(db: Connection, tripId: string): Promise<Itinerary> {
   return {
     days: await listDays(db, tripId),
-    items: await db.select().from(items).where(matchLiveRecords(items, tripId)).orderBy(items.dayId, items.orderKey, items.id),
+    items: await db
+      .select()
+      .from(items)
+      .where(matchLiveRecords(items, tripId))
+      .orderBy(items.dayId, items.orderKey, items.id),
   };
 }
 
@@ -26,17 +39,29 @@ async function findLastOrderKey(db: Connection, tripId: string, dayId: string): 
 }
 
 /** Adds each item at the end of its day, and returns the new ids in the order of `newItems`. */
-export async function appendItems(context: WriteContext, tripId: string, newItems: NewItem[]): Promise<string[]> {
+export async function appendItems(
+  context: WriteContext,
+  tripId: string,
+  newItems: NewItem[],
+): Promise<string[]> {
   const records = newItems.map((item) => ({ ...item, tripId, id: context.createId() }));
   for (const [dayId, dayRecords] of groupByKey(records, (record) => record.dayId)) {
     const orderKeys = createKeysAfter(await findLastOrderKey(context.db, tripId, dayId), dayRecords.length);
-    await insertRecords(context, items, dayRecords.map((record, index) => ({ ...record, orderKey: orderKeys[index] })));
+    await insertRecords(
+      context,
+      items,
+      dayRecords.map((record, index) => ({ ...record, orderKey: orderKeys[index] })),
+    );
   }
   return records.map((record) => record.id);
 }
 
 /** A day's id is its date, so its record is cleared and never deleted: a tombstone would block that date for good. */
-export async function saveDay(context: WriteContext, key: RecordKey, values: Partial<Omit<ItineraryDay, "id">>): Promise<void> {
+export async function saveDay(
+  context: WriteContext,
+  key: RecordKey,
+  values: Partial<Omit<ItineraryDay, "id">>,
+): Promise<void> {
   const isUpdated = await updateRecord(context, days, key, values);
   if (!isUpdated) await insertRecords(context, days, [{ ...key, ...values }]);
 }

@@ -1,6 +1,13 @@
 import { and, eq } from "drizzle-orm";
 
-import { insertRecords, matchLiveRecords, members, memberships, type Connection, type WriteContext } from "../database";
+import {
+  insertRecords,
+  matchLiveRecords,
+  members,
+  memberships,
+  type Connection,
+  type WriteContext,
+} from "../database";
 
 export interface Member {
   id: string;

@@ -1,10 +1,21 @@
 import { eq } from "drizzle-orm";
 
-import { createChangeFields, expenses, matchLiveRecords, settlements, trips, type Connection, type WriteContext } from "../database";
+import {
+  createChangeFields,
+  expenses,
+  matchLiveRecords,
+  settlements,
+  trips,
+  type Connection,
+  type WriteContext,
+} from "../database";
 import { insertMember, listMembers, type Member } from "./members";
 
 export type Trip = typeof trips.$inferSelect;
-export type TripFields = Pick<Trip, "name" | "startDate" | "endDate" | "countries" | "baseCurrency" | "budgetMinor" | "cover">;
+export type TripFields = Pick<
+  Trip,
+  "name" | "startDate" | "endDate" | "countries" | "baseCurrency" | "budgetMinor" | "cover"
+>;
 
 export interface TripWithMembers {
   trip: Trip;
@@ -28,17 +39,32 @@ export async function listTrips(db: Connection, accountId: string | null): Promi
 }
 
 /** Creates the trip with its owner as the only member, and returns the stored row. */
-export async function createTrip(context: WriteContext, { ownerName, ...fields }: TripFields & { ownerName: string }): Promise<Trip> {
+export async function createTrip(
+  context: WriteContext,
+  { ownerName, ...fields }: TripFields & { ownerName: string },
+): Promise<Trip> {
   const [trip] = await context.db
     .insert(trips)
     .values({ ...fields, id: context.createId(), selfMemberId: context.createId(), updatedAt: context.now })
     .returning();
-  await insertMember(context, { tripId: trip.id, id: trip.selfMemberId, displayName: ownerName, role: "owner" });
+  await insertMember(context, {
+    tripId: trip.id,
+    id: trip.selfMemberId,
+    displayName: ownerName,
+    role: "owner",
+  });
   return trip;
 }
 
-export async function updateTrip({ db, now }: WriteContext, tripId: string, fields: Partial<TripFields>): Promise<void> {
-  await db.update(trips).set({ ...fields, ...createChangeFields(trips, now) }).where(eq(trips.id, tripId));
+export async function updateTrip(
+  { db, now }: WriteContext,
+  tripId: string,
+  fields: Partial<TripFields>,
+): Promise<void> {
+  await db
+    .update(trips)
+    .set({ ...fields, ...createChangeFields(trips, now) })
+    .where(eq(trips.id, tripId));
 }
 
 /** Removes the trip and, by cascade, its records from this device. */

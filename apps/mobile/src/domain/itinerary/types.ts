@@ -1,7 +1,16 @@
 import type { Coordinates } from "../geo";
 
 export const ITEM_KINDS = ["place", "activity", "transport", "stay", "text"] as const;
-export const TRANSPORT_MODES = ["bus", "sleeperBus", "train", "van", "ferry", "motorbike", "flight", "taxi"] as const;
+export const TRANSPORT_MODES = [
+  "bus",
+  "sleeperBus",
+  "train",
+  "van",
+  "ferry",
+  "motorbike",
+  "flight",
+  "taxi",
+] as const;
 export const PLACE_CATEGORIES = ["food", "thingsToDo", "attraction", "stay", "tour"] as const;
 
 export type ItemKind = (typeof ITEM_KINDS)[number];
@@ -56,7 +65,8 @@ export interface ItineraryItem {
   leg: ItemLeg | null;
 }
 
-export type NewItem = Pick<ItineraryItem, "dayId" | "kind" | "title"> & Partial<Omit<ItineraryItem, "id" | "orderKey">>;
+export type NewItem = Pick<ItineraryItem, "dayId" | "kind" | "title"> &
+  Partial<Omit<ItineraryItem, "id" | "orderKey">>;
 
 export interface ItineraryDay {
   /** The ISO date. */
@@ -73,6 +83,14 @@ export interface Itinerary {
 }
 
 /** Drops the other fields of a catalog destination, which a sync record must not carry. */
-export function createDestinationRef({ id, name, country, lat, lon, timeZone, utcOffsetMinutes }: DestinationRef): DestinationRef {
+export function createDestinationRef({
+  id,
+  name,
+  country,
+  lat,
+  lon,
+  timeZone,
+  utcOffsetMinutes,
+}: DestinationRef): DestinationRef {
   return { id, name, country, lat, lon, timeZone, utcOffsetMinutes };
 }

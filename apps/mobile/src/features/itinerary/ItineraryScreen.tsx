@@ -11,7 +11,18 @@ export function ItineraryScreen(): ReactNode {
   return (
     <QueryView query={useItinerary(trip.id)}>
       {({ items }) => (
-        <FlatList testID="itinerary-screen" data={items} renderItem={({ item }) => <ListRow testID="item" title={item.title} subtitle={formatDate(item.dayId)} leading={<IconTile {...getItemVisual(item)} />} />} />
+        <FlatList
+          testID="itinerary-screen"
+          data={items}
+          renderItem={({ item }) => (
+            <ListRow
+              testID="item"
+              title={item.title}
+              subtitle={formatDate(item.dayId)}
+              leading={<IconTile {...getItemVisual(item)} />}
+            />
+          )}
+        />
       )}
     </QueryView>
   );

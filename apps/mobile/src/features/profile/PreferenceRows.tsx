@@ -21,7 +21,17 @@ export function CurrencyRow(): ReactNode {
     if (code) setDefaultCurrency(code);
   }
 
-  return <ListRow testID="default-currency" isPlain hasChevron title={t("profile.defaultCurrency")} leading={<Icon name="cash-outline" color="textSecondary" />} trailing={currency} onPress={changeCurrency} />;
+  return (
+    <ListRow
+      testID="default-currency"
+      isPlain
+      hasChevron
+      title={t("profile.defaultCurrency")}
+      leading={<Icon name="cash-outline" color="textSecondary" />}
+      trailing={currency}
+      onPress={changeCurrency}
+    />
+  );
 }
 
 export function AppearanceRow(): ReactNode {
@@ -33,10 +43,24 @@ export function AppearanceRow(): ReactNode {
     const selection = await dialogs.selectOption({
       title: t("profile.appearance"),
       selectedValue: appearance,
-      options: APPEARANCES.map(({ value, icon }) => ({ value, label: t(`profile.appearances.${value}`), leading: <Icon name={icon} color="textSecondary" /> })),
+      options: APPEARANCES.map(({ value, icon }) => ({
+        value,
+        label: t(`profile.appearances.${value}`),
+        leading: <Icon name={icon} color="textSecondary" />,
+      })),
     });
     if (selection) setAppearance(selection);
   }
 
-  return <ListRow testID="appearance" isPlain hasChevron title={t("profile.appearance")} leading={<Icon name="contrast" color="textSecondary" />} trailing={t(`profile.appearances.${appearance}`)} onPress={changeAppearance} />;
+  return (
+    <ListRow
+      testID="appearance"
+      isPlain
+      hasChevron
+      title={t("profile.appearance")}
+      leading={<Icon name="contrast" color="textSecondary" />}
+      trailing={t(`profile.appearances.${appearance}`)}
+      onPress={changeAppearance}
+    />
+  );
 }

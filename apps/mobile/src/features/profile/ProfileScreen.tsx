@@ -11,7 +11,10 @@ export function ProfileScreen(): ReactNode {
     <TabScreen testID="profile-screen" title={t("profile.title")}>
       <ScrollBody>
         <SectionHeader title={t("profile.preferences")} variant="label" />
-        <RowGroup><CurrencyRow /><AppearanceRow /></RowGroup>
+        <RowGroup>
+          <CurrencyRow />
+          <AppearanceRow />
+        </RowGroup>
       </ScrollBody>
     </TabScreen>
   );

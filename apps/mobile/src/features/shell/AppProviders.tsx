@@ -18,7 +18,13 @@ import { getQueryClient } from "@/data/queries";
 import { useServices } from "@/services";
 import { ThemeProvider } from "@/theme";
 
-const FONTS = { PlusJakartaSans_500Medium, PlusJakartaSans_600SemiBold, PlusJakartaSans_700Bold, PlusJakartaSans_800ExtraBold, ...Ionicons.font };
+const FONTS = {
+  PlusJakartaSans_500Medium,
+  PlusJakartaSans_600SemiBold,
+  PlusJakartaSans_700Bold,
+  PlusJakartaSans_800ExtraBold,
+  ...Ionicons.font,
+};
 
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   const queryClient = getQueryClient(useServices());

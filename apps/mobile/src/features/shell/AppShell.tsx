@@ -5,5 +5,10 @@ import { AppStack } from "./AppStack";
 import { BackgroundTasks } from "./BackgroundTasks";
 
 export function AppShell(): ReactNode {
-  return <AppProviders><AppStack /><BackgroundTasks /></AppProviders>;
+  return (
+    <AppProviders>
+      <AppStack />
+      <BackgroundTasks />
+    </AppProviders>
+  );
 }

@@ -17,7 +17,11 @@ const TABS = [
 function MainTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View role="tablist" className="flex-row border-t border-border bg-surface" style={{ paddingBottom: insets.bottom }}>
+    <View
+      role="tablist"
+      className="flex-row border-t border-border bg-surface"
+      style={{ paddingBottom: insets.bottom }}
+    >
       {TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, icon }) => {
         const isSelected = state.routes[state.index].name === name;
         const color = isSelected ? "primary" : "textSecondary";
@@ -34,7 +38,15 @@ function MainTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode
             className="min-h-[52px] flex-1 items-center justify-center pt-1 active:opacity-60"
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-            <Text variant="badge" weight={isSelected ? 700 : 500} color={color} numberOfLines={1} adjustsFontSizeToFit>{t(`common.tabs.${name}`)}</Text>
+            <Text
+              variant="badge"
+              weight={isSelected ? 700 : 500}
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {t(`common.tabs.${name}`)}
+            </Text>
           </Pressable>
         );
       })}
@@ -44,5 +56,10 @@ function MainTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode
 
 export function MainTabs(): ReactNode {
   const { colors } = useTheme();
-  return <Tabs tabBar={(props) => <MainTabBar {...props} />} screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.screen } }} />;
+  return (
+    <Tabs
+      tabBar={(props) => <MainTabBar {...props} />}
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.screen } }}
+    />
+  );
 }

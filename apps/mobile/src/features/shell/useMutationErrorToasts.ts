@@ -21,7 +21,8 @@ export function useMutationErrorToasts(): void {
   useEffect(
     () =>
       queryClient.getMutationCache().subscribe((event) => {
-        if (event.type !== "updated" || event.action.type !== "error" || event.mutation.meta?.handlesError) return;
+        if (event.type !== "updated" || event.action.type !== "error" || event.mutation.meta?.handlesError)
+          return;
         showToast(getErrorMessage(event.action.error));
       }),
     [queryClient, showToast],

@@ -20,7 +20,10 @@ function SectionBar({ state, navigation }: BottomTabBarProps): ReactNode {
       <TripHeader isExpanded={selectedSection === "itinerary"} />
       <TabStrip<string>
         testID="section"
-        options={SECTIONS.filter((section) => state.routeNames.includes(section)).map((section) => ({ value: section, label: t(`trips.sections.${section}`) }))}
+        options={SECTIONS.filter((section) => state.routeNames.includes(section)).map((section) => ({
+          value: section,
+          label: t(`trips.sections.${section}`),
+        }))}
         value={selectedSection}
         onChange={(section) => navigation.navigate(section, { tripId: trip.id })}
       />
@@ -31,6 +34,14 @@ function SectionBar({ state, navigation }: BottomTabBarProps): ReactNode {
 export function TripSections(): ReactNode {
   const { colors } = useTheme();
   return (
-    <Tabs backBehavior="none" tabBar={(props) => <SectionBar {...props} />} screenOptions={{ headerShown: false, tabBarPosition: "top", sceneStyle: { backgroundColor: colors.screen } }} />
+    <Tabs
+      backBehavior="none"
+      tabBar={(props) => <SectionBar {...props} />}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: "top",
+        sceneStyle: { backgroundColor: colors.screen },
+      }}
+    />
   );
 }

@@ -19,20 +19,40 @@ export function useTripMenu(): () => Promise<void> {
 
   const suffix = t("trips.copySuffix");
   const copyName = truncateText(trip.name, MAX_TRIP_NAME_LENGTH - suffix.length) + suffix;
-  const duplication = useLocalMutation((context) => duplicateTrip(context, trip, { name: copyName, ownerName }), {
-    onSuccess(copy) {
-      router.replace(`/trips/${copy.id}/itinerary`);
-      dialogs.showToast(t("trips.duplicated"));
+  const duplication = useLocalMutation(
+    (context) => duplicateTrip(context, trip, { name: copyName, ownerName }),
+    {
+      onSuccess(copy) {
+        router.replace(`/trips/${copy.id}/itinerary`);
+        dialogs.showToast(t("trips.duplicated"));
+      },
     },
-  });
+  );
 
   return () =>
     dialogs.showMenu({
       title: trip.name,
       actions: [
-        !isReadOnly && { id: "edit", label: t("trips.menu.edit"), icon: "create-outline", onPress: () => router.push(`/trips/${trip.id}/edit`) },
-        { id: "duplicate", label: t("trips.menu.duplicate"), description: t("trips.menu.duplicateDescription"), icon: "copy-outline", onPress: duplication.mutate },
-        { id: "delete", label: t("trips.menu.delete"), icon: "trash-outline", isDestructive: true, onPress: confirmAndDeleteTrip },
+        !isReadOnly && {
+          id: "edit",
+          label: t("trips.menu.edit"),
+          icon: "create-outline",
+          onPress: () => router.push(`/trips/${trip.id}/edit`),
+        },
+        {
+          id: "duplicate",
+          label: t("trips.menu.duplicate"),
+          description: t("trips.menu.duplicateDescription"),
+          icon: "copy-outline",
+          onPress: duplication.mutate,
+        },
+        {
+          id: "delete",
+          label: t("trips.menu.delete"),
+          icon: "trash-outline",
+          isDestructive: true,
+          onPress: confirmAndDeleteTrip,
+        },
       ],
     });
 }

@@ -7,10 +7,18 @@ import { getCountryName } from "@/i18n";
 
 const COLLAPSED_COUNTRY_COUNT = 5;
 
-export function CountriesField({ value, onChange }: { value: string[]; onChange(countries: string[]): void }): ReactNode {
+export function CountriesField({
+  value,
+  onChange,
+}: {
+  value: string[];
+  onChange(countries: string[]): void;
+}): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleCountries = REGION_COUNTRIES.filter((country, index) => isExpanded || index < COLLAPSED_COUNTRY_COUNT || value.includes(country));
+  const visibleCountries = REGION_COUNTRIES.filter(
+    (country, index) => isExpanded || index < COLLAPSED_COUNTRY_COUNT || value.includes(country),
+  );
   const hiddenCount = REGION_COUNTRIES.length - visibleCountries.length;
 
   return (
@@ -23,10 +31,20 @@ export function CountriesField({ value, onChange }: { value: string[]; onChange(
             label={getCountryName(country)}
             leading={<Flag country={country} width={18} />}
             isSelected={value.includes(country)}
-            onPress={() => onChange(value.includes(country) ? value.filter((code) => code !== country) : [...value, country])}
+            onPress={() =>
+              onChange(
+                value.includes(country) ? value.filter((code) => code !== country) : [...value, country],
+              )
+            }
           />
         ))}
-        {hiddenCount > 0 && <Chip testID="more-countries" label={t("tripForm.moreCountries", { count: hiddenCount })} onPress={() => setIsExpanded(true)} />}
+        {hiddenCount > 0 && (
+          <Chip
+            testID="more-countries"
+            label={t("tripForm.moreCountries", { count: hiddenCount })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </ChipGroup>
     </Field>
   );

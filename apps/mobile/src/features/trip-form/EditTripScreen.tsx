@@ -16,7 +16,11 @@ export function EditTripScreen(): ReactNode {
   const { trip } = useCurrentTrip();
   const { name, startDate, endDate, countries, baseCurrency, budgetMinor, cover } = trip;
   const budget = budgetMinor === null ? "" : formatAmountInput(budgetMinor, baseCurrency);
-  const ledgerQuery = useLocalQuery({ queryKey: ["hasLedgerEntries", trip.id], tables: [expenses, settlements], read: (db) => hasLedgerEntries(db, trip.id) });
+  const ledgerQuery = useLocalQuery({
+    queryKey: ["hasLedgerEntries", trip.id],
+    tables: [expenses, settlements],
+    read: (db) => hasLedgerEntries(db, trip.id),
+  });
   const update = useLocalMutation((context, fields: TripFields) => updateTrip(context, trip.id, fields));
 
   function getCurrencyLockMessage(hasEntries: boolean): string | undefined {

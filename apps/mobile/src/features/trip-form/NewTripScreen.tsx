@@ -25,7 +25,15 @@ export function NewTripScreen(): ReactNode {
     <TripForm
       title={t("tripForm.newTitle")}
       submitLabel={t("tripForm.create")}
-      defaultValues={{ name: "", startDate: today, endDate: addDays(today, DEFAULT_DAY_COUNT - 1), countries: [], baseCurrency, budget: "", cover: DEFAULT_COVER }}
+      defaultValues={{
+        name: "",
+        startDate: today,
+        endDate: addDays(today, DEFAULT_DAY_COUNT - 1),
+        countries: [],
+        baseCurrency,
+        budget: "",
+        cover: DEFAULT_COVER,
+      }}
       save={(fields) => creation.mutateAsync({ ...fields, ownerName })}
       onSaved={(trip) => router.replace(`/trips/${trip.id}/itinerary`)}
     />

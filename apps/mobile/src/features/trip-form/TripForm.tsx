@@ -4,7 +4,15 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { DateField, Flag, FormScreen, FormTextField, SelectField, useDialogs, useFormSubmission } from "@/components";
+import {
+  DateField,
+  Flag,
+  FormScreen,
+  FormTextField,
+  SelectField,
+  useDialogs,
+  useFormSubmission,
+} from "@/components";
 import type { TripFields } from "@/data/repositories/trips";
 import { addDays, countDays } from "@/domain/dates";
 import { formatAmount, getCurrency, parseAmount } from "@/domain/money";
@@ -25,13 +33,23 @@ interface TripFormProps<Result> {
   onSaved?(result: Result): void;
 }
 
-export function TripForm<Result>({ title, submitLabel, defaultValues, currencyLockMessage, save, onSaved }: TripFormProps<Result>): ReactNode {
+export function TripForm<Result>({
+  title,
+  submitLabel,
+  defaultValues,
+  currencyLockMessage,
+  save,
+  onSaved,
+}: TripFormProps<Result>): ReactNode {
   const { t } = useTranslation();
   const dialogs = useDialogs();
   const form = useForm({ resolver: zodResolver(tripSchema), defaultValues });
   const { control, setValue } = form;
   const submission = useFormSubmission({ form, save, onSaved });
-  const [cover, startDate, endDate, countries, baseCurrency, budget] = useWatch({ control, name: ["cover", "startDate", "endDate", "countries", "baseCurrency", "budget"] });
+  const [cover, startDate, endDate, countries, baseCurrency, budget] = useWatch({
+    control,
+    name: ["cover", "startDate", "endDate", "countries", "baseCurrency", "budget"],
+  });
   const dayCount = countDays({ startDate, endDate });
   const currency = getCurrency(baseCurrency);
   const dailyBudgetMinor = dayCount > 0 ? Math.round((parseAmount(budget, baseCurrency) ?? 0) / dayCount) : 0;
@@ -50,12 +68,30 @@ export function TripForm<Result>({ title, submitLabel, defaultValues, currencyLo
   return (
     <FormScreen testID="trip-form-screen" title={title} submitLabel={submitLabel} submission={submission}>
       <CoverField value={cover} onChange={(name) => setValue("cover", name, AS_USER_EDIT)} />
-      <FormTextField testID="trip-name" control={control} name="name" label={t("tripForm.name")} placeholder={t("tripForm.namePlaceholder")} autoFocus={defaultValues.name === ""} returnKeyType="done" />
+      <FormTextField
+        testID="trip-name"
+        control={control}
+        name="name"
+        label={t("tripForm.name")}
+        placeholder={t("tripForm.namePlaceholder")}
+        autoFocus={defaultValues.name === ""}
+        returnKeyType="done"
+      />
       <View className="flex-row gap-2.5">
-        <DateField testID="trip-start" label={t("tripForm.start")} value={startDate} onChange={changeStartDate} className="flex-1" />
+        <DateField
+          testID="trip-start"
+          label={t("tripForm.start")}
+          value={startDate}
+          onChange={changeStartDate}
+          className="flex-1"
+        />
         <DateField
           testID="trip-end"
-          label={dayCount > 0 ? `${t("tripForm.end")} · ${t("common.units.days", { count: dayCount })}` : t("tripForm.end")}
+          label={
+            dayCount > 0
+              ? `${t("tripForm.end")} · ${t("common.units.days", { count: dayCount })}`
+              : t("tripForm.end")
+          }
           value={endDate}
           error={form.formState.errors.endDate?.message}
           onChange={(date) => setValue("endDate", date, AS_USER_EDIT)}
@@ -81,7 +117,11 @@ export function TripForm<Result>({ title, submitLabel, defaultValues, currencyLo
         label={t("tripForm.budget")}
         inputMode="decimal"
         prefix={currency.symbol}
-        suffix={dailyBudgetMinor > 0 ? t("tripForm.budgetPerDay", { amount: formatAmount(dailyBudgetMinor, baseCurrency) }) : undefined}
+        suffix={
+          dailyBudgetMinor > 0
+            ? t("tripForm.budgetPerDay", { amount: formatAmount(dailyBudgetMinor, baseCurrency) })
+            : undefined
+        }
       />
     </FormScreen>
   );

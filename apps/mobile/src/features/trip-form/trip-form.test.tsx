@@ -20,7 +20,11 @@ test.each([
   ["an empty name", { name: "  " }, "Give your trip a name."],
   ["a 61-character name", { name: "x".repeat(61) }, "Use 60 characters or fewer."],
   ["an end before the start", { endDate: "2027-03-03" }, "The trip can't end before it starts."],
-  ["121 days", { startDate: "2027-01-01", endDate: "2027-05-01" }, "A trip can last up to 120 days. This one is 121."],
+  [
+    "121 days",
+    { startDate: "2027-01-01", endDate: "2027-05-01" },
+    "A trip can last up to 120 days. This one is 121.",
+  ],
   ["an unreadable budget", { budget: "lots" }, "Enter an amount above zero, such as 1,500."],
 ])("refuses %s with a message", async (_description, values, expectedMessage) => {
   const services = await submitTrip(values);

@@ -34,14 +34,22 @@ function findBudgetError({ budget, baseCurrency }: TripFormValues): string | und
   const budgetMinor = parseAmount(budget, baseCurrency);
   const maxMinor = getMaxAmountMinor(baseCurrency);
   if (budgetMinor === null || budgetMinor <= 0) return t("tripForm.errors.budgetUnreadable");
-  if (budgetMinor > maxMinor) return t("tripForm.errors.budgetTooLarge", { max: formatAmount(maxMinor, baseCurrency) });
+  if (budgetMinor > maxMinor)
+    return t("tripForm.errors.budgetTooLarge", { max: formatAmount(maxMinor, baseCurrency) });
 }
 
 export const tripSchema = tripValuesSchema
   .superRefine((values, context) => {
-    const errors = { name: findNameError(values), endDate: findEndDateError(values), budget: findBudgetError(values) };
+    const errors = {
+      name: findNameError(values),
+      endDate: findEndDateError(values),
+      budget: findBudgetError(values),
+    };
     for (const [field, message] of Object.entries(errors)) {
       if (message) context.addIssue({ code: "custom", path: [field], message });
     }
   })
-  .transform(({ budget, ...fields }): TripFields => ({ ...fields, budgetMinor: parseAmount(budget, fields.baseCurrency) }));
+  .transform(({ budget, ...fields }): TripFields => ({
+    ...fields,
+    budgetMinor: parseAmount(budget, fields.baseCurrency),
+  }));

@@ -17,21 +17,33 @@ export function FeaturedTripCard({ trip, members }: TripWithMembers): ReactNode 
   const { t } = useTranslation();
   const today = useToday();
   const dayOffset = getDayOffset(trip.startDate, today);
-  const progressLabel = dayOffset < 0 ? t("trips.countdown", { count: -dayOffset }) : t("trips.dayOfTrip", { day: dayOffset + 1, dayCount: countDays(trip) });
+  const progressLabel =
+    dayOffset < 0
+      ? t("trips.countdown", { count: -dayOffset })
+      : t("trips.dayOfTrip", { day: dayOffset + 1, dayCount: countDays(trip) });
 
   return (
     <Card>
-      <Pressable testID="trip-card" role="button" onPress={() => router.push(`/trips/${trip.id}/itinerary`)} className="active:opacity-90">
+      <Pressable
+        testID="trip-card"
+        role="button"
+        onPress={() => router.push(`/trips/${trip.id}/itinerary`)}
+        className="active:opacity-90"
+      >
         <Cover name={trip.cover} hasScrim position="bottom" className="min-h-56 justify-between gap-6 p-3">
           <View className="flex-row flex-wrap justify-between gap-2">
             <Badge label={progressLabel} tone="accent" />
             <SyncBadge trip={trip} isOnCover />
           </View>
           <View className="pl-1">
-            <Text variant="title" color="onCover" numberOfLines={3}>{trip.name}</Text>
+            <Text variant="title" color="onCover" numberOfLines={3}>
+              {trip.name}
+            </Text>
             <View className="flex-row items-center gap-2">
               <CountryFlags countries={trip.countries} color="onCover" />
-              <Text variant="caption" weight={600} color="onCover" className="flex-1">{formatDateRange(trip, today)}</Text>
+              <Text variant="caption" weight={600} color="onCover" className="flex-1">
+                {formatDateRange(trip, today)}
+              </Text>
               <AvatarStack people={filterActiveMembers(members)} size={28} />
             </View>
           </View>

@@ -3,7 +3,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
-import { Button, EmptyState, IconButton, QueryView, SectionHeader, Skeleton, SkeletonBlock, TabScreen } from "@/components";
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  QueryView,
+  SectionHeader,
+  Skeleton,
+  SkeletonBlock,
+  TabScreen,
+} from "@/components";
 import type { TripWithMembers } from "@/data/repositories/trips";
 import { findFeaturedTrip, getTripPhase, sortTripsByPhase } from "@/domain/trips";
 import { useTrips } from "@/features/trips";
@@ -29,7 +38,9 @@ function TripList({ entries }: { entries: TripWithMembers[] }): ReactNode {
       ListHeaderComponent={featuredEntry && <FeaturedTripCard {...featuredEntry} />}
       renderItem={({ item, index }) => (
         <View className="gap-1.5">
-          {phases[index] !== phases[index - 1] && <SectionHeader title={t(`trips.phases.${phases[index]}`)} />}
+          {phases[index] !== phases[index - 1] && (
+            <SectionHeader title={t(`trips.phases.${phases[index]}`)} />
+          )}
           <TripCard {...item} />
         </View>
       )}
@@ -61,7 +72,15 @@ function TripListSkeleton(): ReactNode {
 export function TripListScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useTrips();
-  const actions = Boolean(query.data?.length) && <IconButton testID="create-trip" icon="add" label={t("trips.create")} variant="primary" onPress={openTripForm} />;
+  const actions = Boolean(query.data?.length) && (
+    <IconButton
+      testID="create-trip"
+      icon="add"
+      label={t("trips.create")}
+      variant="primary"
+      onPress={openTripForm}
+    />
+  );
   return (
     <TabScreen testID="trips-screen" title={t("trips.title")} actions={actions}>
       <QueryView query={query} skeleton={<TripListSkeleton />}>

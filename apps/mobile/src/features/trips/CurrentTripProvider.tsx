@@ -25,12 +25,29 @@ export function useCurrentTrip(): CurrentTrip {
   return currentTrip;
 }
 
-export function CurrentTripProvider({ tripId, children }: { tripId: string; children: ReactNode }): ReactNode {
+export function CurrentTripProvider({
+  tripId,
+  children,
+}: {
+  tripId: string;
+  children: ReactNode;
+}): ReactNode {
   const query = useTrip(tripId);
   const { data } = query;
   const currentTrip = useMemo(
-    () => (data ? { ...data, activeMembers: filterActiveMembers(data.members), isReadOnly: data.trip.readOnlyReason !== null } : null),
+    () =>
+      data
+        ? {
+            ...data,
+            activeMembers: filterActiveMembers(data.members),
+            isReadOnly: data.trip.readOnlyReason !== null,
+          }
+        : null,
     [data],
   );
-  return <QueryScreen query={query}>{() => <CurrentTripContext value={currentTrip}>{children}</CurrentTripContext>}</QueryScreen>;
+  return (
+    <QueryScreen query={query}>
+      {() => <CurrentTripContext value={currentTrip}>{children}</CurrentTripContext>}
+    </QueryScreen>
+  );
 }

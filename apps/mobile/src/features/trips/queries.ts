@@ -46,5 +46,9 @@ export function useFeaturedTrip(): UseQueryResult<TripWithMembers | null> {
 }
 
 export function useItinerary(tripId: string): UseQueryResult<Itinerary> {
-  return useLocalQuery({ queryKey: ["itinerary", tripId], tables: [days, items], read: (db) => getItinerary(db, tripId) });
+  return useLocalQuery({
+    queryKey: ["itinerary", tripId],
+    tables: [days, items],
+    read: (db) => getItinerary(db, tripId),
+  });
 }

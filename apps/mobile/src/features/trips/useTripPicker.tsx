@@ -28,14 +28,20 @@ export function useTripPicker(): TripPicker {
   const today = useToday();
 
   async function offerNewTrip(): Promise<undefined> {
-    const isConfirmed = await dialogs.confirmAction({ title: t("trips.empty.title"), message: t("trips.picker.noTripsMessage"), confirmLabel: t("trips.create") });
+    const isConfirmed = await dialogs.confirmAction({
+      title: t("trips.empty.title"),
+      message: t("trips.picker.noTripsMessage"),
+      confirmLabel: t("trips.create"),
+    });
     if (isConfirmed) router.push("/trips/new");
   }
 
   return {
     async selectTrip() {
       const entries = await database.read((db) => listTrips(db, accountId));
-      const trips = sortTripsByPhase(entries, today).map(({ trip }) => trip).filter((trip) => trip.readOnlyReason === null);
+      const trips = sortTripsByPhase(entries, today)
+        .map(({ trip }) => trip)
+        .filter((trip) => trip.readOnlyReason === null);
       if (trips.length === 0) return offerNewTrip();
       const tripId = await dialogs.selectOption({
         title: t("trips.picker.tripTitle"),

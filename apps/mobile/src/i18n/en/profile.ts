@@ -1,4 +1,7 @@
 export const profile = {
-  title: "Profile", preferences: "Preferences", defaultCurrency: "Default currency", appearance: "Appearance",
+  title: "Profile",
+  preferences: "Preferences",
+  defaultCurrency: "Default currency",
+  appearance: "Appearance",
   appearances: { system: "System", light: "Light", dark: "Dark" },
 } as const;

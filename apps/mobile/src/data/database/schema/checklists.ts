@@ -18,6 +18,11 @@ export const checklists = sqliteTable(
 
 export const checklistItems = sqliteTable(
   "checklist_items",
-  { ...listColumns, checklistId: text().notNull(), text: text().notNull(), isDone: integer({ mode: "boolean" }).notNull() },
+  {
+    ...listColumns,
+    checklistId: text().notNull(),
+    text: text().notNull(),
+    isDone: integer({ mode: "boolean" }).notNull(),
+  },
   (table) => createRecordIndexes("checklist_items", table),
 );

@@ -22,7 +22,10 @@ export const expenses = sqliteTable(
     createdBy: text().notNull(),
     createdAt: integer().notNull(),
   },
-  (table) => [...createRecordIndexes("expenses", table), index("expenses_date").on(table.tripId, table.date, table.createdAt)],
+  (table) => [
+    ...createRecordIndexes("expenses", table),
+    index("expenses_date").on(table.tripId, table.date, table.createdAt),
+  ],
 );
 
 export const settlements = sqliteTable(

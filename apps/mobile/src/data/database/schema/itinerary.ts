@@ -26,5 +26,8 @@ export const items = sqliteTable(
     nightCount: integer(),
     leg: text({ mode: "json" }).$type<ItemLeg>(),
   },
-  (table) => [...createRecordIndexes("items", table), index("items_order").on(table.tripId, table.dayId, table.orderKey, table.id)],
+  (table) => [
+    ...createRecordIndexes("items", table),
+    index("items_order").on(table.tripId, table.dayId, table.orderKey, table.id),
+  ],
 );

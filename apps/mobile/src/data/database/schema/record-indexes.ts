@@ -1,7 +1,15 @@
-import { index, primaryKey, type SQLiteColumn, type SQLiteTableExtraConfigValue } from "drizzle-orm/sqlite-core";
+import {
+  index,
+  primaryKey,
+  type SQLiteColumn,
+  type SQLiteTableExtraConfigValue,
+} from "drizzle-orm/sqlite-core";
 
 type KeyColumns = Record<"tripId" | "id" | "dirty", SQLiteColumn>;
 
 export function createRecordIndexes(tableName: string, table: KeyColumns): SQLiteTableExtraConfigValue[] {
-  return [primaryKey({ columns: [table.tripId, table.id] }), index(`${tableName}_dirty`).on(table.tripId, table.dirty)];
+  return [
+    primaryKey({ columns: [table.tripId, table.id] }),
+    index(`${tableName}_dirty`).on(table.tripId, table.dirty),
+  ];
 }

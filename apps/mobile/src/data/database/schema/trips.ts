@@ -27,7 +27,9 @@ export const trips = sqliteTable("trips", {
 });
 
 export const tripIdColumn = {
-  tripId: text().notNull().references(() => trips.id, { onDelete: "cascade" }),
+  tripId: text()
+    .notNull()
+    .references(() => trips.id, { onDelete: "cascade" }),
 };
 
 export const recordColumns = { ...tripIdColumn, id: text().notNull(), ...syncColumns };
