@@ -24,7 +24,11 @@ function findInaccessibleControls() {
 
 async function captureVariant(page: Page, variant: string, name: string) {
   await page.waitForTimeout(SETTLE_DURATION_MS);
-  await page.evaluate(() => Promise.allSettled([...document.images].filter((image) => image.currentSrc).map((image) => image.decode())));
+  await page.evaluate(() =>
+    Promise.allSettled(
+      [...document.images].filter((image) => image.currentSrc).map((image) => image.decode()),
+    ),
+  );
   await page.screenshot({ path: join(OUTPUT_DIRECTORY, variant, `${name}.jpg`), quality: 90 });
 }
 
