@@ -29,21 +29,11 @@ export default defineConfig({
     timezoneId: "Asia/Ho_Chi_Minh",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
+    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu", "--font-render-hinting=none"] },
   },
   projects: [
     { name: "tests", testDir: "tests" },
     { name: "benchmarks", testDir: "benchmarks", timeout: 900_000 },
-    {
-      name: "screenshots-light",
-      testDir: "screenshots",
-      use: { colorScheme: "light", deviceScaleFactor: 2 },
-    },
-    { name: "screenshots-dark", testDir: "screenshots", use: { colorScheme: "dark", deviceScaleFactor: 2 } },
-    {
-      name: "screenshots-narrow",
-      testDir: "screenshots",
-      use: { viewport: { width: 320, height: 640 }, deviceScaleFactor: 2 },
-    },
+    { name: "screenshots", testDir: "screenshots", timeout: 600_000, use: { deviceScaleFactor: 2 } },
   ],
 });

@@ -1,12 +1,9 @@
-import { join } from "node:path";
-
-import { test, type Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 
 import type { DevCommands } from "@dev/panel/commands";
 import type { SampleOptions } from "@dev/samples";
 
-const SCREENSHOT_DIRECTORY = join(__dirname, "../../screenshots");
-const SCREENSHOT_SETTLE_MS = 400;
+import { saveScreenshotVariants } from "./screenshots";
 
 /** One simulated phone: a browser context with its own database and storage. */
 export class Device {
@@ -79,15 +76,8 @@ export class Device {
     await this.pressTestId("picker-done");
   }
 
-  async saveScreenshot(name: string) {
-    await this.page.waitForTimeout(SCREENSHOT_SETTLE_MS);
-    await this.page.evaluate(() =>
-      Promise.allSettled(
-        [...document.images].filter((image) => image.currentSrc).map((image) => image.decode()),
-      ),
-    );
-    const variant = test.info().project.name.replace("screenshots-", "");
-    await this.page.screenshot({ path: join(SCREENSHOT_DIRECTORY, variant, `${name}.png`) });
+  saveScreenshot(name: string) {
+    return saveScreenshotVariants(this.page, name);
   }
 
   private getActiveElements() {
