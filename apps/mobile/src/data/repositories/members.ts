@@ -1,11 +1,15 @@
 import { and, eq } from "drizzle-orm";
 
+import { MAX_ACTIVE_MEMBERS } from "@/domain/trips";
+
 import {
   insertRecords,
   matchLiveRecords,
   members,
   memberships,
+  updateRecord,
   type Connection,
+  type RecordKey,
   type WriteContext,
 } from "../database";
 
@@ -49,4 +53,32 @@ export async function insertMember(
 ): Promise<void> {
   await insertRecords(context, members, [{ tripId, id, displayName }]);
   await context.db.insert(memberships).values({ tripId, memberId: id, role, joinedAt: context.now });
+}
+
+/** Adds a member without an account. Returns false, and adds nobody, if the trip is full. */
+export async function addCompanion(
+  context: WriteContext,
+  tripId: string,
+  displayName: string,
+): Promise<boolean> {
+  const tripMembers = await listMembers(context.db, tripId);
+  if (tripMembers.filter((member) => member.removedAt === null).length >= MAX_ACTIVE_MEMBERS) return false;
+  await insertMember(context, { tripId, id: context.createId(), displayName, role: "member" });
+  return true;
+}
+
+export async function renameMember(
+  context: WriteContext,
+  key: RecordKey,
+  displayName: string,
+): Promise<void> {
+  await updateRecord(context, members, key, { displayName });
+}
+
+/** For a trip that does not sync. The member record stays, because expenses refer to it. */
+export async function removeLocalMember({ db, now }: WriteContext, { tripId, id }: RecordKey): Promise<void> {
+  await db
+    .update(memberships)
+    .set({ removedAt: now })
+    .where(and(eq(memberships.tripId, tripId), eq(memberships.memberId, id)));
 }
