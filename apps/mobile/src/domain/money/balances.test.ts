@@ -1,4 +1,4 @@
-import { buildExpense, buildLedger, buildShares } from "./__fixtures__/builders";
+import { buildExpense, buildLedger, buildShares } from "./testing/builders";
 import { buildMemberStatement, computeBalances } from "./balances";
 
 test("credits the payer with the other participants' shares", () => {

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { buildExpense, buildShares } from "./__fixtures__/builders";
+import { buildExpense, buildShares } from "./testing/builders";
 import { buildExpenseCsv } from "./expense-csv";
 import type { ExpenseEntry } from "./ledger";
 

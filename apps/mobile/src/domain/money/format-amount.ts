@@ -17,12 +17,16 @@ export function formatAmountInput(amountMinor: number, currency: string): string
   return `${integerText}.${String(fraction).padStart(getCurrency(currency).minorDigits, "0")}`;
 }
 
+/** Returns the text before the digits: the symbol, and a space if the symbol ends in a letter. */
+export function getAmountPrefix(currency: string): string {
+  const { symbol } = getCurrency(currency);
+  return /\p{Letter}$/u.test(symbol) ? symbol + NO_BREAK_SPACE : symbol;
+}
+
 /** Formats with the currency's symbol: "$47.65", "$810", "₫100,000", "RM 12.50". */
 export function formatAmount(amountMinor: number, currency: string): string {
-  const { symbol } = getCurrency(currency);
   const sign = amountMinor < 0 ? MINUS_SIGN : "";
-  const separator = /\p{Letter}$/u.test(symbol) ? NO_BREAK_SPACE : "";
-  return `${sign}${symbol}${separator}${formatAmountInput(Math.abs(amountMinor), currency)}`;
+  return `${sign}${getAmountPrefix(currency)}${formatAmountInput(Math.abs(amountMinor), currency)}`;
 }
 
 /** Like `formatAmount`, with a plus sign before a positive amount. */

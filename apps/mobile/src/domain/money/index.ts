@@ -11,7 +11,13 @@ export {
   type Currency,
 } from "./currencies";
 export { buildExpenseCsv } from "./expense-csv";
-export { formatAmount, formatAmountInput, formatSignedAmount, groupDigits } from "./format-amount";
+export {
+  formatAmount,
+  formatAmountInput,
+  formatSignedAmount,
+  getAmountPrefix,
+  groupDigits,
+} from "./format-amount";
 export {
   EXPENSE_CATEGORIES,
   EXPENSE_SCOPES,

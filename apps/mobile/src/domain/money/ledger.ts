@@ -50,11 +50,6 @@ export type Ledger = {
 /** Minor units by member id. */
 export type MemberAmounts = Record<string, number>;
 
-/** Compares by code unit, so that ties break alike on every device whatever its locale. */
-export function compareIds(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
-
 export function sumAmounts(amounts: readonly number[]): number {
   return amounts.reduce((total, amount) => total + amount, 0);
 }

@@ -1,6 +1,7 @@
+import { compareStrings } from "../ordering";
 import { convertAmount } from "./conversion";
 import { getMinorUnitFactor } from "./currencies";
-import { compareIds, sumAmounts, type Expense, type ExpenseShare, type MemberAmounts } from "./ledger";
+import { sumAmounts, type Expense, type ExpenseShare, type MemberAmounts } from "./ledger";
 
 type Split = Pick<Expense, "amountMinor" | "currency" | "payerId" | "splitMode" | "shares">;
 
@@ -49,7 +50,7 @@ function allocateByWeight(totalMinor: number, weights: readonly ExpenseShare[]):
   });
   const unallocatedMinor = totalMinor - sumAmounts(quotas.map((quota) => quota.quotient));
   return quotas
-    .sort((left, right) => right.remainder - left.remainder || compareIds(left.memberId, right.memberId))
+    .sort((left, right) => right.remainder - left.remainder || compareStrings(left.memberId, right.memberId))
     .map(({ memberId, quotient }, index) => ({
       memberId,
       amountMinor: index < unallocatedMinor ? quotient + 1 : quotient,
@@ -71,7 +72,7 @@ function reconcileExactShares(split: Split, shares: readonly ExpenseShare[]): re
   if (unassignedMinor === 0 || !isWithinSplitTolerance(unassignedMinor, split.currency)) return shares;
 
   const [largestShare] = [...shares].sort(
-    (left, right) => right.value - left.value || compareIds(left.memberId, right.memberId),
+    (left, right) => right.value - left.value || compareStrings(left.memberId, right.memberId),
   );
   const adjustedShare = shares.find((share) => share.memberId === split.payerId) ?? largestShare;
   return shares.map((share) =>

@@ -1,4 +1,4 @@
-import { buildExpense, buildShares } from "./__fixtures__/builders";
+import { buildExpense, buildShares } from "./testing/builders";
 import { computeSpending } from "./spending";
 
 test("adds the member's trip shares to their personal expenses", () => {

@@ -1,4 +1,4 @@
-import { buildExpense, buildLedger, buildShares } from "./__fixtures__/builders";
+import { buildExpense, buildLedger, buildShares } from "./testing/builders";
 import { suggestTransfers } from "./transfers";
 
 // Balances: a -900,000, b +800,000, c +600,000, d +700,000, e -1,200,000.

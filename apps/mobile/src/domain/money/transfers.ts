@@ -1,11 +1,14 @@
+import { compareStrings } from "../ordering";
 import { applyTransfer, computeExpenseBalances, type BalanceMap } from "./balances";
-import { compareIds, type Ledger, type MemberAmounts, type Transfer } from "./ledger";
+import { type Ledger, type MemberAmounts, type Transfer } from "./ledger";
 
 /** Returns the payment from the largest debtor to the largest creditor, ties by member id. */
 function findNextTransfer(balances: BalanceMap): Transfer | null {
   const members = [...balances]
     .map(([id, balance]) => ({ id, balance }))
-    .sort((left, right) => Math.abs(right.balance) - Math.abs(left.balance) || compareIds(left.id, right.id));
+    .sort(
+      (left, right) => Math.abs(right.balance) - Math.abs(left.balance) || compareStrings(left.id, right.id),
+    );
   const debtor = members.find((member) => member.balance < 0);
   const creditor = members.find((member) => member.balance > 0);
   if (!debtor || !creditor) return null;

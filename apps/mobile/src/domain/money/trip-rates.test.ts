@@ -1,4 +1,4 @@
-import { buildExpense } from "./__fixtures__/builders";
+import { buildExpense } from "./testing/builders";
 import { getDefaultCurrency, getDefaultRate, getLocalConversion } from "./trip-rates";
 
 const TABLE = { date: "2027-01-01", source: "Test", perUsd: { USD: "1", THB: "32", VND: "26000" } };

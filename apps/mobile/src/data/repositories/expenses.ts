@@ -1,0 +1,69 @@
+import { and, desc, eq } from "drizzle-orm";
+
+import type { ExpenseEntry } from "@/domain/money";
+
+import {
+  deleteRecords,
+  expenses,
+  insertRecords,
+  matchLiveRecords,
+  recreateRecord,
+  updateRecord,
+  type Connection,
+  type WriteContext,
+} from "../database";
+import type { Trip } from "./trips";
+
+export type StoredExpense = typeof expenses.$inferSelect;
+export type ExpenseFields = Pick<
+  StoredExpense,
+  Exclude<keyof ExpenseEntry, "createdAt"> | "receiptDocumentId"
+>;
+
+/** Returns the trip's expenses from the latest to the earliest. */
+export function listExpenses(db: Connection, tripId: string): Promise<StoredExpense[]> {
+  return db
+    .select()
+    .from(expenses)
+    .where(matchLiveRecords(expenses, tripId))
+    .orderBy(desc(expenses.date), desc(expenses.createdAt));
+}
+
+export function createExpense(context: WriteContext, trip: Trip, fields: ExpenseFields): Promise<void> {
+  return insertRecords(context, expenses, [
+    {
+      ...fields,
+      tripId: trip.id,
+      id: context.createId(),
+      createdBy: trip.selfMemberId,
+      createdAt: context.now,
+    },
+  ]);
+}
+
+/** Returns false, and changes nothing, if `expense` has been deleted since it was read. */
+export async function updateExpense(
+  context: WriteContext,
+  expense: StoredExpense,
+  fields: ExpenseFields,
+): Promise<boolean> {
+  if (fields.scope === expense.scope) return updateRecord(context, expenses, expense, fields);
+
+  const liveCount = await context.db.$count(
+    expenses,
+    and(matchLiveRecords(expenses, expense.tripId), eq(expenses.id, expense.id)),
+  );
+  if (liveCount === 0) return false;
+  // The scope selects the sync record's type, which is immutable, so the expense moves to a new record.
+  await deleteExpense(context, expense);
+  await recreateRecord(context, expenses, { ...expense, ...fields });
+  return true;
+}
+
+export function deleteExpense(context: WriteContext, { tripId, id }: StoredExpense): Promise<void> {
+  return deleteRecords(context, expenses, tripId, [id]);
+}
+
+export function restoreExpense(context: WriteContext, expense: StoredExpense): Promise<string> {
+  return recreateRecord(context, expenses, expense);
+}

@@ -1,0 +1,1 @@
+export { useTodayBudget, type TodayBudget } from "./queries";
