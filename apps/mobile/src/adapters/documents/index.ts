@@ -1,5 +1,12 @@
 import type { DocumentServices } from "@/services";
 
+import { camera } from "./camera";
+import { fileStore } from "./file-store";
+import { NativePdfView } from "./NativePdfView";
+import { deleteExportedFiles, shareFile } from "./sharing";
+import { convertToJpeg, pickFile, pickPhoto } from "./source-files";
+
 export function createNativeDocumentServices(): DocumentServices {
-  return {};
+  deleteExportedFiles();
+  return { fileStore, camera, PdfView: NativePdfView, pickFile, pickPhoto, convertToJpeg, shareFile };
 }

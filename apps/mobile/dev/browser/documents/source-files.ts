@@ -1,0 +1,32 @@
+import { getDocumentAsync } from "expo-document-picker";
+
+import type { SourceFile } from "@/services";
+
+export function createBlobSource(blob: Blob, name: string): SourceFile {
+  const uri = URL.createObjectURL(blob);
+  return {
+    name,
+    uri,
+    sizeBytes: blob.size,
+    readRange: async (offset, length) =>
+      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+    release: () => URL.revokeObjectURL(uri),
+  };
+}
+
+export async function pickBrowserFile(type: string): Promise<SourceFile | null> {
+  const file = (await getDocumentAsync({ type, base64: false })).assets?.[0].file;
+  return file ? createBlobSource(file, file.name) : null;
+}
+
+export async function encodeJpeg(image: ImageBitmap | HTMLCanvasElement, name: string): Promise<SourceFile> {
+  const canvas = new OffscreenCanvas(image.width, image.height);
+  canvas.getContext("2d")?.drawImage(image, 0, 0);
+  return createBlobSource(await canvas.convertToBlob({ type: "image/jpeg" }), name);
+}
+
+export async function convertToJpeg(image: SourceFile): Promise<SourceFile | null> {
+  const blob = new Blob([await image.readRange(0, image.sizeBytes)]);
+  const bitmap = await createImageBitmap(blob).catch(() => null);
+  return bitmap && encodeJpeg(bitmap, image.name);
+}
