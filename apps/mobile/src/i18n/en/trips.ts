@@ -11,6 +11,7 @@ export const trips = {
   dayNumber: "Day {{day}}",
   countdown_one: "Starts tomorrow",
   countdown_other: "{{count}} days to go",
+  readOnlyEmpty: "Nothing was added before this trip became read-only.",
   local: "On this phone",
   sections: {
     itinerary: "Itinerary",

@@ -1,0 +1,1 @@
+export { NewChecklistScreen as default } from "@/features/checklists";

@@ -1,0 +1,20 @@
+import { findFeaturedTrip, sortTripsByPhase } from "./trips";
+
+const buildEntry = (month) => ({
+  month,
+  trip: { startDate: `2027-0${month}-01`, endDate: `2027-0${month}-10` },
+});
+
+test("orders the current trip, then upcoming trips, then past trips from the latest", () => {
+  const entries = [1, 5, 2, 4, 3].map(buildEntry);
+
+  expect(sortTripsByPhase(entries, "2027-03-10").map((entry) => entry.month)).toEqual([3, 4, 5, 2, 1]);
+});
+
+test("features the next trip between two trips", () => {
+  expect(findFeaturedTrip([3, 5, 4].map(buildEntry), "2027-03-11").month).toBe(4);
+});
+
+test("features no past trip", () => {
+  expect(findFeaturedTrip([buildEntry(1)], "2027-03-11")).toBeNull();
+});

@@ -1,0 +1,143 @@
+import { SCREEN_GUTTER } from "@slowboat/tokens";
+import { useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View, type FlatList } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import ReorderableList, { reorderItems } from "react-native-reorderable-list";
+
+import {
+  Card,
+  FloatingButton,
+  Icon,
+  ListRow,
+  useKeyboardOverlap,
+  useListBottomPadding,
+  useReorderGesture,
+} from "@/components";
+import { useLocalMutation } from "@/data/mutations";
+import { moveChecklistItem, type Checklist, type ChecklistItem } from "@/data/repositories/checklists";
+import { useCurrentTrip } from "@/features/trips";
+
+import { ChecklistHeader } from "./ChecklistHeader";
+import { ChecklistItemRow } from "./ChecklistItemRow";
+import { ItemComposer } from "./ItemComposer";
+import { useExpandedList } from "./useExpandedList";
+
+/** Shows a move at once, until the stored order replaces `storedItems` or the write fails. */
+function useOrderedItems(
+  storedItems: ChecklistItem[],
+): [ChecklistItem[], (from: number, to: number) => void] {
+  const [move, setMove] = useState<{ items: ChecklistItem[]; from: number; to: number } | null>(null);
+  const mutation = useLocalMutation(moveChecklistItem, { onError: () => setMove(null) });
+  const isMoving = move?.items === storedItems;
+
+  function moveItem(from: number, to: number): void {
+    if (isMoving) return;
+    setMove({ items: storedItems, from, to });
+    mutation.mutate({ items: storedItems, from, to });
+  }
+  return [isMoving ? reorderItems(storedItems, move.from, move.to) : storedItems, moveItem];
+}
+
+/** One list is expanded at a time, so its items are the rows of a single virtualized list. */
+export function ChecklistAccordion({
+  lists,
+  onCreateList,
+}: {
+  lists: Checklist[];
+  onCreateList(): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { trip, isReadOnly } = useCurrentTrip();
+  const paddingBottom = useListBottomPadding();
+  const keyboardOverlap = useKeyboardOverlap();
+  const panGesture = useReorderGesture();
+  const listView = useRef<FlatList<ChecklistItem>>(null);
+  const [expandedId] = useExpandedList(trip.id);
+  const [composingListId, setComposingListId] = useState<string | null>(null);
+
+  const expandedIndex =
+    expandedId === null
+      ? lists.length
+      : Math.max(
+          0,
+          lists.findIndex((list) => list.id === expandedId),
+        );
+  const expandedList = lists.at(expandedIndex);
+  const [items, moveItem] = useOrderedItems(expandedList?.items ?? []);
+  const isComposing = !isReadOnly && expandedList?.id === composingListId;
+
+  const renderCollapsedList = (list: Checklist): ReactNode => (
+    <Card key={list.id}>
+      <ChecklistHeader list={list} isExpanded={false} />
+    </Card>
+  );
+
+  function revealLastItem(): void {
+    if (isComposing && items.length > 0)
+      listView.current?.scrollToIndex({ index: items.length - 1, viewPosition: 0.8 });
+  }
+
+  return (
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      keyboardVerticalOffset={-keyboardOverlap}
+      style={{ flex: 1 }}
+    >
+      <ReorderableList
+        ref={listView}
+        data={items}
+        panGesture={panGesture}
+        keyExtractor={(item) => item.id}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom }}
+        onReorder={({ from, to }) => moveItem(from, to)}
+        onContentSizeChange={revealLastItem}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          listView.current?.scrollToOffset({ offset: index * averageItemLength })
+        }
+        renderItem={({ item, index }) => (
+          <ChecklistItemRow
+            item={item}
+            isFirst={index === 0}
+            isLast={index === items.length - 1}
+            onMove={(offset) => moveItem(index, index + offset)}
+          />
+        )}
+        ListHeaderComponent={
+          <View className="gap-3 pt-3">
+            {lists.slice(0, expandedIndex).map(renderCollapsedList)}
+            {expandedList && (
+              <View className="rounded-t-card border-x border-t border-border bg-surface">
+                <ChecklistHeader list={expandedList} isExpanded />
+              </View>
+            )}
+          </View>
+        }
+        ListFooterComponent={
+          expandedList && (
+            <View className="gap-3">
+              <View className="min-h-5 rounded-b-card border-x border-b border-border bg-surface">
+                {!isReadOnly && !isComposing && (
+                  <ListRow
+                    testID="add-checklist-item"
+                    title={t("checklists.addItem")}
+                    titleColor="primary"
+                    leading={<Icon name="add" size={26} color="primary" />}
+                    onPress={() => setComposingListId(expandedList.id)}
+                  />
+                )}
+              </View>
+              {lists.slice(expandedIndex + 1).map(renderCollapsedList)}
+            </View>
+          )
+        }
+      />
+      {isComposing && <ItemComposer list={expandedList} onClose={() => setComposingListId(null)} />}
+      {!isComposing && !isReadOnly && (
+        <FloatingButton testID="new-checklist" title={t("checklists.newList")} onPress={onCreateList} />
+      )}
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,2 @@
+export { ChecklistsScreen } from "./ChecklistsScreen";
+export { NewChecklistScreen } from "./NewChecklistScreen";

@@ -1,0 +1,131 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AppState, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useStore } from "zustand";
+
+import {
+  Banner,
+  BottomBar,
+  Button,
+  Icon,
+  IconButton,
+  navigateBack,
+  Screen,
+  Text,
+  TextInput,
+  useDialogs,
+  useDiscardGuard,
+  useKeyboardOverlap,
+} from "@/components";
+import { deleteRecords, notes } from "@/data/database";
+import { useLocalMutation } from "@/data/mutations";
+import { MAX_NOTE_LENGTH, saveNote, type Note } from "@/data/repositories/notes";
+import { useCurrentTrip } from "@/features/trips";
+
+import { createNoteDraft } from "./note-draft";
+import { splitNoteText } from "./note-text";
+
+export function NoteEditor({ note }: { note: Note | null }): ReactNode {
+  const { t } = useTranslation();
+  const { trip, isReadOnly } = useCurrentTrip();
+  const dialogs = useDialogs();
+  const keyboardOverlap = useKeyboardOverlap();
+  const saving = useLocalMutation(saveNote);
+  const deletion = useLocalMutation((context, id: string) => deleteRecords(context, notes, trip.id, [id]));
+  const author = { tripId: trip.id, editedBy: trip.selfMemberId };
+  const [draft] = useState(() =>
+    createNoteDraft(note, (text, previous) => saving.mutateAsync({ ...author, text, previous })),
+  );
+  const { text, stored, status } = useStore(draft.store);
+  const isUnsaved = status === "failed" || status === "tooLong";
+
+  useDiscardGuard(isUnsaved);
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", draft.flushText);
+    return () => {
+      subscription.remove();
+      void draft.flushText();
+    };
+  }, [draft]);
+
+  async function deleteNote(): Promise<void> {
+    await draft.flushText();
+    const version = draft.store.getState().stored;
+    if (!version) return;
+    deletion.mutate(version.id, {
+      onSuccess() {
+        navigateBack();
+        dialogs.showUndoToast(splitNoteText(version.text).title, () =>
+          saving.mutate({ ...author, text: version.text, previous: null }),
+        );
+      },
+    });
+  }
+
+  return (
+    <Screen
+      testID="note-screen"
+      title={t("notes.title")}
+      actions={
+        stored &&
+        !isReadOnly && (
+          <IconButton
+            testID="delete-note"
+            icon="trash-outline"
+            label={t("notes.delete")}
+            onPress={deleteNote}
+          />
+        )
+      }
+    >
+      <KeyboardAvoidingView
+        automaticOffset
+        behavior="padding"
+        keyboardVerticalOffset={-keyboardOverlap}
+        style={{ flex: 1 }}
+      >
+        <View className="flex-1 gap-3 px-gutter pb-3 pt-1">
+          {note?.isConflictCopy && (
+            <Banner testID="note-conflict" icon="git-branch-outline" message={t("notes.conflictMessage")} />
+          )}
+          <TextInput
+            testID="note-text"
+            label={t("notes.title")}
+            placeholder={t("notes.placeholder")}
+            multiline
+            autoFocus={note === null}
+            readOnly={isReadOnly}
+            value={text}
+            onChangeText={draft.changeText}
+            className="flex-1 rounded-card border border-border bg-surface p-4"
+          />
+          {status === "failed" && (
+            <Banner
+              testID="note-error"
+              tone="danger"
+              icon="alert-circle"
+              message={t("notes.saveFailed")}
+              onPress={draft.flushText}
+            />
+          )}
+          {status === "tooLong" && (
+            <Banner
+              testID="note-error"
+              tone="danger"
+              icon="alert-circle"
+              message={t("notes.tooLong", { count: text.length - MAX_NOTE_LENGTH })}
+            />
+          )}
+        </View>
+        <BottomBar>
+          {status === "saved" && <Icon name="checkmark-circle" size={18} color="success" />}
+          <Text variant="caption" color="textSecondary" className="flex-1">
+            {isUnsaved || isReadOnly ? "" : t(`notes.statuses.${status}`)}
+          </Text>
+          <Button testID="note-done" title={t("common.done")} onPress={navigateBack} className="min-w-28" />
+        </BottomBar>
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}

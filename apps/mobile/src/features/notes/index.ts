@@ -1,0 +1,2 @@
+export { NewNoteScreen, NoteScreen } from "./NoteScreen";
+export { NotesScreen } from "./NotesScreen";

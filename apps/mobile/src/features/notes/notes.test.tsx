@@ -1,0 +1,60 @@
+import { act, screen } from "expo-router/testing-library";
+import { AppState } from "react-native";
+
+import { enterText, flushUpdates, pressTestId, renderTrip } from "@dev/testing/render-app";
+import { getDatabase } from "@/data/database";
+import { listNotes } from "@/data/repositories/notes";
+
+async function typeNewNote(text) {
+  jest.mocked(AppState.addEventListener).mockClear();
+  const { services, trip } = await renderTrip("notes");
+  await pressTestId("new-note");
+  await enterText("note-text", text);
+  return async () =>
+    (await getDatabase(services).read((db) => listNotes(db, trip.id))).map((note) => note.text);
+}
+
+test("saves one note while typing", async () => {
+  const readTexts = await typeNewNote("Door");
+  await flushUpdates(500);
+  await enterText("note-text", "Door code 4821");
+  await flushUpdates(500);
+
+  expect(await readTexts()).toEqual(["Door code 4821"]);
+});
+
+test("saves at once when the app leaves the foreground", async () => {
+  const readTexts = await typeNewNote("Door code");
+
+  await act(async () =>
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener("background")),
+  );
+
+  expect(await readTexts()).toEqual(["Door code"]);
+});
+
+test("stores nothing for a blank note", async () => {
+  const readTexts = await typeNewNote("  ");
+
+  await pressTestId("note-done");
+
+  expect(await readTexts()).toEqual([]);
+});
+
+test("asks before discarding a text that is over the limit", async () => {
+  await typeNewNote("x".repeat(20_001));
+
+  await pressTestId("note-done");
+
+  expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
+});
+
+test("restores a deleted note", async () => {
+  const readTexts = await typeNewNote("Door code");
+  await flushUpdates(500);
+  await pressTestId("delete-note");
+
+  await pressTestId("toast-action");
+
+  expect(await readTexts()).toEqual(["Door code"]);
+});
