@@ -1,0 +1,66 @@
+import { and, eq, ne } from "drizzle-orm";
+
+import { findInsertionIndex, type ItemMove, type ItineraryItem, type NewItem } from "@/domain/itinerary";
+import { computeMoveKeys } from "@/domain/ordering";
+
+import {
+  items,
+  matchLiveRecords,
+  updateRecord,
+  type Connection,
+  type RecordKey,
+  type WriteContext,
+} from "../database";
+import { appendItems } from "./itinerary";
+
+function listSiblings(db: Connection, { tripId, id }: RecordKey, dayId: string): Promise<ItineraryItem[]> {
+  return db
+    .select()
+    .from(items)
+    .where(and(matchLiveRecords(items, tripId), eq(items.dayId, dayId), ne(items.id, id)))
+    .orderBy(items.orderKey, items.id);
+}
+
+export async function findItem(db: Connection, { tripId, id }: RecordKey): Promise<ItineraryItem | null> {
+  const rows = await db
+    .select()
+    .from(items)
+    .where(and(matchLiveRecords(items, tripId), eq(items.id, id)));
+  return rows[0] ?? null;
+}
+
+export async function moveItem(
+  context: WriteContext,
+  tripId: string,
+  { itemId, dayId, index }: ItemMove,
+): Promise<void> {
+  const siblings = await listSiblings(context.db, { tripId, id: itemId }, dayId);
+  for (const { id, orderKey } of computeMoveKeys(siblings, itemId, Math.min(index, siblings.length)))
+    await updateRecord(context, items, { tripId, id }, { dayId, orderKey });
+}
+
+/** Moves the item to the index that `time` has among the items of `dayId`. */
+export async function moveItemToDay(
+  context: WriteContext,
+  key: RecordKey,
+  { dayId, time = null }: Pick<NewItem, "dayId" | "time">,
+): Promise<void> {
+  const index = findInsertionIndex(await listSiblings(context.db, key, dayId), time);
+  await moveItem(context, key.tripId, { itemId: key.id, dayId, index });
+}
+
+/** Adds `item` to its day in time order, and returns its id. */
+export async function insertItem(context: WriteContext, tripId: string, item: NewItem): Promise<string> {
+  const [id] = await appendItems(context, tripId, [item]);
+  if (item.time) await moveItemToDay(context, { tripId, id }, item);
+  return id;
+}
+
+/** Returns the item's id, which is new if another member deleted the item while it was being edited. */
+export async function saveItem(context: WriteContext, key: RecordKey, fields: NewItem): Promise<string> {
+  const storedItem = await findItem(context.db, key);
+  if (!storedItem) return insertItem(context, key.tripId, fields);
+  await updateRecord(context, items, key, fields);
+  if (fields.dayId !== storedItem.dayId) await moveItemToDay(context, key, fields);
+  return key.id;
+}
