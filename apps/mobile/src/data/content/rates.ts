@@ -1,0 +1,27 @@
+import { useStore } from "zustand";
+
+import { selectRateTable, type RateTable } from "@/domain/money";
+import { memoizePerServices, useServices, type Services } from "@/services";
+
+import { getApiClient } from "../api";
+import { createPersistedStore } from "../persisted-store";
+import { extractBody } from "./requests";
+
+// The table is not in the response cache, because eviction would turn the rates back to the bundled ones.
+const getRateStore = memoizePerServices(({ cacheStorage }) =>
+  createPersistedStore<{ table: RateTable | null }>(cacheStorage, "rates", { table: null }),
+);
+
+/** Returns the newest of the downloaded table and the bundled one. */
+export function getRateTable(services: Services): RateTable {
+  return selectRateTable(getRateStore(services).getState().table);
+}
+
+export function useRateTable(): RateTable {
+  return useStore(getRateStore(useServices()), ({ table }) => selectRateTable(table));
+}
+
+export async function refreshRateTable(services: Services): Promise<void> {
+  const response = await getApiClient(services).get("/content/rates");
+  getRateStore(services).setState({ table: extractBody<RateTable>(response, "perUsd") });
+}
