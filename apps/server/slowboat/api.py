@@ -10,11 +10,10 @@ from slowboat.account.router import router as account_router
 from slowboat.auth.router import router as auth_router
 from slowboat.content.router import router as content_router
 from slowboat.documents.router import router as documents_router
-from slowboat.documents.service import MAX_UPLOAD_BODY_BYTES
 from slowboat.errors import ErrorResponse, register_error_handlers
 from slowboat.health import router as health_router
 from slowboat.invites.router import router as invites_router
-from slowboat.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from slowboat.middleware import RequestLogMiddleware
 from slowboat.sync.router import router as sync_router
 from slowboat.trips.router import router as trips_router
 
@@ -33,6 +32,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         title="Slowboat API",
         version="1.0.0",
         lifespan=lifespan,
+        max_body_size=MAX_JSON_BODY_BYTES,
         generate_unique_id_function=get_operation_id,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
@@ -40,11 +40,6 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
 
     app.add_middleware(
         GZipMiddleware, compresslevel=GZIP_LEVEL, exclude_content_types=GZIP_EXCLUDED_TYPES
-    )
-    app.add_middleware(
-        BodyLimitMiddleware,
-        max_bytes=MAX_JSON_BODY_BYTES,
-        max_bytes_by_path={documents_router.prefix: MAX_UPLOAD_BODY_BYTES},
     )
     app.add_middleware(RequestLogMiddleware)
 

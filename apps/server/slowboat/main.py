@@ -22,23 +22,27 @@ def configure_logging() -> None:
     logging.getLogger("uvicorn.access").disabled = True
 
 
-def create_app(settings: Settings, mailer: Mailer, *, clock: Clock = get_system_time) -> FastAPI:
-    @asynccontextmanager
-    async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-        settings.document_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
-        async with (
-            open_database(settings.database_url) as session_factory,
-            run_event_broker(settings.database_url) as event_broker,
-        ):
-            app.state.event_broker = event_broker
-            app.state.mailer = mailer
-            app.state.settings = settings
-            app.state.clock = clock
-            app.state.session_factory = session_factory
-            with run_scheduler(settings, session_factory, clock):
-                yield
+@asynccontextmanager
+async def open_resources(
+    app: FastAPI, settings: Settings, mailer: Mailer, clock: Clock
+) -> AsyncIterator[None]:
+    """Start what a worker needs while it serves, and expose it to dependencies on `app.state`."""
+    settings.document_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+    async with (
+        open_database(settings.database_url) as session_factory,
+        run_event_broker(settings.database_url) as event_broker,
+    ):
+        app.state.settings = settings
+        app.state.mailer = mailer
+        app.state.clock = clock
+        app.state.session_factory = session_factory
+        app.state.event_broker = event_broker
+        with run_scheduler(settings, session_factory, clock):
+            yield
 
-    return create_api(lifespan)
+
+def create_app(settings: Settings, mailer: Mailer, *, clock: Clock = get_system_time) -> FastAPI:
+    return create_api(lambda app: open_resources(app, settings, mailer, clock))
 
 
 def create_production_app() -> FastAPI:

@@ -1,11 +1,9 @@
-"""Request logging and body size limits."""
+"""Request logging."""
 
 import logging
 import time
-from collections.abc import Mapping
 from http import HTTPStatus
 
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 logger = logging.getLogger("slowboat.requests")
@@ -36,17 +34,3 @@ class RequestLogMiddleware:
         finally:
             duration_ms = (time.perf_counter() - start_time) * 1000
             logger.info("%s %r %d %.1f ms", scope["method"], scope["path"], status, duration_ms)
-
-
-class BodyLimitMiddleware:
-    """Answer 413 to a body over `max_bytes`, or over its path's entry in `max_bytes_by_path`."""
-
-    def __init__(self, app: ASGIApp, max_bytes: int, max_bytes_by_path: Mapping[str, int]) -> None:
-        self.app = app
-        self.max_bytes = max_bytes
-        self.max_bytes_by_path = max_bytes_by_path
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        path = scope.get("path", "").removeprefix(scope.get("root_path", ""))
-        max_bytes = self.max_bytes_by_path.get(path, self.max_bytes)
-        await RequestBodyLimitMiddleware(self.app, max_bytes)(scope, receive, send)

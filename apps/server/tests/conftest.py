@@ -1,14 +1,22 @@
+import asyncio
+import socket
+from contextlib import AsyncExitStack
+
 import httpx
 import psycopg
 import pytest
+import uvicorn
 from sqlmodel import SQLModel
 
 from dev.database import DatabaseSetupError, create_temporary_database
 from dev.mailer import ConsoleMailer
+from slowboat.api import create_api
 from slowboat.database import build_libpq_url
-from slowboat.main import create_app
+from slowboat.main import open_resources
 from slowboat.settings import Settings
 from tests.clock import FixedClock
+from tests.records import build_member, build_trip
+from tests.user_client import UserClient
 
 
 @pytest.fixture(scope="session")
@@ -53,11 +61,16 @@ def mailer():
     return ConsoleMailer()
 
 
+@pytest.fixture(scope="session")
+def api():
+    """Built once, because compiling the routes takes longer than most tests."""
+    return create_api()
+
+
 @pytest.fixture
-async def app(settings, mailer, clock):
-    app = create_app(settings, mailer, clock=clock)
-    async with app.router.lifespan_context(app):
-        yield app
+async def app(api, settings, mailer, clock):
+    async with open_resources(api, settings, mailer, clock):
+        yield api
 
 
 @pytest.fixture
@@ -71,3 +84,62 @@ async def client(app):
     transport = httpx.ASGITransport(app)
     async with httpx.AsyncClient(transport=transport, base_url="http://127.0.0.1") as client:
         yield client
+
+
+@pytest.fixture
+async def sign_in(app, mailer):
+    """A function that signs in as `name`@example.com and returns that user's client."""
+    async with AsyncExitStack() as stack:
+
+        async def sign_in(name):
+            client = UserClient(transport=httpx.ASGITransport(app), base_url="http://127.0.0.1")
+            await stack.enter_async_context(client)
+            email = f"{name}@example.com"
+            await client.post("/auth/email-code", json={"email": email})
+            body = {"email": email, "code": mailer.codes_by_email[email]}
+            token = (await client.post("/auth/verify", json=body)).json()["accessToken"]
+            client.headers["Authorization"] = f"Bearer {token}"
+            return client
+
+        yield sign_in
+
+
+@pytest.fixture
+async def owner(sign_in):
+    """The user who has shared TRIP_ID, with member id "owner"."""
+    client = await sign_in("owner")
+    await client.sync(build_trip(), build_member("owner"), ownerMemberId="owner")
+    return client
+
+
+@pytest.fixture
+async def member(owner, sign_in):
+    """A user who has joined TRIP_ID, with member id "member"."""
+    client = await sign_in("member")
+    await owner.sync(build_member("member"))
+    (await client.join(await owner.create_invite(), "member")).raise_for_status()
+    return client
+
+
+@pytest.fixture
+async def non_member(sign_in):
+    return await sign_in("non-member")
+
+
+@pytest.fixture
+async def connect(app):
+    """A function that connects a client's user over loopback, since ASGITransport cannot stream."""
+    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        server_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+        task = asyncio.create_task(server.serve([listener]))
+        async with AsyncExitStack() as stack:
+
+            async def connect(client):
+                socket_client = UserClient(base_url=server_url, headers=client.headers, timeout=30)
+                return await stack.enter_async_context(socket_client)
+
+            yield connect
+        # Setting `should_exit` would make sse-starlette end every later stream of this process.
+        task.cancel()
+        await server.shutdown()

@@ -21,9 +21,13 @@ class UnauthorizedError(ApiError):
     headers = MappingProxyType({"WWW-Authenticate": "Bearer"})
 
 
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
+
+
 def create_access_token(user_id: UUID, secret: SecretStr, *, now: datetime) -> str:
     claims = {"sub": str(user_id), "iat": now, "exp": now + TOKEN_LIFETIME}
-    return jwt.encode(claims, secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(secret), ALGORITHM)
 
 
 def verify_access_token(token: str, secret: SecretStr, *, now: datetime) -> UUID:
@@ -31,7 +35,7 @@ def verify_access_token(token: str, secret: SecretStr, *, now: datetime) -> UUID
     try:
         claims = jwt.decode(
             token,
-            secret.get_secret_value(),
+            load_signing_key(secret),
             algorithms=[ALGORITHM],
             # PyJWT compares with the system time; the expiry is compared with `now` below.
             options={"require": ["sub", "exp"], "verify_exp": False, "verify_iat": False},

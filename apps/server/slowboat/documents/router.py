@@ -21,7 +21,12 @@ UPLOAD_BODY = {"required": True, "content": {"multipart/form-data": {"schema": F
 
 
 # The handler parses the form itself: FastAPI would read a file parameter before authenticating.
-@router.post("", status_code=status.HTTP_201_CREATED, openapi_extra={"requestBody": UPLOAD_BODY})
+@router.post(
+    "",
+    status_code=status.HTTP_201_CREATED,
+    max_body_size=service.MAX_UPLOAD_BODY_BYTES,
+    openapi_extra={"requestBody": UPLOAD_BODY},
+)
 async def upload_document(
     trip_id: Annotated[EntityId, Query(alias="tripId")],
     document_id: Annotated[EntityId, Query(alias="documentId")],
