@@ -3,8 +3,8 @@ export interface Coordinates {
   lon: number;
 }
 
-const EARTH_RADIUS_METERS = 6_371_000;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const EARTH_RADIUS_METERS = 6_371_000;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the great-circle distance by the haversine formula. */
 export function computeDistanceMeters(from: Coordinates, to: Coordinates): number {

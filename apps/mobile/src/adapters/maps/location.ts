@@ -1,0 +1,22 @@
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
+  requestForegroundPermissionsAsync,
+} from "expo-location";
+
+import type { DeviceLocation } from "@/services";
+
+const MAX_POSITION_AGE_MS = 60_000;
+
+export const location: DeviceLocation = {
+  getPermission: async () => (await getForegroundPermissionsAsync()).status,
+  requestPermission: async () => (await requestForegroundPermissionsAsync()).status,
+  async getPosition() {
+    const { coords } =
+      (await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
+      (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced }));
+    return { lat: coords.latitude, lon: coords.longitude };
+  },
+};
