@@ -1,13 +1,14 @@
 import { filetypemime } from "magic-bytes.js";
 
-import { getDayOffset } from "./dates";
+import { addDays, getDayOffset } from "./dates";
+import type { ItineraryItem } from "./itinerary";
 import { truncateText } from "./text";
 
 export const MAX_DOCUMENT_BYTES = 20 * 1_024 * 1_024;
 export const MAX_DOCUMENT_TITLE_LENGTH = 120;
 export const MAX_FILE_NAME_LENGTH = 255;
 /** The number of leading bytes that `detectMimeType` needs. */
-export const FILE_SIGNATURE_BYTES = 64;
+export const FILE_SIGNATURE_BYTES = 1_024;
 /** The subdirectory of the app's document directory that holds every stored file. */
 export const FILE_DIRECTORY = "documents";
 /** Most countries in the region require a passport that is valid for six more months. */
@@ -32,6 +33,9 @@ function isDocumentMimeType(mimeType: string): mimeType is DocumentMimeType {
 
 export function detectMimeType(leadingBytes: Uint8Array): DocumentMimeType | null {
   const mimeTypes = filetypemime(leadingBytes).map((type) => (type === "image/heif" ? "image/heic" : type));
+  // Some booking sites emit text before the header, and PDF readers accept it within the first 1,024 bytes.
+  if (mimeTypes.length === 0 && String.fromCharCode(...leadingBytes).includes("%PDF-"))
+    return "application/pdf";
   return mimeTypes.find(isDocumentMimeType) ?? null;
 }
 
@@ -72,4 +76,12 @@ export function getExpiryStatus(type: DocumentType, expiryDate: string, today: s
   const remainingDays = getDayOffset(today, expiryDate);
   if (remainingDays < 0) return "expired";
   return remainingDays < EXPIRY_WARNING_DAYS[type === "passport" ? type : "other"] ? "expiring" : "valid";
+}
+
+/** The ticket of an overnight leg is needed until the day of arrival. */
+export function isDocumentNeededOn(
+  { dayId, leg }: Pick<ItineraryItem, "dayId" | "leg">,
+  date: string,
+): boolean {
+  return dayId <= date && date <= addDays(dayId, leg?.arrivalDayOffset ?? 0);
 }

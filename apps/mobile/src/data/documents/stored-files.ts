@@ -8,7 +8,7 @@ import { documents, getDatabase, vaultItems, type Connection } from "../database
 // A file exists as long as a vault item or a live document refers to it. Deleting a record therefore needs
 // no file operation, whether it happens by a tombstone, a cascade or a rollback.
 
-const getReservedPaths = memoizePerServices(() => new Set<string>());
+const getReservations = memoizePerServices(() => new Set<readonly string[]>());
 
 async function listReferencedPaths(db: Connection): Promise<Set<string | null>> {
   const rows = await db
@@ -25,7 +25,8 @@ export async function deleteUnreferencedFiles(services: Services): Promise<void>
   // No write can commit during `read`, so a path cannot pass from reserved to referenced between the checks.
   const unreferencedPaths = await getDatabase(services).read(async (db) => {
     const referencedPaths = await listReferencedPaths(db);
-    return storedPaths.filter((path) => !referencedPaths.has(path) && !getReservedPaths(services).has(path));
+    const reservedPaths = new Set([...getReservations(services)].flat());
+    return storedPaths.filter((path) => !referencedPaths.has(path) && !reservedPaths.has(path));
   });
   for (const path of unreferencedPaths) await services.fileStore.deleteFile(path);
 }
@@ -35,27 +36,36 @@ function attemptFileCleanup(services: Services): Promise<void> {
   return deleteUnreferencedFiles(services).catch(() => {});
 }
 
+/** Excludes `paths` from cleanup while `task` runs, then deletes those that no record refers to. */
+export async function runWithReservedPaths<Result>(
+  services: Services,
+  paths: readonly string[],
+  task: () => Promise<Result>,
+): Promise<Result> {
+  getReservations(services).add(paths);
+  try {
+    return await task();
+  } finally {
+    getReservations(services).delete(paths);
+    await attemptFileCleanup(services);
+  }
+}
+
 /**
  * Runs `task`, which writes files to the paths that `reservePath` returns and then commits the records that
- * refer to them. When `task` settles, each of those files without such a record is deleted.
+ * refer to them. A path is unique and its content never changes.
  */
-export async function storeFiles<Result>(
+export function storeFiles<Result>(
   services: Services,
   task: (reservePath: (mimeType: DocumentMimeType) => string) => Promise<Result>,
 ): Promise<Result> {
-  const reservedPaths = getReservedPaths(services);
-  const taskPaths: string[] = [];
-  try {
-    return await task((mimeType) => {
-      const path = `${FILE_DIRECTORY}/${services.createId()}.${FILE_FORMATS[mimeType].extension}`;
-      reservedPaths.add(path);
-      taskPaths.push(path);
-      return path;
-    });
-  } finally {
-    for (const path of taskPaths) reservedPaths.delete(path);
-    await attemptFileCleanup(services);
+  const paths: string[] = [];
+  function reservePath(mimeType: DocumentMimeType): string {
+    const path = `${FILE_DIRECTORY}/${services.createId()}.${FILE_FORMATS[mimeType].extension}`;
+    paths.push(path);
+    return path;
   }
+  return runWithReservedPaths(services, paths, () => task(reservePath));
 }
 
 /** Deletes unreferenced files now, and after each commit that can remove a reference. */

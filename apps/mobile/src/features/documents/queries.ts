@@ -1,0 +1,24 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+
+import { documents, trips, vaultItems } from "@/data/database";
+import { useLocalQuery } from "@/data/queries";
+import { listDocuments, type TripDocument } from "@/data/repositories/documents";
+import { listLinkedVaultItems, type LinkedVaultItem } from "@/data/repositories/vault";
+import { useAccountId } from "@/features/trips";
+
+export function useTripDocuments(tripId: string): UseQueryResult<TripDocument[]> {
+  return useLocalQuery({
+    queryKey: ["documents", tripId],
+    tables: [documents, vaultItems],
+    read: (db) => listDocuments(db, tripId),
+  });
+}
+
+export function useVaultItems(): UseQueryResult<LinkedVaultItem[]> {
+  const accountId = useAccountId();
+  return useLocalQuery({
+    queryKey: ["vault", accountId],
+    tables: [vaultItems, documents, trips],
+    read: (db) => listLinkedVaultItems(db, accountId),
+  });
+}
