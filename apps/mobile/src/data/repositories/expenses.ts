@@ -12,6 +12,7 @@ import {
   type Connection,
   type WriteContext,
 } from "../database";
+import { unshareOwnReceipt } from "./receipts";
 import type { Trip } from "./trips";
 
 export type StoredExpense = typeof expenses.$inferSelect;
@@ -57,6 +58,13 @@ export async function updateExpense(
   // The scope selects the sync record's type, which is immutable, so the expense moves to a new record.
   await deleteExpense(context, expense);
   await recreateRecord(context, expenses, { ...expense, ...fields });
+  if (fields.scope === "personal" && fields.receiptDocumentId) {
+    await unshareOwnReceipt(
+      context,
+      { tripId: expense.tripId, id: fields.receiptDocumentId },
+      expense.createdBy,
+    );
+  }
   return true;
 }
 

@@ -58,8 +58,9 @@ export {
   isWithinSplitTolerance,
   MAX_SHARE_WEIGHT,
   parseShareWeight,
+  type Split,
 } from "./shares";
 export { computeSpending, type CategoryTotal, type Spending } from "./spending";
-export { suggestTransfers, summarizeLedger, type LedgerSummary } from "./transfers";
+export { getSettledAmount, suggestTransfers, summarizeLedger, type LedgerSummary } from "./transfers";
 export { getDefaultCurrency, getDefaultRate, getLocalConversion } from "./trip-rates";
-export { applyAmountEdit, groupTypedAmount } from "./typed-amount";
+export { applyAmountEdit, formatTypedAmount, groupTypedAmount } from "./typed-amount";

@@ -22,7 +22,7 @@ export type Expense = {
   isRefund: boolean;
   payerId: string;
   splitMode: SplitMode;
-  shares: readonly ExpenseShare[];
+  shares: ExpenseShare[];
 };
 
 /** An expense with the fields that describe it but do not affect balances. */

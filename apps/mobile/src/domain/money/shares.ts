@@ -3,7 +3,7 @@ import { convertAmount } from "./conversion";
 import { getMinorUnitFactor } from "./currencies";
 import { sumAmounts, type Expense, type ExpenseShare, type MemberAmounts } from "./ledger";
 
-type Split = Pick<Expense, "amountMinor" | "currency" | "payerId" | "splitMode" | "shares">;
+export type Split = Pick<Expense, "amountMinor" | "currency" | "payerId" | "splitMode" | "shares">;
 
 type Allocation = { memberId: string; amountMinor: number };
 

@@ -1,5 +1,5 @@
 import { buildExpense, buildLedger, buildShares } from "./testing/builders";
-import { suggestTransfers } from "./transfers";
+import { getSettledAmount, suggestTransfers } from "./transfers";
 
 // Balances: a -900,000, b +800,000, c +600,000, d +700,000, e -1,200,000.
 const FIVE_MEMBER_LEDGER = buildLedger({
@@ -48,4 +48,12 @@ test("reverses a settlement whose expense was deleted", () => {
   const ledger = buildLedger({ settlements: [{ fromId: "b", toId: "a", amountMinor: 100_000 }] });
 
   expect(suggestTransfers(ledger)).toEqual([{ fromId: "a", toId: "b", amountMinor: 100_000 }]);
+});
+
+test("settles the exact debt when its rounded conversion is paid in full", () => {
+  expect(getSettledAmount({ baseDebtMinor: 33_333, debtMinor: 128, paidMinor: 128 })).toBe(33_333);
+});
+
+test("settles a partial payment in another currency in proportion", () => {
+  expect(getSettledAmount({ baseDebtMinor: 2625, debtMinor: 682_500, paidMinor: 500_000 })).toBe(1923);
 });

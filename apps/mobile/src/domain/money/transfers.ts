@@ -53,3 +53,15 @@ export function summarizeLedger(ledger: Ledger): LedgerSummary {
 export function suggestTransfers(ledger: Ledger): Transfer[] {
   return summarizeLedger(ledger).transfers;
 }
+
+/**
+ * Returns the part of `baseDebtMinor` that a payment settles, at least one minor unit. `debtMinor` and
+ * `paidMinor` are in the currency paid. A proportion, unlike a second conversion, settles a full payment exactly.
+ */
+export function getSettledAmount({
+  baseDebtMinor,
+  debtMinor,
+  paidMinor,
+}: Record<"baseDebtMinor" | "debtMinor" | "paidMinor", number>): number {
+  return Math.max(1, Math.round(baseDebtMinor * (paidMinor / debtMinor)));
+}

@@ -1,12 +1,14 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 
+import type { QueryViewProps } from "@/components";
 import { expenses, settlements } from "@/data/database";
 import { useLocalQuery } from "@/data/queries";
 import { listExpenses, type StoredExpense } from "@/data/repositories/expenses";
 import { listSettlements, type StoredSettlement } from "@/data/repositories/settlements";
 import type { Trip } from "@/data/repositories/trips";
-import { computeSpending, summarizeBudget } from "@/domain/money";
+import { computeSpending, summarizeBudget, type Ledger } from "@/domain/money";
+import { useCurrentTrip } from "@/features/trips";
 import { useToday } from "@/services";
 
 export function useExpenses(tripId: string): UseQueryResult<StoredExpense[]> {
@@ -17,12 +19,38 @@ export function useExpenses(tripId: string): UseQueryResult<StoredExpense[]> {
   });
 }
 
-export function useSettlements(tripId: string): UseQueryResult<StoredSettlement[]> {
+function useSettlements(tripId: string): UseQueryResult<StoredSettlement[]> {
   return useLocalQuery({
     queryKey: ["settlements", tripId],
     tables: [settlements],
     read: (db) => listSettlements(db, tripId),
   });
+}
+
+export interface StoredLedger extends Ledger {
+  expenses: StoredExpense[];
+  settlements: StoredSettlement[];
+}
+
+/** Combines the current trip's members, expenses and settlements. */
+export function useLedger(): QueryViewProps<StoredLedger>["query"] {
+  const { trip, members } = useCurrentTrip();
+  const expensesQuery = useExpenses(trip.id);
+  const settlementsQuery = useSettlements(trip.id);
+  const data = useMemo(() => {
+    if (!expensesQuery.data || !settlementsQuery.data) return undefined;
+    return {
+      baseCurrency: trip.baseCurrency,
+      memberIds: members.map((member) => member.id),
+      expenses: expensesQuery.data,
+      settlements: settlementsQuery.data,
+    };
+  }, [trip.baseCurrency, members, expensesQuery.data, settlementsQuery.data]);
+  return {
+    data,
+    isError: expensesQuery.isError || settlementsQuery.isError,
+    refetch: () => Promise.all([expensesQuery.refetch(), settlementsQuery.refetch()]),
+  };
 }
 
 /** The traveller's figures for today, in minor units of the trip's base currency. */

@@ -1,0 +1,1 @@
+export { ExpenseSearchScreen as default } from "@/features/expenses";

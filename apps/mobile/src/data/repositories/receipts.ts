@@ -1,0 +1,21 @@
+import { isPrivateByDefault } from "@/domain/documents";
+
+import { documents, matchRecord, type RecordKey, type WriteContext } from "../database";
+import { updateDocument } from "./documents";
+
+/** A receipt is imported as private, because its expense can become personal before it is saved. */
+export async function shareImportedReceipt(context: WriteContext, key: RecordKey): Promise<void> {
+  const [receipt] = await context.db.select().from(documents).where(matchRecord(documents, key));
+  if (receipt && !isPrivateByDefault(receipt.type)) await updateDocument(context, key, { isPrivate: false });
+}
+
+/** A ticket, a booking and a document that another member added stay shared, because the group may need them. */
+export async function unshareOwnReceipt(
+  context: WriteContext,
+  key: RecordKey,
+  memberId: string,
+): Promise<void> {
+  const [receipt] = await context.db.select().from(documents).where(matchRecord(documents, key));
+  if (receipt?.addedBy === memberId && receipt.type === "other")
+    await updateDocument(context, key, { isPrivate: true });
+}

@@ -1,0 +1,63 @@
+import { FlashList } from "@shopify/flash-list";
+import { SCREEN_GUTTER } from "@slowboat/tokens";
+import { router } from "expo-router";
+import { useMemo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button, EmptyState, GroupedRow, SectionHeader, useListBottomPadding } from "@/components";
+import { getLocalConversion, summarizeLedger } from "@/domain/money";
+import { useCurrentTrip } from "@/features/trips";
+
+import type { StoredLedger } from "../queries";
+import { BalanceCard } from "./BalanceCard";
+import { SettlementRow } from "./SettlementRow";
+import { SuggestedTransfers } from "./SuggestedTransfers";
+
+export function BalancesView({ ledger }: { ledger: StoredLedger }): ReactNode {
+  const { t } = useTranslation();
+  const { trip, isReadOnly } = useCurrentTrip();
+  const paddingBottom = useListBottomPadding();
+  const summary = useMemo(() => summarizeLedger(ledger), [ledger]);
+  const history = [...ledger.settlements].reverse();
+
+  if (Object.keys(summary.balances).length < 2 && !isReadOnly) {
+    return (
+      <EmptyState
+        illustration="all-settled"
+        title={t("expenses.balances.soloTitle")}
+        message={t("expenses.balances.soloMessage")}
+      >
+        <Button
+          testID="add-companions"
+          title={t("expenses.balances.addCompanions")}
+          icon="person-add-outline"
+          onPress={() => router.navigate(`/trips/${trip.id}/members`)}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <FlashList
+      data={history}
+      keyExtractor={(settlement) => settlement.id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom }}
+      ListHeaderComponent={
+        <View className="gap-3 pb-1">
+          <BalanceCard balances={summary.balances} />
+          {summary.transfers.length > 0 && (
+            <SuggestedTransfers summary={summary} localConversion={getLocalConversion(ledger)} />
+          )}
+          {history.length > 0 && <SectionHeader title={t("expenses.balances.history")} />}
+        </View>
+      }
+      renderItem={({ item, index }) => (
+        <GroupedRow isFirst={index === 0} isLast={index === history.length - 1}>
+          <SettlementRow settlement={item} />
+        </GroupedRow>
+      )}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Button, RowGroup, SectionHeader } from "@/components";
+import { useLocalMutation } from "@/data/mutations";
+import { createSettlement } from "@/data/repositories/settlements";
+import {
+  formatAmount,
+  formatSignedAmount,
+  type Conversion,
+  type LedgerSummary,
+  type Transfer,
+} from "@/domain/money";
+import { useCurrentTrip } from "@/features/trips";
+import { useServices, useToday } from "@/services";
+import { playHaptic } from "@/theme";
+
+import { useMemberLookup } from "../useMemberLookup";
+import { TransferRow } from "./TransferRow";
+
+interface SuggestedTransfersProps {
+  summary: LedgerSummary;
+  localConversion: Conversion | null;
+}
+
+export function SuggestedTransfers({
+  summary: { balances, transfers },
+  localConversion,
+}: SuggestedTransfersProps): ReactNode {
+  const { t } = useTranslation();
+  const { shareText } = useServices();
+  const { trip } = useCurrentTrip();
+  const today = useToday();
+  const getMember = useMemberLookup();
+  const title = t("expenses.balances.transfers", { count: transfers.length });
+  const settlement = useLocalMutation(
+    (context, payment: Transfer) => createSettlement(context, { ...payment, tripId: trip.id, date: today }),
+    { onSuccess: () => playHaptic("success") },
+  );
+
+  // The text is for the other members, so it names the traveller instead of saying "You".
+  function buildSummaryText(): string {
+    const getName = (memberId: string): string => getMember(memberId).displayName;
+    return [
+      t("expenses.balances.summaryTitle", { tripName: trip.name }),
+      ...Object.entries(balances)
+        .filter(([, balanceMinor]) => balanceMinor !== 0)
+        .map(
+          ([memberId, balanceMinor]) =>
+            `${getName(memberId)}: ${formatSignedAmount(balanceMinor, trip.baseCurrency)}`,
+        ),
+      "",
+      title,
+      ...transfers.map(
+        ({ fromId, toId, amountMinor }) =>
+          `${getName(fromId)} → ${getName(toId)}: ${formatAmount(amountMinor, trip.baseCurrency)}`,
+      ),
+    ].join("\n");
+  }
+  const sharing = useMutation({ mutationFn: () => shareText(buildSummaryText()) });
+
+  return (
+    <View className="gap-0.5">
+      <SectionHeader
+        title={title}
+        trailing={
+          <Button
+            testID="share-balances"
+            title={t("common.share")}
+            variant="ghost"
+            size="small"
+            onPress={sharing.mutate}
+            className="-mr-3"
+          />
+        }
+      />
+      <RowGroup>
+        {transfers.map((transfer) => (
+          <TransferRow
+            key={`${transfer.fromId}:${transfer.toId}`}
+            transfer={transfer}
+            localConversion={localConversion}
+            onSettle={settlement.mutate}
+          />
+        ))}
+      </RowGroup>
+    </View>
+  );
+}

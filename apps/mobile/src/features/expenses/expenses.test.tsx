@@ -1,0 +1,186 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { loadSampleTrip } from "@dev/samples";
+import { createSourceFile } from "@dev/testing/documents/files";
+import { enterText, flushUpdates, pressTestId, renderApp, renderTrip } from "@dev/testing/render-app";
+import { createTestServices } from "@dev/testing/services";
+import { getDatabase } from "@/data/database";
+import { listDocuments } from "@/data/repositories/documents";
+import { createExpense, listExpenses } from "@/data/repositories/expenses";
+import { listMembers, removeLocalMember } from "@/data/repositories/members";
+import { buildExpense } from "@/domain/money/testing/builders";
+
+/** Renders Expenses for a trip on which Alex, the traveller, paid 600 THB for Alex and Mia. */
+async function renderSharedExpense({ isMiaRemoved = false, readOnlyReason = null } = {}) {
+  const services = await createTestServices();
+  const trip = await loadSampleTrip(services, {
+    memberNames: ["Alex", "Mia"],
+    trip: { name: "Islands", baseCurrency: "THB", readOnlyReason },
+  });
+  await getDatabase(services).write(async (context) => {
+    const members = await listMembers(context.db, trip.id);
+    const shares = members.map(({ id }) => ({ memberId: id, value: 1 }));
+    const fields = {
+      title: "Hostel",
+      amountMinor: 60_000,
+      currency: "THB",
+      payerId: trip.selfMemberId,
+      shares,
+    };
+    await createExpense(context, trip, buildExpense(fields));
+    if (isMiaRemoved) await removeLocalMember(context, { tripId: trip.id, id: members[1].id });
+  });
+  return renderApp(`/trips/${trip.id}/expenses`, services);
+}
+
+async function settleDebt(amount?: string) {
+  await pressTestId("expenses-view-balances");
+  await pressTestId("mark-settled");
+  if (amount) await enterText("payment-amount", amount);
+  await pressTestId("payment-submit");
+}
+
+describe("expense form", () => {
+  test("saves one expense when Save is tapped twice", async () => {
+    await renderTrip("expenses");
+    await pressTestId("add-expense");
+    await enterText("expense-amount", "12,50");
+
+    fireEvent.press(screen.getByTestId("form-submit"));
+    fireEvent.press(screen.getByTestId("form-submit"));
+    await flushUpdates();
+
+    expect(await screen.findAllByTestId("expense-row")).toHaveLength(1);
+  });
+
+  test("saves the values that a link prefills", async () => {
+    const { services, trip } = await renderTrip(
+      "expense/new?title=Bus&category=transport&amountMinor=350000&currency=VND&date=2027-03-05",
+    );
+
+    await pressTestId("form-submit");
+
+    expect(await getDatabase(services).read((db) => listExpenses(db, trip.id))).toMatchObject([
+      { title: "Bus", category: "transport", amountMinor: 350_000, currency: "VND", date: "2027-03-05" },
+    ]);
+  });
+
+  test("appends three zeros with the 000 key", async () => {
+    await renderTrip("expense/new?currency=VND");
+    await enterText("expense-amount", "150");
+
+    await pressTestId("thousand-key");
+
+    expect(screen.getByTestId("expense-amount")).toHaveDisplayValue("₫150,000");
+  });
+
+  test("leaves a former member out of a new expense", async () => {
+    await renderSharedExpense({ isMiaRemoved: true });
+    await pressTestId("add-expense");
+    await enterText("expense-amount", "100");
+
+    await pressTestId("form-submit");
+
+    expect(await screen.findByTestId("spent-total")).toHaveTextContent("฿400");
+  });
+
+  test.each([
+    ["trip", false],
+    ["personal", true],
+  ])("stores the receipt of a %s expense with isPrivate=%s", async (scope, expected) => {
+    const { services, trip } = await renderTrip("expense/new?amountMinor=500&currency=USD");
+    services.pickFile = async () => createSourceFile("receipt.pdf");
+    await pressTestId("expense-receipt");
+    await pressTestId("option-file");
+    await pressTestId("document-save");
+
+    await pressTestId(`expense-scope-${scope}`);
+    await pressTestId("form-submit");
+
+    expect(await getDatabase(services).read((db) => listDocuments(db, trip.id))).toMatchObject([
+      { isPrivate: expected },
+    ]);
+  });
+
+  test("restores a deleted expense with Undo", async () => {
+    await renderSharedExpense();
+    await pressTestId("expense-row");
+    await enterText("expense-title", "Unsaved title");
+    await pressTestId("delete-expense");
+    await screen.findByText("No expenses yet");
+
+    await pressTestId("toast-action");
+
+    expect(await screen.findByText("Hostel")).toBeOnTheScreen();
+  });
+});
+
+describe("balances", () => {
+  test("suggests the rest after a partial payment", async () => {
+    await renderSharedExpense();
+
+    await settleDebt("100");
+
+    expect(screen.getByTestId("transfer")).toHaveTextContent("Mia pays you฿200");
+  });
+
+  test("rejects a payment above the debt", async () => {
+    await renderSharedExpense();
+
+    await settleDebt("301");
+
+    expect(screen.getByText("Only ฿300 is owed. Enter that or less.")).toBeOnTheScreen();
+  });
+
+  test("settles the debt of a former member", async () => {
+    await renderSharedExpense({ isMiaRemoved: true });
+    await pressTestId("expenses-view-balances");
+    expect(screen.getByText("Mia · Former member")).toBeOnTheScreen();
+
+    await settleDebt();
+
+    expect(screen.getByText("All settled up")).toBeOnTheScreen();
+  });
+
+  test("keeps a settlement and reverses the debt when the expense is deleted", async () => {
+    await renderSharedExpense();
+    await settleDebt();
+
+    await pressTestId("expenses-view-spending");
+    await pressTestId("expense-row");
+    await pressTestId("delete-expense");
+    await pressTestId("expenses-view-balances");
+
+    expect(screen.getByTestId("transfer")).toHaveTextContent("You pay Mia฿300");
+    expect(screen.getByText("Mia paid you")).toBeOnTheScreen();
+  });
+
+  test("restores the debt when its settlement is deleted", async () => {
+    await renderSharedExpense();
+    await settleDebt();
+
+    await pressTestId("settlement-row");
+    await pressTestId("menu-delete");
+
+    expect(screen.getByTestId("transfer")).toHaveTextContent("Mia pays you฿300");
+  });
+
+  test("shares a summary that names the traveller", async () => {
+    const services = await renderSharedExpense();
+    await pressTestId("expenses-view-balances");
+
+    await pressTestId("share-balances");
+
+    expect(services.shareText).toHaveBeenCalledWith(
+      "Islands: who owes what\nAlex: +฿300\nMia: −฿300\n\nSettle up in 1 payment\nMia → Alex: ฿300",
+    );
+  });
+});
+
+test("opens an expense of a read-only trip without a form", async () => {
+  await renderSharedExpense({ readOnlyReason: "removed" });
+
+  await pressTestId("expense-row");
+
+  expect(screen.getByTestId("expense-details-screen")).toBeOnTheScreen();
+});

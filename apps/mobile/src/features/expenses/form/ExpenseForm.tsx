@@ -1,0 +1,74 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState, type ReactNode } from "react";
+import { FormProvider, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { FormScreen, useFormSubmission } from "@/components";
+import type { WriteContext } from "@/data/database";
+import { useLocalMutation } from "@/data/mutations";
+import type { ExpenseFields } from "@/data/repositories/expenses";
+import { shareImportedReceipt } from "@/data/repositories/receipts";
+import { useCurrentTrip } from "@/features/trips";
+
+import { createExpenseSchema } from "./expense-schema";
+import { buildExpenseValues, type ExpenseDraft } from "./expense-values";
+import { ExpenseFormFields, type ExpenseFormFieldsProps } from "./ExpenseFormFields";
+import { ReceiptField } from "./ReceiptField";
+import { ThousandKey } from "./ThousandKey";
+
+interface ExpenseFormProps<Result> extends Omit<ExpenseFormFieldsProps, "onFocusAmount"> {
+  title: string;
+  actions?: ReactNode;
+  draft: ExpenseDraft;
+  write(context: WriteContext, fields: ExpenseFields): Promise<Result>;
+  onSaved(result: Result, fields: ExpenseFields): void;
+}
+
+export function ExpenseForm<Result>({
+  title,
+  actions,
+  draft,
+  write,
+  onSaved,
+  ...fieldsProps
+}: ExpenseFormProps<Result>): ReactNode {
+  const { t } = useTranslation();
+  const { trip, activeMembers } = useCurrentTrip();
+  const form = useForm({
+    resolver: zodResolver(createExpenseSchema(trip)),
+    defaultValues: buildExpenseValues(
+      draft,
+      trip.baseCurrency,
+      activeMembers.map((member) => member.id),
+    ),
+  });
+
+  const [focusedMemberId, setFocusedMemberId] = useState<string | null>(null);
+  const [importedReceiptId, setImportedReceiptId] = useState<string>();
+  const mutation = useLocalMutation(
+    async (context, fields: ExpenseFields) => {
+      if (fields.scope === "trip" && fields.receiptDocumentId === importedReceiptId) {
+        await shareImportedReceipt(context, { tripId: trip.id, id: importedReceiptId });
+      }
+      return write(context, fields);
+    },
+    { onSuccess: onSaved },
+  );
+  const submission = useFormSubmission({ form, save: mutation.mutateAsync });
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        testID="expense-form-screen"
+        title={title}
+        actions={actions}
+        submitLabel={t("expenses.form.save")}
+        submission={submission}
+        accessory={<ThousandKey memberId={focusedMemberId} />}
+      >
+        <ExpenseFormFields {...fieldsProps} onFocusAmount={setFocusedMemberId} />
+        <ReceiptField importedId={importedReceiptId} onImport={setImportedReceiptId} />
+      </FormScreen>
+    </FormProvider>
+  );
+}

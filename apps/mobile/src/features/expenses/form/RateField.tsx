@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable } from "react-native";
+
+import { FormTextField, Text } from "@/components";
+import { convertAmount, formatAmount, getTableRate, parseAmount, type RateTable } from "@/domain/money";
+import { useCurrentTrip } from "@/features/trips";
+import { formatDate } from "@/i18n";
+
+import { formatQuote } from "../labels";
+import { parseRate } from "./parse-rate";
+import { useExpenseForm } from "./useExpenseForm";
+
+/** Shows the converted amount and its rate, and an input for the rate on request. */
+export function RateField({ rateTable }: { rateTable: RateTable }): ReactNode {
+  const { t } = useTranslation();
+  const { baseCurrency } = useCurrentTrip().trip;
+  const { control, values, isSubmitted } = useExpenseForm();
+  const { currency, initialRate } = values;
+  const [isEditing, setIsEditing] = useState(initialRate === null);
+  const { quote, rateToBase, error } = parseRate(values, baseCurrency);
+  const amountMinor = parseAmount(values.amount, currency);
+  const convertedAmount =
+    amountMinor && rateToBase
+      ? formatAmount(
+          convertAmount(amountMinor, { fromCurrency: currency, toCurrency: baseCurrency, rate: rateToBase }),
+          baseCurrency,
+        )
+      : undefined;
+
+  function describeInitialRate(): string | undefined {
+    if (initialRate === null) return undefined;
+    if (initialRate !== getTableRate(rateTable, currency, baseCurrency))
+      return t("expenses.form.tripRateHint");
+    return t("expenses.form.tableRateHint", {
+      date: formatDate(rateTable.date, "dayMonthYear"),
+      source: rateTable.source,
+    });
+  }
+
+  if (isEditing) {
+    return (
+      <>
+        <Text color="textSecondary" tabular className="min-h-6 text-center">
+          {convertedAmount}
+        </Text>
+        <FormTextField
+          testID="expense-rate"
+          control={control}
+          name="quote"
+          label={t("expenses.form.rate")}
+          inputMode="decimal"
+          autoFocus
+          selectTextOnFocus
+          prefix={t("expenses.form.quotePrefix", { currency: quote.unitCurrency })}
+          suffix={quote.quoteCurrency}
+          hint={describeInitialRate()}
+          error={isSubmitted ? error : undefined}
+        />
+      </>
+    );
+  }
+
+  const quoteText = formatQuote(quote);
+  return (
+    <Pressable
+      testID="edit-rate"
+      role="button"
+      onPress={() => setIsEditing(true)}
+      className="-my-2 min-h-touch justify-center active:opacity-60"
+    >
+      <Text variant="caption" color="textSecondary" className="text-center">
+        {convertedAmount
+          ? t("expenses.form.conversion", { amount: convertedAmount, quote: quoteText })
+          : quoteText}
+        {" · "}
+        <Text variant="caption" weight={700} color="primary">
+          {t("expenses.form.editRate")}
+        </Text>
+      </Text>
+    </Pressable>
+  );
+}

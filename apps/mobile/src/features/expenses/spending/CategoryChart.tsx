@@ -1,0 +1,98 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Svg, { Circle } from "react-native-svg";
+
+import { Text } from "@/components";
+import { formatAmount, groupDigits, sumAmounts, type CategoryTotal } from "@/domain/money";
+import { useTheme } from "@/theme";
+
+import { CATEGORY_VISUALS, getCategoryLabel } from "../labels";
+
+const DONUT_SIZE = 122;
+const RING_WIDTH = 17;
+const SEGMENT_GAP = 2.5;
+const MIN_SEGMENT_LENGTH = 1;
+const RADIUS = (DONUT_SIZE - RING_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const RING_PROPS = {
+  cx: DONUT_SIZE / 2,
+  cy: DONUT_SIZE / 2,
+  r: RADIUS,
+  strokeWidth: RING_WIDTH,
+  fill: "none",
+};
+
+/** A category whose refunds exceed its spending has no segment. */
+function Donut({ totals }: { totals: CategoryTotal[] }): ReactNode {
+  const { colors } = useTheme();
+  const segments = totals.filter(({ amountMinor }) => amountMinor > 0);
+  const totalMinor = sumAmounts(segments.map(({ amountMinor }) => amountMinor));
+  const arcLengths = segments.map(({ amountMinor }) => (amountMinor / totalMinor) * CIRCUMFERENCE);
+  const gap = segments.length > 1 ? SEGMENT_GAP : 0;
+
+  return (
+    // An SVG circle's stroke starts at three o'clock.
+    <View aria-hidden style={{ transform: [{ rotate: "-90deg" }] }}>
+      <Svg width={DONUT_SIZE} height={DONUT_SIZE}>
+        {segments.length === 0 && <Circle {...RING_PROPS} stroke={colors.inset} />}
+        {segments.map(({ category }, index) => (
+          <Circle
+            key={category}
+            {...RING_PROPS}
+            stroke={colors[CATEGORY_VISUALS[category].color]}
+            strokeDasharray={[Math.max(arcLengths[index] - gap, MIN_SEGMENT_LENGTH), CIRCUMFERENCE]}
+            strokeDashoffset={-sumAmounts(arcLengths.slice(0, index))}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+interface CategoryChartProps {
+  totals: CategoryTotal[];
+  currency: string;
+  expenseCount: number;
+}
+
+export function CategoryChart({ totals, currency, expenseCount }: CategoryChartProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-3">
+      <View>
+        <Donut totals={totals} />
+        <View accessible className="absolute inset-0 items-center justify-center">
+          <Text variant="heading" tabular maxFontSizeMultiplier={1.2}>
+            {groupDigits(String(expenseCount))}
+          </Text>
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+            {t("expenses.chart.unit", { count: expenseCount })}
+          </Text>
+        </View>
+      </View>
+      <View className="max-w-full grow gap-1.5">
+        {totals.length === 0 && (
+          <Text variant="caption" color="textSecondary" className="text-center">
+            {t("expenses.chart.noShare")}
+          </Text>
+        )}
+        {totals.map(({ category, amountMinor }) => (
+          <View key={category} accessible className="flex-row items-center gap-2">
+            <View
+              className="h-2.5 w-2.5 rounded-pill"
+              style={{ backgroundColor: colors[CATEGORY_VISUALS[category].color] }}
+            />
+            <Text variant="caption" className="shrink grow">
+              {getCategoryLabel(category)}
+            </Text>
+            <Text variant="caption" weight={700} tabular>
+              {formatAmount(amountMinor, currency)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { StoredExpense } from "@/data/repositories/expenses";
+import { formatAmount, type Spending } from "@/domain/money";
+import { useCurrentTrip } from "@/features/trips";
+
+import { DatedList } from "../DatedList";
+import { ExpenseRow } from "./ExpenseRow";
+
+interface ExpenseListProps {
+  expenses: StoredExpense[];
+  /** The traveller's part of `expenses`. */
+  spending: Spending;
+  header: ReactElement;
+}
+
+export function ExpenseList({ expenses, spending, header }: ExpenseListProps): ReactNode {
+  const { t } = useTranslation();
+  const { baseCurrency } = useCurrentTrip().trip;
+  return (
+    <DatedList
+      testID="expense-list"
+      items={expenses}
+      header={header}
+      renderRow={(expense) => <ExpenseRow expense={expense} />}
+      getDateSummary={(date) =>
+        t("expenses.yourShare", { amount: formatAmount(spending.totalByDate.get(date) ?? 0, baseCurrency) })
+      }
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { IconTile, ListRow, Text } from "@/components";
+import type { StoredExpense } from "@/data/repositories/expenses";
+import { computeBaseAmounts, formatAmount } from "@/domain/money";
+import { useCurrentTrip } from "@/features/trips";
+import type { Visual } from "@/theme";
+
+import { CATEGORY_VISUALS, getExpenseTitle } from "../labels";
+import { useMemberLookup } from "../useMemberLookup";
+
+const SYNC_ERROR_VISUAL: Visual = { icon: "alert-circle", color: "danger" };
+
+export function ExpenseRow({ expense }: { expense: StoredExpense }): ReactNode {
+  const { t } = useTranslation();
+  const { baseCurrency } = useCurrentTrip().trip;
+  const getMember = useMemberLookup();
+  const { amountMinor, currency, isRefund, payerId, shares } = expense;
+
+  function describeExpense(): string {
+    if (expense.syncError) return t("expenses.row.notSynced");
+    if (expense.scope === "personal")
+      return t(isRefund ? "expenses.row.personalRefund" : "expenses.row.personal");
+
+    const payment = t(isRefund ? "expenses.row.refunded" : "expenses.row.paid", {
+      name: getMember(payerId).label,
+    });
+    if (shares.length > 1) return `${payment} · ${t("expenses.row.split", { count: shares.length })}`;
+    if (shares[0].memberId === payerId) return payment;
+    const { isSelf, label } = getMember(shares[0].memberId);
+    return `${payment} · ${isSelf ? t("expenses.row.forSelf") : t("expenses.row.forMember", { name: label })}`;
+  }
+
+  return (
+    <ListRow
+      testID="expense-row"
+      title={getExpenseTitle(expense)}
+      subtitle={describeExpense()}
+      leading={<IconTile {...(expense.syncError ? SYNC_ERROR_VISUAL : CATEGORY_VISUALS[expense.category])} />}
+      trailing={
+        <View className="max-w-[55%] items-end">
+          <Text variant="subheading" color={isRefund ? "success" : "text"} tabular>
+            {formatAmount(isRefund ? -amountMinor : amountMinor, currency)}
+          </Text>
+          {currency !== baseCurrency && (
+            <Text variant="caption" color="textSecondary" tabular>
+              {formatAmount(computeBaseAmounts(expense, baseCurrency).totalMinor, baseCurrency)}
+            </Text>
+          )}
+        </View>
+      }
+      onPress={() => router.push(`/trips/${expense.tripId}/expense/${expense.id}/edit`)}
+    />
+  );
+}

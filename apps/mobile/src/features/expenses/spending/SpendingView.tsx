@@ -1,0 +1,56 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, Card, Divider, EmptyState, FloatingButton } from "@/components";
+import type { StoredExpense } from "@/data/repositories/expenses";
+import { useCurrentTrip } from "@/features/trips";
+
+import { BudgetOverview } from "./BudgetOverview";
+import { CategoryChart } from "./CategoryChart";
+import { ExpenseList } from "./ExpenseList";
+import { useSpending } from "./useSpending";
+
+export function SpendingView({ expenses }: { expenses: StoredExpense[] }): ReactNode {
+  const { t } = useTranslation();
+  const { trip, isReadOnly } = useCurrentTrip();
+  const spending = useSpending(expenses);
+  const addButtonProps = {
+    testID: "add-expense",
+    title: t("expenses.add"),
+    onPress: () => router.push(`/trips/${trip.id}/expense/new`),
+  };
+
+  if (expenses.length === 0) {
+    return (
+      <EmptyState
+        illustration="no-expenses"
+        title={t("expenses.empty.title")}
+        message={t(isReadOnly ? "expenses.empty.readOnlyMessage" : "expenses.empty.message")}
+      >
+        {!isReadOnly && <Button icon="add" {...addButtonProps} />}
+      </EmptyState>
+    );
+  }
+
+  return (
+    <>
+      <ExpenseList
+        expenses={expenses}
+        spending={spending}
+        header={
+          <Card className="gap-3.5 p-4">
+            <BudgetOverview spending={spending} />
+            <Divider />
+            <CategoryChart
+              totals={spending.categoryTotals}
+              currency={trip.baseCurrency}
+              expenseCount={expenses.length}
+            />
+          </Card>
+        }
+      />
+      {!isReadOnly && <FloatingButton {...addButtonProps} />}
+    </>
+  );
+}

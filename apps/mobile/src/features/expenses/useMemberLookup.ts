@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+
+import type { Person } from "@/components";
+import { useCurrentTrip } from "@/features/trips";
+
+export interface LedgerMember extends Person {
+  /** "You" for the traveller, otherwise `displayName`. */
+  label: string;
+  isSelf: boolean;
+  isFormer: boolean;
+}
+
+/** The lookup always succeeds, because an expense can sync before the record of a member that it names. */
+export function useMemberLookup(): (memberId: string) => LedgerMember {
+  const { t } = useTranslation();
+  const { trip, members } = useCurrentTrip();
+
+  return (memberId) => {
+    const member = members.find(({ id }) => id === memberId);
+    const displayName = member?.displayName ?? t("expenses.unknownMember");
+    const isSelf = memberId === trip.selfMemberId;
+    return {
+      displayName,
+      colorIndex: member?.colorIndex ?? members.length,
+      label: isSelf ? t("common.you") : displayName,
+      isSelf,
+      isFormer: member !== undefined && member.removedAt !== null,
+    };
+  };
+}

@@ -1,0 +1,87 @@
+import { readFile } from "node:fs/promises";
+
+import type { Device } from "../support/device";
+import { expect, test } from "../support/fixtures";
+
+const TEAL = "rgb(11, 107, 102)";
+const AMBER = "rgb(242, 163, 58)";
+
+async function startExpense(device: Device, amount: string) {
+  await device.pressTestId("add-expense");
+  await expect(device.getByTestId("expense-amount")).toBeFocused();
+  await device.page.keyboard.type(amount);
+}
+
+async function addExpense(device: Device, amount: string) {
+  await startExpense(device, amount);
+  await device.pressTestId("form-submit");
+}
+
+test.beforeEach(({ device }) => device.goOffline());
+
+test("an equal split gives the remainder to the payer", { tag: "@acceptance" }, async ({ device }) => {
+  await device.openSampleTrip("expenses", { memberNames: ["A", "B", "C"], trip: { baseCurrency: "VND" } });
+
+  await startExpense(device, "100000");
+  await expect(device.getByTestId("participant-share")).toHaveText(["₫33,334", "₫33,333", "₫33,333"]);
+  await device.pressTestId("form-submit");
+  await device.pressTestId("expenses-view-balances");
+
+  await expect
+    .poll(async () => (await device.getByTestId("transfer").allTextContents()).sort())
+    .toEqual(["B pays you₫33,333", "C pays you₫33,333"]);
+});
+
+test("an exact split that misses the total is rejected", { tag: "@acceptance" }, async ({ device }) => {
+  await device.openSampleTrip("expenses", { memberNames: ["A", "B"] });
+
+  await startExpense(device, "90");
+  await device.pressTestId("split-mode-exact");
+  await device.getByTestId("exact-amount-A").fill("40");
+  await device.getByTestId("exact-amount-B").fill("40");
+  await device.pressTestId("form-submit");
+
+  await expect(device.getByText("The amounts must total 90 USD. 10 is left.")).toBeInViewport();
+  await device.pressTestId("back");
+  await device.pressTestId("confirm");
+  await expect(device.getByText("No expenses yet")).toBeVisible();
+});
+
+test("marking a debt settled brings every balance to zero", { tag: "@acceptance" }, async ({ device }) => {
+  await device.openSampleTrip("expenses", { memberNames: ["A", "B"], trip: { baseCurrency: "VND" } });
+  await addExpense(device, "66666");
+  await device.pressTestId("expenses-view-balances");
+  await expect(device.getByTestId("transfer")).toHaveText("B pays you₫33,333");
+
+  await device.pressTestId("mark-settled");
+  await device.pressTestId("payment-submit");
+
+  await expect(device.getByTestId("balance-row")).toContainText(["You₫0", "B₫0"]);
+  await expect(device.getByText("All settled up")).toBeVisible();
+});
+
+test("the budget bar turns amber at 80%", { tag: "@acceptance" }, async ({ device }) => {
+  await device.openSampleTrip("expenses", { trip: { budgetMinor: 100_000 } });
+  await addExpense(device, "790");
+  await expect(device.getByTestId("budget-bar")).toHaveCSS("background-color", TEAL);
+
+  await addExpense(device, "20");
+
+  await expect(device.getByTestId("budget-bar")).toHaveCSS("background-color", AMBER);
+  await expect(device.getByTestId("budget-status")).toContainText("81% used");
+});
+
+test("an expense added at 05:30 in Vietnam is exported under that local date", async ({ device }) => {
+  await device.changeSettings({ clockOffsetMs: Date.parse("2027-03-01T05:30:00+07:00") - Date.now() });
+  await device.openSampleTrip("expenses");
+  await addExpense(device, "1.250,75");
+
+  const download = device.page.waitForEvent("download");
+  await device.pressTestId("export-expenses");
+
+  const csv = await readFile(await (await download).path(), "utf8");
+  expect(csv.split("\r\n")).toEqual([
+    "\uFEFFDate,Title,Category,Type,Paid by,Amount,Currency,Rate to USD,Amount (USD),Alex: share (USD)",
+    "2027-03-01,,Food,Trip,Alex,1250.75,USD,1,1250.75,1250.75",
+  ]);
+});
