@@ -1,29 +1,75 @@
-import type { ReactNode } from "react";
-import { FlatList } from "react-native";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { IconTile, ListRow, QueryView } from "@/components";
+import { FloatingButton, QueryView } from "@/components";
+import { getDayOffset } from "@/domain/dates";
+import type { Itinerary } from "@/domain/itinerary";
 import { useCurrentTrip, useItinerary } from "@/features/trips";
-import { formatDate } from "@/i18n";
-import { getItemVisual } from "@/theme";
+
+import { DayMap } from "./DayMap";
+import { DayStrip } from "./DayStrip";
+import { ItinerarySkeleton } from "./ItinerarySkeleton";
+import { DayList } from "./list/DayList";
+import type { RowOptions } from "./list/rows";
+import { openNewItem } from "./navigation";
+import { useMovableSchedule } from "./useMovableSchedule";
+import { useSelectedDay, type SelectedDay } from "./useSelectedDay";
+import { useViewport, type Viewport } from "./useViewport";
+
+const NO_DOCUMENTS = new Map();
+
+interface PlanProps {
+  itinerary: Itinerary;
+  documents: RowOptions["documents"];
+  selectedDay: SelectedDay;
+  viewport: Viewport;
+}
+
+function Plan({ itinerary, documents, selectedDay: { date, listRef, setDate }, viewport }: PlanProps): ReactNode {
+  const { t } = useTranslation();
+  const { trip, isReadOnly } = useCurrentTrip();
+  const [schedule, applyMove] = useMovableSchedule(itinerary);
+  const [isMapShown, setIsMapShown] = useState(false);
+
+  function showMap(mapDate: string): void {
+    setDate(mapDate);
+    setIsMapShown(true);
+  }
+
+  if (isMapShown) return <DayMap day={schedule.days[getDayOffset(trip.startDate, date)]} onClose={() => setIsMapShown(false)} />;
+  return (
+    <>
+      <DayList
+        // These values move every row, so the list opens again on the selected day.
+        key={`${trip.startDate}:${viewport.width}:${viewport.fontScale}`}
+        ref={listRef}
+        schedule={schedule}
+        documents={documents}
+        viewport={viewport}
+        initialDate={date}
+        onVisibleDayChange={setDate}
+        onShowMap={showMap}
+        onMove={applyMove}
+      />
+      {!isReadOnly && <FloatingButton testID="add-item" title={t("common.add")} onPress={() => openNewItem(trip.id, date)} />}
+    </>
+  );
+}
 
 export function ItineraryScreen(): ReactNode {
   const { trip } = useCurrentTrip();
+  const selectedDay = useSelectedDay();
+  const [viewport, handleLayout] = useViewport();
+  const itineraryQuery = useItinerary(trip.id);
   return (
-    <QueryView query={useItinerary(trip.id)}>
-      {({ items }) => (
-        <FlatList
-          testID="itinerary-screen"
-          data={items}
-          renderItem={({ item }) => (
-            <ListRow
-              testID="item"
-              title={item.title}
-              subtitle={formatDate(item.dayId)}
-              leading={<IconTile {...getItemVisual(item)} />}
-            />
-          )}
-        />
-      )}
-    </QueryView>
+    <View testID="itinerary-screen" className="flex-1">
+      <DayStrip selectedDate={selectedDay.date} viewport={viewport} onSelect={selectedDay.showDate} />
+      <View className="mt-1 flex-1" onLayout={handleLayout}>
+        <QueryView query={itineraryQuery} skeleton={<ItinerarySkeleton />}>
+          {(itinerary) => <Plan itinerary={itinerary} documents={NO_DOCUMENTS} selectedDay={selectedDay} viewport={viewport} />}
+        </QueryView>
+      </View>
+    </View>
   );
 }

@@ -1,0 +1,101 @@
+import { SCREEN_GUTTER, TYPOGRAPHY } from "@slowboat/tokens";
+import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, Pressable, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { Text } from "@/components";
+import { listDates } from "@/domain/dates";
+import { useCurrentTrip } from "@/features/trips";
+import { formatDate } from "@/i18n";
+import { useToday } from "@/services";
+import { playHaptic } from "@/theme";
+
+import type { Viewport } from "./useViewport";
+
+const TAB_WIDTH = 48;
+const TAB_GAP = 7;
+
+interface DayTabProps {
+  date: string;
+  dayNumber: number;
+  width: number;
+  isSelected: boolean;
+  isToday: boolean;
+  onSelect(date: string): void;
+}
+
+function DayTab({ date, dayNumber, width, isSelected, isToday, onSelect }: DayTabProps): ReactNode {
+  const { t } = useTranslation();
+  const idleClassName = isToday ? "border-primary bg-primary-subtle" : "border-border bg-surface";
+  const dateLabel = isToday ? t("itinerary.todayDate", { date: formatDate(date) }) : formatDate(date);
+  return (
+    <Pressable
+      testID={`day-tab-${date}`}
+      role="tab"
+      aria-label={`${t("trips.dayNumber", { day: dayNumber })}, ${dateLabel}`}
+      aria-selected={isSelected}
+      onPress={() => {
+        playHaptic("selection");
+        onSelect(date);
+      }}
+      className={`items-center rounded-control border py-[7px] active:opacity-70 ${isSelected ? "border-primary bg-primary" : idleClassName}`}
+      style={{ width, marginRight: TAB_GAP }}
+    >
+      <Text variant="label" color={isSelected ? "onPrimary" : "textSecondary"}>
+        {formatDate(date, "weekday")}
+      </Text>
+      <Text variant="heading" color={isSelected ? "onPrimary" : "text"}>
+        {formatDate(date, "day")}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface DayStripProps {
+  selectedDate: string;
+  viewport: Viewport;
+  onSelect(date: string): void;
+}
+
+export function DayStrip({ selectedDate, viewport, onSelect }: DayStripProps): ReactNode {
+  const { t } = useTranslation();
+  const { startDate, endDate } = useCurrentTrip().trip;
+  const today = useToday();
+  const isMotionReduced = useReducedMotion();
+  const list = useRef<FlatList<string>>(null);
+  const dates = useMemo(() => listDates({ startDate, endDate }), [startDate, endDate]);
+
+  const tabWidth = Math.ceil(TAB_WIDTH * Math.min(Math.max(1, viewport.fontScale), TYPOGRAPHY.label.maxFontSizeMultiplier));
+  const tabStride = tabWidth + TAB_GAP;
+  const visibleCount = Math.floor((viewport.width - SCREEN_GUTTER) / tabStride);
+  const centredIndex = dates.indexOf(selectedDate) - Math.floor(visibleCount / 2);
+  const firstIndex = Math.max(0, Math.min(centredIndex, dates.length - visibleCount));
+  const [initialIndex] = useState(firstIndex);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: firstIndex * tabStride, animated: !isMotionReduced && firstIndex !== initialIndex });
+  }, [firstIndex, initialIndex, tabStride, isMotionReduced]);
+
+  return (
+    <View className="pt-3">
+      <FlatList
+        ref={list}
+        role="tablist"
+        aria-label={t("itinerary.days")}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        data={dates}
+        keyExtractor={(date) => date}
+        getItemLayout={(_, index) => ({ index, offset: index * tabStride, length: tabStride })}
+        initialScrollIndex={Math.min(initialIndex, dates.length - 1)}
+        initialNumToRender={visibleCount + 1}
+        windowSize={3}
+        contentContainerStyle={{ paddingLeft: SCREEN_GUTTER, paddingRight: SCREEN_GUTTER - TAB_GAP }}
+        renderItem={({ item: date, index }) => (
+          <DayTab date={date} dayNumber={index + 1} width={tabWidth} isSelected={date === selectedDate} isToday={date === today} onSelect={onSelect} />
+        )}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { t } from "i18next";
+
+import { computeLegDurationMinutes, getArrivalDate, getCheckOutDate, type Continuation, type ItemLeg, type ItineraryItem, type ScheduleDay } from "@/domain/itinerary";
+import { formatDate, formatDuration } from "@/i18n";
+
+export function joinParts(parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+export function formatDayTitle({ dayNumber, title, destination }: ScheduleDay): string {
+  return joinParts([t("trips.dayNumber", { day: dayNumber }), title ?? destination?.name]);
+}
+
+export function formatDaySubtitle({ id, title, destination }: ScheduleDay, today: string): string {
+  const date = formatDate(id);
+  return joinParts([id === today ? t("itinerary.todayDate", { date }) : date, title && destination?.name]);
+}
+
+function formatLegRoute({ from, to }: ItemLeg): string | null {
+  if (from && to) return t("itinerary.leg.route", { from: from.name, to: to.name });
+  if (to) return t("itinerary.leg.to", { to: to.name });
+  return from && t("itinerary.leg.from", { from: from.name });
+}
+
+/** Returns the duration and arrival of a leg, or the nights of a stay. */
+function formatItemSpan(item: ItineraryItem): string | null {
+  if (item.kind === "stay") {
+    const nights = t("common.units.nights", { count: item.nightCount ?? 1 });
+    return joinParts([nights, t("itinerary.stayUntil", { date: formatDate(getCheckOutDate(item)) })]);
+  }
+  const { leg } = item;
+  if (!leg?.arrivalTime) return null;
+  const minutes = computeLegDurationMinutes(item.time, leg) ?? 0;
+  const time = leg.arrivalDayOffset > 1 ? `${formatDate(getArrivalDate(item), "dayMonth")} ${leg.arrivalTime}` : leg.arrivalTime;
+  return joinParts([minutes > 0 ? formatDuration(minutes) : null, t("itinerary.leg.arrives", { time })]);
+}
+
+/** Returns everything known about `item` besides its title and time, the most useful first. */
+export function listItemFacts(item: ItineraryItem): string[] {
+  const { leg, place, title, note } = item;
+  const location = place && joinParts([place.name === title ? null : place.name, place.address]);
+  return [formatItemSpan(item), leg && formatLegRoute(leg), note, location].filter((fact): fact is string => Boolean(fact));
+}
+
+export function formatContinuation(continuation: Continuation): string {
+  const { title, leg, nightCount } = continuation.item;
+  if (continuation.type === "night")
+    return t("itinerary.continuations.night", { name: title, number: continuation.nightNumber, total: nightCount });
+  return t(`itinerary.continuations.${continuation.type}`, { name: leg?.to?.name ?? title });
+}

@@ -1,0 +1,100 @@
+import { useMemo, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { View, type ViewToken } from "react-native";
+import ReorderableList from "react-native-reorderable-list";
+
+import { useListBottomPadding, useReorderGesture } from "@/components";
+import type { ItemMove, Schedule } from "@/domain/itinerary";
+import { useToday } from "@/services";
+
+import { useDayMenu } from "../actions/useDayMenu";
+import { useItemMenu } from "../actions/useItemMenu";
+import { DayHeading } from "../DayHeading";
+import type { Viewport } from "../useViewport";
+import { DayRow } from "./DayRow";
+import { ItemRow } from "./ItemRow";
+import { computeRowMetrics } from "./row-metrics";
+import { buildRows, resolveDrop, type Row, type RowOptions } from "./rows";
+import { useListScroll, type DayListHandle } from "./useListScroll";
+import { useStableCallback } from "./useStableCallback";
+
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 40 };
+/** In list heights: the visible one, and two on each side. */
+const WINDOW_SIZE = 5;
+
+/** The list records a row's index and offset for dragging when the row lays out, so a moved row mounts again. */
+function getRowKey({ id, offset }: Row, index: number): string {
+  return `${id}:${index}:${offset}`;
+}
+
+interface DayListProps {
+  ref: Ref<DayListHandle>;
+  schedule: Schedule;
+  documents: RowOptions["documents"];
+  viewport: Viewport;
+  /** Read on mount only. */
+  initialDate: string;
+  onVisibleDayChange(date: string): void;
+  onShowMap(date: string): void;
+  /** A null move returns the dropped row to its index. */
+  onMove(move: ItemMove | null): void;
+}
+
+export function DayList({ ref, schedule, documents, viewport, onVisibleDayChange, onShowMap, onMove, ...props }: DayListProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const panGesture = useReorderGesture();
+  const bottomPadding = useListBottomPadding();
+  const [initialDate] = useState(props.initialDate);
+  const { width, height, fontScale } = viewport;
+
+  const metrics = useMemo(() => computeRowMetrics(width, fontScale), [width, fontScale]);
+  const rows = useMemo(() => buildRows(schedule, { metrics, documents, initialDate }), [schedule, metrics, documents, initialDate]);
+  const [initialWindow] = useState(() => {
+    const index = rows.findIndex((row) => row.id === initialDate);
+    return { index, rowCount: rows.slice(index).filter((row) => row.offset < rows[index].offset + height).length };
+  });
+  const list = useListScroll(ref, rows, height - bottomPadding);
+
+  const showMap = useStableCallback(onShowMap);
+  const showDayMenu = useStableCallback(useDayMenu());
+  const showItemMenu = useStableCallback(useItemMenu(rows, onMove));
+  const reportVisibleDay = useStableCallback(({ viewableItems }: { viewableItems: ViewToken<Row>[] }) => {
+    const dayId = viewableItems[0]?.item.dayId;
+    if (dayId) onVisibleDayChange(dayId);
+  });
+
+  function renderRow({ item: row }: { item: Row }): ReactElement {
+    if (row.type === "item") return <ItemRow row={row} metrics={metrics} onShowMenu={showItemMenu} />;
+    if (row.type === "day") return <DayRow row={row} metrics={metrics} today={today} onShowMap={showMap} onShowMenu={showDayMenu} />;
+    return (
+      <View className="px-gutter">
+        <DayHeading title={t("itinerary.outside.title")} subtitle={t("itinerary.outside.message")} height={row.length} />
+      </View>
+    );
+  }
+
+  // The padding lets the last day scroll to the top, where it becomes the selected day.
+  const lastDayRows = rows.slice(rows.findLastIndex((row) => row.type === "day"));
+  const lastDayHeight = lastDayRows.reduce((total, row) => total + row.length, 0);
+
+  return (
+    <ReorderableList
+      ref={list}
+      testID="itinerary-list"
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getRowKey}
+      getItemLayout={(_, index) => ({ index, offset: rows[index].offset, length: rows[index].length })}
+      initialScrollIndex={Math.min(initialWindow.index, rows.length - 1)}
+      initialNumToRender={initialWindow.rowCount}
+      windowSize={WINDOW_SIZE}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={reportVisibleDay}
+      contentContainerStyle={{ paddingBottom: Math.max(bottomPadding, height - lastDayHeight) }}
+      panGesture={panGesture}
+      shouldUpdateActiveItem
+      onReorder={({ from, to }) => onMove(resolveDrop(rows, from, to))}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import { router } from "expo-router";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { useIsActive } from "react-native-reorderable-list";
+
+import { Badge, DragHandle, IconTile, Text } from "@/components";
+import { isOvernightLeg, type ItineraryItem } from "@/domain/itinerary";
+import { useCurrentTrip } from "@/features/trips";
+import { formatDate, formatDistance, formatDuration } from "@/i18n";
+import { getItemVisual } from "@/theme";
+
+import { joinParts, listItemFacts } from "../format";
+import { openItem } from "../navigation";
+import { Annotation, TimeLabel } from "./Annotation";
+import { CARD_PADDING, CARD_TEXT_INSET, ICON_TILE_SIZE, type RowMetrics } from "./row-metrics";
+import type { ItemRowData } from "./rows";
+
+const MAX_WALKING_METERS = 3_000;
+/** Slower than a walking pace, because streets are longer than the straight line. */
+const WALKING_METERS_PER_MINUTE = 60;
+
+function Distance({ meters, metrics }: { meters: number; metrics: RowMetrics }): ReactNode {
+  const { t } = useTranslation();
+  const isWalkable = meters <= MAX_WALKING_METERS;
+  const text = t(isWalkable ? "itinerary.walkingDistance" : "itinerary.distance", {
+    distance: formatDistance(meters),
+    duration: formatDuration(Math.ceil(meters / WALKING_METERS_PER_MINUTE)),
+  });
+  return <Annotation icon={isWalkable ? "walk-outline" : "navigate-outline"} color="textSecondary" text={text} metrics={metrics} />;
+}
+
+/** A sibling of the card's button, because screen readers cannot reach a nested control. */
+function ItemBadges({ item, document }: Pick<ItemRowData, "item" | "document">): ReactNode {
+  const { t } = useTranslation();
+  const { trip } = useCurrentTrip();
+  return (
+    <View className="absolute bottom-0 right-1.5 h-touch flex-row items-center gap-1.5" style={{ left: CARD_TEXT_INSET }}>
+      {document && (
+        <Pressable
+          testID="item-document"
+          role="button"
+          aria-label={t("itinerary.openDocument", { title: document.title })}
+          onPress={() => router.push(`/trips/${trip.id}/document/${document.id}`)}
+          className="h-touch justify-center active:opacity-60"
+        >
+          <Badge tone="primary" icon="ticket" label={document.title} />
+        </Pressable>
+      )}
+      {isOvernightLeg(item) && <Badge icon="moon" label={t("itinerary.overnight")} />}
+    </View>
+  );
+}
+
+interface ItemRowProps {
+  row: ItemRowData & { dayId: string | null; length: number };
+  metrics: RowMetrics;
+  onShowMenu(item: ItineraryItem): void;
+}
+
+export const ItemRow = memo(function ItemRow({ row, metrics, onShowMenu }: ItemRowProps): ReactNode {
+  const { trip, isReadOnly } = useCurrentTrip();
+  const isDragged = useIsActive();
+  const { item, distanceMeters, hasBadges } = row;
+  const subtitle = joinParts([row.dayId === null ? formatDate(item.dayId) : null, listItemFacts(item)[0]]);
+  const badgeRowHeight = hasBadges ? metrics.badgeRowHeight : 0;
+
+  return (
+    <View testID="item-row" className="justify-end px-gutter" style={{ height: row.length }}>
+      {distanceMeters !== null && !isDragged && <Distance meters={distanceMeters} metrics={metrics} />}
+      <View className="flex-row" style={{ height: row.cardHeight }}>
+        <View className="justify-center" style={{ paddingBottom: badgeRowHeight }}>
+          <TimeLabel text={item.time} metrics={metrics} />
+        </View>
+        <View className={`flex-1 flex-row rounded-card border bg-surface ${isDragged ? "border-primary" : "border-border"}`}>
+          <Pressable
+            testID="item"
+            role="button"
+            onPress={() => openItem(trip.id, item.id)}
+            className="flex-1 flex-row items-center active:opacity-60"
+            style={{ gap: CARD_PADDING, paddingLeft: CARD_PADDING, paddingBottom: badgeRowHeight }}
+          >
+            <IconTile {...getItemVisual(item)} size={ICON_TILE_SIZE} />
+            <View className="flex-1">
+              <Text testID="item-title" variant="subheading" weight={item.kind === "text" ? 500 : 700} numberOfLines={row.titleLineCount + (subtitle ? 0 : 1)}>
+                {item.title}
+              </Text>
+              {subtitle !== "" && (
+                <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+          </Pressable>
+          {hasBadges && <ItemBadges item={item} document={row.document} />}
+          <View className="min-w-3 self-center" style={{ marginBottom: badgeRowHeight }}>
+            {!isReadOnly && <DragHandle testID="item-handle" name={item.title} onPress={() => onShowMenu(item)} />}
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,40 @@
+import { useIsFocused } from "expo-router";
+import { useEffect, useImperativeHandle, useRef, type Ref, type RefObject } from "react";
+import type { FlatList } from "react-native";
+import { useStore } from "zustand";
+
+import { useServices } from "@/services";
+
+import { getSavedItemStore } from "../navigation";
+import type { Row } from "./rows";
+
+export interface DayListHandle {
+  scrollToDay(date: string, animated: boolean): void;
+}
+
+function getDayRowOffset(rows: Row[], dayId: string | null): number {
+  return rows.find((row) => row.dayId === dayId)?.offset ?? 0;
+}
+
+/** Implements `handle`, and scrolls to an item that the form has saved. Returns the ref for the list. */
+export function useListScroll(handle: Ref<DayListHandle>, rows: Row[], visibleHeight: number): RefObject<FlatList<Row> | null> {
+  const list = useRef<FlatList<Row>>(null);
+  const isFocused = useIsFocused();
+  const savedItemStore = getSavedItemStore(useServices());
+  const savedItemId = useStore(savedItemStore, (state) => state.itemId);
+
+  useImperativeHandle(handle, () => ({
+    scrollToDay: (date, animated) => list.current?.scrollToOffset({ offset: getDayRowOffset(rows, date), animated }),
+  }));
+
+  useEffect(() => {
+    const row = isFocused && rows.find(({ id }) => id === savedItemId);
+    if (!row) return;
+    // The day's heading stays in view if the item fits below it.
+    const offset = Math.max(getDayRowOffset(rows, row.dayId), row.offset + row.length - visibleHeight);
+    list.current?.scrollToOffset({ offset, animated: false });
+    savedItemStore.setState({ itemId: null });
+  }, [isFocused, rows, savedItemId, savedItemStore, visibleHeight]);
+
+  return list;
+}
