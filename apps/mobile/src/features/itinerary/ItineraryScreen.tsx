@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { FloatingButton, QueryView } from "@/components";
 import { getDayOffset } from "@/domain/dates";
 import type { Itinerary } from "@/domain/itinerary";
+import { useTripDocuments } from "@/features/documents";
 import { useCurrentTrip, useItinerary } from "@/features/trips";
 
 import { DayMap } from "./DayMap";
@@ -16,8 +17,6 @@ import { openNewItem } from "./navigation";
 import { useMovableSchedule } from "./useMovableSchedule";
 import { useSelectedDay, type SelectedDay } from "./useSelectedDay";
 import { useViewport, type Viewport } from "./useViewport";
-
-const NO_DOCUMENTS = new Map();
 
 interface PlanProps {
   itinerary: Itinerary;
@@ -62,12 +61,14 @@ export function ItineraryScreen(): ReactNode {
   const selectedDay = useSelectedDay();
   const [viewport, handleLayout] = useViewport();
   const itineraryQuery = useItinerary(trip.id);
+  // A linked document makes its row taller, so the list waits for the documents too.
+  const documentsQuery = useTripDocuments(trip.id);
   return (
     <View testID="itinerary-screen" className="flex-1">
       <DayStrip selectedDate={selectedDay.date} viewport={viewport} onSelect={selectedDay.showDate} />
       <View className="mt-1 flex-1" onLayout={handleLayout}>
         <QueryView query={itineraryQuery} skeleton={<ItinerarySkeleton />}>
-          {(itinerary) => <Plan itinerary={itinerary} documents={NO_DOCUMENTS} selectedDay={selectedDay} viewport={viewport} />}
+          {(itinerary) => <QueryView query={documentsQuery} skeleton={<ItinerarySkeleton />}>{(documents) => <Plan itinerary={itinerary} documents={documents} selectedDay={selectedDay} viewport={viewport} />}</QueryView>}
         </QueryView>
       </View>
     </View>

@@ -22,6 +22,13 @@ function formatLegRoute({ from, to }: ItemLeg): string | null {
   return from && t("itinerary.leg.from", { from: from.name });
 }
 
+export function formatLegDuration(departureTime: string | null, leg: ItemLeg): string | null {
+  // A flight's typed endpoint can be in any time zone.
+  if (leg.mode === "flight" && !(leg.from?.destination && leg.to?.destination)) return null;
+  const minutes = computeLegDurationMinutes(departureTime, leg) ?? 0;
+  return minutes > 0 ? formatDuration(minutes) : null;
+}
+
 /** Returns the duration and arrival of a leg, or the nights of a stay. */
 function formatItemSpan(item: ItineraryItem): string | null {
   if (item.kind === "stay") {
@@ -30,9 +37,8 @@ function formatItemSpan(item: ItineraryItem): string | null {
   }
   const { leg } = item;
   if (!leg?.arrivalTime) return null;
-  const minutes = computeLegDurationMinutes(item.time, leg) ?? 0;
   const time = leg.arrivalDayOffset > 1 ? `${formatDate(getArrivalDate(item), "dayMonth")} ${leg.arrivalTime}` : leg.arrivalTime;
-  return joinParts([minutes > 0 ? formatDuration(minutes) : null, t("itinerary.leg.arrives", { time })]);
+  return joinParts([formatLegDuration(item.time, leg), t("itinerary.leg.arrives", { time })]);
 }
 
 /** Returns everything known about `item` besides its title and time, the most useful first. */

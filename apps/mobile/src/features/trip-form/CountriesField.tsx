@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip, ChipGroup, Field, Flag } from "@/components";
+import { useCountryOptions } from "@/data/content";
 import { REGION_COUNTRIES } from "@/domain/trips";
 import { getCountryName } from "@/i18n";
 
@@ -16,10 +17,13 @@ export function CountriesField({
 }): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleCountries = REGION_COUNTRIES.filter(
+  const catalogCountries = useCountryOptions().map((country) => country.code);
+  // The bundled countries come first, so that the chips do not move when the server answers.
+  const countries = [...new Set([...REGION_COUNTRIES, ...catalogCountries, ...value])];
+  const visibleCountries = countries.filter(
     (country, index) => isExpanded || index < COLLAPSED_COUNTRY_COUNT || value.includes(country),
   );
-  const hiddenCount = REGION_COUNTRIES.length - visibleCountries.length;
+  const hiddenCount = countries.length - visibleCountries.length;
 
   return (
     <Field label={t("tripForm.countries")}>

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { QueryScreen } from "@/components";
 import { expenses, settlements } from "@/data/database";
-import { useLocalMutation } from "@/data/mutations";
 import { useLocalQuery } from "@/data/queries";
-import { hasLedgerEntries, updateTrip, type TripFields } from "@/data/repositories/trips";
+import { hasLedgerEntries } from "@/data/repositories/trips";
 import { formatAmountInput } from "@/domain/money";
 import { useCurrentTrip } from "@/features/trips";
 
 import { TripForm } from "./TripForm";
+import { useSaveTrip } from "./useSaveTrip";
 
 export function EditTripScreen(): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function EditTripScreen(): ReactNode {
     tables: [expenses, settlements],
     read: (db) => hasLedgerEntries(db, trip.id),
   });
-  const update = useLocalMutation((context, fields: TripFields) => updateTrip(context, trip.id, fields));
+  const saveTrip = useSaveTrip();
 
   function getCurrencyLockMessage(hasEntries: boolean): string | undefined {
     if (trip.accountId !== null) return t("tripForm.currencyLocks.shared");
@@ -36,7 +36,7 @@ export function EditTripScreen(): ReactNode {
           submitLabel={t("tripForm.save")}
           defaultValues={{ name, startDate, endDate, countries, baseCurrency, budget, cover }}
           currencyLockMessage={getCurrencyLockMessage(hasEntries)}
-          save={update.mutateAsync}
+          save={saveTrip}
         />
       )}
     </QueryScreen>

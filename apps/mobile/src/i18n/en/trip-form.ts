@@ -18,6 +18,30 @@ export const tripForm = {
   budgetPerDay: "{{amount}} a day",
   changeCover: "Change cover",
   coverTitle: "Choose a cover",
+  shift: {
+    title: "Move your plan too?",
+    message: "The trip now starts on {{date}}.",
+    shift: "Shift the whole plan",
+    shiftDescription: "Day 1 stays day 1, on the new dates",
+    keep: "Keep everything on its date",
+    keepDescription: "Best if you've already booked",
+  },
+  unsyncedShift: {
+    title: "Shift without syncing?",
+    message:
+      "This phone can't get the group's latest changes right now. Shifting the plan can overwrite edits that others have made to its items and days since your last sync.",
+    confirm: "Shift anyway",
+  },
+  displaced: {
+    days_one: "Day {{last}} no longer fits",
+    days_other: "Days {{others}} and {{last}} no longer fit",
+    manyDays: "{{count}} planned days no longer fit",
+    message_one: "“{{title}}” falls outside the new dates.",
+    message_other: "{{count}} items fall outside the new dates, starting with “{{title}}”.",
+    move: { first: "Move to the first day", last: "Move to the last day", nearest: "Move to the first or last day" },
+    delete_one: "Delete it",
+    delete_other: "Delete {{count}} items",
+  },
   errors: {
     nameRequired: "Give your trip a name.",
     endBeforeStart: "The trip can't end before it starts.",

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -6,6 +5,7 @@ import { useIsActive } from "react-native-reorderable-list";
 
 import { Badge, DragHandle, IconTile, Text } from "@/components";
 import { isOvernightLeg, type ItineraryItem } from "@/domain/itinerary";
+import { DOCUMENT_TYPE_VISUALS, openDocument } from "@/features/documents";
 import { useCurrentTrip } from "@/features/trips";
 import { formatDate, formatDistance, formatDuration } from "@/i18n";
 import { getItemVisual } from "@/theme";
@@ -33,18 +33,17 @@ function Distance({ meters, metrics }: { meters: number; metrics: RowMetrics }):
 /** A sibling of the card's button, because screen readers cannot reach a nested control. */
 function ItemBadges({ item, document }: Pick<ItemRowData, "item" | "document">): ReactNode {
   const { t } = useTranslation();
-  const { trip } = useCurrentTrip();
   return (
     <View className="absolute bottom-0 right-1.5 h-touch flex-row items-center gap-1.5" style={{ left: CARD_TEXT_INSET }}>
       {document && (
         <Pressable
           testID="item-document"
           role="button"
-          aria-label={t("itinerary.openDocument", { title: document.title })}
-          onPress={() => router.push(`/trips/${trip.id}/document/${document.id}`)}
+          aria-label={t("documents.openDocument", { title: document.title })}
+          onPress={() => openDocument(document)}
           className="h-touch justify-center active:opacity-60"
         >
-          <Badge tone="primary" icon="ticket" label={document.title} />
+          <Badge tone="primary" icon={DOCUMENT_TYPE_VISUALS[document.type].icon} label={t(`documents.types.${document.type}`)} />
         </Pressable>
       )}
       {isOvernightLeg(item) && <Badge icon="moon" label={t("itinerary.overnight")} />}

@@ -1,3 +1,4 @@
+import type { TripDocument } from "@/data/repositories/documents";
 import { computeDistanceMeters } from "@/domain/geo";
 import { isOvernightLeg, type ItemMove, type ItineraryItem, type Schedule, type ScheduleDay } from "@/domain/itinerary";
 
@@ -6,11 +7,6 @@ import { CARD_PADDING, ICON_TILE_SIZE, type RowMetrics } from "./row-metrics";
 const CARD_GAP = 8;
 const CARD_BORDER_WIDTH = 1;
 const MIN_DISTANCE_METERS = 10;
-
-export interface LinkedDocument {
-  id: string;
-  title: string;
-}
 
 export interface DayRowData {
   type: "day";
@@ -22,7 +18,7 @@ export interface DayRowData {
 export interface ItemRowData {
   type: "item";
   item: ItineraryItem;
-  document: LinkedDocument | undefined;
+  document: TripDocument | undefined;
   /** The straight-line distance from the previous item, if both have a place. */
   distanceMeters: number | null;
   titleLineCount: number;
@@ -41,7 +37,7 @@ export type Row = SizedRow & { offset: number };
 
 export interface RowOptions {
   metrics: RowMetrics;
-  documents: ReadonlyMap<string, LinkedDocument>;
+  documents: TripDocument[];
   /** The day that the list opens on. */
   initialDate: string;
 }
@@ -52,7 +48,7 @@ function computeItemDistance(previousItem: ItineraryItem | undefined, { place }:
 }
 
 function buildItemRow({ metrics, documents }: RowOptions, item: ItineraryItem, dayId: string | null, previousItem?: ItineraryItem): SizedRow {
-  const document = item.documentId === null ? undefined : documents.get(item.documentId);
+  const document = item.documentId === null ? undefined : documents.find(({ id }) => id === item.documentId);
   const distanceMeters = computeItemDistance(previousItem, item);
   const titleLineCount = item.title.length > metrics.titleLineLength ? 2 : 1;
   const hasBadges = document !== undefined || isOvernightLeg(item);

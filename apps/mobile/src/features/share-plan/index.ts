@@ -1,0 +1,1 @@
+export { useSharePlanAction } from "./useSharePlanAction";
