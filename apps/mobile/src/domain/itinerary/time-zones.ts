@@ -44,7 +44,8 @@ export function resolveItemZones(days: ScheduleDay[], countries: string[]): Zone
       const { leg } = item;
       currentZone = leg ? (leg.to?.destination ?? destination ?? startZone) : startZone;
       // A flight's typed endpoint can be anywhere in the world.
-      if (leg?.mode === "flight") return { item, startZone: leg.from?.destination ?? null, endZone: leg.to?.destination ?? null };
+      if (leg?.mode === "flight")
+        return { item, startZone: leg.from?.destination ?? null, endZone: leg.to?.destination ?? null };
       return { item, startZone, endZone: currentZone };
     });
   });

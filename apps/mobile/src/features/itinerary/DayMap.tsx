@@ -28,13 +28,23 @@ function StopMap({ label, stops }: { label: string; stops: LocatedItem[] }): Rea
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const pins = useMemo(() => stops.map(createPin), [stops]);
   const lines = useMemo(() => (pins.length > 1 ? [{ coordinates: pins }] : []), [pins]);
-  const selectedIndex = Math.max(0, stops.findIndex((stop) => stop.id === selectedId));
+  const selectedIndex = Math.max(
+    0,
+    stops.findIndex((stop) => stop.id === selectedId),
+  );
   const stop = stops[selectedIndex];
 
   return (
     <>
       <Card className="flex-1">
-        <MapView testID="day-map" label={label} pins={pins} lines={lines} selectedPinId={stop.id} onPinPress={setSelectedId} />
+        <MapView
+          testID="day-map"
+          label={label}
+          pins={pins}
+          lines={lines}
+          selectedPinId={stop.id}
+          onPinPress={setSelectedId}
+        />
       </Card>
       <Card>
         <ListRow
@@ -45,7 +55,12 @@ function StopMap({ label, stops }: { label: string; stops: LocatedItem[] }): Rea
           onPress={() => openItem(trip.id, stop.id)}
           action={
             stops.length > 1 && (
-              <IconButton testID="next-stop" icon="arrow-forward" label={t("itinerary.map.nextStop")} onPress={() => setSelectedId(stops[(selectedIndex + 1) % stops.length].id)} />
+              <IconButton
+                testID="next-stop"
+                icon="arrow-forward"
+                label={t("itinerary.map.nextStop")}
+                onPress={() => setSelectedId(stops[(selectedIndex + 1) % stops.length].id)}
+              />
             )
           }
         />
@@ -68,7 +83,11 @@ export function DayMap({ day, onClose }: { day: ScheduleDay; onClose(): void }):
       {stops.length > 0 ? (
         <StopMap label={t("itinerary.map.label", { day: title })} stops={stops} />
       ) : (
-        <EmptyState illustration="no-results" title={t("itinerary.map.emptyTitle")} message={t("itinerary.map.emptyMessage")} />
+        <EmptyState
+          illustration="no-results"
+          title={t("itinerary.map.emptyTitle")}
+          message={t("itinerary.map.emptyMessage")}
+        />
       )}
     </View>
   );

@@ -66,7 +66,9 @@ export function DayStrip({ selectedDate, viewport, onSelect }: DayStripProps): R
   const list = useRef<FlatList<string>>(null);
   const dates = useMemo(() => listDates({ startDate, endDate }), [startDate, endDate]);
 
-  const tabWidth = Math.ceil(TAB_WIDTH * Math.min(Math.max(1, viewport.fontScale), TYPOGRAPHY.label.maxFontSizeMultiplier));
+  const tabWidth = Math.ceil(
+    TAB_WIDTH * Math.min(Math.max(1, viewport.fontScale), TYPOGRAPHY.label.maxFontSizeMultiplier),
+  );
   const tabStride = tabWidth + TAB_GAP;
   const visibleCount = Math.floor((viewport.width - SCREEN_GUTTER) / tabStride);
   const centredIndex = dates.indexOf(selectedDate) - Math.floor(visibleCount / 2);
@@ -74,7 +76,10 @@ export function DayStrip({ selectedDate, viewport, onSelect }: DayStripProps): R
   const [initialIndex] = useState(firstIndex);
 
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: firstIndex * tabStride, animated: !isMotionReduced && firstIndex !== initialIndex });
+    list.current?.scrollToOffset({
+      offset: firstIndex * tabStride,
+      animated: !isMotionReduced && firstIndex !== initialIndex,
+    });
   }, [firstIndex, initialIndex, tabStride, isMotionReduced]);
 
   return (
@@ -93,7 +98,14 @@ export function DayStrip({ selectedDate, viewport, onSelect }: DayStripProps): R
         windowSize={3}
         contentContainerStyle={{ paddingLeft: SCREEN_GUTTER, paddingRight: SCREEN_GUTTER - TAB_GAP }}
         renderItem={({ item: date, index }) => (
-          <DayTab date={date} dayNumber={index + 1} width={tabWidth} isSelected={date === selectedDate} isToday={date === today} onSelect={onSelect} />
+          <DayTab
+            date={date}
+            dayNumber={index + 1}
+            width={tabWidth}
+            isSelected={date === selectedDate}
+            isToday={date === today}
+            onSelect={onSelect}
+          />
         )}
       />
     </View>

@@ -25,7 +25,12 @@ interface PlanProps {
   viewport: Viewport;
 }
 
-function Plan({ itinerary, documents, selectedDay: { date, listRef, setDate }, viewport }: PlanProps): ReactNode {
+function Plan({
+  itinerary,
+  documents,
+  selectedDay: { date, listRef, setDate },
+  viewport,
+}: PlanProps): ReactNode {
   const { t } = useTranslation();
   const { trip, isReadOnly } = useCurrentTrip();
   const [schedule, applyMove] = useMovableSchedule(itinerary);
@@ -36,7 +41,10 @@ function Plan({ itinerary, documents, selectedDay: { date, listRef, setDate }, v
     setIsMapShown(true);
   }
 
-  if (isMapShown) return <DayMap day={schedule.days[getDayOffset(trip.startDate, date)]} onClose={() => setIsMapShown(false)} />;
+  if (isMapShown)
+    return (
+      <DayMap day={schedule.days[getDayOffset(trip.startDate, date)]} onClose={() => setIsMapShown(false)} />
+    );
   return (
     <>
       <DayList
@@ -51,7 +59,13 @@ function Plan({ itinerary, documents, selectedDay: { date, listRef, setDate }, v
         onShowMap={showMap}
         onMove={applyMove}
       />
-      {!isReadOnly && <FloatingButton testID="add-item" title={t("common.add")} onPress={() => openNewItem(trip.id, date)} />}
+      {!isReadOnly && (
+        <FloatingButton
+          testID="add-item"
+          title={t("common.add")}
+          onPress={() => openNewItem(trip.id, date)}
+        />
+      )}
     </>
   );
 }
@@ -68,7 +82,18 @@ export function ItineraryScreen(): ReactNode {
       <DayStrip selectedDate={selectedDay.date} viewport={viewport} onSelect={selectedDay.showDate} />
       <View className="mt-1 flex-1" onLayout={handleLayout}>
         <QueryView query={itineraryQuery} skeleton={<ItinerarySkeleton />}>
-          {(itinerary) => <QueryView query={documentsQuery} skeleton={<ItinerarySkeleton />}>{(documents) => <Plan itinerary={itinerary} documents={documents} selectedDay={selectedDay} viewport={viewport} />}</QueryView>}
+          {(itinerary) => (
+            <QueryView query={documentsQuery} skeleton={<ItinerarySkeleton />}>
+              {(documents) => (
+                <Plan
+                  itinerary={itinerary}
+                  documents={documents}
+                  selectedDay={selectedDay}
+                  viewport={viewport}
+                />
+              )}
+            </QueryView>
+          )}
         </QueryView>
       </View>
     </View>

@@ -1,6 +1,14 @@
 import { t } from "i18next";
 
-import { computeLegDurationMinutes, getArrivalDate, getCheckOutDate, type Continuation, type ItemLeg, type ItineraryItem, type ScheduleDay } from "@/domain/itinerary";
+import {
+  computeLegDurationMinutes,
+  getArrivalDate,
+  getCheckOutDate,
+  type Continuation,
+  type ItemLeg,
+  type ItineraryItem,
+  type ScheduleDay,
+} from "@/domain/itinerary";
 import { formatDate, formatDuration } from "@/i18n";
 
 export function joinParts(parts: (string | null | undefined)[]): string {
@@ -37,7 +45,10 @@ function formatItemSpan(item: ItineraryItem): string | null {
   }
   const { leg } = item;
   if (!leg?.arrivalTime) return null;
-  const time = leg.arrivalDayOffset > 1 ? `${formatDate(getArrivalDate(item), "dayMonth")} ${leg.arrivalTime}` : leg.arrivalTime;
+  const time =
+    leg.arrivalDayOffset > 1
+      ? `${formatDate(getArrivalDate(item), "dayMonth")} ${leg.arrivalTime}`
+      : leg.arrivalTime;
   return joinParts([formatLegDuration(item.time, leg), t("itinerary.leg.arrives", { time })]);
 }
 
@@ -45,12 +56,18 @@ function formatItemSpan(item: ItineraryItem): string | null {
 export function listItemFacts(item: ItineraryItem): string[] {
   const { leg, place, title, note } = item;
   const location = place && joinParts([place.name === title ? null : place.name, place.address]);
-  return [formatItemSpan(item), leg && formatLegRoute(leg), note, location].filter((fact): fact is string => Boolean(fact));
+  return [formatItemSpan(item), leg && formatLegRoute(leg), note, location].filter((fact): fact is string =>
+    Boolean(fact),
+  );
 }
 
 export function formatContinuation(continuation: Continuation): string {
   const { title, leg, nightCount } = continuation.item;
   if (continuation.type === "night")
-    return t("itinerary.continuations.night", { name: title, number: continuation.nightNumber, total: nightCount });
+    return t("itinerary.continuations.night", {
+      name: title,
+      number: continuation.nightNumber,
+      total: nightCount ?? 1,
+    });
   return t(`itinerary.continuations.${continuation.type}`, { name: leg?.to?.name ?? title });
 }

@@ -4,7 +4,9 @@ import { createStore } from "zustand";
 import { memoizePerServices } from "@/services";
 
 /** Holds the id of the item that the form last put on a day, until the list has scrolled to it. */
-export const getSavedItemStore = memoizePerServices(() => createStore<{ itemId: string | null }>(() => ({ itemId: null })));
+export const getSavedItemStore = memoizePerServices(() =>
+  createStore<{ itemId: string | null }>(() => ({ itemId: null })),
+);
 
 export function openNewItem(tripId: string, date: string): void {
   router.push(`/trips/${tripId}/item/new?date=${date}`);

@@ -9,7 +9,9 @@ import { useCurrentTrip } from "@/features/trips";
 export function useMovableSchedule(storedItinerary: Itinerary): [Schedule, (move: ItemMove | null) => void] {
   const { id: tripId, startDate, endDate } = useCurrentTrip().trip;
   const [preview, setPreview] = useState<{ source: Itinerary; itinerary: Itinerary } | null>(null);
-  const mutation = useLocalMutation((context, move: ItemMove) => moveItem(context, tripId, move), { onError: () => setPreview(null) });
+  const mutation = useLocalMutation((context, move: ItemMove) => moveItem(context, tripId, move), {
+    onError: () => setPreview(null),
+  });
   const itinerary = preview?.source === storedItinerary ? preview.itinerary : storedItinerary;
 
   function applyMove(move: ItemMove | null): void {
@@ -17,6 +19,9 @@ export function useMovableSchedule(storedItinerary: Itinerary): [Schedule, (move
     setPreview({ source: storedItinerary, itinerary: { ...itinerary, items } });
     if (move) mutation.mutate(move);
   }
-  const schedule = useMemo(() => buildSchedule({ startDate, endDate }, itinerary), [startDate, endDate, itinerary]);
+  const schedule = useMemo(
+    () => buildSchedule({ startDate, endDate }, itinerary),
+    [startDate, endDate, itinerary],
+  );
   return [schedule, applyMove];
 }

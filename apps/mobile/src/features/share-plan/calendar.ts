@@ -2,7 +2,15 @@ import ICAL from "ical.js";
 
 import type { Trip } from "@/data/repositories/trips";
 import { addDays } from "@/domain/dates";
-import { buildSchedule, getArrivalDate, getCheckOutDate, resolveItemZones, type Itinerary, type TimeZone, type ZonedItem } from "@/domain/itinerary";
+import {
+  buildSchedule,
+  getArrivalDate,
+  getCheckOutDate,
+  resolveItemZones,
+  type Itinerary,
+  type TimeZone,
+  type ZonedItem,
+} from "@/domain/itinerary";
 import { listItemFacts } from "@/features/itinerary";
 
 // The calendar is built as jCal (RFC 7265), which ical.js escapes, folds and writes as iCalendar.
@@ -31,7 +39,8 @@ function createEnd({ item, startZone, endZone }: ZonedItem, startTime: string): 
   // An event must end after it starts, and either both of its times have a zone or neither has.
   if (!arrivalTime || (startZone === null) !== (endZone === null)) return DEFAULT_DURATION;
   const arrivalDate = getArrivalDate(item);
-  const isAfterStart = computeInstant(arrivalDate, arrivalTime, endZone) > computeInstant(item.dayId, startTime, startZone);
+  const isAfterStart =
+    computeInstant(arrivalDate, arrivalTime, endZone) > computeInstant(item.dayId, startTime, startZone);
   return isAfterStart ? createDateTime("dtend", arrivalDate, arrivalTime, endZone) : DEFAULT_DURATION;
 }
 
@@ -40,7 +49,10 @@ function createPeriod(zonedItem: ZonedItem): Property[] {
   if (item.time !== null && item.kind !== "stay")
     return [createDateTime("dtstart", item.dayId, item.time, startZone), createEnd(zonedItem, item.time)];
   const exclusiveEndDate = item.kind === "stay" ? getCheckOutDate(item) : addDays(getArrivalDate(item), 1);
-  return [["dtstart", {}, "date", item.dayId], ["dtend", {}, "date", exclusiveEndDate]];
+  return [
+    ["dtstart", {}, "date", item.dayId],
+    ["dtend", {}, "date", exclusiveEndDate],
+  ];
 }
 
 function createEvent(tripId: string, zonedItem: ZonedItem, now: Date): Component {
@@ -72,14 +84,27 @@ function createTimeZone({ timeZone, utcOffsetMinutes }: TimeZone): Component {
 }
 
 /** Returns an iCalendar file. A time whose zone is unknown is floating, so a calendar shows it unchanged. */
-export function formatPlanCalendar(trip: Pick<Trip, "id" | "name" | "startDate" | "endDate" | "countries">, itinerary: Itinerary, now: Date): string {
+export function formatPlanCalendar(
+  trip: Pick<Trip, "id" | "name" | "startDate" | "endDate" | "countries">,
+  itinerary: Itinerary,
+  now: Date,
+): string {
   const zonedItems = resolveItemZones(buildSchedule(trip, itinerary).days, trip.countries);
-  const zones = zonedItems.flatMap(({ startZone, endZone }) => [startZone, endZone]).filter((zone) => zone !== null);
+  const zones = zonedItems
+    .flatMap(({ startZone, endZone }) => [startZone, endZone])
+    .filter((zone) => zone !== null);
   const uniqueZones = [...new Map(zones.map((zone) => [zone.timeZone, zone])).values()];
   const calendar: Component = [
     "vcalendar",
-    [createText("version", "2.0"), createText("prodid", "-//Slowboat//Trip plan//EN"), createText("name", trip.name)],
-    [...uniqueZones.map(createTimeZone), ...zonedItems.map((zonedItem) => createEvent(trip.id, zonedItem, now))],
+    [
+      createText("version", "2.0"),
+      createText("prodid", "-//Slowboat//Trip plan//EN"),
+      createText("name", trip.name),
+    ],
+    [
+      ...uniqueZones.map(createTimeZone),
+      ...zonedItems.map((zonedItem) => createEvent(trip.id, zonedItem, now)),
+    ],
   ];
   return ICAL.stringify(calendar);
 }

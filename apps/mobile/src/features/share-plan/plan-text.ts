@@ -16,7 +16,9 @@ function formatItem(item: ItineraryItem): string {
 
 function formatDay(day: ScheduleDay): string {
   const entries = [
-    ...day.continuations.map((continuation) => formatEntry(continuation.item.leg?.arrivalTime, formatContinuation(continuation))),
+    ...day.continuations.map((continuation) =>
+      formatEntry(continuation.item.leg?.arrivalTime, formatContinuation(continuation)),
+    ),
     ...day.items.map(formatItem),
   ];
   return `${formatDayTitle(day)} (${formatDate(day.id)})\n${entries.join("\n") || t("itinerary.emptyDayReadOnly")}`;

@@ -21,7 +21,8 @@ export function useSharePlanAction(): MenuAction {
   async function sharePlan(format: "text" | "calendar"): Promise<void> {
     const itinerary = await getDatabase(services).read((db) => getItinerary(db, trip.id));
     if (format === "text") return services.shareText(formatPlanText(trip, itinerary));
-    if (!itinerary.items.some(({ dayId }) => isDateInRange(dayId, trip))) return dialogs.showToast(t("sharePlan.empty"));
+    if (!itinerary.items.some(({ dayId }) => isDateInRange(dayId, trip)))
+      return dialogs.showToast(t("sharePlan.empty"));
     const text = formatPlanCalendar(trip, itinerary, services.getCurrentTime());
     return services.shareTextFile({ fileName: `${trip.name}.ics`, mimeType: "text/calendar", text });
   }
@@ -44,7 +45,10 @@ export function useSharePlanAction(): MenuAction {
       dialogs.showMenu({
         title: t("sharePlan.title"),
         message: t("sharePlan.message"),
-        actions: [createFormatAction("text", "chatbubble-outline"), createFormatAction("calendar", "calendar-outline")],
+        actions: [
+          createFormatAction("text", "chatbubble-outline"),
+          createFormatAction("calendar", "calendar-outline"),
+        ],
       }),
   };
 }

@@ -28,8 +28,18 @@ export function useDateChangeQuestions(): (range: DateRange) => Promise<DateChan
       title: t("tripForm.shift.title"),
       message: t("tripForm.shift.message", { date: formatDate(startDate) }),
       options: [
-        { value: "shift", label: t("tripForm.shift.shift"), description: t("tripForm.shift.shiftDescription"), leading: <IconTile icon="swap-horizontal" color="primary" /> },
-        { value: "keep", label: t("tripForm.shift.keep"), description: t("tripForm.shift.keepDescription"), leading: <IconTile icon="calendar" color="other" /> },
+        {
+          value: "shift",
+          label: t("tripForm.shift.shift"),
+          description: t("tripForm.shift.shiftDescription"),
+          leading: <IconTile icon="swap-horizontal" color="primary" />,
+        },
+        {
+          value: "keep",
+          label: t("tripForm.shift.keep"),
+          description: t("tripForm.shift.keepDescription"),
+          leading: <IconTile icon="calendar" color="other" />,
+        },
       ],
     });
   }
@@ -38,7 +48,11 @@ export function useDateChangeQuestions(): (range: DateRange) => Promise<DateChan
     const numbers = [...new Set(items.map(({ dayId }) => getDayOffset(oldRange.startDate, dayId) + 1))];
     const count = numbers.length;
     if (count > MAX_LISTED_DAYS) return t("tripForm.displaced.manyDays", { count });
-    return t("tripForm.displaced.days", { count, others: numbers.slice(0, -1).join(", "), last: numbers.at(-1) });
+    return t("tripForm.displaced.days", {
+      count,
+      others: numbers.slice(0, -1).join(", "),
+      last: numbers[count - 1],
+    });
   }
 
   async function askAboutDisplacedItems(change: DateChange): Promise<DateChange | null> {
@@ -55,11 +69,21 @@ export function useDateChangeQuestions(): (range: DateRange) => Promise<DateChan
       title: formatDayNumbers(displacedItems, oldRange),
       message: t("tripForm.displaced.message", { count, title: displacedItems[0].title }),
       options: [
-        { value: "move", label: t(`tripForm.displaced.move.${displacedItems.every(isEarly) ? "first" : lateTarget}`), leading: <IconTile icon="return-up-back" color="primary" /> },
-        { value: "delete", label: t("tripForm.displaced.delete", { count }), leading: <IconTile icon="trash" color="danger" /> },
+        {
+          value: "move",
+          label: t(`tripForm.displaced.move.${displacedItems.every(isEarly) ? "first" : lateTarget}`),
+          leading: <IconTile icon="return-up-back" color="primary" />,
+        },
+        {
+          value: "delete",
+          label: t("tripForm.displaced.delete", { count }),
+          leading: <IconTile icon="trash" color="danger" />,
+        },
       ],
     });
-    return action ? { ...change, displacedItems: { action, ids: displacedItems.map((item) => item.id) } } : null;
+    return action
+      ? { ...change, displacedItems: { action, ids: displacedItems.map((item) => item.id) } }
+      : null;
   }
 
   return async (range) => {

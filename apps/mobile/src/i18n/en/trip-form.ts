@@ -38,7 +38,11 @@ export const tripForm = {
     manyDays: "{{count}} planned days no longer fit",
     message_one: "“{{title}}” falls outside the new dates.",
     message_other: "{{count}} items fall outside the new dates, starting with “{{title}}”.",
-    move: { first: "Move to the first day", last: "Move to the last day", nearest: "Move to the first or last day" },
+    move: {
+      first: "Move to the first day",
+      last: "Move to the last day",
+      nearest: "Move to the first or last day",
+    },
     delete_one: "Delete it",
     delete_other: "Delete {{count}} items",
   },

@@ -15,7 +15,9 @@ export function useDayMenu(): (day: ScheduleDay) => Promise<void> {
   const { trip } = useCurrentTrip();
   const dialogs = useDialogs();
   const createExtraNightAction = useExtraNightAction();
-  const update = useLocalMutation((context, { id, ...values }: Partial<ItineraryDay> & { id: string }) => saveDay(context, { tripId: trip.id, id }, values));
+  const update = useLocalMutation((context, { id, ...values }: Partial<ItineraryDay> & { id: string }) =>
+    saveDay(context, { tripId: trip.id, id }, values),
+  );
 
   async function changeTitle(day: ScheduleDay): Promise<void> {
     const title = await dialogs.promptText({
@@ -33,8 +35,18 @@ export function useDayMenu(): (day: ScheduleDay) => Promise<void> {
     dialogs.showMenu({
       title: formatDayTitle(day),
       actions: [
-        { id: "add", label: t("itinerary.dayMenu.add"), icon: "add", onPress: () => openNewItem(trip.id, day.id) },
-        { id: "title", label: t(day.title ? "itinerary.dayMenu.changeTitle" : "itinerary.dayMenu.setTitle"), icon: "create-outline", onPress: () => changeTitle(day) },
+        {
+          id: "add",
+          label: t("itinerary.dayMenu.add"),
+          icon: "add",
+          onPress: () => openNewItem(trip.id, day.id),
+        },
+        {
+          id: "title",
+          label: t(day.title ? "itinerary.dayMenu.changeTitle" : "itinerary.dayMenu.setTitle"),
+          icon: "create-outline",
+          onPress: () => changeTitle(day),
+        },
         createExtraNightAction(day.id),
       ],
     });

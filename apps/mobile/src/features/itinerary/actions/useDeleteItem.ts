@@ -9,8 +9,13 @@ import { useCurrentTrip } from "@/features/trips";
 export function useDeleteItem(): UseMutateFunction<void, Error, ItineraryItem> {
   const { id: tripId } = useCurrentTrip().trip;
   const dialogs = useDialogs();
-  const restoration = useLocalMutation((context, item: ItineraryItem) => recreateRecord(context, items, { ...item, tripId }));
-  return useLocalMutation((context, item: ItineraryItem) => deleteRecords(context, items, tripId, [item.id]), {
-    onSuccess: (_, item) => dialogs.showUndoToast(item.title, () => restoration.mutate(item)),
-  }).mutate;
+  const restoration = useLocalMutation((context, item: ItineraryItem) =>
+    recreateRecord(context, items, { ...item, tripId }),
+  );
+  return useLocalMutation(
+    (context, item: ItineraryItem) => deleteRecords(context, items, tripId, [item.id]),
+    {
+      onSuccess: (_, item) => dialogs.showUndoToast(item.title, () => restoration.mutate(item)),
+    },
+  ).mutate;
 }

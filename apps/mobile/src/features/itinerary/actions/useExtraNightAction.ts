@@ -18,10 +18,14 @@ export function useExtraNightAction(): (date: string) => MenuAction {
   });
 
   async function confirmExtraNight(date: string): Promise<void> {
-    if (countDays(trip) >= MAX_TRIP_DAYS) return dialogs.showToast(t("itinerary.extraNight.tooLong", { max: MAX_TRIP_DAYS }));
+    if (countDays(trip) >= MAX_TRIP_DAYS)
+      return dialogs.showToast(t("itinerary.extraNight.tooLong", { max: MAX_TRIP_DAYS }));
     const isConfirmed = await dialogs.confirmAction({
       title: t("itinerary.extraNight.title"),
-      message: t("itinerary.extraNight.message", { date: formatDate(date), endDate: formatDate(addDays(trip.endDate, 1)) }),
+      message: t("itinerary.extraNight.message", {
+        date: formatDate(date),
+        endDate: formatDate(addDays(trip.endDate, 1)),
+      }),
       confirmLabel: t("itinerary.extraNight.confirm"),
     });
     if (isConfirmed) insertion.mutate(date);

@@ -13,19 +13,29 @@ import { openItem } from "../navigation";
 import { useDeleteItem } from "./useDeleteItem";
 import { useExtraNightAction } from "./useExtraNightAction";
 
-export function useItemMenu(rows: Row[], applyMove: (move: ItemMove | null) => void): (item: ItineraryItem) => Promise<void> {
+export function useItemMenu(
+  rows: Row[],
+  applyMove: (move: ItemMove | null) => void,
+): (item: ItineraryItem) => Promise<void> {
   const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const dialogs = useDialogs();
   const { selectDay } = useTripPicker();
   const deleteItem = useDeleteItem();
   const createExtraNightAction = useExtraNightAction();
-  const dayMove = useLocalMutation((context, item: ItineraryItem) => moveItemToDay(context, { tripId: trip.id, id: item.id }, item), {
-    onSuccess: (_, { dayId }) => dialogs.showToast(t("itinerary.itemMenu.moved", { date: formatDate(dayId) })),
-  });
+  const dayMove = useLocalMutation(
+    (context, item: ItineraryItem) => moveItemToDay(context, { tripId: trip.id, id: item.id }, item),
+    {
+      onSuccess: (_, { dayId }) =>
+        dialogs.showToast(t("itinerary.itemMenu.moved", { date: formatDate(dayId) })),
+    },
+  );
 
   async function changeDay(item: ItineraryItem): Promise<void> {
-    const dayId = await selectDay(trip, { title: t("itinerary.itemMenu.moveToDay"), selectedValue: item.dayId });
+    const dayId = await selectDay(trip, {
+      title: t("itinerary.itemMenu.moveToDay"),
+      selectedValue: item.dayId,
+    });
     if (dayId && dayId !== item.dayId) dayMove.mutate({ ...item, dayId });
   }
 
@@ -40,12 +50,38 @@ export function useItemMenu(rows: Row[], applyMove: (move: ItemMove | null) => v
     return dialogs.showMenu({
       title: item.title,
       actions: [
-        { id: "edit", label: t("common.edit"), icon: "create-outline", onPress: () => openItem(trip.id, item.id) },
-        canMoveUp && { id: "move-up", label: t("common.moveUp"), icon: "arrow-up", onPress: () => applyMove(resolveDrop(rows, index, index - 1)) },
-        canMoveDown && { id: "move-down", label: t("common.moveDown"), icon: "arrow-down", onPress: () => applyMove(resolveDrop(rows, index, index + 1)) },
-        { id: "move-to-day", label: t("itinerary.itemMenu.moveToDay"), icon: "calendar-outline", onPress: () => changeDay(item) },
+        {
+          id: "edit",
+          label: t("common.edit"),
+          icon: "create-outline",
+          onPress: () => openItem(trip.id, item.id),
+        },
+        canMoveUp && {
+          id: "move-up",
+          label: t("common.moveUp"),
+          icon: "arrow-up",
+          onPress: () => applyMove(resolveDrop(rows, index, index - 1)),
+        },
+        canMoveDown && {
+          id: "move-down",
+          label: t("common.moveDown"),
+          icon: "arrow-down",
+          onPress: () => applyMove(resolveDrop(rows, index, index + 1)),
+        },
+        {
+          id: "move-to-day",
+          label: t("itinerary.itemMenu.moveToDay"),
+          icon: "calendar-outline",
+          onPress: () => changeDay(item),
+        },
         isInTrip && item.kind === "stay" && createExtraNightAction(lastNightDate),
-        { id: "delete", label: t("common.delete"), icon: "trash-outline", isDestructive: true, onPress: () => deleteItem(item) },
+        {
+          id: "delete",
+          label: t("common.delete"),
+          icon: "trash-outline",
+          isDestructive: true,
+          onPress: () => deleteItem(item),
+        },
       ],
     });
   };

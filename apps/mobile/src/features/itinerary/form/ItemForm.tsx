@@ -26,18 +26,25 @@ export function ItemForm({ item }: { item: NewItem | ItineraryItem }): ReactNode
   const deleteItem = useDeleteItem();
   const isStored = "id" in item;
 
-  const form = useForm<ItemFormValues, unknown, NewItem>({ resolver: zodResolver(itemSchema), defaultValues: createFormValues(item) });
+  const form = useForm<ItemFormValues, unknown, NewItem>({
+    resolver: zodResolver(itemSchema),
+    defaultValues: createFormValues(item),
+  });
   const { control } = form;
   const { value: kind, onChange: setKind } = useController({ control, name: "kind" }).field;
   const { value: documentId, onChange: setDocumentId } = useController({ control, name: "documentId" }).field;
   const [title, place, leg] = useWatch({ control, name: ["title", "place", "leg"] });
   const suggestedTitle = suggestTitle({ kind, place, leg });
 
-  const write = useLocalMutation((context, fields: NewItem) => isStored ? saveItem(context, { tripId, id: item.id }, fields) : insertItem(context, tripId, fields), {
-    onSuccess(itemId, { dayId }) {
-      if (!isStored || dayId !== item.dayId) savedItemStore.setState({ itemId });
+  const write = useLocalMutation(
+    (context, fields: NewItem) =>
+      isStored ? saveItem(context, { tripId, id: item.id }, fields) : insertItem(context, tripId, fields),
+    {
+      onSuccess(itemId, { dayId }) {
+        if (!isStored || dayId !== item.dayId) savedItemStore.setState({ itemId });
+      },
     },
-  });
+  );
   const submission = useFormSubmission({ form, save: write.mutateAsync });
 
   function deleteAndClose(storedItem: ItineraryItem): void {
@@ -52,7 +59,16 @@ export function ItemForm({ item }: { item: NewItem | ItineraryItem }): ReactNode
       title={t(isStored ? "itinerary.form.editTitle" : "itinerary.form.newTitle")}
       submitLabel={t(isStored ? "itinerary.form.save" : "itinerary.form.add")}
       submission={submission}
-      actions={isStored && <IconButton testID="delete-item" icon="trash-outline" label={t("common.delete")} onPress={() => deleteAndClose(item)} />}
+      actions={
+        isStored && (
+          <IconButton
+            testID="delete-item"
+            icon="trash-outline"
+            label={t("common.delete")}
+            onPress={() => deleteAndClose(item)}
+          />
+        )
+      }
     >
       <KindField value={kind} onChange={setKind} />
       <FormTextField
@@ -66,7 +82,14 @@ export function ItemForm({ item }: { item: NewItem | ItineraryItem }): ReactNode
       />
       <ScheduleFields control={control} />
       {kind === "transport" && <LegFields control={control} />}
-      <FormTextField testID="item-note" control={control} name="note" label={t("itinerary.form.note")} placeholder={t("itinerary.form.notePlaceholder")} multiline />
+      <FormTextField
+        testID="item-note"
+        control={control}
+        name="note"
+        label={t("itinerary.form.note")}
+        placeholder={t("itinerary.form.notePlaceholder")}
+        multiline
+      />
       <DocumentField
         testID="item-document-field"
         tripId={tripId}

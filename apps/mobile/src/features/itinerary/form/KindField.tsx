@@ -6,7 +6,13 @@ import { IconTile, Text } from "@/components";
 import { ITEM_KINDS, type ItemKind } from "@/domain/itinerary";
 import { ITEM_KIND_VISUALS, playHaptic } from "@/theme";
 
-export function KindField({ value, onChange }: { value: ItemKind; onChange(kind: ItemKind): void }): ReactNode {
+export function KindField({
+  value,
+  onChange,
+}: {
+  value: ItemKind;
+  onChange(kind: ItemKind): void;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t("itinerary.form.kind")} className="flex-row">

@@ -29,22 +29,54 @@ export function LegFields({ control }: Pick<ItemFormApi, "control">): ReactNode 
       <Field label={t("itinerary.form.mode")}>
         <ChipGroup>
           {TRANSPORT_MODES.map((mode) => (
-            <Chip key={mode} testID={`leg-mode-${mode}`} icon={TRANSPORT_MODE_ICONS[mode]} label={t(`common.modes.${mode}`)} isSelected={mode === leg.mode} onPress={() => changeLeg({ mode })} />
+            <Chip
+              key={mode}
+              testID={`leg-mode-${mode}`}
+              icon={TRANSPORT_MODE_ICONS[mode]}
+              label={t(`common.modes.${mode}`)}
+              isSelected={mode === leg.mode}
+              onPress={() => changeLeg({ mode })}
+            />
           ))}
         </ChipGroup>
       </Field>
       {(["from", "to"] as const).map((end) => (
-        <EndpointField key={end} testID={`leg-${end}`} label={t(`itinerary.form.${end}`)} value={leg[end]} error={errors?.[end]?.message} onChange={(endpoint) => changeLeg({ [end]: endpoint })} />
+        <EndpointField
+          key={end}
+          testID={`leg-${end}`}
+          label={t(`itinerary.form.${end}`)}
+          value={leg[end]}
+          error={errors?.[end]?.message}
+          onChange={(endpoint) => changeLeg({ [end]: endpoint })}
+        />
       ))}
       <View className="flex-row gap-2.5">
-        <TimeField testID="item-time" label={t("itinerary.form.departs")} placeholder={t("itinerary.form.noTime")} value={time} onChange={(value) => changeLeg({}, value)} onClear={() => changeLeg({}, null)} className="flex-1" />
-        <TimeField testID="leg-arrival" label={t("itinerary.form.arrives")} placeholder={t("itinerary.form.noTime")} value={leg.arrivalTime} onChange={(arrivalTime) => changeLeg({ arrivalTime })} onClear={() => changeLeg({ arrivalTime: null })} className="flex-1" />
+        <TimeField
+          testID="item-time"
+          label={t("itinerary.form.departs")}
+          placeholder={t("itinerary.form.noTime")}
+          value={time}
+          onChange={(value) => changeLeg({}, value)}
+          onClear={() => changeLeg({}, null)}
+          className="flex-1"
+        />
+        <TimeField
+          testID="leg-arrival"
+          label={t("itinerary.form.arrives")}
+          placeholder={t("itinerary.form.noTime")}
+          value={leg.arrivalTime}
+          onChange={(arrivalTime) => changeLeg({ arrivalTime })}
+          onClear={() => changeLeg({ arrivalTime: null })}
+          className="flex-1"
+        />
       </View>
       <Stepper
         testID="leg-arrival-day"
         label={t("itinerary.form.arrivalDay")}
         value={dayOffset}
-        valueText={dayOffset === 0 ? t("itinerary.form.sameDay") : t("itinerary.form.daysLater", { count: dayOffset })}
+        valueText={
+          dayOffset === 0 ? t("itinerary.form.sameDay") : t("itinerary.form.daysLater", { count: dayOffset })
+        }
         min={0}
         max={MAX_ARRIVAL_DAY_OFFSET}
         hint={duration ? t("itinerary.form.duration", { duration }) : undefined}

@@ -28,9 +28,24 @@ export function ScheduleFields({ control }: Pick<ItemFormApi, "control">): React
   return (
     <>
       <View className="flex-row gap-2.5">
-        <SelectField testID="item-day" icon="calendar-outline" label={t("itinerary.form.day")} value={formatDate(dayId)} onPress={changeDay} className="flex-1" />
+        <SelectField
+          testID="item-day"
+          icon="calendar-outline"
+          label={t("itinerary.form.day")}
+          value={formatDate(dayId)}
+          onPress={changeDay}
+          className="flex-1"
+        />
         {kind !== "transport" && (
-          <TimeField testID="item-time" label={t(kind === "stay" ? "itinerary.form.checkIn" : "itinerary.form.time")} placeholder={t("itinerary.form.noTime")} value={time} onChange={setTime} onClear={() => setTime(null)} className="flex-1" />
+          <TimeField
+            testID="item-time"
+            label={t(kind === "stay" ? "itinerary.form.checkIn" : "itinerary.form.time")}
+            placeholder={t("itinerary.form.noTime")}
+            value={time}
+            onChange={setTime}
+            onClear={() => setTime(null)}
+            className="flex-1"
+          />
         )}
       </View>
       {kind === "stay" && (

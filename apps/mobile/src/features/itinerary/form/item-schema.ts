@@ -41,7 +41,15 @@ const itemValuesSchema = z.object({
 export type ItemFormValues = z.infer<typeof itemValuesSchema>;
 export type ItemFormApi = UseFormReturn<ItemFormValues, unknown, NewItem>;
 
-const EMPTY_LEG: ItemLeg = { mode: "bus", from: null, to: null, arrivalTime: null, arrivalDayOffset: 0, routeId: null, borderCrossingId: null };
+const EMPTY_LEG: ItemLeg = {
+  mode: "bus",
+  from: null,
+  to: null,
+  arrivalTime: null,
+  arrivalDayOffset: 0,
+  routeId: null,
+  borderCrossingId: null,
+};
 
 export function createFormValues(item: NewItem): ItemFormValues {
   return {
@@ -88,12 +96,16 @@ function findLengthError(text: string | null | undefined, max: number): string |
 /** Without both time zones, an earlier arrival time can be correct. */
 function findArrivalError({ time, leg }: Required<NewItem>): string | undefined {
   if (!leg?.from?.destination || !leg.to?.destination) return undefined;
-  if ((computeLegDurationMinutes(time, leg) ?? 0) < 0) return t("itinerary.form.errors.arrivalBeforeDeparture");
+  if ((computeLegDurationMinutes(time, leg) ?? 0) < 0)
+    return t("itinerary.form.errors.arrivalBeforeDeparture");
 }
 
 export const itemSchema = itemValuesSchema.transform(convertToItem).superRefine((item, context) => {
   const errors = {
-    title: item.title === "" ? t("itinerary.form.errors.titleRequired") : findLengthError(item.title, MAX_ITEM_TITLE_LENGTH),
+    title:
+      item.title === ""
+        ? t("itinerary.form.errors.titleRequired")
+        : findLengthError(item.title, MAX_ITEM_TITLE_LENGTH),
     note: findLengthError(item.note, MAX_ITEM_NOTE_LENGTH),
     "leg.from": findLengthError(item.leg?.from?.name, MAX_ENDPOINT_NAME_LENGTH),
     "leg.to": findLengthError(item.leg?.to?.name, MAX_ENDPOINT_NAME_LENGTH),

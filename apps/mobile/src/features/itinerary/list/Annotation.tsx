@@ -9,7 +9,13 @@ import type { RowMetrics } from "./row-metrics";
 
 export function TimeLabel({ text, metrics }: { text?: string | null; metrics: RowMetrics }): ReactNode {
   return (
-    <Text variant="caption" weight={700} tabular maxFontSizeMultiplier={TYPOGRAPHY.badge.maxFontSizeMultiplier} style={{ width: metrics.timeColumnWidth }}>
+    <Text
+      variant="caption"
+      weight={700}
+      tabular
+      maxFontSizeMultiplier={TYPOGRAPHY.badge.maxFontSizeMultiplier}
+      style={{ width: metrics.timeColumnWidth }}
+    >
       {text}
     </Text>
   );

@@ -40,7 +40,16 @@ interface DayListProps {
   onMove(move: ItemMove | null): void;
 }
 
-export function DayList({ ref, schedule, documents, viewport, onVisibleDayChange, onShowMap, onMove, ...props }: DayListProps): ReactNode {
+export function DayList({
+  ref,
+  schedule,
+  documents,
+  viewport,
+  onVisibleDayChange,
+  onShowMap,
+  onMove,
+  ...props
+}: DayListProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const panGesture = useReorderGesture();
@@ -49,10 +58,16 @@ export function DayList({ ref, schedule, documents, viewport, onVisibleDayChange
   const { width, height, fontScale } = viewport;
 
   const metrics = useMemo(() => computeRowMetrics(width, fontScale), [width, fontScale]);
-  const rows = useMemo(() => buildRows(schedule, { metrics, documents, initialDate }), [schedule, metrics, documents, initialDate]);
+  const rows = useMemo(
+    () => buildRows(schedule, { metrics, documents, initialDate }),
+    [schedule, metrics, documents, initialDate],
+  );
   const [initialWindow] = useState(() => {
     const index = rows.findIndex((row) => row.id === initialDate);
-    return { index, rowCount: rows.slice(index).filter((row) => row.offset < rows[index].offset + height).length };
+    return {
+      index,
+      rowCount: rows.slice(index).filter((row) => row.offset < rows[index].offset + height).length,
+    };
   });
   const list = useListScroll(ref, rows, height - bottomPadding);
 
@@ -66,10 +81,17 @@ export function DayList({ ref, schedule, documents, viewport, onVisibleDayChange
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
     if (row.type === "item") return <ItemRow row={row} metrics={metrics} onShowMenu={showItemMenu} />;
-    if (row.type === "day") return <DayRow row={row} metrics={metrics} today={today} onShowMap={showMap} onShowMenu={showDayMenu} />;
+    if (row.type === "day")
+      return (
+        <DayRow row={row} metrics={metrics} today={today} onShowMap={showMap} onShowMenu={showDayMenu} />
+      );
     return (
       <View className="px-gutter">
-        <DayHeading title={t("itinerary.outside.title")} subtitle={t("itinerary.outside.message")} height={row.length} />
+        <DayHeading
+          title={t("itinerary.outside.title")}
+          subtitle={t("itinerary.outside.message")}
+          height={row.length}
+        />
       </View>
     );
   }

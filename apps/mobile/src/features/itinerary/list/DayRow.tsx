@@ -15,7 +15,8 @@ import { Annotation } from "./Annotation";
 import type { RowMetrics } from "./row-metrics";
 import type { DayRowData } from "./rows";
 
-const PLACEHOLDER_CLASS_NAME = "mt-2 flex-1 items-center justify-center gap-2 rounded-card border border-dashed border-border-strong/50 px-6 py-3";
+const PLACEHOLDER_CLASS_NAME =
+  "mt-2 flex-1 items-center justify-center gap-2 rounded-card border border-dashed border-border-strong/50 px-6 py-3";
 
 function DayPlaceholder({ day, isIntroduction }: Omit<DayRowData, "type">): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +40,12 @@ function DayPlaceholder({ day, isIntroduction }: Omit<DayRowData, "type">): Reac
     >
       {isIntroduction && (
         <>
-          <Image source={ILLUSTRATIONS["no-trips"]} alt="" contentFit="contain" style={{ flex: 1, alignSelf: "stretch" }} />
+          <Image
+            source={ILLUSTRATIONS["no-trips"]}
+            alt=""
+            contentFit="contain"
+            style={{ flex: 1, alignSelf: "stretch" }}
+          />
           <Text variant="caption" color="textSecondary" className="text-center">
             {t("itinerary.emptyPlan")}
           </Text>
@@ -63,7 +69,13 @@ interface DayRowProps {
   onShowMenu(day: ScheduleDay): void;
 }
 
-export const DayRow = memo(function DayRow({ row: { day, length, isIntroduction }, metrics, today, onShowMap, onShowMenu }: DayRowProps): ReactNode {
+export const DayRow = memo(function DayRow({
+  row: { day, length, isIntroduction },
+  metrics,
+  today,
+  onShowMap,
+  onShowMenu,
+}: DayRowProps): ReactNode {
   const { t } = useTranslation();
   const { isReadOnly } = useCurrentTrip();
   const title = formatDayTitle(day);
@@ -71,14 +83,31 @@ export const DayRow = memo(function DayRow({ row: { day, length, isIntroduction 
     <View testID={`day-${day.id}`} className="px-gutter" style={{ height: length }}>
       <DayHeading title={title} subtitle={formatDaySubtitle(day, today)} height={metrics.headingHeight}>
         {day.items.some((item) => item.place !== null) && (
-          <Chip testID={`show-map-${day.id}`} icon="map-outline" label={t("itinerary.map.show")} onPress={() => onShowMap(day.id)} />
+          <Chip
+            testID={`show-map-${day.id}`}
+            icon="map-outline"
+            label={t("itinerary.map.show")}
+            onPress={() => onShowMap(day.id)}
+          />
         )}
         {!isReadOnly && (
-          <IconButton testID={`day-menu-${day.id}`} icon="ellipsis-horizontal" variant="plain" label={t("common.optionsFor", { name: title })} onPress={() => onShowMenu(day)} />
+          <IconButton
+            testID={`day-menu-${day.id}`}
+            icon="ellipsis-horizontal"
+            variant="plain"
+            label={t("common.optionsFor", { name: title })}
+            onPress={() => onShowMenu(day)}
+          />
         )}
       </DayHeading>
       {day.continuations.map((continuation) => (
-        <Annotation key={continuation.item.id} {...getItemVisual(continuation.item)} text={formatContinuation(continuation)} time={continuation.item.leg?.arrivalTime} metrics={metrics} />
+        <Annotation
+          key={continuation.item.id}
+          {...getItemVisual(continuation.item)}
+          text={formatContinuation(continuation)}
+          time={continuation.item.leg?.arrivalTime}
+          metrics={metrics}
+        />
       ))}
       {day.items.length === 0 && <DayPlaceholder day={day} isIntroduction={isIntroduction} />}
     </View>

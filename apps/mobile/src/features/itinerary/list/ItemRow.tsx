@@ -27,14 +27,24 @@ function Distance({ meters, metrics }: { meters: number; metrics: RowMetrics }):
     distance: formatDistance(meters),
     duration: formatDuration(Math.ceil(meters / WALKING_METERS_PER_MINUTE)),
   });
-  return <Annotation icon={isWalkable ? "walk-outline" : "navigate-outline"} color="textSecondary" text={text} metrics={metrics} />;
+  return (
+    <Annotation
+      icon={isWalkable ? "walk-outline" : "navigate-outline"}
+      color="textSecondary"
+      text={text}
+      metrics={metrics}
+    />
+  );
 }
 
 /** A sibling of the card's button, because screen readers cannot reach a nested control. */
 function ItemBadges({ item, document }: Pick<ItemRowData, "item" | "document">): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="absolute bottom-0 right-1.5 h-touch flex-row items-center gap-1.5" style={{ left: CARD_TEXT_INSET }}>
+    <View
+      className="absolute bottom-0 right-1.5 h-touch flex-row items-center gap-1.5"
+      style={{ left: CARD_TEXT_INSET }}
+    >
       {document && (
         <Pressable
           testID="item-document"
@@ -43,7 +53,11 @@ function ItemBadges({ item, document }: Pick<ItemRowData, "item" | "document">):
           onPress={() => openDocument(document)}
           className="h-touch justify-center active:opacity-60"
         >
-          <Badge tone="primary" icon={DOCUMENT_TYPE_VISUALS[document.type].icon} label={t(`documents.types.${document.type}`)} />
+          <Badge
+            tone="primary"
+            icon={DOCUMENT_TYPE_VISUALS[document.type].icon}
+            label={t(`documents.types.${document.type}`)}
+          />
         </Pressable>
       )}
       {isOvernightLeg(item) && <Badge icon="moon" label={t("itinerary.overnight")} />}
@@ -71,7 +85,9 @@ export const ItemRow = memo(function ItemRow({ row, metrics, onShowMenu }: ItemR
         <View className="justify-center" style={{ paddingBottom: badgeRowHeight }}>
           <TimeLabel text={item.time} metrics={metrics} />
         </View>
-        <View className={`flex-1 flex-row rounded-card border bg-surface ${isDragged ? "border-primary" : "border-border"}`}>
+        <View
+          className={`flex-1 flex-row rounded-card border bg-surface ${isDragged ? "border-primary" : "border-border"}`}
+        >
           <Pressable
             testID="item"
             role="button"
@@ -81,7 +97,12 @@ export const ItemRow = memo(function ItemRow({ row, metrics, onShowMenu }: ItemR
           >
             <IconTile {...getItemVisual(item)} size={ICON_TILE_SIZE} />
             <View className="flex-1">
-              <Text testID="item-title" variant="subheading" weight={item.kind === "text" ? 500 : 700} numberOfLines={row.titleLineCount + (subtitle ? 0 : 1)}>
+              <Text
+                testID="item-title"
+                variant="subheading"
+                weight={item.kind === "text" ? 500 : 700}
+                numberOfLines={row.titleLineCount + (subtitle ? 0 : 1)}
+              >
                 {item.title}
               </Text>
               {subtitle !== "" && (
@@ -93,7 +114,9 @@ export const ItemRow = memo(function ItemRow({ row, metrics, onShowMenu }: ItemR
           </Pressable>
           {hasBadges && <ItemBadges item={item} document={row.document} />}
           <View className="min-w-3 self-center" style={{ marginBottom: badgeRowHeight }}>
-            {!isReadOnly && <DragHandle testID="item-handle" name={item.title} onPress={() => onShowMenu(item)} />}
+            {!isReadOnly && (
+              <DragHandle testID="item-handle" name={item.title} onPress={() => onShowMenu(item)} />
+            )}
           </View>
         </View>
       </View>

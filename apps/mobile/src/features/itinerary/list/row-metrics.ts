@@ -26,8 +26,10 @@ export interface RowMetrics {
 }
 
 export function computeRowMetrics(listWidth: number, fontScale: number): RowMetrics {
-  const getScale = (role: TypographyRole): number => Math.min(fontScale, TYPOGRAPHY[role].maxFontSizeMultiplier);
-  const getLineHeight = (role: TypographyRole): number => Math.ceil(TYPOGRAPHY[role].lineHeight * getScale(role));
+  const getScale = (role: TypographyRole): number =>
+    Math.min(fontScale, TYPOGRAPHY[role].maxFontSizeMultiplier);
+  const getLineHeight = (role: TypographyRole): number =>
+    Math.ceil(TYPOGRAPHY[role].lineHeight * getScale(role));
 
   const timeColumnWidth = Math.ceil(TIME_COLUMN_WIDTH * getScale("badge"));
   const titleWidth = listWidth - 2 * SCREEN_GUTTER - timeColumnWidth - CARD_TEXT_INSET - MIN_TOUCH_TARGET;

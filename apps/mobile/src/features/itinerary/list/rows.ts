@@ -1,6 +1,12 @@
 import type { TripDocument } from "@/data/repositories/documents";
 import { computeDistanceMeters } from "@/domain/geo";
-import { isOvernightLeg, type ItemMove, type ItineraryItem, type Schedule, type ScheduleDay } from "@/domain/itinerary";
+import {
+  isOvernightLeg,
+  type ItemMove,
+  type ItineraryItem,
+  type Schedule,
+  type ScheduleDay,
+} from "@/domain/itinerary";
 
 import { CARD_PADDING, ICON_TILE_SIZE, type RowMetrics } from "./row-metrics";
 
@@ -42,12 +48,20 @@ export interface RowOptions {
   initialDate: string;
 }
 
-function computeItemDistance(previousItem: ItineraryItem | undefined, { place }: ItineraryItem): number | null {
+function computeItemDistance(
+  previousItem: ItineraryItem | undefined,
+  { place }: ItineraryItem,
+): number | null {
   const meters = previousItem?.place && place ? computeDistanceMeters(previousItem.place, place) : 0;
   return meters < MIN_DISTANCE_METERS ? null : meters;
 }
 
-function buildItemRow({ metrics, documents }: RowOptions, item: ItineraryItem, dayId: string | null, previousItem?: ItineraryItem): SizedRow {
+function buildItemRow(
+  { metrics, documents }: RowOptions,
+  item: ItineraryItem,
+  dayId: string | null,
+  previousItem?: ItineraryItem,
+): SizedRow {
   const document = item.documentId === null ? undefined : documents.find(({ id }) => id === item.documentId);
   const distanceMeters = computeItemDistance(previousItem, item);
   const titleLineCount = item.title.length > metrics.titleLineLength ? 2 : 1;
@@ -56,12 +70,26 @@ function buildItemRow({ metrics, documents }: RowOptions, item: ItineraryItem, d
   const contentHeight = Math.max(ICON_TILE_SIZE, textHeight) + (hasBadges ? metrics.badgeRowHeight : 0);
   const cardHeight = contentHeight + 2 * (CARD_PADDING + CARD_BORDER_WIDTH);
   const length = cardHeight + (distanceMeters === null ? CARD_GAP : metrics.annotationHeight);
-  return { type: "item", id: item.id, dayId, length, item, document, distanceMeters, titleLineCount, hasBadges, cardHeight };
+  return {
+    type: "item",
+    id: item.id,
+    dayId,
+    length,
+    item,
+    document,
+    distanceMeters,
+    titleLineCount,
+    hasBadges,
+    cardHeight,
+  };
 }
 
 function buildDayRow(metrics: RowMetrics, day: ScheduleDay, isIntroduction: boolean): SizedRow {
   const placeholderHeight = isIntroduction ? metrics.emptyPlanHeight : metrics.emptyDayHeight;
-  const length = metrics.headingHeight + day.continuations.length * metrics.annotationHeight + (day.items.length === 0 ? placeholderHeight : 0);
+  const length =
+    metrics.headingHeight +
+    day.continuations.length * metrics.annotationHeight +
+    (day.items.length === 0 ? placeholderHeight : 0);
   return { type: "day", id: day.id, dayId: day.id, length, day, isIntroduction };
 }
 
@@ -93,5 +121,9 @@ export function resolveDrop(rows: Row[], from: number, to: number): ItemMove | n
 
   const precedingRows = otherRows.slice(0, Math.max(1, to));
   const dayRowIndex = precedingRows.findLastIndex((row) => row.type === "day");
-  return { itemId: draggedRow.id, dayId: precedingRows[dayRowIndex].id, index: precedingRows.length - 1 - dayRowIndex };
+  return {
+    itemId: draggedRow.id,
+    dayId: precedingRows[dayRowIndex].id,
+    index: precedingRows.length - 1 - dayRowIndex,
+  };
 }

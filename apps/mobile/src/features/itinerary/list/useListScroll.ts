@@ -17,14 +17,19 @@ function getDayRowOffset(rows: Row[], dayId: string | null): number {
 }
 
 /** Implements `handle`, and scrolls to an item that the form has saved. Returns the ref for the list. */
-export function useListScroll(handle: Ref<DayListHandle>, rows: Row[], visibleHeight: number): RefObject<FlatList<Row> | null> {
+export function useListScroll(
+  handle: Ref<DayListHandle>,
+  rows: Row[],
+  visibleHeight: number,
+): RefObject<FlatList<Row> | null> {
   const list = useRef<FlatList<Row>>(null);
   const isFocused = useIsFocused();
   const savedItemStore = getSavedItemStore(useServices());
   const savedItemId = useStore(savedItemStore, (state) => state.itemId);
 
   useImperativeHandle(handle, () => ({
-    scrollToDay: (date, animated) => list.current?.scrollToOffset({ offset: getDayRowOffset(rows, date), animated }),
+    scrollToDay: (date, animated) =>
+      list.current?.scrollToOffset({ offset: getDayRowOffset(rows, date), animated }),
   }));
 
   useEffect(() => {

@@ -1,0 +1,126 @@
+import type { Locator } from "@playwright/test";
+
+import type { Device } from "../support/device";
+import { expect, test } from "../support/fixtures";
+
+const MARCH_TRIP = { startDate: "2027-03-01", endDate: "2027-03-05" };
+const HOLD_DURATION_MS = 700;
+
+const buildItem = (title: string, dayId: string) => ({ kind: "activity" as const, title, dayId });
+const getSelectedTab = (device: Device) =>
+  device.getByTestId(/^day-tab-/).and(device.page.getByRole("tab", { selected: true }));
+
+async function addItem(device: Device, title: string, time?: string) {
+  await device.pressTestId("add-item");
+  await device.getByTestId("item-title-input").fill(title);
+  if (time) await device.pickDateTime("item-time", time);
+  await device.pressTestId("form-submit");
+  await expect(device.getByText(title)).toBeInViewport();
+}
+
+/** Holds the handle of the item with `title`, and drops it on the centre of `target`. */
+async function dragItem({ page }: Device, title: string, target: Locator) {
+  const handle = page.getByRole("button", { name: `Move ${title}` });
+  await handle.hover();
+  const [start, end] = [await handle.boundingBox(), await target.boundingBox()];
+  await page.mouse.down();
+  await page.waitForTimeout(HOLD_DURATION_MS);
+  await page.mouse.move(start.x + start.width / 2, end.y + end.height / 2, { steps: 40 });
+  await page.mouse.up();
+}
+
+test(
+  "a fresh install creates a trip with one day for each date",
+  { tag: "@acceptance" },
+  async ({ device }) => {
+    await expect(device.getByText("No trips yet")).toBeVisible();
+
+    await device.pressTestId("create-trip");
+    await device.getByTestId("trip-name").fill("Hanoi loop");
+    await device.pickDateTime("trip-start", "2027-03-01");
+    await device.pickDateTime("trip-end", "2027-03-05");
+    await device.pressTestId("trip-currency");
+    await device.pressTestId("option-VND");
+    await device.pressTestId("form-submit");
+
+    await expect(device.getByTestId(/^day-tab-/)).toHaveText(["Mon1", "Tue2", "Wed3", "Thu4", "Fri5"]);
+    await expect(device.getByTestId("day-title")).toHaveText(["Day 1", "Day 2", "Day 3", "Day 4", "Day 5"]);
+  },
+);
+
+test("an order dragged offline survives a restart", { tag: "@acceptance" }, async ({ device }) => {
+  await device.openSampleTrip("itinerary", { trip: MARCH_TRIP });
+  await device.goOffline();
+  await device.pressTestId("day-tab-2027-03-02");
+  for (const title of ["Pho", "Museum", "Market"]) await addItem(device, title);
+
+  await dragItem(device, "Market", device.getByText("Pho"));
+  await expect(device.getByTestId("item-title")).toHaveText(["Market", "Pho", "Museum"]);
+  // The form reads the stored plan, so opening its day picker waits for the write.
+  await device.pressTestId("add-item");
+  await device.pressTestId("item-day");
+  await expect(device.getByTestId("sheet")).toBeVisible();
+  await device.launchApp();
+  await device.pressTestId("trip-card");
+
+  await expect(device.getByTestId(/^(day|item)-title$/)).toHaveText([
+    "Day 1",
+    "Day 2",
+    "Market",
+    "Pho",
+    "Museum",
+    "Day 3",
+    "Day 4",
+    "Day 5",
+  ]);
+});
+
+test("a drag moves an item to another day", async ({ device }) => {
+  const items = [
+    buildItem("Pho", "2027-03-04"),
+    buildItem("Museum", "2027-03-05"),
+    buildItem("Market", "2027-03-05"),
+  ];
+  await device.openSampleTrip("itinerary", { trip: MARCH_TRIP, items });
+
+  await dragItem(device, "Pho", device.getByText("Museum"));
+
+  await expect(device.getByTestId(/^(day|item)-title$/)).toContainText([
+    "Day 4",
+    "Day 5",
+    "Museum",
+    "Pho",
+    "Market",
+  ]);
+});
+
+test("the day strip follows and drives the list on day 100 of a long trip", async ({ device }) => {
+  await device.openSampleTrip("itinerary", {
+    kind: "usual",
+    trip: { startDate: "2026-11-25", endDate: "2027-03-24" },
+  });
+  await expect(device.getByText("Today, Thu 4 Mar")).toBeInViewport();
+  await expect(getSelectedTab(device)).toHaveAccessibleName("Day 100, Today, Thu 4 Mar");
+
+  await device.pressTestId("day-tab-2027-03-01");
+  await expect(device.getByText("Mon 1 Mar")).toBeInViewport();
+
+  await device.getByTestId("itinerary-list").hover();
+  await device.page.mouse.wheel(0, -100_000);
+  await expect(getSelectedTab(device)).toHaveAccessibleName("Day 1, Wed 25 Nov");
+});
+
+test("a time planned in Los Angeles reads the same in Hanoi", async ({ createDevice }) => {
+  const device = await createDevice({ timezoneId: undefined });
+  const session = await device.page.context().newCDPSession(device.page);
+  await session.send("Emulation.setTimezoneOverride", { timezoneId: "America/Los_Angeles" });
+  await device.openSampleTrip("itinerary?date=2027-03-02", { trip: MARCH_TRIP });
+  await addItem(device, "Train", "08:00");
+
+  await session.send("Emulation.setTimezoneOverride", { timezoneId: "Asia/Ho_Chi_Minh" });
+  await device.restartApp();
+  await device.getByText("Train").click();
+
+  await expect(device.getByTestId("item-day")).toHaveAccessibleName("Day: Tue 2 Mar");
+  await expect(device.getByTestId("item-time")).toHaveAccessibleName("Time: 08:00");
+});
