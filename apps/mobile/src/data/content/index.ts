@@ -2,7 +2,14 @@ export type { PackSummary } from "../repositories/country-packs";
 export type { ContentQuery, ContentStatus } from "./content-state";
 export * from "./hooks";
 export { getPackDownloads } from "./pack-downloads";
-export { useDeletePack, useDownloadPack, usePacks, usePackStatus, type PackStatus } from "./pack-hooks";
+export {
+  useDeletePack,
+  useDownloadPack,
+  usePacks,
+  usePackStatus,
+  useTransferringCountries,
+  type PackStatus,
+} from "./pack-hooks";
 export { getRateTable, useRateTable } from "./rates";
 export { useContentRefresh } from "./refresh";
 export { loadSavedContent, useSavedContent } from "./saved-content";
@@ -10,4 +17,5 @@ export { searchDestinations } from "./search";
 export type * from "./types";
 export { useCountryOptions, type CountryOption } from "./useCountryOptions";
 export { SEARCH_DEBOUNCE_MS, useDebouncedQuery } from "./useDebouncedQuery";
+export { useGuides } from "./useGuides";
 export type { PagedContentQuery } from "./usePagedList";

@@ -44,6 +44,12 @@ export function usePackStatus(countryCode: string): PackStatus {
   return { state: isPackCurrent(pack, country) ? "saved" : "outdated", ratio: 1, sizeBytes };
 }
 
+/** Returns the countries whose download is running or has failed. */
+export function useTransferringCountries(): string[] {
+  const transfers = useStore(getPackDownloads(useServices()).transferStore);
+  return Object.keys(transfers).filter((country) => transfers[country] !== undefined);
+}
+
 export function useDownloadPack(): UseMutationResult<void, Error, string> {
   return useMutation({ mutationFn: getPackDownloads(useServices()).downloadPack });
 }

@@ -12,7 +12,7 @@ interface TextMatcher {
   getRank(tokens: SearchTokens): number;
 }
 
-export function hasTokenPrefix({ text }: SearchTokens, prefix: string): boolean {
+function hasTokenPrefix({ text }: SearchTokens, prefix: string): boolean {
   return text.includes(` ${prefix}`);
 }
 

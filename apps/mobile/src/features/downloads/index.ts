@@ -1,1 +1,3 @@
+export * from "./DownloadsRow";
+export * from "./DownloadsScreen";
 export * from "./useAutomaticDownloads";

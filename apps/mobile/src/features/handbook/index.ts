@@ -1,0 +1,13 @@
+export * from "./about/AboutScreen";
+export * from "./format";
+export * from "./guide/GuideScreen";
+export * from "./HandbookScreen";
+export { PackButton } from "./packs/PackButton";
+export * from "./packs/usePackControl";
+export * from "./passport/EntryRuleCard";
+export * from "./passport/PassportRow";
+export * from "./passport/useSelectPassport";
+export * from "./search/GuideSearchScreen";
+export * from "./tools/ConverterScreen";
+export * from "./tools/EmergencyScreen";
+export * from "./tools/PhrasesScreen";
