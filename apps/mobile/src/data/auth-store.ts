@@ -15,10 +15,19 @@ export interface AuthState {
   accessToken: string | null;
   /** The most recent account. It outlives a sign-out, so that its trips stay visible. */
   account: Account | null;
+  /** The server refused the token, as opposed to a sign-out. */
+  hasExpired: boolean;
+  /** In milliseconds; 0 until the first renewal. */
+  tokenRenewedAt: number;
 }
 
 export const getAuthStore = memoizePerServices(({ secureStorage }) =>
-  createPersistedStore<AuthState>(secureStorage, "auth", { accessToken: null, account: null }),
+  createPersistedStore<AuthState>(secureStorage, "auth", {
+    accessToken: null,
+    account: null,
+    hasExpired: false,
+    tokenRenewedAt: 0,
+  }),
 );
 
 export function useAuthState<Value>(selectValue: (state: AuthState) => Value): Value {

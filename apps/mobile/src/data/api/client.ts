@@ -9,7 +9,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 
 function findResponseError({ status, data, headers }: AxiosResponse): ApiError | null {
   if (status === 204 || status === 304) return null;
-  if (status >= 500) return new ApiError("server", { status });
+  if (status >= 500) return new ApiError("server", { status, code: data?.code });
   // axios leaves a body that is not JSON, such as a captive portal's page, as a string.
   if (typeof data !== "object" || data === null) return new ApiError("offline", { status });
   if (status < 300) return null;
@@ -44,8 +44,8 @@ export const getApiClient = memoizePerServices((services) => {
       if (!error) return response;
       const isCurrentToken =
         response.config.headers.Authorization === `Bearer ${authStore.getState().accessToken}`;
-      if (error.kind === "rejected" && response.status === 401 && isCurrentToken)
-        authStore.setState({ accessToken: null });
+      if (response.status === 401 && error.details.code === "unauthorized" && isCurrentToken)
+        authStore.setState({ accessToken: null, hasExpired: true });
       throw error;
     },
     (error: unknown) => {

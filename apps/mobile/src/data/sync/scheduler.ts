@@ -1,0 +1,146 @@
+import { AppState } from "react-native";
+
+import type { Services, Unsubscribe } from "@/services";
+
+import { getAuthStore } from "../auth-store";
+import { getDatabase, type Connection } from "../database";
+import { countUnsent } from "./counts";
+import { syncTrips } from "./engine";
+import { listSyncingTrips } from "./exchange";
+import { findSession, getAuthorizationHeaders, renewTokenIfDue, type Session } from "./session";
+import { createSingleFlight } from "./single-flight";
+import { getSyncStatusStore } from "./status";
+import { transferFiles } from "./transfers";
+
+const POLL_INTERVAL_MS = 30_000;
+const FIRST_RETRY_DELAY_MS = 2_000;
+
+/** Background work is repeated after the next poll, and the status store holds a sync's error. */
+function runInBackground(task: Promise<void>): void {
+  task.catch(() => {});
+}
+
+function getRetryDelayMs(failureCount: number): number {
+  return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), POLL_INTERVAL_MS);
+}
+
+/** Polls even while the event stream is open, because a half-open stream is silent. */
+function startPolling(session: Session, requestSync: () => void): Unsubscribe {
+  let failureCount = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const unsubscribe = getSyncStatusStore(session.services).subscribe(({ isSyncing, error }) => {
+    clearTimeout(timer);
+    if (isSyncing) return;
+    failureCount = error ? failureCount + 1 : 0;
+    timer = setTimeout(requestSync, error ? getRetryDelayMs(failureCount) : POLL_INTERVAL_MS);
+    if (error) return;
+    runInBackground(transferFiles(session.services));
+    runInBackground(renewTokenIfDue(session));
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
+
+function startEventStream(session: Session, requestSync: () => void): Unsubscribe {
+  let failureCount = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let closeStream: Unsubscribe;
+
+  function openStream(): void {
+    closeStream = session.services.openEventStream({
+      url: `${session.services.apiUrl}/events`,
+      headers: getAuthorizationHeaders(session),
+      onChange() {
+        failureCount = 0;
+        requestSync();
+      },
+      onError() {
+        closeStream();
+        timer = setTimeout(openStream, getRetryDelayMs(++failureCount));
+      },
+    });
+  }
+  openStream();
+  return () => {
+    closeStream();
+    clearTimeout(timer);
+  };
+}
+
+/** Syncs and holds the event stream open whenever the app is online and in the foreground. */
+function watchConnectivity(session: Session, requestSync: () => void): Unsubscribe {
+  const { network } = session.services;
+  let stopStream: Unsubscribe | null = null;
+
+  function handleChange(): void {
+    if (network.isOnline() && AppState.currentState !== "background") {
+      stopStream ??= startEventStream(session, requestSync);
+      requestSync();
+    } else {
+      stopStream?.();
+      stopStream = null;
+    }
+  }
+  const unsubscribe = network.subscribe(handleChange);
+  const subscription = AppState.addEventListener("change", handleChange);
+  handleChange();
+  return () => {
+    unsubscribe();
+    subscription.remove();
+    stopStream?.();
+  };
+}
+
+async function hasPendingWork(db: Connection, accountId: string): Promise<boolean> {
+  for (const { id, cursor } of await listSyncingTrips(db, accountId))
+    if (cursor === null || (await countUnsent(db, id)).queuedCount > 0) return true;
+  return false;
+}
+
+function watchWrites({ services, accountId }: Session, requestSync: () => void): Unsubscribe {
+  const database = getDatabase(services);
+  // A sync's own writes queue nothing, so they start no further sync.
+  const syncIfPending = createSingleFlight(async () => {
+    if (await database.read((db) => hasPendingWork(db, accountId))) requestSync();
+  });
+  return database.subscribe(() => {
+    if (services.network.isOnline()) runInBackground(syncIfPending());
+  });
+}
+
+function startTriggers(session: Session): Unsubscribe {
+  const { services } = session;
+  function requestSync(): void {
+    if (services.network.isOnline()) runInBackground(syncTrips(services));
+  }
+  const stopFunctions = [startPolling, watchWrites, watchConnectivity].map((start) =>
+    start(session, requestSync),
+  );
+  return () => {
+    stopFunctions.forEach((stop) => stop());
+    getSyncStatusStore(services).setState({ error: null, blockedTrips: [] });
+  };
+}
+
+/** Keeps trips and their files in sync whenever an account is signed in. */
+export function startBackgroundSync(services: Services): Unsubscribe {
+  let accountId: string | undefined;
+  let stopTriggers: Unsubscribe | null = null;
+
+  function handleAuthChange(): void {
+    const session = findSession(services);
+    if (session?.accountId === accountId) return;
+    accountId = session?.accountId;
+    stopTriggers?.();
+    stopTriggers = session && startTriggers(session);
+  }
+  const unsubscribe = getAuthStore(services).subscribe(handleAuthChange);
+  handleAuthChange();
+  return () => {
+    unsubscribe();
+    stopTriggers?.();
+  };
+}

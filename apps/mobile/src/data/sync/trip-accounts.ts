@@ -1,0 +1,40 @@
+import { and, eq, isNull } from "drizzle-orm";
+
+import { documents, memberships, trips, type WriteContext } from "../database";
+import * as schema from "../database/schema";
+import { deleteLocalTrip, type Trip } from "../repositories/trips";
+import { requeueTrip } from "./queue";
+
+/** Turns on sync for a local trip. Does nothing if the trip already syncs. */
+export async function enableTripSync({ db }: WriteContext, tripId: string, accountId: string): Promise<void> {
+  const [trip] = await db
+    .update(trips)
+    .set({ accountId })
+    .where(and(eq(trips.id, tripId), isNull(trips.accountId)))
+    .returning();
+  if (trip) await requeueTrip(db, trip);
+}
+
+/** The server reserves a trip's id for good, so a copy needs a new one to be shared again. */
+async function convertToLocalTrip(context: WriteContext, trip: Trip): Promise<void> {
+  const { db } = context;
+  const tripId = context.createId();
+  await db.insert(trips).values({ ...trip, id: tripId, accountId: null });
+  for (const table of Object.values(schema))
+    if ("tripId" in table) await db.update(table).set({ tripId }).where(eq(table.tripId, trip.id));
+  await deleteLocalTrip(context, trip.id);
+
+  await db.update(memberships).set({ userId: null, role: "member" }).where(eq(memberships.tripId, tripId));
+  await db
+    .update(memberships)
+    .set({ role: "owner" })
+    .where(and(eq(memberships.tripId, tripId), eq(memberships.memberId, trip.selfMemberId)));
+  await db.update(documents).set({ uploadState: "local" }).where(eq(documents.tripId, tripId));
+  await requeueTrip(db, { ...trip, id: tripId });
+}
+
+/** Turns the trips of a deleted account into local trips, under new ids. */
+export async function detachAccountTrips(context: WriteContext, accountId: string): Promise<void> {
+  const accountTrips = await context.db.select().from(trips).where(eq(trips.accountId, accountId));
+  for (const trip of accountTrips) await convertToLocalTrip(context, trip);
+}
