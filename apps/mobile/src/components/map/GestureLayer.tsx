@@ -16,11 +16,10 @@ import {
 } from "@/domain/geo";
 
 import type { MapRendererProps } from "./MapFrame";
+import { MapOverlay } from "./MapOverlay";
 import { OVERSCAN } from "./markers";
 
 const MAX_ZOOM_DRIFT = 0.35;
-
-const styles = StyleSheet.create({ content: { flex: 1, pointerEvents: "box-none" } });
 
 /**
  * Pans and pinches `children`, which are drawn for `camera`. A gesture only transforms them, and asks for
@@ -87,9 +86,9 @@ export function GestureLayer({
         <GestureDetector gesture={tapGesture}>
           <View collapsable={false} style={StyleSheet.absoluteFill} />
         </GestureDetector>
-        <View style={[styles.content, { transform: [{ translateX }, { translateY }, { scale }] }]}>
+        <MapOverlay style={{ flex: 1, transform: [{ translateX }, { translateY }, { scale }] }}>
           {children}
-        </View>
+        </MapOverlay>
       </View>
     </GestureDetector>
   );

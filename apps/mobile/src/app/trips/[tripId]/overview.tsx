@@ -1,0 +1,1 @@
+export { TripOverviewScreen as default } from "@/features/maps";

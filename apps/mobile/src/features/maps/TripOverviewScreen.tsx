@@ -1,0 +1,139 @@
+import { RADII, SCREEN_GUTTER } from "@slowboat/tokens";
+import { router, type Href } from "expo-router";
+import { useMemo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import {
+  BackButton,
+  BottomBar,
+  Button,
+  EmptyState,
+  GroupedRow,
+  QueryScreen,
+  Screen,
+  Stat,
+  StatRow,
+  Text,
+} from "@/components";
+import { OutlineMap } from "@/components/map/OutlineMap";
+import { countDays } from "@/domain/dates";
+import type { Itinerary } from "@/domain/itinerary";
+import { computeRouteMeters, listStopDestinations, listTripStops, type TripStop } from "@/domain/trip-route";
+import { useCurrentTrip, useItinerary } from "@/features/trips";
+import { formatDistance } from "@/i18n";
+import { useServices } from "@/services";
+
+import { TripMapsButton } from "./TripMapsButton";
+import { TripStopRow } from "./TripStopRow";
+
+function openDestination(destinationId: string): void {
+  router.push(`/destinations/${destinationId}` as Href);
+}
+
+/** A move with no planned ride is a dashed line. */
+function RouteMap({ stops }: { stops: TripStop[] }): ReactNode {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="h-[52%]">
+      <OutlineMap
+        testID="trip-overview-map"
+        label={t("maps.overview.title")}
+        pins={listStopDestinations(stops).map(({ id, name, lat, lon }) => ({
+          id,
+          label: name,
+          lat,
+          lon,
+          number: stops.findIndex(({ destination }) => destination.id === id) + 1,
+        }))}
+        lines={stops.slice(1).map(({ destination, arrivalMode }, index) => ({
+          coordinates: [stops[index].destination, destination],
+          isDashed: arrivalMode === null,
+        }))}
+        padding={{ top, bottom: RADII.sheet }}
+        onPinPress={openDestination}
+      />
+      <View className="absolute left-3.5 mt-1.5" style={{ top }}>
+        <BackButton />
+      </View>
+    </View>
+  );
+}
+
+function RouteSummary({ stops }: { stops: TripStop[] }): ReactNode {
+  const { t } = useTranslation();
+  const { trip } = useCurrentTrip();
+  return (
+    <View className="gap-2 pb-3">
+      <Text role="heading" variant="title">
+        {trip.name}
+      </Text>
+      <StatRow>
+        <Stat label={t("maps.overview.stops")} value={String(stops.length)} />
+        <Stat label={t("maps.overview.length")} value={t("common.units.days", { count: countDays(trip) })} />
+        {stops.length > 1 && (
+          <Stat label={t("maps.overview.distance")} value={formatDistance(computeRouteMeters(stops))} />
+        )}
+      </StatRow>
+    </View>
+  );
+}
+
+function TripOverview({ itinerary }: { itinerary: Itinerary }): ReactNode {
+  const { t } = useTranslation();
+  const { trip } = useCurrentTrip();
+  const { offlineMaps } = useServices();
+  const { bottom } = useSafeAreaInsets();
+  const stops = useMemo(() => listTripStops(itinerary), [itinerary]);
+
+  if (stops.length === 0) {
+    return (
+      <Screen testID="trip-overview-screen" title={t("maps.overview.title")}>
+        <EmptyState
+          illustration="no-trips"
+          title={t("maps.overview.emptyTitle")}
+          message={t("maps.overview.emptyMessage")}
+        >
+          <Button
+            testID="open-itinerary"
+            title={t("maps.overview.emptyAction")}
+            onPress={() => router.dismissTo(`/trips/${trip.id}/itinerary`)}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <View testID="trip-overview-screen" className="flex-1 bg-screen">
+      <RouteMap stops={stops} />
+      <View className="flex-1 overflow-hidden rounded-t-sheet bg-screen" style={{ marginTop: -RADII.sheet }}>
+        <FlatList
+          data={stops}
+          contentContainerStyle={{ padding: SCREEN_GUTTER, paddingBottom: SCREEN_GUTTER + bottom }}
+          ListHeaderComponent={<RouteSummary stops={stops} />}
+          renderItem={({ item, index }) => (
+            <GroupedRow isFirst={index === 0} isLast={index === stops.length - 1}>
+              <TripStopRow
+                stop={item}
+                number={index + 1}
+                onPress={() => openDestination(item.destination.id)}
+              />
+            </GroupedRow>
+          )}
+        />
+      </View>
+      {offlineMaps && (
+        <BottomBar>
+          <TripMapsButton destinations={listStopDestinations(stops)} />
+        </BottomBar>
+      )}
+    </View>
+  );
+}
+
+export function TripOverviewScreen(): ReactNode {
+  const query = useItinerary(useCurrentTrip().trip.id);
+  return <QueryScreen query={query}>{(itinerary) => <TripOverview itinerary={itinerary} />}</QueryScreen>;
+}

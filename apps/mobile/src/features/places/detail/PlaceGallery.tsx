@@ -1,0 +1,51 @@
+import { MOTION_DURATION_MS } from "@slowboat/tokens";
+import { Image } from "expo-image";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { Badge, Cover } from "@/components";
+import { usePhotoUrl, type Place } from "@/data/content";
+
+import { getPlaceCover } from "../presentation";
+
+/** Pages through the photos of `place`. Its cover shows wherever there is no photo or one cannot load. */
+export function PlaceGallery({ place, height }: { place: Place; height: number }): ReactNode {
+  const { t } = useTranslation();
+  const getPhotoUrl = usePhotoUrl();
+  const [width, setWidth] = useState(0);
+  const total = place.photos.length;
+  return (
+    <Cover
+      name={getPlaceCover(place)}
+      style={{ height }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {total > 0 && (
+        <FlatList
+          data={place.photos}
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          keyExtractor={({ url }) => url}
+          renderItem={({ item, index }) => (
+            <View className="flex-row items-end justify-end p-3" style={{ width, height }}>
+              <Image
+                source={getPhotoUrl(item)}
+                alt={t("places.detail.photo", { number: index + 1, total })}
+                contentFit="cover"
+                transition={MOTION_DURATION_MS.base}
+                style={StyleSheet.absoluteFill}
+              />
+              <Badge
+                tone="cover"
+                icon="camera"
+                label={t("places.detail.photoCredit", { number: index + 1, total, credit: item.credit })}
+              />
+            </View>
+          )}
+        />
+      )}
+    </Cover>
+  );
+}

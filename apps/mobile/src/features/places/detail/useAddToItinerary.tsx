@@ -1,0 +1,93 @@
+import { router } from "expo-router";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, Sheet, Stepper, useDialogs } from "@/components";
+import type { Place } from "@/data/content";
+import { useLocalMutation } from "@/data/mutations";
+import { appendItems } from "@/data/repositories/itinerary";
+import { addDays, countDays } from "@/domain/dates";
+import type { ItemKind, NewItem, PlaceCategory } from "@/domain/itinerary";
+import { useTripPicker } from "@/features/trips";
+import { formatDate } from "@/i18n";
+import { playHaptic } from "@/theme";
+
+import { createItemPlace } from "../presentation";
+
+const ITEM_KINDS: Record<PlaceCategory, ItemKind> = {
+  food: "place",
+  attraction: "place",
+  thingsToDo: "activity",
+  tour: "activity",
+  stay: "stay",
+};
+
+interface NightsSheetProps {
+  checkInDate: string;
+  maxNightCount: number;
+  onClose(nightCount?: number): void;
+}
+
+function NightsSheet({ checkInDate, maxNightCount, onClose }: NightsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [nightCount, setNightCount] = useState(1);
+  return (
+    <Sheet
+      title={t("places.add.nightsTitle")}
+      onClose={onClose}
+      footer={
+        <Button testID="nights-submit" title={t("places.add.action")} onPress={() => onClose(nightCount)} />
+      }
+    >
+      <Stepper
+        testID="nights"
+        label={t("places.add.nights")}
+        hint={t("places.add.checkOut", { date: formatDate(addDays(checkInDate, nightCount)) })}
+        value={nightCount}
+        valueText={t("common.units.nights", { count: nightCount })}
+        min={1}
+        max={maxNightCount}
+        onChange={setNightCount}
+      />
+    </Sheet>
+  );
+}
+
+/** The returned function asks for the trip, the day and, for a stay, the nights. */
+export function useAddToItinerary(): (place: Place) => Promise<void> {
+  const { t } = useTranslation();
+  const { openOverlay, showToast } = useDialogs();
+  const { selectTrip, selectDay } = useTripPicker();
+  const addItem = useLocalMutation(
+    (context, { tripId, item }: { tripId: string; item: NewItem }) => appendItems(context, tripId, [item]),
+    {
+      onSuccess(_, { tripId, item }) {
+        playHaptic("success");
+        showToast(t("places.add.added", { date: formatDate(item.dayId) }), {
+          label: t("places.add.view"),
+          onPress: () => router.push(`/trips/${tripId}/itinerary?date=${item.dayId}`),
+        });
+      },
+    },
+  );
+
+  return async (place) => {
+    const kind = ITEM_KINDS[place.category];
+    const trip = await selectTrip();
+    if (!trip) return;
+    const dayId = await selectDay(trip, kind === "stay" ? { title: t("places.add.checkIn") } : undefined);
+    if (!dayId) return;
+    const maxNightCount = countDays({ startDate: dayId, endDate: trip.endDate });
+    const nightCount =
+      kind === "stay"
+        ? await openOverlay<number>((close) => (
+            <NightsSheet checkInDate={dayId} maxNightCount={maxNightCount} onClose={close} />
+          ))
+        : null;
+    if (nightCount === undefined) return;
+    addItem.mutate({
+      tripId: trip.id,
+      item: { dayId, kind, title: place.name, place: createItemPlace(place), nightCount },
+    });
+  };
+}

@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import { t } from "i18next";
+
+import type { Place } from "@/data/content";
+import { createDestinationRef, type ItemPlace } from "@/domain/itinerary";
+import type { MapPin } from "@/services";
+import { PLACE_CATEGORY_VISUALS, type CoverName } from "@/theme";
+
+/** None of these shows a specific landmark. */
+const CATEGORY_COVERS: Record<Place["category"], CoverName> = {
+  food: "noodle-bowl",
+  thingsToDo: "kayak",
+  attraction: "museum",
+  stay: "guesthouse",
+  tour: "river-slowboat",
+};
+
+export function getPlaceCover({ cover, category }: Place): string {
+  return cover ?? CATEGORY_COVERS[category];
+}
+
+export function openPlace(placeId: string): void {
+  router.push(`/places/${encodeURIComponent(placeId)}`);
+}
+
+/** Returns the kind of place and `detail`, as in "Hostel · Hanoi". */
+export function formatPlaceKind(
+  place: Place,
+  detail: string | null | undefined = place.destination?.name,
+): string {
+  return [place.kind ?? t(`places.kinds.${place.category}`), detail].filter(Boolean).join(" · ");
+}
+
+export function createPlacePin({ id, name, lat, lon, category }: Place): MapPin {
+  return { id, label: name, lat, lon, ...PLACE_CATEGORY_VISUALS[category] };
+}
+
+export function createItemPlace({ id, name, category, lat, lon, address, destination }: Place): ItemPlace {
+  return {
+    id,
+    name,
+    category,
+    lat,
+    lon,
+    address,
+    destination: destination && createDestinationRef(destination),
+  };
+}

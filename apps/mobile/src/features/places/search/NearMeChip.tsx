@@ -1,0 +1,18 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Chip, Icon } from "@/components";
+import type { UserLocation } from "@/features/maps";
+
+export function NearMeChip({ isAvailable, isLocating, requestPosition }: UserLocation): ReactNode {
+  const { t } = useTranslation();
+  if (!isAvailable) return null;
+  return (
+    <Chip
+      testID="near-me"
+      label={t(isLocating ? "places.search.locating" : "places.search.nearMe")}
+      leading={<Icon name="navigate" size={15} color="primary" />}
+      onPress={requestPosition}
+    />
+  );
+}

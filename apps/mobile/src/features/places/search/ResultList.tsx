@@ -1,0 +1,122 @@
+import { SCREEN_GUTTER } from "@slowboat/tokens";
+import { memo, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, View } from "react-native";
+
+import {
+  Badge,
+  Button,
+  EmptyState,
+  FloatingButton,
+  IconTile,
+  PressableCard,
+  SkeletonRows,
+  Text,
+  useListBottomPadding,
+} from "@/components";
+import { ContentView } from "@/components/states/ContentView";
+import type { PlaceResult } from "@/data/content";
+import { formatDistance } from "@/i18n";
+import { PLACE_CATEGORY_VISUALS } from "@/theme";
+
+import { formatPlaceKind, openPlace } from "../presentation";
+import { getEmptyAction } from "./empty-action";
+import { NearMeChip } from "./NearMeChip";
+import { SearchHeader } from "./SearchHeader";
+import type { CategorySearch } from "./useCategorySearch";
+
+const ResultCard = memo(function ResultCard({ place }: { place: PlaceResult }): ReactNode {
+  return (
+    <PressableCard testID={`place-${place.id}`} onPress={() => openPlace(place.id)} className="gap-2.5 p-3.5">
+      <View className="flex-row items-center gap-3">
+        <IconTile {...PLACE_CATEGORY_VISUALS[place.category]} />
+        <View className="flex-1">
+          <Text variant="subheading" numberOfLines={2}>
+            {place.name}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {formatPlaceKind(place)}
+          </Text>
+        </View>
+        {place.distanceMeters !== null && (
+          <Text variant="caption" weight={700} tabular>
+            {formatDistance(place.distanceMeters)}
+          </Text>
+        )}
+      </View>
+      {place.summary !== null && (
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {place.summary}
+        </Text>
+      )}
+      {place.priceHint !== null && (
+        <View className="flex-row">
+          <Badge label={place.priceHint} icon="pricetag" tone="primary" />
+        </View>
+      )}
+    </PressableCard>
+  );
+});
+
+function Results({ search, places }: { search: CategorySearch; places: PlaceResult[] }): ReactNode {
+  const { t } = useTranslation();
+  const paddingBottom = useListBottomPadding();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { results } = search;
+
+  async function refreshResults(): Promise<void> {
+    setIsRefreshing(true);
+    await results.refetch();
+    setIsRefreshing(false);
+  }
+
+  if (places.length === 0) {
+    const { message, button } = getEmptyAction(search);
+    return (
+      <EmptyState
+        testID="no-places"
+        illustration="no-results"
+        title={t("places.search.emptyTitle")}
+        message={message}
+      >
+        <Button variant="secondary" {...button} />
+      </EmptyState>
+    );
+  }
+  return (
+    <FlatList
+      testID="result-list"
+      data={places}
+      renderItem={({ item }) => <ResultCard place={item} />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        gap: 10,
+        paddingTop: 8,
+        paddingHorizontal: SCREEN_GUTTER,
+        paddingBottom,
+      }}
+      refreshing={isRefreshing}
+      onRefresh={() => void refreshResults()}
+      onEndReached={results.loadMore}
+      ListFooterComponent={results.isLoadingMore ? <SkeletonRows rowCount={1} /> : null}
+    />
+  );
+}
+
+export function ResultList({ search, onShowMap }: { search: CategorySearch; onShowMap(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SearchHeader search={search}>
+        <NearMeChip {...search.userLocation} />
+      </SearchHeader>
+      <View className="flex-1 overflow-hidden">
+        <ContentView query={search.results}>
+          {(places) => <Results search={search} places={places} />}
+        </ContentView>
+      </View>
+      <FloatingButton testID="show-map" icon="map" title={t("places.search.map")} onPress={onShowMap} />
+    </>
+  );
+}
