@@ -9,7 +9,8 @@ const topics = listGuideTopics({
     food: "Eat *phở*.",
   },
 });
-const findLocations = (query) => searchTopics(topics, query).map(({ section, index }) => `${section}/${index}`);
+const findLocations = (query) =>
+  searchTopics(topics, query).map(({ section, index }) => `${section}/${index}`);
 
 test("splits a section only at second-level headings", () => {
   expect(splitTopics("Intro\n\n## A\n\n### B\n\n## C")).toEqual(["Intro", "## A\n\n### B", "## C"]);
@@ -38,5 +39,7 @@ test("finds nothing for a query without letters", () => {
 test("starts an excerpt eight words before the match", () => {
   const words = buildExcerpt("Other line\n1 2 3 4 5 6 7 8 9 10 helmets, always", "helmet");
 
-  expect(words.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join(" ")).toBe("… 3 4 5 6 7 8 9 10 [helmets,] always");
+  expect(words.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join(" ")).toBe(
+    "… 3 4 5 6 7 8 9 10 [helmets,] always",
+  );
 });

@@ -1,7 +1,10 @@
 import { listUpcomingHolidays } from "./holidays";
 
 const buildDay = (date, name, festival = null) => ({ date, name, festival, note: festival && "Book early." });
-const TET_DAYS = [buildDay("2027-02-05", "New Year's Eve", "Tet"), buildDay("2027-02-06", "Lunar New Year", "Tet")];
+const TET_DAYS = [
+  buildDay("2027-02-05", "New Year's Eve", "Tet"),
+  buildDay("2027-02-06", "Lunar New Year", "Tet"),
+];
 
 test("joins consecutive days under the festival's name", () => {
   expect(listUpcomingHolidays(TET_DAYS, "2027-01-01")).toEqual([
@@ -10,9 +13,15 @@ test("joins consecutive days under the festival's name", () => {
 });
 
 test("keeps separate days of one festival under their own names", () => {
-  const days = [buildDay("2027-02-21", "Makha Bucha", "Holy day"), buildDay("2027-05-20", "Visakha Bucha", "Holy day")];
+  const days = [
+    buildDay("2027-02-21", "Makha Bucha", "Holy day"),
+    buildDay("2027-05-20", "Visakha Bucha", "Holy day"),
+  ];
 
-  expect(listUpcomingHolidays(days, "2027-01-01").map(({ name }) => name)).toEqual(["Makha Bucha", "Visakha Bucha"]);
+  expect(listUpcomingHolidays(days, "2027-01-01").map(({ name }) => name)).toEqual([
+    "Makha Bucha",
+    "Visakha Bucha",
+  ]);
 });
 
 test.each([

@@ -1,8 +1,23 @@
 import { act } from "@testing-library/react-native";
 
-import { getPackDownloads, useContentRefresh, useDestinationSearch, useGuide, usePlace, usePlaceSearch, useRateTable, useSavedContent } from ".";
+import {
+  getPackDownloads,
+  useContentRefresh,
+  useDestinationSearch,
+  useGuide,
+  usePlace,
+  usePlaceSearch,
+  useRateTable,
+  useSavedContent,
+} from ".";
 import { refreshRateTable } from "./rates";
-import { advanceTime, createContentDevice, deferNextResponse, renderContentHook, stubNextResponse } from "./testing/device";
+import {
+  advanceTime,
+  createContentDevice,
+  deferNextResponse,
+  renderContentHook,
+  stubNextResponse,
+} from "./testing/device";
 
 let services;
 const listIds = ({ current }) => current.data.map(({ id }) => id);

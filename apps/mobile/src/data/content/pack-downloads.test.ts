@@ -40,7 +40,10 @@ test("a truncated update keeps the old pack", async () => {
 
 test("an update whose write fails keeps the old pack", async () => {
   await downloads.downloadPack("VN");
-  await services.executeSql("create trigger fail after update on country_packs begin select raise(fail, 'disk is full'); end", []);
+  await services.executeSql(
+    "create trigger fail after update on country_packs begin select raise(fail, 'disk is full'); end",
+    [],
+  );
   stubNextResponse(services, UPDATED_PACK);
 
   await expect(downloads.downloadPack("VN")).rejects.toThrow();
@@ -88,7 +91,10 @@ test("deleting a pack cancels its update", async () => {
 test("a refresh downloads the requested countries that the server has", async () => {
   await refreshPacks(services, ["LA", "JP", "TH"]);
 
-  expect(await listVersions()).toEqual([["LA", 1], ["TH", 1]]);
+  expect(await listVersions()).toEqual([
+    ["LA", 1],
+    ["TH", 1],
+  ]);
 });
 
 test("a refresh updates an outdated pack", async () => {

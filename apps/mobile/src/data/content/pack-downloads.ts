@@ -1,9 +1,8 @@
-import debounce from "lodash.debounce";
 import { createStore, type StoreApi } from "zustand";
 
 import { memoizePerServices, type Services } from "@/services";
 
-import { ApiError, getApiClient, REQUEST_TIMEOUT_MS } from "../api";
+import { sendTransferRequest } from "../api/transfer";
 import { getDatabase } from "../database";
 import { createPersistedStore } from "../persisted-store";
 import { deletePackRow, savePack } from "../repositories/country-packs";
@@ -27,37 +26,6 @@ export interface PackDownloads {
   isDeclined(country: string): boolean;
 }
 
-/** Times out after `REQUEST_TIMEOUT_MS` without progress, so that a slow connection can finish. */
-async function fetchPack(
-  services: Services,
-  country: string,
-  controller: AbortController,
-  onProgress: (loadedBytes: number) => void,
-): Promise<Pack> {
-  let hasTimedOut = false;
-  const restartTimeout = debounce(() => {
-    hasTimedOut = true;
-    controller.abort();
-  }, REQUEST_TIMEOUT_MS);
-
-  restartTimeout();
-  try {
-    const response = await getApiClient(services).get(`/content/packs/${encodeURIComponent(country)}`, {
-      timeout: 0,
-      signal: controller.signal,
-      onDownloadProgress({ loaded }) {
-        restartTimeout();
-        onProgress(loaded);
-      },
-    });
-    return extractBody<Pack>(response, "guide");
-  } catch (error) {
-    throw hasTimedOut ? new ApiError("offline") : error;
-  } finally {
-    restartTimeout.cancel();
-  }
-}
-
 function createPackDownloads(services: Services): PackDownloads {
   const database = getDatabase(services);
   const transferStore: PackDownloads["transferStore"] = createStore(() => ({}));
@@ -68,21 +36,26 @@ function createPackDownloads(services: Services): PackDownloads {
   );
   const runningDownloads = new Map<string, { controller: AbortController; result: Promise<void> }>();
 
-  const isDeclined = (country: string): boolean => declinedStore.getState()[country] ?? false;
   const setTransfer = (country: string, transfer?: PackTransfer): void =>
     transferStore.setState({ [country]: transfer });
 
-  async function runDownload(country: string, controller: AbortController): Promise<void> {
+  async function runDownload(country: string, signal: AbortSignal): Promise<void> {
     setTransfer(country, { state: "downloading", loadedBytes: 0 });
     try {
-      const pack = await fetchPack(services, country, controller, (loadedBytes) => {
-        // axios throttles progress events, so the last one can arrive after the request has ended.
-        if (runningDownloads.has(country)) setTransfer(country, { state: "downloading", loadedBytes });
-      });
+      const response = await sendTransferRequest(
+        services,
+        { url: `/content/packs/${encodeURIComponent(country)}` },
+        {
+          direction: "download",
+          onProgress: (loadedBytes) => setTransfer(country, { state: "downloading", loadedBytes }),
+          signal,
+        },
+      );
+      const pack = extractBody<Pack>(response, "guide");
       await database.write((context) => savePack(context, pack));
       setTransfer(country);
     } catch (error) {
-      if (isDeclined(country)) return setTransfer(country);
+      if (signal.aborted) return setTransfer(country);
       setTransfer(country, { state: "failed", loadedBytes: 0 });
       throw error;
     } finally {
@@ -97,14 +70,14 @@ function createPackDownloads(services: Services): PackDownloads {
 
   return {
     transferStore,
-    isDeclined,
+    isDeclined: (country) => declinedStore.getState()[country] ?? false,
     cancelDownload,
     downloadPack(country) {
       declinedStore.setState({ [country]: false });
       const controller = new AbortController();
       const download = runningDownloads.get(country) ?? {
         controller,
-        result: runDownload(country, controller),
+        result: runDownload(country, controller.signal),
       };
       runningDownloads.set(country, download);
       return download.result;

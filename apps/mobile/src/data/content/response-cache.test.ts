@@ -7,7 +7,10 @@ const BODY = { items: [{ name: "Source" }] };
 
 let services;
 const fetchCredits = (device = services) => fetchContent(device, RESOURCE_ENDPOINTS.credits);
-const listKeys = () => getResponseCache(services).listEntries().map(({ key }) => key);
+const listKeys = () =>
+  getResponseCache(services)
+    .listEntries()
+    .map(({ key }) => key);
 const saveResponse = (key, endpointPath, length = 1) =>
   getResponseCache(services).saveResponse({ key, endpointPath, etag: null }, "x".repeat(length));
 

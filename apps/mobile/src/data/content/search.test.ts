@@ -2,7 +2,8 @@ import { FIXTURE_CONTENT } from "@dev/fake-api/content";
 
 import { searchDestinations, searchPlaces } from "./search";
 
-const findPlaceNames = (params, content = FIXTURE_CONTENT) => searchPlaces(content, params).map(({ name }) => name);
+const findPlaceNames = (params, content = FIXTURE_CONTENT) =>
+  searchPlaces(content, params).map(({ name }) => name);
 
 test.each([
   ["da lat", "da-lat"],
@@ -27,7 +28,10 @@ test("filters places by bounding box", () => {
 });
 
 test("sorts the places within a radius by distance", () => {
-  expect(findPlaceNames({ lat: 21.03607, lon: 105.85321, radiusMeters: 100 })).toEqual(["Hanoi Backpackers Hostel Downtown", "Bia Hoi Corner"]);
+  expect(findPlaceNames({ lat: 21.03607, lon: 105.85321, radiusMeters: 100 })).toEqual([
+    "Hanoi Backpackers Hostel Downtown",
+    "Bia Hoi Corner",
+  ]);
 });
 
 test("ranks a curated place above a better-matching imported one", () => {

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { IconTile, QueryView, Screen, ScrollBody, SectionHeader, Text } from "@/components";
 import { usePacks } from "@/data/content";
+import { MapAreaList } from "@/features/maps";
 import { formatFileSize } from "@/i18n";
 
 import { PackList } from "./PackList";
@@ -40,11 +41,12 @@ export function DownloadsScreen(): ReactNode {
         {(packs) => (
           <ScrollBody>
             <StorageSummary />
-            <SectionHeader variant="label" title={t("handbook.downloads.countries")} />
+            <SectionHeader title={t("handbook.downloads.countries")} />
             <PackList packs={packs} />
             <Text variant="caption" color="textSecondary">
               {t("handbook.downloads.countriesHint")}
             </Text>
+            <MapAreaList />
           </ScrollBody>
         )}
       </QueryView>

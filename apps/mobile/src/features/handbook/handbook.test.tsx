@@ -16,7 +16,9 @@ async function renderVietnamGuide(passportCountry) {
 }
 
 test("shows a sourced entry rule with its note, source and date", async () => {
-  expect(await renderVietnamGuide("GB")).toHaveTextContent(/45 days, no visa.*Check the date on your stamp.*Source: UK Foreign Office.*24 Nov 2026/);
+  expect(await renderVietnamGuide("GB")).toHaveTextContent(
+    /45 days, no visa.*Check the date on your stamp.*Source: UK Foreign Office.*24 Nov 2026/,
+  );
 });
 
 test("marks an estimated entry rule", async () => {
@@ -29,7 +31,9 @@ test("reports a passport without a rule as unknown", async () => {
 
 test("updates an outdated pack from its card", async () => {
   const services = await createTestServices();
-  await getDatabase(services).write((context) => savePack(context, { ...buildFixturePack("VN"), version: 0 }));
+  await getDatabase(services).write((context) =>
+    savePack(context, { ...buildFixturePack("VN"), version: 0 }),
+  );
   await renderApp("/handbook", services);
   expect(await screen.findByText("Update ready")).toBeOnTheScreen();
 
@@ -48,7 +52,10 @@ test("dials an emergency number of the trip's country", async () => {
 });
 
 test("shows the number when the phone cannot dial", async () => {
-  await renderApp("/tools/emergency", await createTestServices({ openExternalUrl: () => Promise.reject(new Error("No dialler")) }));
+  await renderApp(
+    "/tools/emergency",
+    await createTestServices({ openExternalUrl: () => Promise.reject(new Error("No dialler")) }),
+  );
   await pressTestId("call-police");
 
   expect(screen.getByText("This phone couldn't start the call. Dial 113.")).toBeOnTheScreen();

@@ -11,7 +11,10 @@ import { ServicesContext } from "@/services";
 /** `httpAdapter` is a mock that defaults to the fake API, and each reading of the clock is later than the last. */
 export function createContentDevice() {
   let time = Date.parse("2027-03-04T07:00Z");
-  return createTestServices({ httpAdapter: jest.fn(createFakeApi()), getCurrentTime: () => new Date(++time) });
+  return createTestServices({
+    httpAdapter: jest.fn(createFakeApi()),
+    getCurrentTime: () => new Date(++time),
+  });
 }
 
 export function stubNextResponse(services, data, { status = 200, headers = {} } = {}) {
@@ -38,7 +41,11 @@ export function advanceTime(durationMs = 10) {
 
 export async function renderContentHook(services, useHook, initialProps?) {
   const wrapper = ({ children }) =>
-    createElement(ServicesContext, { value: services }, createElement(QueryClientProvider, { client: getQueryClient(services) }, children));
+    createElement(
+      ServicesContext,
+      { value: services },
+      createElement(QueryClientProvider, { client: getQueryClient(services) }, children),
+    );
   const hook = renderHook(useHook, { wrapper, initialProps });
   await advanceTime();
   return hook;
