@@ -24,10 +24,12 @@ function findInaccessibleControls() {
 
 async function captureVariant(page: Page, variant: string, name: string) {
   await page.waitForTimeout(SETTLE_DURATION_MS);
-  await page.evaluate(() =>
-    Promise.allSettled(
-      [...document.images].filter((image) => image.currentSrc).map((image) => image.decode()),
-    ),
+  // A lazy image outside the viewport never loads.
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => {
+      const { top, bottom, left, right } = image.getBoundingClientRect();
+      return image.complete || bottom <= 0 || right <= 0 || top >= innerHeight || left >= innerWidth;
+    }),
   );
   await page.screenshot({ path: join(OUTPUT_DIRECTORY, variant, `${name}.jpg`), quality: 90 });
 }

@@ -42,7 +42,11 @@ export function createRouter(routes: FakeRoute[]): AxiosAdapter {
         body: typeof data === "string" ? JSON.parse(data) : data,
         accessToken: headers.Authorization?.toString().replace("Bearer ", "") ?? null,
       });
-      return { ...response, status: body === undefined ? 204 : 200, data: JSON.stringify(body) };
+      return {
+        ...response,
+        status: body === undefined ? 204 : 200,
+        data: config.responseType === "arraybuffer" ? body : JSON.stringify(body),
+      };
     } catch (error) {
       if (!(error instanceof FakeApiError)) throw error;
       return {

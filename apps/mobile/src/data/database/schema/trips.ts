@@ -23,7 +23,7 @@ export const trips = sqliteTable("trips", {
   /** The account that syncs this trip; null while the trip is only on this device. */
   accountId: text(),
   cursor: text(),
-  readOnlyReason: text({ enum: ["removed", "deleted", "notFound"] }),
+  readOnlyReason: text({ enum: ["removed", "left", "deleted", "notFound"] }),
 });
 
 export const tripIdColumn = {
