@@ -1,14 +1,11 @@
+import { splitWords } from "./search";
+
 /** File systems allow 255 bytes, and a code point takes at most 4. */
 const MAX_FILE_STEM_LENGTH = 60;
 
 /** Folds case, Latin diacritics, spacing and punctuation, as the server's search does. Thai and Lao marks stay. */
 export function normalizeSearchText(text: string): string {
-  return text
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, "")
-    .replace(/đ/g, "d")
-    .replace(/[^\p{L}\p{M}\p{N}]/gu, "");
+  return splitWords(text).join("");
 }
 
 export function matchesSearchQuery(text: string, query: string): boolean {

@@ -2,7 +2,8 @@ import { format } from "date-fns/format";
 import { t } from "i18next";
 
 import { MINUTES_PER_HOUR, parseLocalDateTime, type DateRange } from "@/domain/dates";
-import { REGION_COUNTRIES } from "@/domain/trips";
+
+import { countries } from "./en/countries";
 
 const BYTES_PER_KILOBYTE = 1_024;
 const METERS_PER_KILOMETER = 1_000;
@@ -51,6 +52,5 @@ export function formatFileSize(sizeBytes: number): string {
 }
 
 export function getCountryName(country: string): string {
-  const regionCountry = REGION_COUNTRIES.find((code) => code === country);
-  return regionCountry ? t(`common.countries.${regionCountry}`) : country;
+  return country in countries ? t(`countries.${country as keyof typeof countries}`) : country;
 }

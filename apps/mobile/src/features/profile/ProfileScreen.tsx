@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { RowGroup, ScrollBody, SectionHeader, TabScreen } from "@/components";
+import { DownloadsRow } from "@/features/downloads";
+import { AboutRow, PassportRow } from "@/features/handbook";
 
 import { AppearanceRow, CurrencyRow } from "./PreferenceRows";
 
@@ -10,10 +12,15 @@ export function ProfileScreen(): ReactNode {
   return (
     <TabScreen testID="profile-screen" title={t("profile.title")}>
       <ScrollBody>
+        <RowGroup>
+          <DownloadsRow />
+        </RowGroup>
         <SectionHeader title={t("profile.preferences")} variant="label" />
         <RowGroup>
           <CurrencyRow />
+          <PassportRow />
           <AppearanceRow />
+          <AboutRow />
         </RowGroup>
       </ScrollBody>
     </TabScreen>

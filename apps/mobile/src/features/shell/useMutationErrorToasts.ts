@@ -4,11 +4,12 @@ import { useEffect } from "react";
 
 import { useDialogs } from "@/components";
 import { ApiError } from "@/data/api";
+import { getApiErrorMessage } from "@/data/api/error-message";
 
 const STORAGE_FULL_PATTERN = /disk is full|no space left|ENOSPC/i;
 
 function getErrorMessage(error: Error): string {
-  if (error instanceof ApiError && error.kind !== "rejected") return t(`common.errors.${error.kind}`);
+  if (error instanceof ApiError) return getApiErrorMessage(error);
   // Drizzle puts SQLite's message in `cause`.
   const isStorageFull = STORAGE_FULL_PATTERN.test(String(error.cause ?? error));
   return t(isStorageFull ? "common.errors.storageFull" : "common.errors.saveFailed");

@@ -6,6 +6,7 @@ import { useLocalMutation } from "@/data/mutations";
 import { duplicateTrip } from "@/data/repositories/duplicate-trip";
 import { truncateText } from "@/domain/text";
 import { MAX_TRIP_NAME_LENGTH } from "@/domain/trips";
+import { useSharePlanAction } from "@/features/share-plan";
 import { useCurrentTrip, useOwnerName } from "@/features/trips";
 
 import { useDeleteTrip } from "./useDeleteTrip";
@@ -15,6 +16,7 @@ export function useTripMenu(): () => Promise<void> {
   const { trip, isReadOnly } = useCurrentTrip();
   const dialogs = useDialogs();
   const ownerName = useOwnerName();
+  const sharePlanAction = useSharePlanAction();
   const confirmAndDeleteTrip = useDeleteTrip();
 
   const suffix = t("trips.copySuffix");
@@ -39,6 +41,13 @@ export function useTripMenu(): () => Promise<void> {
           icon: "create-outline",
           onPress: () => router.push(`/trips/${trip.id}/edit`),
         },
+        {
+          id: "overview",
+          label: t("maps.overview.title"),
+          icon: "map-outline",
+          onPress: () => router.push(`/trips/${trip.id}/overview`),
+        },
+        sharePlanAction,
         {
           id: "duplicate",
           label: t("trips.menu.duplicate"),

@@ -79,17 +79,4 @@ export const common = {
     flight: "Flight",
     taxi: "Taxi",
   },
-  countries: {
-    VN: "Vietnam",
-    TH: "Thailand",
-    LA: "Laos",
-    KH: "Cambodia",
-    MY: "Malaysia",
-    SG: "Singapore",
-    ID: "Indonesia",
-    PH: "Philippines",
-    MM: "Myanmar",
-    BN: "Brunei",
-    TL: "Timor-Leste",
-  },
 } as const;

@@ -1,5 +1,3 @@
-export * from "./countries";
-
 export const handbook = {
   title: "Handbook",
   offlineBanner: "You're offline. Saved guides still open.",

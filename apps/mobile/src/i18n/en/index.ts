@@ -3,6 +3,7 @@ export * from "./backup";
 export * from "./checklists";
 export * from "./classic-routes";
 export * from "./common";
+export * from "./countries";
 export * from "./documents";
 export * from "./expenses";
 export * from "./explore";
