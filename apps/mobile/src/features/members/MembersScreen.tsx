@@ -1,15 +1,61 @@
+import { useMutation, useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useTranslation } from "react-i18next";
+import { RefreshControl, View } from "react-native";
 
-import { ScrollBody } from "@/components";
+import { Banner, ScrollBody } from "@/components";
+import { useAuthState } from "@/data/auth-store";
+import { syncTrips } from "@/data/sync";
+import { useCurrentTrip } from "@/features/trips";
+import { useServices } from "@/services";
+import { useTheme } from "@/theme";
 
+import { InviteCard } from "./invite/InviteCard";
+import { getInviteQueryKey } from "./invite/useInvite";
+import { LeaveButton } from "./LeaveButton";
 import { MemberList } from "./list/MemberList";
+import { findOwner, isTripOwner } from "./ownership";
+import { SyncSummary } from "./sync/SyncSummary";
+
+function InviteSection(): ReactNode {
+  const { t } = useTranslation();
+  const currentTrip = useCurrentTrip();
+  if (isTripOwner(currentTrip)) return <InviteCard />;
+  return (
+    <Banner
+      testID="invite-hint"
+      tone="primary"
+      icon="people"
+      message={t("members.invite.askOwner", { name: findOwner(currentTrip)?.displayName })}
+    />
+  );
+}
 
 export function MembersScreen(): ReactNode {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const { colors } = useTheme();
+  const { trip, isReadOnly } = useCurrentTrip();
+  const isSignedIn = useAuthState(({ accessToken }) => accessToken !== null);
+  const refresh = useMutation({
+    async mutationFn() {
+      if (isSignedIn && trip.accountId !== null) await syncTrips(services);
+      await queryClient.invalidateQueries({ queryKey: getInviteQueryKey(trip.id) });
+    },
+  });
+
   return (
-    <ScrollBody testID="members-screen">
+    <ScrollBody
+      testID="members-screen"
+      refreshControl={
+        <RefreshControl refreshing={refresh.isPending} onRefresh={() => refresh.mutate()} tintColor={colors.primary} colors={[colors.primary]} />
+      }
+    >
       <View className="gap-3 pt-2">
+        {!isReadOnly && <InviteSection />}
         <MemberList />
+        {!isReadOnly && <SyncSummary />}
+        {!isReadOnly && <LeaveButton />}
       </View>
     </ScrollBody>
   );

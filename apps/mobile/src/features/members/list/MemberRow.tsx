@@ -1,13 +1,13 @@
 import { t } from "i18next";
 import type { ReactNode } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { View } from "react-native";
 
-import { Avatar, Badge, Icon, ListRow, useDialogs } from "@/components";
+import { Avatar, Badge, ListRow, useDialogs } from "@/components";
+import { MenuIndicator } from "@/components/lists/MenuIndicator";
 import type { Member } from "@/data/repositories/members";
 import { formatIsoDate } from "@/domain/dates";
 import { useCurrentTrip } from "@/features/trips";
 import { formatDate } from "@/i18n";
-import { useTheme } from "@/theme";
 
 import { useMemberActions } from "./useMemberActions";
 
@@ -27,9 +27,9 @@ function getMemberSubtitle({ role, userId, joinedAt, removedAt }: Member): strin
 
 export function MemberRow({ member }: { member: Member }): ReactNode {
   const { trip } = useCurrentTrip();
-  const { colors } = useTheme();
   const { showMenu } = useDialogs();
-  const { actions, isPending } = useMemberActions(member);
+  const actions = useMemberActions(member);
+  const isPending = actions.some((action) => action.isPending);
   const title = getMemberTitle(member, member.id === trip.selfMemberId);
   const hasMenu = actions.length > 0 && !isPending;
 
@@ -42,8 +42,7 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
       trailing={
         <View className="flex-row items-center gap-2">
           {member.role === "owner" && <Badge label={t("members.owner")} tone="primary" />}
-          {hasMenu && <Icon name="ellipsis-horizontal" size={18} color="textSecondary" />}
-          {isPending && <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} />}
+          {actions.length > 0 && <MenuIndicator isPending={isPending} />}
         </View>
       }
       onPress={hasMenu ? () => showMenu({ title, actions }) : undefined}

@@ -1,0 +1,1 @@
+export { RejectedChangesScreen as default } from "@/features/members";

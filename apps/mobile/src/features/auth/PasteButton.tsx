@@ -1,0 +1,27 @@
+import { getStringAsync } from "expo-clipboard";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, useDialogs } from "@/components";
+
+interface PasteButtonProps {
+  /** Returns null if `text` contains no code. */
+  parseCode(text: string): string | null;
+  onPaste(code: string): void;
+}
+
+export function PasteButton({ parseCode, onPaste }: PasteButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { showToast } = useDialogs();
+
+  async function pasteCode(): Promise<void> {
+    // A refused clipboard permission reads as an empty clipboard.
+    const code = parseCode(await getStringAsync().catch(() => ""));
+    if (code) onPaste(code);
+    else showToast(t("auth.nothingToPaste"));
+  }
+
+  return (
+    <Button testID="paste-code" title={t("auth.paste")} icon="clipboard-outline" variant="secondary" size="small" onPress={pasteCode} />
+  );
+}
