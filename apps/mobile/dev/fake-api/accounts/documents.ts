@@ -15,7 +15,8 @@ export function createDocumentRoutes(store: FakeStore): FakeRoute[] {
       path: "/documents",
       handleRequest(request): ApiSchemas["UploadResponse"] {
         const remoteKey = String(request.query.documentId);
-        if (!canAccessDocument(authenticateUser(store, request), remoteKey)) throw new FakeApiError(404, "documentNotFound");
+        if (!canAccessDocument(authenticateUser(store, request), remoteKey))
+          throw new FakeApiError(404, "documentNotFound");
         files.set(remoteKey, (request.body as FormData).get("file") as Blob);
         return { remoteKey };
       },

@@ -10,7 +10,11 @@ export { FAKE_EMAIL_CODE } from "./auth";
 
 export function createAccountRoutes(): FakeRoute[] {
   const store: FakeStore = { users: new Map(), trips: new Map(), sequence: 0 };
-  return [createAuthRoutes, createSyncRoutes, createInviteRoutes, createTripRoutes, createDocumentRoutes].flatMap((createRoutes) =>
-    createRoutes(store),
-  );
+  return [
+    createAuthRoutes,
+    createSyncRoutes,
+    createInviteRoutes,
+    createTripRoutes,
+    createDocumentRoutes,
+  ].flatMap((createRoutes) => createRoutes(store));
 }

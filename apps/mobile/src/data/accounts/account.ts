@@ -12,12 +12,19 @@ export async function requestEmailCode(services: Services, email: string): Promi
 }
 
 /** The device is not signed in until the result is passed to `startSession`. */
-export async function verifyEmailCode(services: Services, body: ApiSchemas["VerifyRequest"]): Promise<Credentials> {
+export async function verifyEmailCode(
+  services: Services,
+  body: ApiSchemas["VerifyRequest"],
+): Promise<Credentials> {
   return (await getApiClient(services).post<Credentials>("/auth/verify", body)).data;
 }
 
 /** `accessToken` defaults to that of the signed-in account. */
-export async function saveDisplayName(services: Services, displayName: string, accessToken?: string): Promise<Account> {
+export async function saveDisplayName(
+  services: Services,
+  displayName: string,
+  accessToken?: string,
+): Promise<Account> {
   const body: ApiSchemas["UpdateAccountRequest"] = { displayName };
   const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : undefined;
   return (await getApiClient(services).patch<ApiSchemas["UserResponse"]>("/account", body, { headers })).data;
@@ -29,7 +36,12 @@ export async function startSession(services: Services, { accessToken, user }: Cr
   // The address has a new id, so its account was deleted on another device. Nobody could open its trips again.
   if (previousAccount?.email === user.email && previousAccount.id !== user.id)
     await getDatabase(services).write((context) => detachAccountTrips(context, previousAccount.id));
-  authStore.setState({ accessToken, account: user, hasExpired: false, tokenRenewedAt: services.getCurrentTime().getTime() });
+  authStore.setState({
+    accessToken,
+    account: user,
+    hasExpired: false,
+    tokenRenewedAt: services.getCurrentTime().getTime(),
+  });
 }
 
 export function endSession(services: Services): void {

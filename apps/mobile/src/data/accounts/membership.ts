@@ -11,7 +11,10 @@ import { deleteLocalTrip, type Trip } from "../repositories/trips";
 import { enableTripSync, syncTrips } from "../sync";
 
 /** Links a local trip to the account, and replaces the guest's placeholder name with the account's. */
-export async function linkTripToAccount(services: Services, { id: tripId, selfMemberId }: Trip): Promise<void> {
+export async function linkTripToAccount(
+  services: Services,
+  { id: tripId, selfMemberId }: Trip,
+): Promise<void> {
   const { account } = getAuthStore(services).getState();
   if (!account) throw new ApiError("rejected", { code: "unauthorized" });
   await getDatabase(services).write(async (context) => {
@@ -45,7 +48,11 @@ export async function leaveTrip(services: Services, tripId: string): Promise<voi
 }
 
 /** The owner deletes the trip for everyone, and any other member leaves it. The device then drops its copy. */
-export async function deleteSyncedTrip(services: Services, tripId: string, { isOwner }: { isOwner: boolean }): Promise<void> {
+export async function deleteSyncedTrip(
+  services: Services,
+  tripId: string,
+  { isOwner }: { isOwner: boolean },
+): Promise<void> {
   try {
     if (isOwner) await sendMembershipRequest(services, { method: "delete", url: `/trips/${tripId}` });
     else await leaveTrip(services, tripId);

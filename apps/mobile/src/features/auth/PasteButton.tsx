@@ -22,6 +22,13 @@ export function PasteButton({ parseCode, onPaste }: PasteButtonProps): ReactNode
   }
 
   return (
-    <Button testID="paste-code" title={t("auth.paste")} icon="clipboard-outline" variant="secondary" size="small" onPress={pasteCode} />
+    <Button
+      testID="paste-code"
+      title={t("auth.paste")}
+      icon="clipboard-outline"
+      variant="secondary"
+      size="small"
+      onPress={pasteCode}
+    />
   );
 }

@@ -26,7 +26,11 @@ interface RequestFieldOptions {
 }
 
 /** A form of one field whose value goes to the server. A failed request is shown beside the field. */
-export function useRequestField({ schema, initialValue = "", sendRequest }: RequestFieldOptions): RequestField {
+export function useRequestField({
+  schema,
+  initialValue = "",
+  sendRequest,
+}: RequestFieldOptions): RequestField {
   const form = useForm({
     resolver: zodResolver(z.object({ value: schema })),
     defaultValues: { value: initialValue },

@@ -35,7 +35,11 @@ export function LeaveButton(): ReactNode {
     const successorId = await dialogs.selectOption({
       title: t("members.leave.successorTitle"),
       message: t("members.leave.successorMessage"),
-      options: successors.map((member) => ({ value: member.id, label: member.displayName, leading: <Avatar person={member} /> })),
+      options: successors.map((member) => ({
+        value: member.id,
+        label: member.displayName,
+        leading: <Avatar person={member} />,
+      })),
     });
     if (successorId) await confirmDeparture(successorId);
   }

@@ -14,7 +14,7 @@ import { InviteCard } from "./invite/InviteCard";
 import { getInviteQueryKey } from "./invite/useInvite";
 import { LeaveButton } from "./LeaveButton";
 import { MemberList } from "./list/MemberList";
-import { findOwner, isTripOwner } from "./ownership";
+import { isTripOwner } from "./ownership";
 import { SyncSummary } from "./sync/SyncSummary";
 
 function InviteSection(): ReactNode {
@@ -26,7 +26,7 @@ function InviteSection(): ReactNode {
       testID="invite-hint"
       tone="primary"
       icon="people"
-      message={t("members.invite.askOwner", { name: findOwner(currentTrip)?.displayName })}
+      message={t("members.invite.askOwner")}
     />
   );
 }
@@ -48,7 +48,12 @@ export function MembersScreen(): ReactNode {
     <ScrollBody
       testID="members-screen"
       refreshControl={
-        <RefreshControl refreshing={refresh.isPending} onRefresh={() => refresh.mutate()} tintColor={colors.primary} colors={[colors.primary]} />
+        <RefreshControl
+          refreshing={refresh.isPending}
+          onRefresh={() => refresh.mutate()}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+        />
       }
     >
       <View className="gap-3 pt-2">

@@ -1,13 +1,9 @@
 import type { Member } from "@/data/repositories/members";
 import type { CurrentTrip } from "@/features/trips";
 
-export function findOwner({ members }: CurrentTrip): Member | undefined {
-  return members.find((member) => member.role === "owner");
-}
-
 /** Returns whether the traveller on this device owns the trip. */
-export function isTripOwner(currentTrip: CurrentTrip): boolean {
-  return findOwner(currentTrip)?.id === currentTrip.trip.selfMemberId;
+export function isTripOwner({ trip, members }: CurrentTrip): boolean {
+  return members.some(({ id, role }) => id === trip.selfMemberId && role === "owner");
 }
 
 /** Returns the active members who joined with an account, without the traveller on this device. */

@@ -20,7 +20,10 @@ export function useTripRequest<Variables = void>(
   const { trip } = useCurrentTrip();
   const authStore = getAuthStore(useServices());
   const requireSignIn = useRequireSignIn();
-  const { mutate, isPending } = useMutation({ mutationFn: sendRequest, onSuccess: () => playHaptic("success") });
+  const { mutate, isPending } = useMutation({
+    mutationFn: sendRequest,
+    onSuccess: () => playHaptic("success"),
+  });
 
   return {
     isPending,

@@ -7,10 +7,22 @@ export const auth = {
   offline: "You're offline. Signing in needs a signal.",
   expiredBanner: "Your sign-in has expired. Sign in again to keep syncing.",
   reasons: {
-    general: { title: "What's your email?", message: "Sign in to share trips with friends and get them back on a new phone." },
-    invite: { title: "Sign in to invite friends", message: "An account keeps everyone's copy of the trip the same. Your invite code comes next." },
-    join: { title: "Sign in to join the trip", message: "An account tells the group who you are and keeps your copy up to date." },
-    sync: { title: "Sign in to back up this trip", message: "If you lose your phone, sign in on another one and the trip comes back." },
+    general: {
+      title: "What's your email?",
+      message: "Sign in to share trips with friends and get them back on a new phone.",
+    },
+    invite: {
+      title: "Sign in to invite friends",
+      message: "An account keeps everyone's copy of the trip the same. Your invite code comes next.",
+    },
+    join: {
+      title: "Sign in to join the trip",
+      message: "An account tells the group who you are and keeps your copy up to date.",
+    },
+    sync: {
+      title: "Sign in to back up this trip",
+      message: "If you lose your phone, sign in on another one and the trip comes back.",
+    },
   },
   email: {
     label: "Email",
@@ -29,17 +41,34 @@ export const auth = {
     resent: "New code sent. Check your spam folder too.",
     changeEmail: "Use a different email",
   },
-  name: { title: "What do friends call you?", message: "The people you travel with see this name, never your email.", label: "Your name" },
+  name: {
+    title: "What do friends call you?",
+    message: "The people you travel with see this name, never your email.",
+    label: "Your name",
+  },
   states: {
-    guest: { title: "Travelling as a guest", message: "Sign in only when you want to share or back up a trip.", action: "Sign in with email" },
-    signedOut: { title: "Signed out", message: "Your trips are still here. Sign in as {{email}} to sync them.", action: "Sign in with email" },
-    expired: { title: "Your sign-in has expired", message: "Nothing is lost. Sign in as {{email}} to keep syncing.", action: "Sign in again" },
+    guest: {
+      title: "Travelling as a guest",
+      message: "Sign in only when you want to share or back up a trip.",
+      action: "Sign in with email",
+    },
+    signedOut: {
+      title: "Signed out",
+      message: "Your trips are still here. Sign in as {{email}} to sync them.",
+      action: "Sign in with email",
+    },
+    expired: {
+      title: "Your sign-in has expired",
+      message: "Nothing is lost. Sign in as {{email}} to keep syncing.",
+      action: "Sign in again",
+    },
   },
   rename: { action: "Change name", description: "Also changes it on your synced trips" },
   signOut: {
     action: "Sign out",
     title: "Sign out?",
-    message: "Your trips stay on this phone and you can keep editing them. They sync again when you sign back in.",
+    message:
+      "Your trips stay on this phone and you can keep editing them. They sync again when you sign back in.",
   },
   delete: {
     action: "Delete account",
@@ -50,8 +79,10 @@ export const auth = {
   },
   switch: {
     title: "Switch account?",
-    message_one: "{{count}} trip on this phone belongs to {{email}}. It will be hidden, not deleted, until you sign in with that address again.",
-    message_other: "{{count}} trips on this phone belong to {{email}}. They will be hidden, not deleted, until you sign in with that address again.",
+    message_one:
+      "{{count}} trip on this phone belongs to {{email}}. It will be hidden, not deleted, until you sign in with that address again.",
+    message_other:
+      "{{count}} trips on this phone belong to {{email}}. They will be hidden, not deleted, until you sign in with that address again.",
     confirm: "Switch account",
   },
   replace: {

@@ -19,7 +19,8 @@ export const members = {
     title: "Remove {{name}}?",
     nameOnlyMessage:
       "New expenses will leave them out. Past expenses and what they owe or are owed stay as they are.",
-    accountMessage: "They keep a read-only copy but see no more changes. Past expenses and what they owe or are owed stay as they are. The current invite code stops working.",
+    accountMessage:
+      "They keep a read-only copy but see no more changes. Past expenses and what they owe or are owed stay as they are. The current invite code stops working.",
   },
   transfer: {
     action: "Make owner",
@@ -29,15 +30,18 @@ export const members = {
   leave: {
     action: "Leave trip",
     title: "Leave “{{name}}”?",
-    message: "You keep a read-only copy. Your expenses stay in the group's balances, and you need an invite code to come back.",
+    message:
+      "You keep a read-only copy. Your expenses stay in the group's balances, and you need an invite code to come back.",
     successorTitle: "Who takes over?",
     successorMessage: "A shared trip needs an owner. Choose one before you leave.",
   },
   deleteTrip: {
     readOnly: "Your read-only copy is deleted from this phone for good. Nobody else's copy changes.",
     solo: "Its plan, expenses, documents, lists and notes are deleted for good, from this phone and from your backup. Your vault stays as it is.",
-    owner: "This ends the trip for everyone. Its plan, expenses, documents, lists and notes are deleted from this phone and our server. The others keep a read-only copy.",
-    member: "You leave the trip, and it is deleted from this phone with your “Only me” documents. The group keeps the plan and your shared expenses. Your vault stays as it is.",
+    owner:
+      "This ends the trip for everyone. Its plan, expenses, documents, lists and notes are deleted from this phone and our server. The others keep a read-only copy.",
+    member:
+      "You leave the trip, and it is deleted from this phone with your “Only me” documents. The group keeps the plan and your shared expenses. Your vault stays as it is.",
     leaveAndDelete: "Leave and delete",
   },
   invite: {
@@ -46,13 +50,15 @@ export const members = {
     create: "Invite friends",
     offline: "Connect to get an invite code.",
     loadFailed: "The invite code didn't load. Try again.",
-    askOwner: "Someone missing? Ask {{name}} for an invite code.",
+    askOwner: "Someone missing? Ask the owner for an invite code.",
+    notShareable: "This trip came from someone else's backup. Duplicate it, then share the copy.",
     code: "Invite code",
     expiry: "Works until {{date}}",
     copy: "Copy",
     copied: "Invite code copied",
     share: "Share invite",
-    shareText: "Join “{{name}}” on Slowboat:\n{{link}}\n\nOr choose “Join with a code” in the app and enter {{code}}. It works until {{date}}.",
+    shareText:
+      "Join “{{name}}” on Slowboat:\n{{link}}\n\nOr choose “Join with a code” in the app and enter {{code}}. It works until {{date}}.",
     menuLabel: "Invite code options",
     menuMessage: "Anyone with the code can join. People who have already joined stay on the trip.",
     replace: "Get a new code",
@@ -75,7 +81,8 @@ export const members = {
     whichOne: "Which one are you?",
     whichOneMessage: "Pick your name, and the costs already split with it become yours.",
     notListed: "I'm not on this list",
-    privacy: "You'll share the plan, costs and documents. Personal expenses and “Only me” items stay private.",
+    privacy:
+      "You'll share the plan, costs and documents. Personal expenses and “Only me” items stay private.",
     full: "This trip is full. Ask its owner to make room for you.",
     fullWithNames: "This trip is full, so you can join only as one of the names below.",
     submit: "Join trip",

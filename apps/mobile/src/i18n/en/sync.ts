@@ -27,7 +27,8 @@ export const sync = {
     left: "You left this trip. This copy is read-only.",
     removed: "You're no longer on this trip. This copy is read-only.",
     deleted: "The owner deleted this trip. This copy is read-only.",
-    notFound: "Our server no longer lists you on this trip, so this copy is read-only. Ask the owner for a new invite.",
+    notFound:
+      "Our server no longer lists you on this trip, so this copy is read-only. Ask the owner for a new invite.",
   },
   rejected: {
     banner: "Some of your changes didn't sync. See what to do.",
@@ -40,10 +41,12 @@ export const sync = {
     emptyMessage: "No change needs your attention.",
     backToTrip: "Back to the trip",
     reasons: {
-      invalid: "Our server couldn't accept something in it. Open it and save it again, or discard your change.",
+      invalid:
+        "Our server couldn't accept something in it. Open it and save it again, or discard your change.",
       typeChanged: "It clashes with something else on the trip. Discard it, then add it again.",
       forbidden: "It is private to another traveller, so you can't change it. Discard your change.",
-      baseCurrencyLocked: "A synced trip's currency can't change. Discard your change to go back to the group's currency.",
+      baseCurrencyLocked:
+        "A synced trip's currency can't change. Discard your change to go back to the group's currency.",
     },
   },
   recordTypes: {

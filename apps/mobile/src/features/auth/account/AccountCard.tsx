@@ -30,7 +30,13 @@ function SignedInCard({ account }: { account: Account }): ReactNode {
   );
 }
 
-function SignedOutCard({ state, email }: { state: "guest" | "signedOut" | "expired"; email?: string }): ReactNode {
+function SignedOutCard({
+  state,
+  email = "",
+}: {
+  state: "guest" | "signedOut" | "expired";
+  email?: string;
+}): ReactNode {
   const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
   return (

@@ -12,7 +12,12 @@ import { useServices } from "@/services";
 
 import { useRequireSignIn } from "../sign-in/sign-in-request";
 
-function BlockedTripBanner({ tripId, name, unsentChangeCount, privateDocumentCount }: BlockedTrip): ReactNode {
+function BlockedTripBanner({
+  tripId,
+  name,
+  unsentChangeCount,
+  privateDocumentCount,
+}: BlockedTrip): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const { confirmAction } = useDialogs();
@@ -62,7 +67,14 @@ export function AccountNotices(): ReactNode {
   if (!hasExpired && blockedTrips.length === 0) return null;
   return (
     <View className="gap-2 px-gutter pb-3">
-      {hasExpired && <Banner testID="sign-in-expired" icon="key" message={t("auth.expiredBanner")} onPress={requireSignIn} />}
+      {hasExpired && (
+        <Banner
+          testID="sign-in-expired"
+          icon="key"
+          message={t("auth.expiredBanner")}
+          onPress={requireSignIn}
+        />
+      )}
       {blockedTrips.map((trip) => (
         <BlockedTripBanner key={trip.tripId} {...trip} />
       ))}

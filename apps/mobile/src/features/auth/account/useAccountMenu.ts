@@ -54,9 +54,26 @@ export function useAccountMenu(account: Account): { showAccountMenu(): Promise<v
         title: t("auth.account"),
         message: account.email,
         actions: [
-          { id: "rename", label: t("auth.rename.action"), description: t("auth.rename.description"), icon: "create-outline", onPress: promptRename },
-          { id: "sign-out", label: t("auth.signOut.action"), icon: "log-out-outline", onPress: confirmSignOut },
-          { id: "delete-account", label: t("auth.delete.action"), icon: "trash-outline", isDestructive: true, onPress: confirmDeletion },
+          {
+            id: "rename",
+            label: t("auth.rename.action"),
+            description: t("auth.rename.description"),
+            icon: "create-outline",
+            onPress: promptRename,
+          },
+          {
+            id: "sign-out",
+            label: t("auth.signOut.action"),
+            icon: "log-out-outline",
+            onPress: confirmSignOut,
+          },
+          {
+            id: "delete-account",
+            label: t("auth.delete.action"),
+            icon: "trash-outline",
+            isDestructive: true,
+            onPress: confirmDeletion,
+          },
         ],
       }),
   };

@@ -42,14 +42,32 @@ export function CodeStep({ email, submitCode, resendCode, onChangeEmail }: CodeS
   }
 
   return (
-    <FormScreen testID="sign-in-screen" title={t("auth.title")} submitLabel={t("auth.continue")} submission={submission}>
-      <StepIntro icon="mail-unread" title={t("auth.code.title")} message={t("auth.code.message", { email })} />
+    <FormScreen
+      testID="sign-in-screen"
+      title={t("auth.title")}
+      submitLabel={t("auth.continue")}
+      submission={submission}
+    >
+      <StepIntro
+        icon="mail-unread"
+        title={t("auth.code.title")}
+        message={t("auth.code.message", { email })}
+      />
       <CodeInput {...inputProps} onChangeText={changeText} />
       <View className="flex-row flex-wrap justify-between gap-2">
-        <PasteButton parseCode={(text) => schema.safeParse(extractEmailCode(text)).data ?? null} onPaste={setCode} />
+        <PasteButton
+          parseCode={(text) => schema.safeParse(extractEmailCode(text)).data ?? null}
+          onPaste={setCode}
+        />
         <ResendButton resendCode={replaceCode} />
       </View>
-      <Button testID="change-email" title={t("auth.code.changeEmail")} variant="neutral" size="small" onPress={onChangeEmail} />
+      <Button
+        testID="change-email"
+        title={t("auth.code.changeEmail")}
+        variant="neutral"
+        size="small"
+        onPress={onChangeEmail}
+      />
     </FormScreen>
   );
 }

@@ -19,14 +19,27 @@ export function EmailStep({ reason, initialEmail, submitEmail }: EmailStepProps)
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { inputProps, submission } = useRequestField({
-    schema: z.string().trim().toLowerCase().pipe(z.email(t("auth.email.invalid"))),
+    schema: z
+      .string()
+      .trim()
+      .toLowerCase()
+      .pipe(z.email(t("auth.email.invalid"))),
     initialValue: initialEmail,
     sendRequest: submitEmail,
   });
 
   return (
-    <FormScreen testID="sign-in-screen" title={t("auth.title")} submitLabel={t("auth.email.submit")} submission={submission}>
-      <StepIntro icon="mail" title={t(`auth.reasons.${reason}.title`)} message={t(`auth.reasons.${reason}.message`)} />
+    <FormScreen
+      testID="sign-in-screen"
+      title={t("auth.title")}
+      submitLabel={t("auth.email.submit")}
+      submission={submission}
+    >
+      <StepIntro
+        icon="mail"
+        title={t(`auth.reasons.${reason}.title`)}
+        message={t(`auth.reasons.${reason}.message`)}
+      />
       <TextField
         testID="sign-in-email"
         label={t("auth.email.label")}
@@ -40,7 +53,9 @@ export function EmailStep({ reason, initialEmail, submitEmail }: EmailStepProps)
         returnKeyType="send"
         {...inputProps}
       />
-      {!isOnline && <Banner testID="sign-in-offline" icon="cloud-offline-outline" message={t("auth.offline")} />}
+      {!isOnline && (
+        <Banner testID="sign-in-offline" icon="cloud-offline-outline" message={t("auth.offline")} />
+      )}
     </FormScreen>
   );
 }

@@ -20,7 +20,12 @@ export function NameStep({ submitName }: { submitName(name: string): Promise<voi
   });
 
   return (
-    <FormScreen testID="sign-in-screen" title={t("auth.title")} submitLabel={t("auth.continue")} submission={submission}>
+    <FormScreen
+      testID="sign-in-screen"
+      title={t("auth.title")}
+      submitLabel={t("auth.continue")}
+      submission={submission}
+    >
       <StepIntro icon="happy" title={t("auth.name.title")} message={t("auth.name.message")} />
       <TextField
         testID="sign-in-name"

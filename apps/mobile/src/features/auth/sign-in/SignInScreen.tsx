@@ -2,7 +2,13 @@ import { useLocalSearchParams, useNavigation } from "expo-router";
 import { useState, type ReactNode } from "react";
 
 import { navigateBack } from "@/components";
-import { requestEmailCode, saveDisplayName, startSession, verifyEmailCode, type Credentials } from "@/data/accounts/account";
+import {
+  requestEmailCode,
+  saveDisplayName,
+  startSession,
+  verifyEmailCode,
+  type Credentials,
+} from "@/data/accounts/account";
 import { useAuthState } from "@/data/auth-store";
 import { useServices } from "@/services";
 import { playHaptic } from "@/theme";
@@ -52,7 +58,9 @@ export function SignInScreen(): ReactNode {
       return (
         <CodeStep
           email={step.email}
-          submitCode={async (code) => acceptCredentials(await verifyEmailCode(services, { email: step.email, code }))}
+          submitCode={async (code) =>
+            acceptCredentials(await verifyEmailCode(services, { email: step.email, code }))
+          }
           resendCode={() => requestEmailCode(services, step.email)}
           onChangeEmail={() => setStep({ name: "email", email: step.email })}
         />
@@ -61,7 +69,9 @@ export function SignInScreen(): ReactNode {
       const { accessToken } = step;
       return (
         <NameStep
-          submitName={async (name) => acceptCredentials({ accessToken, user: await saveDisplayName(services, name, accessToken) })}
+          submitName={async (name) =>
+            acceptCredentials({ accessToken, user: await saveDisplayName(services, name, accessToken) })
+          }
         />
       );
     }

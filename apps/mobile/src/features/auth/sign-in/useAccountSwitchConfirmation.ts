@@ -12,7 +12,7 @@ export function useAccountSwitchConfirmation(): (email: string) => Promise<boole
   const syncedTripCount = useTrips().data?.filter(({ trip }) => trip.accountId !== null).length ?? 0;
 
   return async (email) => {
-    if (email === previousEmail || syncedTripCount === 0) return true;
+    if (!previousEmail || email === previousEmail || syncedTripCount === 0) return true;
     return confirmAction({
       title: t("auth.switch.title"),
       message: t("auth.switch.message", { count: syncedTripCount, email: previousEmail }),

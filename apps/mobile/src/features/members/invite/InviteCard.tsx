@@ -25,10 +25,31 @@ function InviteAction({ query, creation }: InviteState): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (!isOnline)
-    return <Banner testID="invite-offline" tone="neutral" icon="cloud-offline-outline" message={t("members.invite.offline")} />;
+    return (
+      <Banner
+        testID="invite-offline"
+        tone="neutral"
+        icon="cloud-offline-outline"
+        message={t("members.invite.offline")}
+      />
+    );
   if (query.isError && query.isEnabled)
-    return <Banner testID="invite-error" icon="refresh" message={t("members.invite.loadFailed")} onPress={query.refetch} />;
-  return <Button testID="create-invite" title={t("members.invite.create")} isLoading={creation.isPending} onPress={creation.send} />;
+    return (
+      <Banner
+        testID="invite-error"
+        icon="refresh"
+        message={t("members.invite.loadFailed")}
+        onPress={query.refetch}
+      />
+    );
+  return (
+    <Button
+      testID="create-invite"
+      title={t("members.invite.create")}
+      isLoading={creation.isPending}
+      onPress={creation.send}
+    />
+  );
 }
 
 export function InviteCard(): ReactNode {

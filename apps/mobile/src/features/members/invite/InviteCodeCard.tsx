@@ -22,7 +22,11 @@ interface InviteCodeCardProps extends Pick<InviteState, "replacement" | "revocat
   invite: Invite;
 }
 
-export function InviteCodeCard({ invite: { code, expiresAt }, replacement, revocation }: InviteCodeCardProps): ReactNode {
+export function InviteCodeCard({
+  invite: { code, expiresAt },
+  replacement,
+  revocation,
+}: InviteCodeCardProps): ReactNode {
   const { t } = useTranslation();
   const { shareText } = useServices();
   const { trip } = useCurrentTrip();
@@ -37,7 +41,9 @@ export function InviteCodeCard({ invite: { code, expiresAt }, replacement, revoc
   const sharing = useMutation({
     mutationFn() {
       const link = createURL("join", { queryParams: { code } });
-      return shareText(t("members.invite.shareText", { name: trip.name, code: formatInviteCode(code), link, date }));
+      return shareText(
+        t("members.invite.shareText", { name: trip.name, code: formatInviteCode(code), link, date }),
+      );
     },
   });
 
@@ -46,8 +52,21 @@ export function InviteCodeCard({ invite: { code, expiresAt }, replacement, revoc
       title: t("members.invite.code"),
       message: t("members.invite.menuMessage"),
       actions: [
-        { id: "replace-invite", label: t("members.invite.replace"), description: t("members.invite.replaceDescription"), icon: "refresh", onPress: replacement.send },
-        { id: "revoke-invite", label: t("members.invite.revoke"), description: t("members.invite.revokeDescription"), icon: "close-circle-outline", isDestructive: true, onPress: revocation.send },
+        {
+          id: "replace-invite",
+          label: t("members.invite.replace"),
+          description: t("members.invite.replaceDescription"),
+          icon: "refresh",
+          onPress: replacement.send,
+        },
+        {
+          id: "revoke-invite",
+          label: t("members.invite.revoke"),
+          description: t("members.invite.revokeDescription"),
+          icon: "close-circle-outline",
+          isDestructive: true,
+          onPress: revocation.send,
+        },
       ],
     });
 
@@ -73,11 +92,33 @@ export function InviteCodeCard({ invite: { code, expiresAt }, replacement, revoc
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-2.5">
-        <Button testID="copy-invite" title={t("members.invite.copy")} icon="copy-outline" variant="secondary" isDisabled={isChanging} onPress={copying.mutate} className="grow" />
-        <Button testID="share-invite" title={t("members.invite.share")} icon="share-outline" isDisabled={isChanging} onPress={sharing.mutate} className="grow" />
+        <Button
+          testID="copy-invite"
+          title={t("members.invite.copy")}
+          icon="copy-outline"
+          variant="secondary"
+          isDisabled={isChanging}
+          onPress={copying.mutate}
+          className="grow"
+        />
+        <Button
+          testID="share-invite"
+          title={t("members.invite.share")}
+          icon="share-outline"
+          isDisabled={isChanging}
+          onPress={sharing.mutate}
+          className="grow"
+        />
       </View>
       <View className="absolute right-1 top-0.5">
-        <IconButton testID="invite-menu" icon="ellipsis-horizontal" label={t("members.invite.menuLabel")} variant="plain" isDisabled={isChanging} onPress={showInviteMenu} />
+        <IconButton
+          testID="invite-menu"
+          icon="ellipsis-horizontal"
+          label={t("members.invite.menuLabel")}
+          variant="plain"
+          isDisabled={isChanging}
+          onPress={showInviteMenu}
+        />
       </View>
     </Card>
   );

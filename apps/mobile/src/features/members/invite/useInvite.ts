@@ -1,6 +1,9 @@
 import { useQuery, useQueryClient, type QueryKey, type UseQueryResult } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
 
+import { useDialogs } from "@/components";
 import { createInvite, fetchCurrentInvite, revokeInvite, type Invite } from "@/data/accounts/invites";
+import { getApiErrorCode } from "@/data/api";
 import { useAuthState } from "@/data/auth-store";
 import { useCurrentTrip } from "@/features/trips";
 import { useIsOnline, useServices } from "@/services";
@@ -18,6 +21,8 @@ export interface InviteState {
 export const getInviteQueryKey = (tripId: string): QueryKey => ["invite", tripId];
 
 export function useInvite(): InviteState {
+  const { t } = useTranslation();
+  const { showToast } = useDialogs();
   const services = useServices();
   const queryClient = useQueryClient();
   const { trip } = useCurrentTrip();
@@ -32,13 +37,28 @@ export function useInvite(): InviteState {
     queryClient.setQueryData(queryKey, invite);
   }
 
+  async function createFirstInvite(): Promise<void> {
+    try {
+      await cacheInvite(await createInvite(services, trip));
+    } catch (error) {
+      // On the server, the id of a trip restored from a friend's backup file belongs to that friend.
+      if (getApiErrorCode(error) !== "notFound") throw error;
+      showToast(t("members.invite.notShareable"));
+    }
+  }
+
+  /** An owner who was signed out has not seen the current code, which friends may already hold. */
+  async function findOrCreateInvite(): Promise<void> {
+    await cacheInvite((await fetchCurrentInvite(services, trip.id)) ?? (await createInvite(services, trip)));
+  }
+
   return {
-    query: useQuery({ queryKey, queryFn: () => fetchCurrentInvite(services, trip.id), enabled: isOnServer && isOnline && isSignedIn }),
-    creation: useTripRequest(async () => {
-      // A signed-out owner cannot see the current code, which friends may already hold.
-      const currentInvite = isOnServer ? await fetchCurrentInvite(services, trip.id) : null;
-      await cacheInvite(currentInvite ?? (await createInvite(services, trip)));
-    }, "invite"),
+    query: useQuery({
+      queryKey,
+      queryFn: () => fetchCurrentInvite(services, trip.id),
+      enabled: isOnServer && isOnline && isSignedIn,
+    }),
+    creation: useTripRequest(isOnServer ? findOrCreateInvite : createFirstInvite, "invite"),
     replacement: useTripRequest(async () => cacheInvite(await createInvite(services, trip)), "invite"),
     revocation: useTripRequest(async () => {
       await revokeInvite(services, trip.id);

@@ -21,7 +21,10 @@ export function InviteCodeStep({ linkedCode, submitCode }: InviteCodeStepProps):
   const isOnline = useIsOnline();
   const isSignedIn = useAuthState(({ accessToken }) => accessToken !== null);
   const { inputProps, submission } = useRequestField({
-    schema: z.string().transform(parseInviteCode).pipe(z.string(t("members.join.codeInvalid"))),
+    schema: z
+      .string()
+      .transform(parseInviteCode)
+      .pipe(z.string(t("members.join.codeInvalid"))),
     initialValue: linkedCode,
     sendRequest: submitCode,
   });
@@ -32,7 +35,12 @@ export function InviteCodeStep({ linkedCode, submitCode }: InviteCodeStepProps):
   useEffect(() => submitLinkedCode(), []);
 
   return (
-    <FormScreen testID="join-screen" title={t("members.join.title")} submitLabel={t("auth.continue")} submission={submission}>
+    <FormScreen
+      testID="join-screen"
+      title={t("members.join.title")}
+      submitLabel={t("auth.continue")}
+      submission={submission}
+    >
       <StepIntro
         icon="ticket"
         title={t(linkedCode ? "members.join.linkTitle" : "members.join.codeTitle")}
@@ -52,9 +60,14 @@ export function InviteCodeStep({ linkedCode, submitCode }: InviteCodeStepProps):
         {...inputProps}
       />
       <View className="flex-row">
-        <PasteButton parseCode={parseInviteCode} onPaste={(code) => inputProps.onChangeText(formatInviteCode(code))} />
+        <PasteButton
+          parseCode={parseInviteCode}
+          onPaste={(code) => inputProps.onChangeText(formatInviteCode(code))}
+        />
       </View>
-      {!isOnline && <Banner testID="join-offline" icon="cloud-offline-outline" message={t("members.join.offline")} />}
+      {!isOnline && (
+        <Banner testID="join-offline" icon="cloud-offline-outline" message={t("members.join.offline")} />
+      )}
     </FormScreen>
   );
 }

@@ -3,7 +3,22 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Avatar, Badge, Banner, BottomBar, Button, CheckMark, Cover, IconTile, ListRow, RowGroup, Screen, ScrollBody, SectionHeader, Text } from "@/components";
+import {
+  Avatar,
+  Badge,
+  Banner,
+  BottomBar,
+  Button,
+  CheckMark,
+  Cover,
+  IconTile,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScrollBody,
+  SectionHeader,
+  Text,
+} from "@/components";
 import type { InvitePreview } from "@/data/accounts/invites";
 import { formatTripDates, useOwnerName } from "@/features/trips";
 import { useToday } from "@/services";
@@ -19,9 +34,18 @@ function TripCover({ preview }: { preview: InvitePreview }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   return (
-    <Cover name={preview.cover} hasScrim position="bottom" className="min-h-52 justify-between gap-6 rounded-card p-3">
+    <Cover
+      name={preview.cover}
+      hasScrim
+      position="bottom"
+      className="min-h-52 justify-between gap-6 rounded-card p-3"
+    >
       <View className="flex-row">
-        <Badge label={t("members.join.memberCount", { count: preview.memberCount })} icon="people" tone="cover" />
+        <Badge
+          label={t("members.join.memberCount", { count: preview.memberCount })}
+          icon="people"
+          tone="cover"
+        />
       </View>
       <View className="p-1">
         <Text role="heading" variant="title" color="onCover">
@@ -57,7 +81,13 @@ function IdentityList({ identities, selectedIdentity, onSelect }: IdentityListPr
             key={memberId ?? "new"}
             testID={memberId ? `claim-${displayName}` : "join-as-new"}
             title={memberId ? displayName : t("members.join.notListed")}
-            leading={memberId ? <Avatar person={{ displayName, colorIndex: index + 1 }} size={40} /> : <IconTile icon="person-add" color="primary" />}
+            leading={
+              memberId ? (
+                <Avatar person={{ displayName, colorIndex: index + 1 }} size={40} />
+              ) : (
+                <IconTile icon="person-add" color="primary" />
+              )
+            }
             trailing={<CheckMark isChecked={memberId === selectedIdentity?.memberId} />}
             isChecked={memberId === selectedIdentity?.memberId}
             onPress={() => {
@@ -90,14 +120,31 @@ export function InvitePreviewStep({ preview, joinAsMember }: InvitePreviewStepPr
     <Screen testID="join-preview-screen" title={t("members.join.title")} isModal>
       <ScrollBody>
         <TripCover preview={preview} />
-        {isFull && <Banner testID="join-full" icon="people" message={t(hasChoice ? "members.join.fullWithNames" : "members.join.full")} />}
-        {hasChoice && <IdentityList identities={identities} selectedIdentity={identity} onSelect={setSelectedId} />}
-        {identities.length > 0 && <Banner testID="join-privacy" tone="neutral" icon="lock-closed" message={t("members.join.privacy")} />}
+        {isFull && (
+          <Banner
+            testID="join-full"
+            icon="people"
+            message={t(hasChoice ? "members.join.fullWithNames" : "members.join.full")}
+          />
+        )}
+        {hasChoice && (
+          <IdentityList identities={identities} selectedIdentity={identity} onSelect={setSelectedId} />
+        )}
+        {identities.length > 0 && (
+          <Banner
+            testID="join-privacy"
+            tone="neutral"
+            icon="lock-closed"
+            message={t("members.join.privacy")}
+          />
+        )}
       </ScrollBody>
       <BottomBar>
         <Button
           testID="accept-invite"
-          title={identity ? t("members.join.joinAs", { name: identity.displayName }) : t("members.join.submit")}
+          title={
+            identity ? t("members.join.joinAs", { name: identity.displayName }) : t("members.join.submit")
+          }
           isDisabled={!identity}
           isLoading={joining.isPending}
           onPress={() => identity && joining.mutate(identity.memberId)}

@@ -38,7 +38,8 @@ export function JoinScreen({ linkedCode }: { linkedCode: string }): ReactNode {
     try {
       await joinTrip(services, { code, memberId });
     } catch (error) {
-      if (STALE_PREVIEW_CODES.includes(getApiErrorCode(error))) setInvite({ ...(await previewInvite(services, code)), code });
+      if (STALE_PREVIEW_CODES.includes(getApiErrorCode(error)))
+        setInvite({ ...(await previewInvite(services, code)), code });
       throw error;
     }
     playHaptic("success");

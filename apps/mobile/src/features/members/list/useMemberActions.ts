@@ -19,7 +19,9 @@ function useRenameAction(member: Member): MemberAction {
   const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const promptName = useNamePrompt();
-  const renaming = useLocalMutation((context, name: string) => renameMember(context, { tripId: trip.id, id: member.id }, name));
+  const renaming = useLocalMutation((context, name: string) =>
+    renameMember(context, { tripId: trip.id, id: member.id }, name),
+  );
   return {
     id: "rename",
     label: t("common.rename"),

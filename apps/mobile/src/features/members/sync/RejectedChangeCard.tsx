@@ -9,7 +9,12 @@ import { useLocalMutation } from "@/data/mutations";
 import { discardRejectedChange, retryRejectedChange, type RejectedChange } from "@/data/sync";
 import type { IconName } from "@/theme";
 
-const REJECTION_CODES: ApiSchemas["RejectionCode"][] = ["invalid", "typeChanged", "forbidden", "baseCurrencyLocked"];
+const REJECTION_CODES: ApiSchemas["RejectionCode"][] = [
+  "invalid",
+  "typeChanged",
+  "forbidden",
+  "baseCurrencyLocked",
+];
 
 /** `path` is the trip's screen on which the record is edited. */
 const RECORD_LOCATIONS = {
@@ -60,8 +65,22 @@ export function RejectedChangeCard({ change }: { change: RejectedChange }): Reac
       <View className="gap-3 px-3.5 pb-3.5">
         <Text variant="caption">{t(`sync.rejected.reasons.${code}`)}</Text>
         <View className="flex-row gap-2.5">
-          <Button testID="discard-change" title={t("sync.rejected.discard")} variant="destructive" size="small" onPress={confirmDiscard} className="flex-1" />
-          <Button testID="retry-change" title={t("common.retry")} variant="secondary" size="small" onPress={() => retry.mutate(change)} className="flex-1" />
+          <Button
+            testID="discard-change"
+            title={t("sync.rejected.discard")}
+            variant="destructive"
+            size="small"
+            onPress={confirmDiscard}
+            className="flex-1"
+          />
+          <Button
+            testID="retry-change"
+            title={t("common.retry")}
+            variant="secondary"
+            size="small"
+            onPress={() => retry.mutate(change)}
+            className="flex-1"
+          />
         </View>
       </View>
     </Card>

@@ -2,7 +2,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
-import { Button, EmptyState, navigateBack, QueryView, Screen, Text, useListBottomPadding } from "@/components";
+import {
+  Button,
+  EmptyState,
+  navigateBack,
+  QueryView,
+  Screen,
+  Text,
+  useListBottomPadding,
+} from "@/components";
 import { useRejectedChanges } from "@/data/sync";
 import { useCurrentTrip } from "@/features/trips";
 
@@ -18,7 +26,11 @@ export function RejectedChangesScreen(): ReactNode {
       <QueryView query={query}>
         {(changes) =>
           changes.length === 0 ? (
-            <EmptyState illustration="all-settled" title={t("sync.rejected.emptyTitle")} message={t("sync.rejected.emptyMessage")}>
+            <EmptyState
+              illustration="all-settled"
+              title={t("sync.rejected.emptyTitle")}
+              message={t("sync.rejected.emptyMessage")}
+            >
               <Button testID="back-to-trip" title={t("sync.rejected.backToTrip")} onPress={navigateBack} />
             </EmptyState>
           ) : (

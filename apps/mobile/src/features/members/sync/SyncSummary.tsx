@@ -55,12 +55,26 @@ export function SyncSummary(): ReactNode {
 
   const count = status.pendingCount;
   const testID = "sync-summary";
-  if (!isSignedIn) return <Banner testID={testID} icon="pause-circle" message={t("sync.summary.paused")} onPress={requireSignIn} />;
+  if (!isSignedIn)
+    return (
+      <Banner
+        testID={testID}
+        icon="pause-circle"
+        message={t("sync.summary.paused")}
+        onPress={requireSignIn}
+      />
+    );
   if (!isOnline) {
     const message = count > 0 ? t("sync.summary.offlinePending", { count }) : t("sync.summary.offline");
     return <Banner testID={testID} tone="neutral" icon="cloud-offline-outline" message={message} />;
   }
-  if (hasFailed) return <Banner testID={testID} icon="refresh" message={t("sync.summary.failed")} onPress={retry.mutate} />;
-  if (count > 0) return <Banner testID={testID} tone="primary" icon="sync" message={t("sync.summary.pending", { count })} />;
+  if (hasFailed)
+    return (
+      <Banner testID={testID} icon="refresh" message={t("sync.summary.failed")} onPress={retry.mutate} />
+    );
+  if (count > 0)
+    return (
+      <Banner testID={testID} tone="primary" icon="sync" message={t("sync.summary.pending", { count })} />
+    );
   return <Banner testID={testID} tone="success" icon="cloud-done" message={t("sync.summary.synced")} />;
 }

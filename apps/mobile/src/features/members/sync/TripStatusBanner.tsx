@@ -17,7 +17,11 @@ export function TripStatusBanner(): ReactNode {
   return (
     <View className="bg-screen px-gutter pb-1 pt-3">
       {trip.readOnlyReason ? (
-        <Banner testID="read-only-banner" icon="lock-closed" message={t(`sync.readOnly.${trip.readOnlyReason}`)} />
+        <Banner
+          testID="read-only-banner"
+          icon="lock-closed"
+          message={t(`sync.readOnly.${trip.readOnlyReason}`)}
+        />
       ) : (
         <Banner
           testID="conflict-banner"
