@@ -1,4 +1,12 @@
-import { completeSignUp, createEmailAddress, expireStoredToken, joinWithoutDevice, readEmailCode, shareTrip, submitEmail } from "../support/accounts";
+import {
+  completeSignUp,
+  createEmailAddress,
+  expireStoredToken,
+  joinWithoutDevice,
+  readEmailCode,
+  shareTrip,
+  submitEmail,
+} from "../support/accounts";
 import { expect, test } from "../support/fixtures";
 
 test("sign-in and account", async ({ createDevice }) => {

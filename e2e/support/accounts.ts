@@ -66,7 +66,10 @@ export async function joinTrip(device: Device, code: string, displayName = "Mia"
 export async function joinWithoutDevice(code: string, displayName: string) {
   const email = createEmailAddress(displayName);
   await requestApi("POST", "/auth/email-code", { email });
-  const { accessToken } = await requestApi("POST", "/auth/verify", { email, code: await readEmailCode(email) });
+  const { accessToken } = await requestApi("POST", "/auth/verify", {
+    email,
+    code: await readEmailCode(email),
+  });
   await requestApi("PATCH", "/account", { displayName }, accessToken);
   await requestApi("POST", "/invites/join", { code }, accessToken);
   return email;
@@ -79,5 +82,8 @@ export async function expireStoredToken(device: Device) {
   const [header, , signature] = auth.state.accessToken.split(".");
   const claims = Buffer.from(JSON.stringify({ sub: auth.state.account.id, exp: 0 })).toString("base64url");
   auth.state.accessToken = [header, claims, signature].join(".");
-  await device.page.evaluate(([key, value]) => localStorage.setItem(key, value), [storageKey, JSON.stringify(auth)]);
+  await device.page.evaluate(
+    ([key, value]) => localStorage.setItem(key, value),
+    [storageKey, JSON.stringify(auth)],
+  );
 }

@@ -4,26 +4,33 @@ import { expect, test } from "../support/fixtures";
 
 const TICKET_TITLE = "Vé tàu Huế";
 
-test("11. the owner sees a checklist item that a member added offline", { tag: "@acceptance" }, async ({ device: owner, createDevice }) => {
-  await owner.openSampleTrip("members", { kind: "showcase" });
-  const code = await shareTrip(owner);
-  await owner.pressTestId("section-checklists");
-  const member = await createDevice();
-  await joinTrip(member, code.toLowerCase());
+test(
+  "11. the owner sees a checklist item that a member added offline",
+  { tag: "@acceptance" },
+  async ({ device: owner, createDevice }) => {
+    await owner.openSampleTrip("members", { kind: "showcase" });
+    const code = await shareTrip(owner);
+    await owner.pressTestId("section-checklists");
+    const member = await createDevice();
+    await joinTrip(member, code.toLowerCase());
 
-  await member.goOffline();
-  await member.pressTestId("section-checklists");
-  await member.pressTestId("add-checklist-item");
-  await member.getByTestId("checklist-item-input").fill("Head torch");
-  await member.pressTestId("checklist-item-submit");
-  await expect(member.getByText("Head torch")).toBeVisible();
-  await expect(owner.getByText("Head torch")).toBeHidden();
-  await member.goOnline();
+    await member.goOffline();
+    await member.pressTestId("section-checklists");
+    await member.pressTestId("add-checklist-item");
+    await member.getByTestId("checklist-item-input").fill("Head torch");
+    await member.pressTestId("checklist-item-submit");
+    await expect(member.getByText("Head torch")).toBeVisible();
+    await expect(owner.getByText("Head torch")).toBeHidden();
+    await member.goOnline();
 
-  await expect(owner.getByText("Head torch")).toBeVisible({ timeout: 30_000 });
-});
+    await expect(owner.getByText("Head torch")).toBeVisible({ timeout: 30_000 });
+  },
+);
 
-test("a shared ticket opens offline on a device that never opened it", async ({ device: owner, createDevice }) => {
+test("a shared ticket opens offline on a device that never opened it", async ({
+  device: owner,
+  createDevice,
+}) => {
   await owner.openSampleTrip("members", { memberNames: ["Me", "Mia"] });
   const member = await createDevice();
   await joinTrip(member, await shareTrip(owner));

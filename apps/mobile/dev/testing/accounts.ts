@@ -22,7 +22,10 @@ interface SharedTrip {
 export async function signInAs(services: Services, displayName: string): Promise<void> {
   const email = `${displayName.toLowerCase()}@example.com`;
   const { accessToken } = await verifyEmailCode(services, { email, code: FAKE_EMAIL_CODE });
-  await startSession(services, { accessToken, user: await saveDisplayName(services, displayName, accessToken) });
+  await startSession(services, {
+    accessToken,
+    user: await saveDisplayName(services, displayName, accessToken),
+  });
 }
 
 /** Alex owns the trip and has an invite code. The friend's device is a guest's. */

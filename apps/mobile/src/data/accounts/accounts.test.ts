@@ -68,7 +68,9 @@ test("keeps a synced trip whose delete cannot reach the server", async () => {
   const { owner, trip } = await createInvitedTrip();
   owner.setOnline(false);
 
-  await expect(deleteSyncedTrip(owner, trip.id, { isOwner: true })).rejects.toMatchObject({ kind: "offline" });
+  await expect(deleteSyncedTrip(owner, trip.id, { isOwner: true })).rejects.toMatchObject({
+    kind: "offline",
+  });
 
   expect(await readTrips(owner)).toHaveLength(1);
 });

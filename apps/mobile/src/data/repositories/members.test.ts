@@ -37,5 +37,9 @@ test("keeps a removed member's name and colour", async () => {
 
   await removeSecondMember();
 
-  expect((await readMembers())[1]).toMatchObject({ displayName: "B", colorIndex: 1, removedAt: expect.any(Number) });
+  expect((await readMembers())[1]).toMatchObject({
+    displayName: "B",
+    colorIndex: 1,
+    removedAt: expect.any(Number),
+  });
 });

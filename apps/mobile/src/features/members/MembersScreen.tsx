@@ -21,14 +21,7 @@ function InviteSection(): ReactNode {
   const { t } = useTranslation();
   const currentTrip = useCurrentTrip();
   if (isTripOwner(currentTrip)) return <InviteCard />;
-  return (
-    <Banner
-      testID="invite-hint"
-      tone="primary"
-      icon="people"
-      message={t("members.invite.askOwner")}
-    />
-  );
+  return <Banner testID="invite-hint" tone="primary" icon="people" message={t("members.invite.askOwner")} />;
 }
 
 export function MembersScreen(): ReactNode {

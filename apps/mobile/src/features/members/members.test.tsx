@@ -44,7 +44,9 @@ test("keeps the trip local when the traveller closes the sign-in screen", async 
 
   await pressInOrder("create-invite", "back");
 
-  expect(await getDatabase(services).read((db) => db.select().from(trips))).toMatchObject([{ accountId: null }]);
+  expect(await getDatabase(services).read((db) => db.select().from(trips))).toMatchObject([
+    { accountId: null },
+  ]);
 });
 
 test("turning off the invite code invalidates it", async () => {
