@@ -1,11 +1,12 @@
 import type { AxiosRequestConfig } from "axios";
+import { eq } from "drizzle-orm";
 import { t } from "i18next";
 
 import type { Services } from "@/services";
 
 import { ApiError, getApiClient, getApiErrorCode, type ApiSchemas } from "../api";
 import { getAuthStore } from "../auth-store";
-import { getDatabase } from "../database";
+import { getDatabase, trips } from "../database";
 import { listMembers, renameMember } from "../repositories/members";
 import { deleteLocalTrip, type Trip } from "../repositories/trips";
 import { enableTripSync, syncTrips } from "../sync";
@@ -45,6 +46,10 @@ export function transferOwnership(services: Services, tripId: string, memberId: 
 /** The device keeps a read-only copy. */
 export async function leaveTrip(services: Services, tripId: string): Promise<void> {
   await sendMembershipRequest(services, { method: "post", url: `/trips/${tripId}/leave` });
+  // Sync reports leaving and being removed with the same status.
+  await getDatabase(services).write(({ db }) =>
+    db.update(trips).set({ readOnlyReason: "left" }).where(eq(trips.id, tripId)),
+  );
 }
 
 /** The owner deletes the trip for everyone, and any other member leaves it. The device then drops its copy. */
