@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 import type { Services } from "@/services";
 
 import { devSettings } from "../browser/settings";
+import { FAKE_EMAIL_CODE } from "../fake-api/accounts/auth";
 import type { DevCommands } from "./commands";
 import { Gallery } from "./Gallery";
 
@@ -13,7 +14,7 @@ const SWITCHES = [
   ["isOffline", "Offline"],
   ["hasApiDelay", "Slow API"],
   ["hasApiError", "API errors"],
-  ["usesFakeApi", "Fake API"],
+  ["usesFakeApi", `Fake API (code ${FAKE_EMAIL_CODE})`],
   ["hasDatabaseDelay", "Slow database"],
   ["hasDatabaseError", "Database errors"],
 ] as const;

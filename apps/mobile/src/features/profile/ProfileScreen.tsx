@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { RowGroup, ScrollBody, SectionHeader, TabScreen } from "@/components";
+import { AccountCard } from "@/features/auth";
 import { DownloadsRow } from "@/features/downloads";
 import { AboutRow, PassportRow } from "@/features/handbook";
 
@@ -12,6 +13,7 @@ export function ProfileScreen(): ReactNode {
   return (
     <TabScreen testID="profile-screen" title={t("profile.title")}>
       <ScrollBody>
+        <AccountCard />
         <RowGroup>
           <DownloadsRow />
         </RowGroup>

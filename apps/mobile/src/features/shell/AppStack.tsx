@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { useTheme } from "@/theme";
 
-const FORM_ROUTE_PATTERN = /(^|\/)(new|edit)$/;
+const FORM_ROUTE_PATTERN = /(^|\/)(new|edit|sign-in|join)$/;
 
 export function AppStack(): ReactNode {
   const { colors } = useTheme();

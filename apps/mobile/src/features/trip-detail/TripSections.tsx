@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { TabStrip } from "@/components";
+import { TripStatusBanner } from "@/features/members";
 import { useCurrentTrip } from "@/features/trips";
 import { useTheme } from "@/theme";
 
@@ -27,6 +28,7 @@ function SectionBar({ state, navigation }: BottomTabBarProps): ReactNode {
         value={selectedSection}
         onChange={(section) => navigation.navigate(section, { tripId: trip.id })}
       />
+      <TripStatusBanner />
     </View>
   );
 }

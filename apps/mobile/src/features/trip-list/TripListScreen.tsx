@@ -15,6 +15,7 @@ import {
 } from "@/components";
 import type { TripWithMembers } from "@/data/repositories/trips";
 import { findFeaturedTrip, getTripPhase, sortTripsByPhase } from "@/domain/trips";
+import { AccountNotices } from "@/features/auth";
 import { useTrips } from "@/features/trips";
 import { useToday } from "@/services";
 
@@ -22,6 +23,7 @@ import { FeaturedTripCard } from "./FeaturedTripCard";
 import { TripCard } from "./TripCard";
 
 const openTripForm = (): void => router.push("/trips/new");
+const openJoinForm = (): void => router.push("/join");
 
 function TripList({ entries }: { entries: TripWithMembers[] }): ReactNode {
   const { t } = useTranslation();
@@ -53,6 +55,7 @@ function NoTrips(): ReactNode {
   return (
     <EmptyState illustration="no-trips" title={t("trips.empty.title")} message={t("trips.empty.message")}>
       <Button testID="create-trip" icon="add" title={t("trips.create")} onPress={openTripForm} />
+      <Button testID="join-trip" variant="ghost" title={t("members.join.action")} onPress={openJoinForm} />
     </EmptyState>
   );
 }
@@ -73,16 +76,25 @@ export function TripListScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useTrips();
   const actions = Boolean(query.data?.length) && (
-    <IconButton
-      testID="create-trip"
-      icon="add"
-      label={t("trips.create")}
-      variant="primary"
-      onPress={openTripForm}
-    />
+    <>
+      <IconButton
+        testID="join-trip"
+        icon="enter-outline"
+        label={t("members.join.action")}
+        onPress={openJoinForm}
+      />
+      <IconButton
+        testID="create-trip"
+        icon="add"
+        label={t("trips.create")}
+        variant="primary"
+        onPress={openTripForm}
+      />
+    </>
   );
   return (
     <TabScreen testID="trips-screen" title={t("trips.title")} actions={actions}>
+      <AccountNotices />
       <QueryView query={query} skeleton={<TripListSkeleton />}>
         {(entries) => (entries.length === 0 ? <NoTrips /> : <TripList entries={entries} />)}
       </QueryView>

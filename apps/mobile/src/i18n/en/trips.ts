@@ -12,7 +12,6 @@ export const trips = {
   countdown_one: "Starts tomorrow",
   countdown_other: "{{count}} days to go",
   readOnlyEmpty: "Nothing was added before this trip became read-only.",
-  local: "On this phone",
   sections: {
     itinerary: "Itinerary",
     expenses: "Expenses",
