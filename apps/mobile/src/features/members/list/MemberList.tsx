@@ -41,8 +41,13 @@ function AddMemberRow(): ReactNode {
 
 export function MemberList(): ReactNode {
   const { t } = useTranslation();
-  const { members, activeMembers, isReadOnly } = useCurrentTrip();
-  const formerMembers = members.filter((member) => member.removedAt !== null);
+  const { trip, members, isReadOnly } = useCurrentTrip();
+  // A device receives no memberships once its own has ended.
+  const hasDeparted = trip.readOnlyReason === "left" || trip.readOnlyReason === "removed";
+  const formerMembers = members.filter(
+    ({ id, removedAt }) => removedAt !== null || (hasDeparted && id === trip.selfMemberId),
+  );
+  const activeMembers = members.filter((member) => !formerMembers.includes(member));
   const isFull = activeMembers.length >= MAX_ACTIVE_MEMBERS;
 
   return (
@@ -73,7 +78,7 @@ export function MemberList(): ReactNode {
           <SectionHeader title={t("members.formerTitle")} variant="label" />
           <RowGroup>
             {formerMembers.map((member) => (
-              <MemberRow key={member.id} member={member} />
+              <MemberRow key={member.id} member={member} isFormer />
             ))}
           </RowGroup>
         </View>

@@ -18,14 +18,13 @@ function getMemberTitle({ displayName }: Member, isSelf: boolean): string {
     : t("members.selfName", { name: displayName });
 }
 
-function getMemberSubtitle({ role, userId, joinedAt, removedAt }: Member): string {
-  if (removedAt !== null) return t("members.subtitles.former");
+function getMemberSubtitle({ role, userId, joinedAt }: Member): string {
   if (role === "owner") return t("members.subtitles.owner");
   if (userId === null) return t("members.subtitles.nameOnly");
   return t("members.subtitles.joined", { date: formatDate(formatIsoDate(joinedAt), "dayMonth") });
 }
 
-export function MemberRow({ member }: { member: Member }): ReactNode {
+export function MemberRow({ member, isFormer }: { member: Member; isFormer?: boolean }): ReactNode {
   const { trip } = useCurrentTrip();
   const { showMenu } = useDialogs();
   const actions = useMemberActions(member);
@@ -37,7 +36,7 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
     <ListRow
       testID={`member-${member.displayName}`}
       title={title}
-      subtitle={getMemberSubtitle(member)}
+      subtitle={isFormer ? t("members.subtitles.former") : getMemberSubtitle(member)}
       leading={<Avatar person={member} size={40} />}
       trailing={
         <View className="flex-row items-center gap-2">
