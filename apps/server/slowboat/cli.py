@@ -69,7 +69,7 @@ def import_places(file: Annotated[Path, typer.Argument(exists=True, dir_okay=Fal
     except PlaceFileError as error:
         _exit_with_error(f"{error}\nNothing was imported.")
     typer.echo(
-        f"Read {len(places)} places: {written_count} added or updated, "
+        f"Places: {written_count} added or updated, "
         f"{len(places) - written_count} unchanged or already curated."
     )
 

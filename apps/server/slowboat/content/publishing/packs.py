@@ -3,6 +3,7 @@
 import gzip
 import hashlib
 from datetime import datetime
+from typing import Any
 
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -18,8 +19,12 @@ from slowboat.content.schemas.reference import Credit, RateTable
 
 # The level at which the API compresses responses.
 GZIP_LEVEL = 4
-# Every pack carries these fields, so a change to them must not mark every pack as outdated.
-UNVERSIONED_FIELDS = {"rates", "credits"}
+# New rates or credits must not mark every pack as outdated. The estimated cost depends on the rates.
+UNVERSIONED_FIELDS: dict[str, Any] = {
+    "rates": True,
+    "credits": True,
+    "classic_routes": {"__all__": {"estimated_cost_usd"}},
+}
 
 
 async def rebuild_pack(session: AsyncSession, country_code: str, *, now: datetime) -> bool:

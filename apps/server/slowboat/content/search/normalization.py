@@ -5,8 +5,9 @@ import unicodedata
 from collections.abc import Iterable
 from typing import TypedDict
 
-# Only Latin diacritics are removed. Thai, Lao, Khmer and Burmese marks are vowels and tones.
-LATIN_DIACRITIC_PATTERN = re.compile("[\u0300-\u036f]")
+# Latin diacritics and emoji variation selectors. Thai, Lao, Khmer and Burmese marks are vowels and
+# tones, so they stay.
+IGNORED_MARK_PATTERN = re.compile("[\u0300-\u036f\ufe00-\ufe0f]")
 STOP_WORDS = frozenset({"and", "at", "in", "near", "of", "the"})
 MAX_TERM_COUNT = 8
 MIN_PLURAL_LENGTH = 4
@@ -23,7 +24,7 @@ def split_words(text: str) -> list[str]:
     lowered = unicodedata.normalize("NFKD", text).lower().replace("đ", "d")
     return "".join(
         character if unicodedata.category(character)[0] in "LMN" else " "
-        for character in LATIN_DIACRITIC_PATTERN.sub("", lowered)
+        for character in IGNORED_MARK_PATTERN.sub("", lowered)
     ).split()
 
 
