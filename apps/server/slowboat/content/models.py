@@ -57,13 +57,15 @@ class Place(SearchableRow, table=True):
             "search_text",
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
+            postgresql_where=text("NOT is_curated"),
         ),
         Index("ix_place_lat_lon", "lat", "lon"),
-        Index("ix_place_curated_order", "position", "id", postgresql_where=text("is_curated")),
-        Index("ix_place_imported_order", "position", "id", postgresql_where=text("NOT is_curated")),
+        Index("ix_place_destination_id", "destination_id", "category"),
+        # Scanning every curated place is faster than finding them among a trigram's matches.
+        Index("ix_place_curated", "position", postgresql_where=text("is_curated")),
     )
 
-    source_id: str = Field(unique=True)
+    source_id: str
     is_curated: bool
     name: str
     local_name: str | None
@@ -77,8 +79,18 @@ class Place(SearchableRow, table=True):
     cover: str | None
     photos: list[dict[str, str]] = Field(sa_type=JSONB)
     # No foreign key: publishing replaces every destination and must keep imported places.
-    destination_id: str | None = Field(index=True)
+    destination_id: str | None
     country: str | None
+
+
+class SearchToken(SQLModel, table=True):
+    """The vocabulary against which typos are corrected."""
+
+    __tablename__ = "search_token"
+
+    token: str = Field(primary_key=True)
+    is_curated: bool = Field(primary_key=True)
+    row_count: int
 
 
 class Dataset(SQLModel, table=True):

@@ -1,10 +1,9 @@
 """Reads of published content that requests, packs and imports share."""
 
-from collections.abc import Iterable, Sequence
 from typing import TypeVar
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, inspect, true
 from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -18,7 +17,8 @@ RowT = TypeVar("RowT", bound=SQLModel)
 SearchableRowT = TypeVar("SearchableRowT", bound=SearchableRow)
 SchemaT = TypeVar("SchemaT", bound=BaseModel)
 
-IS_PUBLISHED = col(FeedItem.is_published).is_(True)
+IS_CURATED = col(Place.is_curated) == true()
+IS_PUBLISHED = col(FeedItem.is_published) == true()
 
 
 async def get_row(session: AsyncSession, model: type[RowT], row_id: str) -> RowT:
@@ -54,27 +54,14 @@ async def find_feed_items(
     return [FeedItemResponse.model_validate(row.data) for row in rows]
 
 
-async def find_curated_places(
+async def find_places(
     session: AsyncSession, *conditions: ColumnElement[bool]
 ) -> list[PlaceResponse]:
+    # Plain columns are faster to load than ORM objects, and every search ends in this query.
     statement = (
-        select(Place).where(col(Place.is_curated), *conditions).order_by(col(Place.position))
+        select(*inspect(Place).columns, col(Destination.data).label("destination"))
+        .outerjoin_from(Place, Destination, col(Destination.id) == Place.destination_id)
+        .where(*conditions)
+        .order_by(col(Place.position))
     )
-    return await build_place_responses(session, list(await session.exec(statement)))
-
-
-async def build_place_responses(
-    session: AsyncSession, places: Sequence[Place]
-) -> list[PlaceResponse]:
-    summaries = await _find_summaries(session, {place.destination_id for place in places})
-    return [
-        PlaceResponse(**place.model_dump(), destination=summaries.get(place.destination_id))
-        for place in places
-    ]
-
-
-async def _find_summaries(
-    session: AsyncSession, destination_ids: Iterable[str | None]
-) -> dict[str | None, DestinationSummary]:
-    rows = await find_rows(session, Destination, col(Destination.id).in_(destination_ids))
-    return {row.id: DestinationSummary.model_validate(row.data) for row in rows}
+    return [PlaceResponse.model_validate(row._asdict()) for row in await session.exec(statement)]

@@ -14,7 +14,7 @@ from slowboat.content.models import (
     Place,
     ResponseRow,
 )
-from slowboat.content.repository import IS_PUBLISHED, SchemaT
+from slowboat.content.repository import SchemaT
 from slowboat.content.schemas.classic_routes import ClassicRouteResponse
 from slowboat.content.schemas.common import Page
 from slowboat.content.schemas.destinations import DestinationResponse
@@ -22,7 +22,7 @@ from slowboat.content.schemas.details import DestinationDetail, FeedItemDetail, 
 from slowboat.content.schemas.feed import FeedItemResponse
 from slowboat.content.schemas.guides import CountryResponse, GuideContent, GuideResponse
 from slowboat.content.schemas.queries import CountryQuery, FeedQuery, ListQuery, PlaceQuery
-from slowboat.content.search.matching import iterate_text_matches
+from slowboat.content.search.matching import build_exact_match, build_typo_match
 from slowboat.content.search.places import search_places
 from slowboat.errors import NotFoundError
 
@@ -71,8 +71,8 @@ async def get_destination(session: AsyncSession, destination_id: str) -> Destina
     destination = await repository.get_row(session, Destination, destination_id)
     return DestinationDetail(
         destination=DestinationResponse.model_validate(destination.data),
-        places=await repository.find_curated_places(
-            session, col(Place.destination_id) == destination_id
+        places=await repository.find_places(
+            session, repository.IS_CURATED, col(Place.destination_id) == destination_id
         ),
         feed_items=await repository.find_feed_items(
             session, col(FeedItem.destination_ids).contains([destination_id])
@@ -81,8 +81,10 @@ async def get_destination(session: AsyncSession, destination_id: str) -> Destina
 
 
 async def get_place(session: AsyncSession, place_id: str) -> PlaceDetail:
-    row = await repository.get_row(session, Place, place_id)
-    [place] = await repository.build_place_responses(session, [row])
+    places = await repository.find_places(session, col(Place.id) == place_id)
+    if not places:
+        raise NotFoundError(f"Place with id={place_id!r} does not exist")
+    [place] = places
     query = PlaceQuery(
         lat=place.lat, lon=place.lon, radius_meters=NEARBY_RADIUS_METERS, limit=NEARBY_SEARCH_LIMIT
     )
@@ -102,7 +104,9 @@ async def list_feed_items(session: AsyncSession, query: FeedQuery) -> Page[FeedI
     filters = [col(column) == value for column, value in pairs if value is not None]
     if query.destination_id:
         filters.append(col(FeedItem.destination_ids).contains([query.destination_id]))
-    return await _search_rows(session, FeedItem, FeedItemResponse, query, IS_PUBLISHED, *filters)
+    return await _search_rows(
+        session, FeedItem, FeedItemResponse, query, repository.IS_PUBLISHED, *filters
+    )
 
 
 async def get_feed_item(session: AsyncSession, item_id: str) -> FeedItemDetail:
@@ -110,7 +114,9 @@ async def get_feed_item(session: AsyncSession, item_id: str) -> FeedItemDetail:
     if not items:
         raise NotFoundError(f"FeedItem with id={item_id!r} does not exist")
     [item] = items
-    places = await repository.find_curated_places(session, col(Place.id).in_(item.place_ids))
+    places = await repository.find_places(
+        session, repository.IS_CURATED, col(Place.id).in_(item.place_ids)
+    )
     return FeedItemDetail(
         item=item,
         places=sorted(places, key=lambda place: item.place_ids.index(place.id)),
@@ -139,13 +145,12 @@ async def _search_rows(
     query: ListQuery,
     *filters: ColumnElement[bool],
 ) -> Page[SchemaT]:
-    for match in iterate_text_matches(model, query.query):
-        statement = (
-            select(model)
-            .where(match.condition, *filters)
-            .order_by(*match.order, col(model.position))
-        )
-        rows = list(await session.exec(statement.offset(query.offset).limit(query.fetch_count)))
-        if rows:
-            break
-    return query.build_page([schema.model_validate(row.data) for row in rows])
+    async def find_matches(match: TextMatch) -> list[SchemaT]:
+        statement = select(model).where(match.condition, *filters).order_by(*match.order, col(model.position))
+        rows = await session.exec(statement.offset(query.offset).limit(query.fetch_count))
+        return [schema.model_validate(row.data) for row in rows]
+
+    items = await find_matches(build_exact_match(model, query.query))
+    if not items:
+        items = await find_matches(await build_typo_match(session, model, query.query))
+    return query.build_page(items)

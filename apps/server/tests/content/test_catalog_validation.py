@@ -16,7 +16,7 @@ FAULT_CASES = {
     "undated source": ((ROUTES, ", date: 2026-10", ""), ("hanoi-sa-pa", "source")),
     "invalid time": ((ROUTES, "22:00", "25:00"), ("hanoi-sa-pa", "departures.0")),
     "misspelt key": ((ROUTES, "departures", "departs"), ("hanoi-sa-pa", "departs")),
-    "entry without an id": ((ROUTES, "id: hanoi-sa-pa", ""), ("entry 1", "id")),
+    "entry without an id": (("vn/stories.yaml", "id: hanoi-beds", ""), ("entry 1", "id")),
     "duplicate id": ((PLACES, "hanoi-museum", "hanoi-lake"), ("hanoi-lake", "id")),
     "duplicate source id": ((PLACES, "osm:n4", "osm:n1"), ("hanoi-museum", "sourceId")),
     "distant place": ((PLACES, "21.038", "12.038"), ("hanoi-museum", "lat, lon")),

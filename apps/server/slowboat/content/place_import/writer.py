@@ -4,15 +4,17 @@ import json
 from collections.abc import Callable
 
 from sqlalchemy import text
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.content.geo import KM_PER_DEGREE, compute_distance_km
 from slowboat.content.models import Place
 from slowboat.content.publishing.lock import lock_content
-from slowboat.content.repository import find_destinations
+from slowboat.content.repository import IS_CURATED, find_destinations
 from slowboat.content.schemas.destinations import DestinationResponse
 from slowboat.content.schemas.places import PlaceFields
 from slowboat.content.search.place_columns import build_place_search_columns
+from slowboat.content.search.spelling import rebuild_tokens
 
 BATCH_SIZE = 2000
 DESTINATION_RADIUS_KM = 30
@@ -20,9 +22,9 @@ DESTINATION_RADIUS_KM = 30
 # A batch is one JSON parameter, so the driver binds one value instead of one per cell.
 UPSERT_STATEMENT = text(f"""
     INSERT INTO place SELECT * FROM jsonb_populate_recordset(NULL::place, CAST(:rows AS jsonb))
-    ON CONFLICT (source_id) DO UPDATE
+    ON CONFLICT (id) DO UPDATE
     SET {", ".join(f"{name} = excluded.{name}" for name in Place.model_fields)}
-    WHERE NOT place.is_curated AND place IS DISTINCT FROM excluded
+    WHERE place IS DISTINCT FROM excluded
 """)
 
 
@@ -35,16 +37,19 @@ async def import_places(
     """
     await lock_content(session)
     destinations = await find_destinations(session)
+    curated_source_ids = set(await session.exec(select(Place.source_id).where(IS_CURATED)))
     connection = await session.connection()
     written_count = 0
     for start in range(0, len(places), BATCH_SIZE):
-        rows = [_build_row(place, destinations) for place in places[start : start + BATCH_SIZE]]
+        batch = places[start : start + BATCH_SIZE]
+        rows = [_build_row(place, destinations) for place in batch if place.source_id not in curated_source_ids]
         result = await connection.execute(UPSERT_STATEMENT, {"rows": json.dumps(rows)})
         written_count += result.rowcount
-        report_progress(len(rows))
+        report_progress(len(batch))
+    await rebuild_tokens(session, is_curated=False)
     # Without these, searches are slow until autovacuum next visits the table.
     await connection.execute(text("SELECT gin_clean_pending_list('ix_place_search_text')"))
-    await connection.execute(text("ANALYZE place"))
+    await connection.execute(text("ANALYZE place, search_token"))
     await session.commit()
     return written_count
 

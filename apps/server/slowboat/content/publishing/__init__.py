@@ -20,6 +20,7 @@ from slowboat.content.publishing.lock import lock_content
 from slowboat.content.publishing.packs import rebuild_pack
 from slowboat.content.publishing.resolver import CatalogResolver
 from slowboat.content.publishing.rows import build_rows
+from slowboat.content.search.spelling import rebuild_tokens
 
 
 async def publish_catalog(session: AsyncSession, catalog: Catalog, *, now: datetime) -> list[str]:
@@ -29,6 +30,7 @@ async def publish_catalog(session: AsyncSession, catalog: Catalog, *, now: datet
     await _delete_replaced_rows(session, catalog)
     session.add_all(rows)
     await _mark_due_feed_items(session, now)
+    await rebuild_tokens(session, is_curated=True)
     changed_codes = [
         code for code in catalog.countries if await rebuild_pack(session, code, now=now)
     ]
@@ -53,7 +55,7 @@ async def _delete_replaced_rows(session: AsyncSession, catalog: Catalog) -> None
     # An imported place stays unless the catalog now has a curated entry for the same source.
     source_ids = [place.source_id for place in catalog.places.values()]
     await session.exec(
-        delete(Place).where(col(Place.is_curated) | col(Place.source_id).in_(source_ids))
+        delete(Place).where(col(Place.is_curated) | col(Place.id).in_(source_ids))
     )
 
 

@@ -19,7 +19,7 @@ from slowboat.content.schemas.reference import Credit, RateTable
 
 # The level at which the API compresses responses.
 GZIP_LEVEL = 4
-# New rates or credits must not mark every pack as outdated. The estimated cost depends on the rates.
+# New rates or credits must not mark every pack as outdated. The estimated cost follows the rates.
 UNVERSIONED_FIELDS: dict[str, Any] = {
     "rates": True,
     "credits": True,
@@ -57,8 +57,10 @@ async def _build_unversioned_pack(session: AsyncSession, country_code: str) -> P
     country = await repository.get_row(session, Country, country_code)
     feed_items = await repository.find_feed_items(session, col(FeedItem.country) == country_code)
     linked_place_ids = {place_id for item in feed_items for place_id in item.place_ids}
-    places = await repository.find_curated_places(
-        session, (col(Place.country) == country_code) | col(Place.id).in_(linked_place_ids)
+    places = await repository.find_places(
+        session,
+        repository.IS_CURATED,
+        (col(Place.country) == country_code) | col(Place.id).in_(linked_place_ids),
     )
     linked_destination_ids = {place.destination_id for place in places if place.destination_id}
     linked_destination_ids.update(*(item.destination_ids for item in feed_items))

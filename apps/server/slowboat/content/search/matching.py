@@ -3,7 +3,6 @@
 Normalized text has only letters, marks and digits, so it needs no escaping in a pattern.
 """
 
-from collections.abc import Iterator
 from dataclasses import dataclass
 from typing import Any
 
@@ -12,10 +11,10 @@ from sqlmodel import col
 
 from slowboat.content.models import SearchableRow
 from slowboat.content.search.normalization import extract_terms, normalize_text
+from slowboat.content.search.spelling import find_corrections
 
 # A shorter substring has no trigram, so the index cannot serve it.
 MIN_SUBSTRING_LENGTH = 3
-TYPO_TOKEN_LENGTHS = range(4, 17)
 
 
 @dataclass(frozen=True)
@@ -24,18 +23,11 @@ class TextMatch:
     order: list[ColumnElement[Any]]
 
 
-def iterate_text_matches(model: type[SearchableRow], query: str) -> Iterator[TextMatch]:
-    """Yields the exact match, then the typo-tolerant one. Use the first that finds a row."""
-    phrase = normalize_text(query)
+def build_exact_match(model: type[SearchableRow], query: str) -> TextMatch:
+    """Matches the whole query as a substring, or each of its terms as the start of a token."""
+    phrase, terms = normalize_text(query), extract_terms(query)
     if not phrase:
-        yield TextMatch(true(), [])
-        return
-    terms = extract_terms(query)
-    yield _build_exact_match(model, phrase, terms)
-    yield _build_typo_match(model, phrase, terms)
-
-
-def _build_exact_match(model: type[SearchableRow], phrase: str, terms: list[str]) -> TextMatch:
+        return TextMatch(true(), [])
     is_indexable = len(phrase) >= MIN_SUBSTRING_LENGTH
     condition = (
         col(model.search_text).like(f"%{phrase}%") if is_indexable else _has_prefix(model, phrase)
@@ -52,41 +44,20 @@ def _build_exact_match(model: type[SearchableRow], phrase: str, terms: list[str]
     return TextMatch(condition, [rank])
 
 
-def _build_typo_match(model: type[SearchableRow], phrase: str, terms: list[str]) -> TextMatch:
-    has_similar_phrase = _has_similar_token(model, phrase)
-    if terms in ([], [phrase]):
-        return TextMatch(has_similar_phrase, [])
-    has_similar_terms = and_(
-        *(_has_prefix(model, term) | _has_similar_token(model, term) for term in terms)
-    )
-    return TextMatch(
-        has_similar_phrase | has_similar_terms, [case((has_similar_phrase, 0), else_=1)]
-    )
+async def build_typo_match(session: AsyncSession, model: type[SearchableRow], query: str) -> TextMatch:
+    """Matches a correction of the whole query, or each of its terms as typed or corrected."""
+    phrase, terms = normalize_text(query), extract_terms(query)
+    corrections = {token: await find_corrections(session, token) for token in dict.fromkeys([phrase, *terms])}
+    condition = _has_any_token(model, corrections[phrase])
+    if terms and terms != [phrase]:
+        condition |= and_(*(_has_prefix(model, term) | _has_any_token(model, corrections[term]) for term in terms))
+    best_corrections = [tokens[0] for tokens in corrections.values() if tokens]
+    return TextMatch(condition, [col(model.search_names).not_like(f"%{token}%") for token in best_corrections])
 
 
 def _has_prefix(model: type[SearchableRow], prefix: str) -> ColumnElement[bool]:
     return col(model.search_text).like(f"% {prefix}%")
 
 
-def _has_similar_token(model: type[SearchableRow], token: str) -> ColumnElement[bool]:
-    """Matches a token at most one insertion, deletion, substitution or transposition away."""
-    if len(token) not in TYPO_TOKEN_LENGTHS:
-        return false()
-    search_text = col(model.search_text)
-    # One edit leaves the text on one side of the middle character intact. The trigram index finds
-    # those candidates, and the regular expression runs only on them.
-    middle = len(token) // 2
-    is_candidate = or_(
-        _has_prefix(model, token[:middle]), search_text.like(f"%{token[middle + 1 :]} %")
-    )
-    return is_candidate & search_text.regexp_match(_build_edit_pattern(token)).is_(True)
-
-
-def _build_edit_pattern(token: str) -> str:
-    variants = []
-    for index, character in enumerate(token):
-        before, after = token[:index], token[index + 1 :]
-        variants.append(f"{before}(?:.?|.{character}){after}")
-        if after:
-            variants.append(f"{before}{after[0]}{character}{after[1:]}")
-    return f" (?:{'|'.join(variants)}) "
+def _has_any_token(model: type[SearchableRow], tokens: list[str]) -> ColumnElement[bool]:
+    return or_(false(), *(col(model.search_text).like(f"% {token} %") for token in tokens))

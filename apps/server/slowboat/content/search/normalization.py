@@ -2,7 +2,8 @@
 
 import re
 import unicodedata
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
+from functools import lru_cache
 from typing import TypedDict
 
 # Latin diacritics and emoji variation selectors. Thai, Lao, Khmer and Burmese marks are vowels and
@@ -18,7 +19,9 @@ class SearchColumns(TypedDict):
     search_text: str
 
 
-def split_words(text: str) -> list[str]:
+# An import repeats the same kinds, categories and destination names on every row.
+@lru_cache(maxsize=4096)
+def split_words(text: str) -> Sequence[str]:
     """Returns the runs of letters, marks and digits, in lower case and without diacritics."""
     # `lower`, unlike `casefold`, has an exact equivalent in JavaScript.
     lowered = unicodedata.normalize("NFKD", text).lower().replace("đ", "d")

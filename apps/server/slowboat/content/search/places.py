@@ -1,68 +1,85 @@
-"""Place search. Curated places always precede imported ones."""
+"""Place search. Exact matches precede typo matches; within each, curated places come first."""
 
 from math import cos, radians
-from typing import Any
+from typing import Any, NamedTuple
 
-from sqlalchemy import ColumnElement, func, not_, null
+from sqlalchemy import ColumnElement, func, null
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from slowboat.content.geo import EARTH_RADIUS_KM, KM_PER_DEGREE
 from slowboat.content.models import Place
-from slowboat.content.repository import build_place_responses
+from slowboat.content.repository import IS_CURATED, find_places
 from slowboat.content.schemas.common import Page
 from slowboat.content.schemas.places import PlaceResult
 from slowboat.content.schemas.queries import PlaceQuery
-from slowboat.content.search.matching import TextMatch, iterate_text_matches
+from slowboat.content.search.matching import TextMatch, build_exact_match, build_typo_match
+
+
+class Hit(NamedTuple):
+    place_id: str
+    distance_meters: int | None
 
 
 async def search_places(
     session: AsyncSession, query: PlaceQuery, *, include_imported: bool = True
 ) -> Page[PlaceResult]:
-    for match in iterate_text_matches(Place, query.query):
-        rows = await _find_rows(session, query, match, include_imported=include_imported)
-        if rows:
-            break
-    places = await build_place_responses(session, [place for place, _ in rows])
+    hits = await _rank_hits(session, query, include_imported=include_imported)
+    distances = dict(hits[query.offset : query.offset + query.fetch_count])
+    places = await find_places(session, col(Place.id).in_(distances))
+    places_by_id = {place.id: place for place in places}
     return query.build_page(
         [
-            PlaceResult(**dict(place), distance_meters=distance_meters)
-            for place, (_, distance_meters) in zip(places, rows, strict=True)
+            PlaceResult(**vars(places_by_id[place_id]), distance_meters=distance_meters)
+            for place_id, distance_meters in distances.items()
         ]
     )
 
 
-async def _find_rows(
-    session: AsyncSession, query: PlaceQuery, match: TextMatch, *, include_imported: bool
-) -> list[tuple[Place, int | None]]:
-    conditions = [match.condition, *_build_attribute_filters(query), *_build_area_filters(query)]
+async def _rank_hits(
+    session: AsyncSession, query: PlaceQuery, *, include_imported: bool
+) -> list[Hit]:
+    """Returns the hits from the first page through the requested one.
+
+    The few curated places often fill the page, which avoids sorting the many imported ones.
+    """
+    hit_count = query.offset + query.fetch_count
+    hits: list[Hit] = []
+
+    async def append_hits(match: TextMatch, source: ColumnElement[bool]) -> None:
+        if len(hits) < hit_count:
+            statement = _build_statement(query, match).where(source).limit(hit_count - len(hits))
+            hits.extend(Hit(*row) for row in await session.exec(statement))
+
+    exact_match = build_exact_match(Place, query.query)
+    await append_hits(exact_match, IS_CURATED)
+    has_curated_hit = bool(hits)
+    if include_imported:
+        await append_hits(exact_match, ~IS_CURATED)
+    if has_curated_hit:
+        return hits
+
+    # Imported names contain typos of their own, so an imported hit does not rule out a typo.
+    has_exact_hit = bool(hits)
+    typo_match = await build_typo_match(session, Place, query.query)
+    await append_hits(typo_match, IS_CURATED & ~exact_match.condition)
+    if include_imported and not has_exact_hit:
+        await append_hits(typo_match, ~IS_CURATED)
+    return hits
+
+
+def _build_statement(query: PlaceQuery, match: TextMatch) -> Select[str, Any]:
     distance: ColumnElement[Any] = null()
     order = match.order
     if query.lat is not None and query.lon is not None:
         distance = _build_distance_meters(query.lat, query.lon)
         order = [distance]
-    statement = (
-        select(Place, distance)
-        .where(*conditions)
+    return (
+        select(Place.id, distance)
+        .where(match.condition, *_build_attribute_filters(query), *_build_area_filters(query))
         .order_by(*order, col(Place.position), col(Place.id))
     )
-
-    # The few curated places usually fill the page, which avoids sorting the many imported ones.
-    is_curated = col(Place.is_curated)
-    rows = list(
-        await session.exec(
-            statement.where(is_curated).offset(query.offset).limit(query.fetch_count)
-        )
-    )
-    if len(rows) == query.fetch_count or not include_imported:
-        return rows
-
-    imported_offset = 0
-    if query.offset and not rows:
-        curated_count = await session.exec(select(func.count()).where(is_curated, *conditions))
-        imported_offset = max(0, query.offset - curated_count.one())
-    imported = statement.where(not_(is_curated)).offset(imported_offset)
-    return rows + list(await session.exec(imported.limit(query.fetch_count - len(rows))))
 
 
 def _build_attribute_filters(query: PlaceQuery) -> list[ColumnElement[bool]]:
