@@ -42,7 +42,7 @@
   currency: IDR
   notes: Executive class; later and overnight trains also run. Confirm the time with KAI; fares move with demand and are estimated.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Indonesia.htm
     date: "2026-11-22"
   isEstimate: true
@@ -299,7 +299,7 @@
   currency: IDR
   notes: Stay on to Ketapang, a five-minute walk from the Bali ferry. An overnight train also runs. Confirm the time with KAI.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Indonesia.htm
     date: "2026-11-22"
 
@@ -363,7 +363,7 @@
   currency: IDR
   notes: A very long day with no change of train; check which Yogyakarta station your ticket names. The fare is an estimate.
   source:
-    name: Wikivoyage, relayed by SEA-Trip-Claude-Code
+    name: Wikivoyage, relayed by the SEA-Trip project
     url: https://en.wikivoyage.org/wiki/Banyuwangi
     date: "2026-11-22"
   isEstimate: true
@@ -380,7 +380,7 @@
   currency: IDR
   notes: A very long day with no change of train; check which Yogyakarta station your ticket names. The fare is an estimate.
   source:
-    name: Wikivoyage, relayed by SEA-Trip-Claude-Code
+    name: Wikivoyage, relayed by the SEA-Trip project
     url: https://en.wikivoyage.org/wiki/Banyuwangi
     date: "2026-11-22"
   isEstimate: true
@@ -424,7 +424,7 @@
   bookable: false
   notes: Sails every 15 to 20 minutes, day and night. Bali is an hour ahead of Java. The fare is an estimate.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Indonesia.htm
     date: "2026-11-22"
   isEstimate: true
@@ -442,7 +442,7 @@
   bookable: false
   notes: Sails day and night. Java is an hour behind Bali, so you land earlier than you left. The fare is an estimate.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Indonesia.htm
     date: "2026-11-22"
   isEstimate: true
@@ -459,7 +459,7 @@
   currency: IDR
   notes: Ask whether the bus ends at Mengwi, north-west of the city, or goes on to Ubung.
   source:
-    name: Wikivoyage, relayed by SEA-Trip-Claude-Code
+    name: Wikivoyage, relayed by the SEA-Trip project
     url: https://en.wikivoyage.org/wiki/Gilimanuk
     date: "2026-11-22"
 
@@ -475,7 +475,7 @@
   currency: IDR
   notes: Mengwi is 11 km north-west of central Denpasar. Time and fare are those of the opposite direction.
   source:
-    name: Wikivoyage, relayed by SEA-Trip-Claude-Code
+    name: Wikivoyage, relayed by the SEA-Trip project
     url: https://en.wikivoyage.org/wiki/Gilimanuk
     date: "2026-11-22"
   isEstimate: true

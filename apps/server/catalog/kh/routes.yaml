@@ -10,7 +10,7 @@
   currency: USD
   notes: Many a day. Each company leaves from its own office, so check the address on your ticket.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Cambodia.htm
     date: "2026-11-18"
 
@@ -26,7 +26,7 @@
   currency: USD
   notes: Many a day. Each company leaves from its own office, so check the address on your ticket.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Cambodia.htm
     date: "2026-11-18"
   isEstimate: true
@@ -179,7 +179,7 @@
   currency: USD
   notes: The departure time is from a second-hand listing, so confirm it and the running days with Royal Railway.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Cambodia.htm
     date: "2026-11-18"
   isEstimate: true
@@ -196,7 +196,7 @@
   currency: USD
   notes: One afternoon train; confirm the time and running days with Royal Railway.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Cambodia.htm
     date: "2026-11-18"
   isEstimate: true
@@ -213,7 +213,7 @@
   currency: USD
   notes: Twice as slow as the expressway. The departure time is from a second-hand listing, so confirm it and the running days.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Cambodia.htm
     date: "2026-11-18"
   isEstimate: true
@@ -230,7 +230,7 @@
   currency: USD
   notes: One afternoon train that arrives after dark; confirm the time and running days.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Cambodia.htm
     date: "2026-11-18"
   isEstimate: true
@@ -247,7 +247,7 @@
   currency: USD
   notes: One train, coming from Phnom Penh. Confirm the time and running days at the station.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Cambodia.htm
     date: "2026-11-18"
 
@@ -263,7 +263,7 @@
   currency: USD
   notes: One afternoon train, bound for Phnom Penh. Confirm the time and running days at the station.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Cambodia.htm
     date: "2026-11-18"
   isEstimate: true

@@ -10,7 +10,7 @@
   currency: USD
   notes: "Two days, with a night ashore in Pakbeng that you pay for separately. The time is approximate: boats often leave mid-morning. The pier is a tuk-tuk ride outside Luang Prabang."
   source:
-    name: GoAsia, relayed by SEA-Trip-Claude-Code
+    name: GoAsia, relayed by the SEA-Trip project
     url: https://goasia.cc/en/laos/huay-xai-to-luang-prabang
     date: "2026-11-18"
 
@@ -26,7 +26,7 @@
   currency: USD
   notes: Two long days upstream, with a night in Pakbeng at your own cost. Take a tuk-tuk to the out-of-town pier soon after dawn.
   source:
-    name: GoAsia, relayed by SEA-Trip-Claude-Code
+    name: GoAsia, relayed by the SEA-Trip project
     url: https://goasia.cc/en/laos/huay-xai-to-luang-prabang
     date: "2026-11-18"
   isEstimate: true
@@ -43,7 +43,7 @@
   currency: LAK
   notes: Day one of the slow boat. The time is approximate, as boats often wait until mid-morning; duration and fare are estimates.
   source:
-    name: GoAsia, relayed by SEA-Trip-Claude-Code
+    name: GoAsia, relayed by the SEA-Trip project
     url: https://goasia.cc/en/laos/huay-xai-to-luang-prabang
     date: "2026-11-18"
   isEstimate: true
@@ -171,7 +171,7 @@
   currency: LAK
   notes: Second- and first-class fares; the ordinary train takes about 2 h 40. Both stations are far out of town and have security checks.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Laos.htm
     date: "2026-11-18"
 
@@ -187,7 +187,7 @@
   currency: LAK
   notes: Second- and first-class fares; the ordinary train takes about 2 h 40. Both stations are far out of town and have security checks.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Laos.htm
     date: "2026-11-18"
   isEstimate: true
@@ -204,7 +204,7 @@
   currency: LAK
   notes: The fallback when trains are full. The mountain road can add hours after rain; confirm the pickup point.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Laos.htm
     date: "2026-11-18"
 
@@ -220,7 +220,7 @@
   currency: LAK
   notes: The fallback when trains are full. The mountain road can add hours after rain; confirm the pickup point.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Laos.htm
     date: "2026-11-18"
   isEstimate: true
@@ -305,7 +305,7 @@
   currency: USD
   notes: Morning departures; book the day before.
   source:
-    name: Bookaway, relayed by SEA-Trip-Claude-Code
+    name: Bookaway, relayed by the SEA-Trip project
     url: https://bookaway.com/routes/laos/luang-prabang-to-nong-khiaw
     date: "2026-11-18"
 
@@ -321,7 +321,7 @@
   currency: USD
   notes: A few vans a day, mostly before early afternoon.
   source:
-    name: Bookaway, relayed by SEA-Trip-Claude-Code
+    name: Bookaway, relayed by the SEA-Trip project
     url: https://bookaway.com/routes/laos/luang-prabang-to-nong-khiaw
     date: "2026-11-18"
   isEstimate: true
@@ -698,7 +698,7 @@
   currency: USD
   notes: "Berths are often narrow doubles: solo travellers share with a stranger or buy both halves."
   source:
-    name: North Vietnam Travel, relayed by SEA-Trip-Claude-Code
+    name: North Vietnam Travel, relayed by the SEA-Trip project
     url: https://north-vietnam.com/how-to-get-from-vientiane-to-pakse-laos
     date: "2026-11-18"
 
@@ -714,7 +714,7 @@
   currency: USD
   notes: Leaves in the evening; Pakse has several terminals, so check yours. Berths are often shared doubles.
   source:
-    name: North Vietnam Travel, relayed by SEA-Trip-Claude-Code
+    name: North Vietnam Travel, relayed by the SEA-Trip project
     url: https://north-vietnam.com/how-to-get-from-vientiane-to-pakse-laos
     date: "2026-11-18"
   isEstimate: true
@@ -799,7 +799,7 @@
   currency: LAK
   notes: The time is approximate. Walk from Nakasang's bus station to the river for the short boat to Don Det.
   source:
-    name: GoAsia, relayed by SEA-Trip-Claude-Code
+    name: GoAsia, relayed by the SEA-Trip project
     url: https://goasia.cc/en/laos/pakse-to-don-det
     date: "2026-11-18"
 
@@ -815,7 +815,7 @@
   currency: LAK
   notes: Take a late-morning boat from Don Det to Nakasang; island guesthouses sell the combined ticket.
   source:
-    name: GoAsia, relayed by SEA-Trip-Claude-Code
+    name: GoAsia, relayed by the SEA-Trip project
     url: https://goasia.cc/en/laos/pakse-to-don-det
     date: "2026-11-18"
   isEstimate: true

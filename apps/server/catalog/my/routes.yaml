@@ -44,7 +44,7 @@
   currency: MYR
   notes: The train ends at Butterworth. The 10-minute ferry to George Town costs RM2 more and takes cards only.
   source:
-    name: KTMB timetable via data.gov.my; fare from The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: KTMB timetable via data.gov.my; fare from The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Malaysia.htm
     date: "2026-08"
 
@@ -60,7 +60,7 @@
   currency: MYR
   notes: Take the ferry from George Town to Butterworth first (RM2, cards only) and allow an hour for the connection.
   source:
-    name: KTMB timetable via data.gov.my; fare from The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: KTMB timetable via data.gov.my; fare from The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Malaysia.htm
     date: "2026-08"
 
@@ -76,7 +76,7 @@
   currency: MYR
   notes: Ipoh station is a short walk from the old town, unlike the bus terminal.
   source:
-    name: KTMB timetable via data.gov.my; fare from Wikivoyage, relayed by SEA-Trip-Claude-Code
+    name: KTMB timetable via data.gov.my; fare from Wikivoyage, relayed by the SEA-Trip project
     url: https://en.wikivoyage.org/wiki/Ipoh
     date: "2026-08"
 
@@ -92,7 +92,7 @@
   currency: MYR
   notes: Seats are reserved; book ahead for Sundays and holidays.
   source:
-    name: KTMB timetable via data.gov.my; fare from Wikivoyage, relayed by SEA-Trip-Claude-Code
+    name: KTMB timetable via data.gov.my; fare from Wikivoyage, relayed by the SEA-Trip project
     url: https://en.wikivoyage.org/wiki/Ipoh
     date: "2026-08"
 
@@ -108,7 +108,7 @@
   currency: MYR
   notes: The shuttle on to Singapore needs a separate ticket.
   source:
-    name: KTMB timetable via data.gov.my; fare from The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: KTMB timetable via data.gov.my; fare from The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Malaysia.htm
     date: "2026-08"
 
@@ -124,7 +124,7 @@
   currency: MYR
   notes: Coming from Singapore, leave at least an hour between the shuttle and this train.
   source:
-    name: KTMB timetable via data.gov.my; fare from The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: KTMB timetable via data.gov.my; fare from The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Malaysia.htm
     date: "2026-08"
 
@@ -279,7 +279,7 @@
   bookable: false
   notes: 'No reservations: buy at Butterworth station. Add the ferry crossing from George Town.'
   source:
-    name: KTMB timetable via data.gov.my; fare from The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: KTMB timetable via data.gov.my; fare from The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Malaysia.htm
     date: "2026-08"
 
@@ -296,7 +296,7 @@
   bookable: false
   notes: No reservations, so a late arrival from Thailand costs you nothing. Times are Malaysian.
   source:
-    name: KTMB timetable via data.gov.my; fare from The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: KTMB timetable via data.gov.my; fare from The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Malaysia.htm
     date: "2026-08"
 
@@ -405,7 +405,7 @@
   borderCrossingId: johor-causeway
   notes: Book ahead and arrive 30 minutes early for passport control. The shuttle is due to end after the RTS Link opens, so check that it still runs.
   source:
-    name: KTMB timetable via data.gov.my; fare from The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: KTMB timetable via data.gov.my; fare from The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Malaysia.htm
     date: "2026-08"
 
@@ -452,7 +452,7 @@
   borderCrossingId: tuas-second-link
   notes: Allow 4½ to 5½ hours. Each company has its own pickup point, and some use the Causeway. The fare is an estimate.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Malaysia.htm
     date: "2026-11-22"
   isEstimate: true
@@ -470,7 +470,7 @@
   borderCrossingId: tuas-second-link
   notes: Check the drop-off point in Singapore when you book. The fare is an estimate and the time is that of the opposite direction.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Malaysia.htm
     date: "2026-11-22"
   isEstimate: true
@@ -549,7 +549,7 @@
   currency: MYR
   notes: Two or three buses an hour. Melaka Sentral is about 3 km from the old town.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Malaysia.htm
     date: "2026-11-22"
 
@@ -565,7 +565,7 @@
   currency: MYR
   notes: Buses run through the day. Time and fare are those of the opposite direction.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Malaysia.htm
     date: "2026-11-22"
   isEstimate: true
@@ -582,7 +582,7 @@
   currency: MYR
   notes: Buses leave between 08:30 and 15:30. The last stretch is very winding.
   source:
-    name: Wikivoyage, relayed by SEA-Trip-Claude-Code
+    name: Wikivoyage, relayed by the SEA-Trip project
     url: https://en.wikivoyage.org/wiki/Cameron_Highlands
     date: "2026-11-22"
 
@@ -598,7 +598,7 @@
   currency: MYR
   notes: Sit near the front for the descent. Time and fare are those of the opposite direction.
   source:
-    name: Wikivoyage, relayed by SEA-Trip-Claude-Code
+    name: Wikivoyage, relayed by the SEA-Trip project
     url: https://en.wikivoyage.org/wiki/Cameron_Highlands
     date: "2026-11-22"
   isEstimate: true
@@ -849,7 +849,7 @@
   currency: MYR
   notes: 30 to 90 minutes by boat type. The fare is half the RM45–70 return; a RM30 park fee is extra. Mostly suspended from November to February.
   source:
-    name: Wikivoyage, relayed by SEA-Trip-Claude-Code
+    name: Wikivoyage, relayed by the SEA-Trip project
     url: https://en.wikivoyage.org/wiki/Perhentian_Islands
     date: "2026-11-22"
   isEstimate: true
@@ -866,7 +866,7 @@
   currency: MYR
   notes: Confirm your pickup the day before. The fare is half the RM45–70 return. Mostly suspended from November to February.
   source:
-    name: Wikivoyage, relayed by SEA-Trip-Claude-Code
+    name: Wikivoyage, relayed by the SEA-Trip project
     url: https://en.wikivoyage.org/wiki/Perhentian_Islands
     date: "2026-11-22"
   isEstimate: true
@@ -883,7 +883,7 @@
   currency: MYR
   notes: This is the fare for foreigners. Pantai Cenang is a further taxi ride from Kuah.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Malaysia.htm
     date: "2026-11-22"
 
@@ -899,7 +899,7 @@
   currency: MYR
   notes: Time and fare are those of the opposite direction. Take a taxi to Arau for trains.
   source:
-    name: The Man in Seat 61, relayed by SEA-Trip-Claude-Code
+    name: The Man in Seat 61, relayed by the SEA-Trip project
     url: https://www.seat61.com/Malaysia.htm
     date: "2026-11-22"
   isEstimate: true

@@ -8,15 +8,12 @@
     - cover: night-market
       heading: Char kway teow in Penang
       text: Flat noodles, prawns and egg, fried one plate at a time. Start at a hawker centre and follow the longest queue.
-      placeId: penang-red-garden
     - cover: coffee
       heading: Kaya toast in Ipoh
       text: Coconut jam and cold butter, with the town's white coffee. The old town is a short walk from the train.
-      placeId: ipoh-sin-yoon-loong
     - cover: city-skyline
       heading: Hokkien mee in KL
       text: Thick noodles turn almost black in dark soy and pork fat. This is evening food, so come after five.
-      placeId: kuala-lumpur-kim-lian-kee
     - cover: rice-plate
       heading: Blue rice in Kota Bharu
       text: Nasi kerabu takes its colour from butterfly pea flowers. Mix in the raw herbs and toasted coconut before you eat.
@@ -24,4 +21,3 @@
     - cover: noodle-bowl
       heading: Laksa in Kuching
       text: Sarawak's version is peppery, with prawns, omelette strips and lime. Locals eat it for breakfast, so set an alarm.
-      placeId: kuching-choon-hui-cafe

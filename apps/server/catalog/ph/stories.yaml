@@ -20,7 +20,6 @@
     - cover: coffee
       heading: Eat cake in Dumaguete
       text: An hour's crossing brings you to a university town with a seafront promenade. Buy a box of silvanas for the road.
-      placeId: dumaguete-sans-rival
     - cover: island-beach
       heading: End among the sardines
       text: Back on Cebu island, the shoal at Moalboal swirls just off the shore. All you need is a mask.

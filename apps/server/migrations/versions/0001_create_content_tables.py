@@ -98,49 +98,31 @@ def upgrade() -> None:
         sa.Column("destination_id", sa.String(), nullable=True),
         sa.Column("country", sa.String(), nullable=True),
         sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("source_id"),
     )
     op.create_index(
-        "ix_place_curated_order",
-        "place",
-        ["position", "id"],
-        unique=False,
-        postgresql_where=sa.text("is_curated"),
+        "ix_place_curated", "place", ["position"], postgresql_where=sa.text("is_curated")
     )
-    op.create_index(op.f("ix_place_destination_id"), "place", ["destination_id"], unique=False)
-    op.create_index(
-        "ix_place_imported_order",
-        "place",
-        ["position", "id"],
-        unique=False,
-        postgresql_where=sa.text("NOT is_curated"),
-    )
-    op.create_index("ix_place_lat_lon", "place", ["lat", "lon"], unique=False)
+    op.create_index("ix_place_destination_id", "place", ["destination_id", "category"])
+    op.create_index("ix_place_lat_lon", "place", ["lat", "lon"])
     op.create_index(
         "ix_place_search_text",
         "place",
         ["search_text"],
-        unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_where=sa.text("NOT is_curated"),
+    )
+    op.create_table(
+        "search_token",
+        sa.Column("token", sa.String(), nullable=False),
+        sa.Column("is_curated", sa.Boolean(), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("token", "is_curated"),
     )
 
 
 def downgrade() -> None:
-    op.drop_index(
-        "ix_place_search_text",
-        table_name="place",
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
-    )
-    op.drop_index("ix_place_lat_lon", table_name="place")
-    op.drop_index(
-        "ix_place_imported_order", table_name="place", postgresql_where=sa.text("NOT is_curated")
-    )
-    op.drop_index(op.f("ix_place_destination_id"), table_name="place")
-    op.drop_index(
-        "ix_place_curated_order", table_name="place", postgresql_where=sa.text("is_curated")
-    )
+    op.drop_table("search_token")
     op.drop_table("place")
     op.drop_table("photo")
     op.drop_table("feed_item")

@@ -2,13 +2,14 @@
 
 from typing import TypeVar
 
+import sqlalchemy
 from pydantic import BaseModel
 from sqlalchemy import ColumnElement, inspect, true
 from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.content.models import Dataset, DatasetId, Destination, FeedItem, Place, SearchableRow
-from slowboat.content.schemas.destinations import DestinationResponse, DestinationSummary
+from slowboat.content.schemas.destinations import DestinationResponse
 from slowboat.content.schemas.feed import FeedItemResponse
 from slowboat.content.schemas.places import PlaceResponse
 from slowboat.errors import NotFoundError
@@ -59,9 +60,11 @@ async def find_places(
 ) -> list[PlaceResponse]:
     # Plain columns are faster to load than ORM objects, and every search ends in this query.
     statement = (
-        select(*inspect(Place).columns, col(Destination.data).label("destination"))
+        sqlalchemy.select(*inspect(Place).columns, col(Destination.data).label("destination"))
         .outerjoin_from(Place, Destination, col(Destination.id) == Place.destination_id)
         .where(*conditions)
         .order_by(col(Place.position))
     )
-    return [PlaceResponse.model_validate(row._asdict()) for row in await session.exec(statement)]
+    connection = await session.connection()
+    rows = await connection.execute(statement)
+    return [PlaceResponse.model_validate(row._asdict()) for row in rows]

@@ -22,7 +22,7 @@ from slowboat.content.schemas.details import DestinationDetail, FeedItemDetail, 
 from slowboat.content.schemas.feed import FeedItemResponse
 from slowboat.content.schemas.guides import CountryResponse, GuideContent, GuideResponse
 from slowboat.content.schemas.queries import CountryQuery, FeedQuery, ListQuery, PlaceQuery
-from slowboat.content.search.matching import build_exact_match, build_typo_match
+from slowboat.content.search.matching import TextMatch, build_exact_match, build_typo_match
 from slowboat.content.search.places import search_places
 from slowboat.errors import NotFoundError
 
@@ -146,7 +146,11 @@ async def _search_rows(
     *filters: ColumnElement[bool],
 ) -> Page[SchemaT]:
     async def find_matches(match: TextMatch) -> list[SchemaT]:
-        statement = select(model).where(match.condition, *filters).order_by(*match.order, col(model.position))
+        statement = (
+            select(model)
+            .where(match.condition, *filters)
+            .order_by(*match.order, col(model.position))
+        )
         rows = await session.exec(statement.offset(query.offset).limit(query.fetch_count))
         return [schema.model_validate(row.data) for row in rows]
 

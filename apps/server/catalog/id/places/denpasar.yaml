@@ -28,7 +28,7 @@
   lon: 115.263
   address: Sanur
   sourceId: osm:n4182767353
-  summary: Fried fish and fish soup close to Sanur's harbour, well timed for lunch off the Penida boat.
+  summary: A warung close to Sanur's harbour, well placed for a meal off the Penida boat.
   cover: rice-plate
 
 - id: denpasar-kubu-tako-sanur-homestay

@@ -17,7 +17,7 @@
   lon: 112.63022
   address: Jalan Jenderal Basuki Rahmat No. 5
   sourceId: osm:n6440455585
-  summary: A colonial-era dining room with a Western menu, worth a stop for the interior.
+  summary: A Western menu near the central square, served from 08:00 until 21:30.
 
 - id: malang-tumpak-sewu-waterfall
   name: Tumpak Sewu Waterfall

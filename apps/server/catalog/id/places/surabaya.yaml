@@ -16,7 +16,7 @@
   lon: 112.73519
   address: Jl. Embong Malang No.78/I, Genteng
   sourceId: wikivoyage:9c01d78421
-  summary: Black beef soup, coloured by keluak nuts and served until late.
+  summary: Named for rawon, East Java's black beef soup, and open until 23:00 or later.
   cover: noodle-bowl
 
 - id: surabaya-livinn-hostel

@@ -100,7 +100,7 @@
   address: Jl. Goutama No.13
   priceHint: Rp20,000–30,000
   sourceId: wikivoyage:aca0a89c7a
-  summary: Inexpensive Balinese dishes on Jalan Goutama, a lane that is good for dinner on a budget.
+  summary: Inexpensive meals on Jalan Goutama, a lane that is good for dinner on a budget.
   cover: rice-plate
 
 - id: ubud-museum-puri-lukisan

@@ -17,7 +17,7 @@
   lon: 103.18534
   address: West of the centre, Battambang
   sourceId: "osm:n12133637067"
-  summary: Students of the arts school perform on a few evenings a week, so check the schedule before you fix your nights.
+  summary: Battambang's circus; check the schedule before you fix your nights in town.
 
 - id: battambang-soksabike
   name: Soksabike
@@ -27,7 +27,7 @@
   lon: 103.19906
   address: Town centre, Battambang
   sourceId: "osm:n4265463889"
-  summary: Guided rides on flat lanes visit families who make rice paper and other village staples.
+  summary: A social enterprise whose half-day and full-day countryside rides share their takings with families along the way.
 
 - id: battambang-jaan-bai
   name: Jaan Bai
@@ -37,7 +37,7 @@
   lon: 103.19872
   address: Street 2, Battambang
   sourceId: "osm:n4156700490"
-  summary: A social-enterprise restaurant among the old shophouses, open for lunch and dinner.
+  summary: A restaurant among the old shophouses of Street 2, open daily for lunch and dinner.
   cover: rice-plate
 
 - id: battambang-social-backpacker-hostel

@@ -6,7 +6,7 @@
   lon: 104.31607
   address: Countryside east of Kampot
   sourceId: "osm:n4613042191"
-  summary: Tour the vines and taste black, red and white Kampot pepper; share a tuk-tuk for the bumpy ride out.
+  summary: A farm at which to see Kampot pepper growing; share a tuk-tuk for the bumpy ride out.
 
 - id: kampot-bokor-hill-station
   name: Bokor Hill Station
@@ -38,7 +38,7 @@
   lon: 104.18425
   address: Old town, Kampot
   sourceId: "osm:n1608161638"
-  summary: Cakes and sandwiches from a café that supports deaf and disabled Cambodians.
+  summary: Cakes and sandwiches from a café that a charity runs to help local disabled people.
   cover: coffee
 
 - id: kampot-monkey-republic

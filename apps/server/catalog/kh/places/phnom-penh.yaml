@@ -122,7 +122,7 @@
 - id: phnom-penh-davids-restaurant
   name: David's Restaurant
   category: food
-  kind: Noodle shop
+  kind: Restaurant
   lat: 11.56681
   lon: 104.92933
   address: Daun Penh, Phnom Penh
@@ -159,7 +159,7 @@
   lon: 104.92397
   address: Street 242, Phnom Penh
   sourceId: "osm:n9958882118"
-  summary: The party chain's capital branch, about 500 m from Independence Monument.
+  summary: A hostel with Wi-Fi on Street 242, about 500 m from Independence Monument.
   cover: hostel-dorm
 
 - id: phnom-penh-packer-choices

@@ -230,7 +230,7 @@
   lon: 103.85391
   address: Sivatha Boulevard, Siem Reap
   sourceId: "osm:w300088827"
-  summary: A party hostel on the main boulevard, where it is easy to find people to share a temple tuk-tuk.
+  summary: A hostel on the main boulevard; ask around in the evening for people to share a temple tuk-tuk.
   cover: hostel-dorm
 
 - id: siem-reap-the-big-easy

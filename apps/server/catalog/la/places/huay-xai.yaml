@@ -1,13 +1,13 @@
 - id: huay-xai-the-gibbon-experience
   name: The Gibbon Experience
   category: tour
-  kind: Zip-line trek
+  kind: Tour operator
   lat: 20.27745
   lon: 100.41109
   address: Main street, Huay Xai
   priceHint: from about US$190
   sourceId: "osm:n2294678333"
-  summary: Multi-day trips by zip line to tree houses in the Bokeo forest; book ahead, and count a gibbon sighting as luck.
+  summary: The operator's town office; ask about dates and how fit you need to be before you fix your slow boat day.
   cover: jungle-waterfall
 
 - id: huay-xai-wat-chom-khao-manilath

@@ -39,5 +39,5 @@
   lon: 101.40901
   address: Main street, Luang Namtha
   sourceId: "osm:n14341973440"
-  summary: Has its own restaurant and is steps from the trekking agencies and night market.
+  summary: A guesthouse with Wi-Fi, steps from the trekking agencies and the night market.
   cover: guesthouse

@@ -104,7 +104,7 @@
   lon: 102.14056
   address: Old town, Luang Prabang
   sourceId: "osm:w392485627"
-  summary: Local legends told in English with live music, in a tiny evening theatre.
+  summary: Traditional storytelling in a theatre on the peninsula; ask about the day's show time as you pass.
 
 - id: luang-prabang-night-market
   name: Night Market
@@ -132,12 +132,12 @@
 - id: luang-prabang-tamarind
   name: Tamarind
   category: food
-  kind: Lao restaurant
+  kind: Restaurant
   lat: 19.89467
   lon: 102.14163
   address: Kingkitsarath Road, Luang Prabang
   sourceId: "wikivoyage:a48e9c2959"
-  summary: A good place to learn what Lao food is, beside the Nam Khan; reserve for dinner.
+  summary: A sit-down meal on the Nam Khan side of the peninsula, on the walk back from Wat Xieng Thong.
   cover: rice-plate
 
 - id: luang-prabang-saffron-coffee
@@ -148,18 +148,18 @@
   lon: 102.13795
   address: Mekong riverfront, Luang Prabang
   sourceId: "osm:w374233693"
-  summary: Coffee grown in the northern hills, and breakfast beside the Mekong.
+  summary: Coffee and breakfast on the Mekong road, with Wi-Fi and vegetarian choices.
   cover: coffee
 
 - id: luang-prabang-mandalao
   name: MandaLao
   category: tour
-  kind: Elephant sanctuary
+  kind: Sanctuary
   lat: 19.89221
   lon: 102.13742
   address: Sisavangvong Road, Luang Prabang
   sourceId: "osm:n4739136721"
-  summary: The town office of a sanctuary where you walk beside elephants and do not ride them.
+  summary: The main-street office of a sanctuary; ask how the animals are kept before you book a visit.
 
 - id: luang-prabang-white-elephant-adventures
   name: White Elephant Adventures
@@ -205,6 +205,17 @@
   summary: On the Nam Khan side of Phou Si, and open all night in a town that shuts early.
   cover: hostel-dorm
 
+- id: luang-prabang-barn-laos-hostel
+  name: Barn Laos Luangprabang Hostel
+  category: stay
+  kind: Hostel
+  lat: 19.89558
+  lon: 102.14263
+  address: Old town peninsula, Luang Prabang
+  sourceId: "osm:w374248236"
+  summary: Near the tip of the peninsula, about 200 m from Wat Xieng Thong, which shortens a dawn start for the alms round.
+  cover: hostel-dorm
+
 - id: luang-prabang-mad-monkey
   name: Mad Monkey Luang Prabang
   category: stay
@@ -213,5 +224,5 @@
   lon: 102.13769
   address: South of the old town, Luang Prabang
   sourceId: "osm:n7078918085"
-  summary: The party chain's local branch is over 1 km from the peninsula, so allow 20 minutes' walk for the alms round.
+  summary: Over 1 km from the peninsula, so allow 20 minutes' walk for the alms round.
   cover: hostel-dorm

@@ -1,13 +1,13 @@
 - id: pakbeng-mekong-elephant-park
   name: Mekong Elephant Park
   category: tour
-  kind: Elephant sanctuary
+  kind: Elephant park
   lat: 19.8886
   lon: 101.12939
   address: Across the Mekong from the village, Pakbeng
   priceHint: from US$58
   sourceId: "osm:w654728718"
-  summary: A sanctuary with no riding, bathing or shows, and the reason to stay a second night.
+  summary: Open from 11:00 to 16:30, when the slow boats are on the river, so a visit needs a second night.
   cover: jungle-waterfall
 
 - id: pakbeng-wat-kok-kor

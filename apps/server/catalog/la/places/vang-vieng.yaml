@@ -73,7 +73,7 @@
   lon: 102.44879
   address: North end of the centre, Vang Vieng
   sourceId: "osm:n12709647801"
-  summary: "A branch of the party hostel chain, open all night: choose it for company and not for sleep."
+  summary: Listed as open all night, which helps when an evening train or van runs late.
   cover: hostel-dorm
 
 - id: vang-vieng-pans-place

@@ -121,7 +121,7 @@
   lon: 102.60557
   address: Hengboun Road, Vientiane
   sourceId: "osm:n525511717"
-  summary: The capital's office of a national trekking and kayaking operator, useful for finding a group to join upcountry.
+  summary: A tour office open daily until 20:00, at which to ask about joining a group upcountry.
   cover: kayak
 
 - id: vientiane-sailomyen-hostel-cafe

@@ -28,7 +28,7 @@
   address: 1 Jalan Bandar Timah
   priceHint: from RM3
   sourceId: wikivoyage:7ec0a5aeed
-  summary: Order Ipoh white coffee with kaya toast at this old town coffee shop.
+  summary: An old town coffee shop within a walk of the station; in Ipoh, ask for white coffee.
   cover: coffee
 
 - id: ipoh-lou-wong

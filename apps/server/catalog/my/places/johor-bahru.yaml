@@ -6,7 +6,7 @@
   lon: 103.76443
   address: No. 13, Jalan Tan Hiok Nee
   sourceId: wikivoyage:bcb941d0af
-  summary: Pick up banana cake for the journey from this old bakery on the heritage street.
+  summary: A bakery on the heritage street, for something to take on the train.
 
 - id: johor-bahru-glass-temple
   name: Glass Temple

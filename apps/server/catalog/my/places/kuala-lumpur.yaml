@@ -62,12 +62,12 @@
   name: Kim Lian Kee
   localName: 金蓮記
   category: food
-  kind: Noodle shop
+  kind: Restaurant
   lat: 3.14427
   lon: 101.69739
   address: Chinatown
   sourceId: wikivoyage:9a50947e08
-  summary: Try Hokkien mee, the city's thick noodles in dark soy, on an evening walk through Chinatown.
+  summary: Open from 17:00 until 04:00, so it fits at either end of an evening walk through Chinatown.
   cover: noodle-bowl
 
 - id: kuala-lumpur-thean-hou-temple
@@ -108,12 +108,12 @@
 - id: kuala-lumpur-yut-kee
   name: Yut Kee
   category: food
-  kind: Kopitiam
+  kind: Restaurant
   lat: 3.15733
   lon: 101.69872
   address: 1, Jalan Kamunting, Medan Tuanku
   sourceId: wikivoyage:cb0608c145
-  summary: An old Hainanese coffee shop for breakfast or lunch; it shuts by mid-afternoon.
+  summary: A breakfast or lunch stop north of the old centre; it shuts at 15:00.
   cover: coffee
 
 - id: kuala-lumpur-kwai-chai-hong

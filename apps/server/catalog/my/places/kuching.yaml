@@ -35,23 +35,23 @@
 - id: kuching-top-spot-food-court
   name: Top Spot Food Court
   category: food
-  kind: Seafood stalls
+  kind: Food court
   lat: 1.55612
   lon: 110.35245
   address: Jl. Bukit Mata, Jln Padungan
   sourceId: wikivoyage:ad599a569e
-  summary: Choose fish by weight on the roof of a car park, and add a plate of midin jungle fern.
+  summary: A food court near Jalan Padungan; look for midin, Sarawak's jungle fern, and ask the price of anything sold by weight.
   cover: night-market
 
 - id: kuching-choon-hui-cafe
   name: Choon Hui Cafe
   category: food
-  kind: Kopitiam
+  kind: Cafe
   lat: 1.55279
   lon: 110.35433
   address: 34, Jalan Ban Hock
   sourceId: wikivoyage:4d8cc78bd7
-  summary: Come early for Sarawak laksa, which is a breakfast dish here.
+  summary: A cafe on Jalan Ban Hock; if you are hunting for Sarawak laksa, start early, as the city eats it for breakfast.
   cover: noodle-bowl
 
 - id: kuching-upspot-kuching-hostel

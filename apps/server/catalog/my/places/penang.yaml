@@ -67,23 +67,23 @@
 - id: penang-sup-hameed
   name: Sup Hameed
   category: food
-  kind: Indian Muslim restaurant
+  kind: Indian restaurant
   lat: 5.42189
   lon: 100.33396
   address: George Town
   sourceId: osm:n4207514690
-  summary: Spiced soups and Indian dishes, served late enough to catch you off an evening train.
+  summary: Indian dishes at any hour, late enough to catch you off an evening train.
   cover: rice-plate
 
 - id: penang-red-garden
   name: Red Garden
   category: food
-  kind: Hawker centre
+  kind: Restaurant
   lat: 5.42098
   lon: 100.33439
   address: 20, Lebuh Leith
   sourceId: wikivoyage:cf6ea7ade2
-  summary: Many stalls around shared tables, which lets a group try several Penang dishes in one evening.
+  summary: A place to eat on Lebuh Leith, a few minutes' walk from the Love Lane hostels.
   cover: night-market
 
 - id: penang-cheong-fatt-tze-mansion

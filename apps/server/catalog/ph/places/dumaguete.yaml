@@ -1,12 +1,12 @@
 - id: dumaguete-sans-rival
   name: Sans Rival
   category: food
-  kind: Cake shop
+  kind: Restaurant
   lat: 9.3085
   lon: 123.30949
   address: Dumaguete
   sourceId: wikivoyage:e4eb8803be
-  summary: Buy silvanas, the town's chilled buttercream wafers, and eat them on the seafront.
+  summary: A place to eat by the seafront promenade, for the wait before a ferry.
   cover: coffee
 
 - id: dumaguete-silliman-anthropology-museum

@@ -50,15 +50,15 @@
   sourceId: osm:n4924452421
   summary: Pods and a cafe on the highway at Corong-Corong, about 500 m from the van terminal.
 
-- id: el-nido-frendz-hostel
-  name: Frendz Hostel
-  category: stay
-  kind: Hostel
+- id: el-nido-frendz
+  name: Frendz
+  category: food
+  kind: Restaurant
   lat: 11.18133
   lon: 119.39185
   address: El Nido town
   sourceId: osm:n11148374216
-  summary: A hostel in the town centre that hosts Filipino dinner nights, an easy way to find people to share a boat.
+  summary: A place to eat in the town centre, within a walk of the island-hopping beach.
 
 - id: el-nido-nacpan-beach-shuttle
   name: Nacpan Beach shuttle

@@ -49,5 +49,5 @@
   lon: 120.98374
   address: 423 San Andres St
   sourceId: wikivoyage:a0aeffcd85
-  summary: A long-running Filipino restaurant in Malate, close to the bay for sunset.
+  summary: A restaurant in Malate, close enough to the bay to eat after sunset.
   cover: rice-plate

@@ -19,7 +19,7 @@
   lon: 118.74782
   address: 369, Rizal Ave
   sourceId: wikivoyage:92ad572c7f
-  summary: A seafood dinner on Rizal Avenue that is worth reserving.
+  summary: Dinner on Rizal Avenue from 18:00; check ahead on public holidays.
   cover: rice-plate
 
 - id: puerto-princesa-honda-bay

@@ -105,13 +105,13 @@
 - id: singapore-zam-zam
   name: Zam Zam
   category: food
-  kind: Indian Muslim restaurant
+  kind: Restaurant
   lat: 1.30214
   lon: 103.85852
   address: 699 North Bridge Rd
   priceHint: from S$5
   sourceId: wikivoyage:54e3e7aa06
-  summary: Share a murtabak, a big stuffed flatbread, across the road from Sultan Mosque.
+  summary: Meals from about S$5, across the road from Sultan Mosque.
   cover: rice-plate
 
 - id: singapore-merlion

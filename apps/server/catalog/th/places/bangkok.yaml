@@ -149,12 +149,12 @@
   name: Thip Samai
   localName: ทิพย์สมัย
   category: food
-  kind: Pad thai
+  kind: Restaurant
   lat: 13.75282
   lon: 100.50479
   address: 313 Maha Chai Rd, Bangkok
   sourceId: "wikivoyage:429705e45b"
-  summary: The city's best-known pad thai comes wrapped in a thin omelette; expect an evening queue.
+  summary: An inexpensive late dinner near the Golden Mount, open every night until 03:00.
   cover: noodle-bowl
 
 - id: bangkok-kuay-jab-nai-ek

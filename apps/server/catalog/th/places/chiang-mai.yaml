@@ -154,12 +154,12 @@
 - id: chiang-mai-elephant-nature-park-office
   name: Elephant Nature Park Office
   category: tour
-  kind: Elephant sanctuary
+  kind: Elephant park
   lat: 18.785
   lon: 98.99285
   address: Old City, Chiang Mai
   sourceId: "osm:n2128877378"
-  summary: The town office of the no-riding elephant rescue centre north of the city; reserve well ahead in high season.
+  summary: The park's town office, open daily until 17:00; ask about dates as soon as you arrive.
 
 - id: chiang-mai-trekking-by-piroon
   name: Chiang Mai Trekking by Piroon

@@ -18,7 +18,7 @@
   lon: 100.47569
   address: 58/25 Lamaisongkrew Rd, Hat Yai
   sourceId: "wikivoyage:62c7e6f00a"
-  summary: Pick your baskets for steaming from 06:00, just right after the sleeper from Bangkok.
+  summary: Dim sum from 06:00, just right after the sleeper from Bangkok; it closes for the afternoon.
   cover: rice-plate
 
 - id: hat-yai-hatyai-backpackers-hostel

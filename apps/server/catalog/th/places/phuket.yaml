@@ -29,7 +29,7 @@
   lon: 98.38754
   address: 40 Debuk Rd, Phuket
   sourceId: "osm:n1415685604"
-  summary: Try Hokkien noodles and fresh spring rolls under one roof at lunchtime; closed on Tuesdays.
+  summary: An Old Town food court for breakfast or lunch; it shuts at 17:00 and all day on Tuesdays.
   cover: noodle-bowl
 
 - id: phuket-the-neighbors-hostel

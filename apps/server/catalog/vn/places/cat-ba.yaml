@@ -114,12 +114,12 @@
 - id: cat-ba-ventures
   name: "Cat Ba Ventures"
   category: tour
-  kind: Boat tour
+  kind: Tour agency
   lat: 20.72431
   lon: 107.04992
   address: "223 Đường 1/4, Cat Ba"
   sourceId: "osm:n4470369690"
-  summary: "A seafront office for Lan Ha Bay trips; ask how much of the day is spent in the kayak."
+  summary: A seafront tour office; for a bay trip, ask how much of the day is spent in the kayak.
   cover: kayak
 
 - id: cat-ba-langurs-adventures

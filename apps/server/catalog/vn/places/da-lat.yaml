@@ -85,7 +85,7 @@
   lon: 108.43756
   address: "57 Phan Bội Châu, Da Lat"
   sourceId: "osm:n4589456390"
-  summary: "A drink admits you to several floors of tunnels and ladders; note the way out as you go."
+  summary: A bar within a walk of the night market; go by the name and note the way out.
 
 - id: da-lat-central-market
   name: "Da Lat Central Market"
@@ -153,7 +153,7 @@
   lon: 108.3467
   address: "Tà Nung, Da Lat"
   sourceId: "wikivoyage:2a585caa17"
-  summary: "A coffee-farm stop on the countryside ride towards Elephant Waterfall."
+  summary: A coffee garden at Ta Nung, on the countryside ride towards Elephant Waterfall.
   cover: coffee
 
 - id: da-lat-vegan-heaven

@@ -39,7 +39,7 @@
   lon: 103.02051
   address: "Dien Bien Phu"
   sourceId: "osm:n4693157590"
-  summary: "Vietnamese cooking until 22:00, for a proper meal the night before the long bus to Laos."
+  summary: Vegetarian Vietnamese cooking until 22:00, for a proper meal the night before the long bus to Laos.
 
 - id: dien-bien-phu-frontier-hostel-tours
   name: "Frontier Hostel & Tours"

@@ -61,5 +61,5 @@
   lon: 107.10545
   address: "68 Lê Duẩn, Dong Ha"
   sourceId: "osm:n4714980122"
-  summary: "A large chain hotel on the main north–south road, in a town with few backpacker beds."
+  summary: A hotel on the main north–south road, in a town with few backpacker beds.
   cover: guesthouse

@@ -87,7 +87,7 @@
   lon: 105.36141
   address: "Dong Van"
   sourceId: "osm:n4915836021"
-  summary: "Sandwiches and grills in the centre, as a change from the homestay set dinner."
+  summary: Sandwiches and grills in the centre, with vegetarian choices; its listed hours are 06:30 to 10:00.
 
 - id: dong-van-nui-da-xanh
   name: "Nui Da Xanh"

@@ -105,5 +105,5 @@
   lon: 105.01198
   address: "N.69 Đường Lý Thường Kiệt, Lane 487, Ha Giang"
   sourceId: "osm:n5025728122"
-  summary: "A locally based agency, useful for a quote to set against the hostels' group tours."
+  summary: An agency in town, useful for a quote to set against the hostels' group tours.
   cover: mountain-pass

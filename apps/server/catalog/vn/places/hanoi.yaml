@@ -227,7 +227,7 @@
   lon: 105.85388
   address: "24 Phố Lê Văn Hưu, Hanoi"
   sourceId: "osm:n4272727197"
-  summary: "The bún chả shop where Barack Obama ate with Anthony Bourdain in 2016, a walk south of the Old Quarter."
+  summary: A shop for bún chả, grilled pork with noodles and herbs, a walk south of the Old Quarter.
   cover: noodle-bowl
 
 - id: hanoi-banh-mi-25
@@ -272,7 +272,7 @@
   lon: 105.85462
   address: "39 Phố Nguyễn Hữu Huân, Hanoi"
   sourceId: "osm:n4311854914"
-  summary: "The classic address for egg coffee, a strong shot under a thick cap of whipped yolk and sugar."
+  summary: An Old Quarter address for egg coffee, a strong shot under a thick cap of whipped yolk and sugar.
   cover: coffee
 
 - id: hanoi-com-chay-nang-tam
@@ -371,7 +371,7 @@
   lon: 105.85349
   address: "83 Ma May Street, Hanoi"
   sourceId: "osm:n6602127504"
-  summary: "A walk-in office on Ma May, open into the evening, for comparing trips to the northern mountains."
+  summary: A walk-in office on Ma May, open until 21:00, so you can compare trips after dinner.
 
 - id: hanoi-friends-travel-vietnam
   name: "Friends Travel Vietnam"

@@ -169,7 +169,7 @@
   lon: 106.69272
   address: "26 Đường Lê Thị Riêng, Ho Chi Minh City"
   sourceId: "osm:n4216588690"
-  summary: "Saigon's famously overfilled baguette of cold cuts and pâté is enough for two."
+  summary: A bánh mì shop across the park from the backpacker streets, for lunch on the way to the museums.
 
 - id: ho-chi-minh-city-bun-thit-nuong-kieu-bao
   name: "Bun Thit Nuong Kieu Bao"

@@ -132,7 +132,7 @@
   lon: 108.33201
   address: "2B Phan Châu Trinh, Hoi An"
   sourceId: "osm:n4279536690"
-  summary: "The town's most famous sandwich shop opens at 06:30, well ahead of its queue."
+  summary: A sandwich shop with vegetarian fillings, open from 06:30 for an early start in the old town.
 
 - id: hoi-an-madam-khanh
   name: "Madam Khanh"

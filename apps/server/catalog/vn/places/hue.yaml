@@ -122,7 +122,7 @@
   lon: 107.59524
   address: "11 Phó Đức Chinh, Hue"
   sourceId: "wikivoyage:ba2686c163"
-  summary: "A family restaurant whose sampler menu covers the main Hue specialities in one sitting."
+  summary: A pancake restaurant on the south bank, a short walk from most of the hostels.
 
 - id: hue-lien-hoa
   name: "Lien Hoa"
@@ -243,7 +243,7 @@
   lon: 107.59775
   address: "37 Nguyễn Thái Học, Hue"
   sourceId: "osm:n4806984621"
-  summary: "A branch of the national bus and tour firm, whose prices give you a benchmark for other desks."
+  summary: Open from 06:30 until 20:30, so there is time to compare its day-trip prices with your hostel's.
 
 - id: hue-gems-rider
   name: "Gem's Rider"

@@ -218,4 +218,4 @@
   lon: 109.19545
   address: "130 Hùng Vương, Nha Trang"
   sourceId: "osm:n5348046834"
-  summary: "A daytime office of the national firm, for pricing day trips and onward buses together."
+  summary: A daytime office on Hung Vuong, at which to ask about day trips and onward buses.

@@ -49,12 +49,12 @@
 - id: phong-nha-the-duck-stop
   name: "The Duck Stop"
   category: thingsToDo
-  kind: Farm
+  kind: Countryside stop
   lat: 17.6042
   lon: 106.36577
   address: "Bong Lai valley, Phong Nha"
   sourceId: "osm:n6059919486"
-  summary: "A Bong Lai valley farm where you lead a flock of hungry ducks around the yard."
+  summary: A stop in the Bong Lai valley that fits into a half-day bicycle ride from the village.
 
 - id: phong-nha-pub-with-cold-beer
   name: "Pub With Cold Beer"
@@ -123,12 +123,12 @@
 - id: phong-nha-jungle-boss
   name: "Jungle Boss"
   category: tour
-  kind: Caving
+  kind: Tour operator
   lat: 17.61024
   lon: 106.31036
   address: "DT20 Đường Hồ Chí Minh, Phong Nha"
   sourceId: "osm:n5468811486"
-  summary: "The sales office for guided cave treks; places are limited, so reserve multi-day trips ahead."
+  summary: The operator's sales office in the village; ask about dates as early as you can, as cave permits are limited.
   cover: cave-river
 
 - id: phong-nha-hais-eco-tours

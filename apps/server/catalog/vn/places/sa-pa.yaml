@@ -239,21 +239,21 @@
 - id: sa-pa-sapa-sisters
   name: "Sapa Sisters"
   category: tour
-  kind: Trekking guides
+  kind: Tour agency
   lat: 22.33441
   lon: 103.84087
   address: "11 Đường Fan Si Pan, Sa Pa"
   sourceId: "osm:n7170660712"
-  summary: "A trekking outfit run by Hmong women, with an office in town where you can talk through routes."
+  summary: A tour office on the road to Cat Cat, where you can ask about guides and talk through routes.
   cover: rice-terraces
 
 - id: sa-pa-sapa-ochau
   name: "Sapa O'Chau"
   category: tour
-  kind: Trekking guides
+  kind: Tour agency
   lat: 22.33578
   lon: 103.83975
   address: "08 Thac Bac Road, Sa Pa"
   sourceId: "osm:n5297289721"
-  summary: "A social enterprise that arranges treks and homestays with local guides."
+  summary: Describes its work as sustainable tourism; call in before 18:00 to ask about treks and village stays.
   cover: rice-terraces

@@ -42,7 +42,11 @@ async def import_places(
     written_count = 0
     for start in range(0, len(places), BATCH_SIZE):
         batch = places[start : start + BATCH_SIZE]
-        rows = [_build_row(place, destinations) for place in batch if place.source_id not in curated_source_ids]
+        rows = [
+            _build_row(place, destinations)
+            for place in batch
+            if place.source_id not in curated_source_ids
+        ]
         result = await connection.execute(UPSERT_STATEMENT, {"rows": json.dumps(rows)})
         written_count += result.rowcount
         report_progress(len(batch))

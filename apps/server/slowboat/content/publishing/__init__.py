@@ -54,9 +54,7 @@ async def _delete_replaced_rows(session: AsyncSession, catalog: Catalog) -> None
     )
     # An imported place stays unless the catalog now has a curated entry for the same source.
     source_ids = [place.source_id for place in catalog.places.values()]
-    await session.exec(
-        delete(Place).where(col(Place.is_curated) | col(Place.id).in_(source_ids))
-    )
+    await session.exec(delete(Place).where(col(Place.is_curated) | col(Place.id).in_(source_ids)))
 
 
 async def _mark_due_feed_items(session: AsyncSession, now: datetime) -> set[str]:

@@ -8,6 +8,7 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, and_, case, false, or_, true
 from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.content.models import SearchableRow
 from slowboat.content.search.normalization import extract_terms, normalize_text
@@ -44,15 +45,23 @@ def build_exact_match(model: type[SearchableRow], query: str) -> TextMatch:
     return TextMatch(condition, [rank])
 
 
-async def build_typo_match(session: AsyncSession, model: type[SearchableRow], query: str) -> TextMatch:
+async def build_typo_match(
+    session: AsyncSession, model: type[SearchableRow], query: str
+) -> TextMatch:
     """Matches a correction of the whole query, or each of its terms as typed or corrected."""
     phrase, terms = normalize_text(query), extract_terms(query)
-    corrections = {token: await find_corrections(session, token) for token in dict.fromkeys([phrase, *terms])}
+    corrections = {
+        token: await find_corrections(session, token) for token in dict.fromkeys([phrase, *terms])
+    }
     condition = _has_any_token(model, corrections[phrase])
     if terms and terms != [phrase]:
-        condition |= and_(*(_has_prefix(model, term) | _has_any_token(model, corrections[term]) for term in terms))
+        condition |= and_(
+            *(_has_prefix(model, term) | _has_any_token(model, corrections[term]) for term in terms)
+        )
     best_corrections = [tokens[0] for tokens in corrections.values() if tokens]
-    return TextMatch(condition, [col(model.search_names).not_like(f"%{token}%") for token in best_corrections])
+    return TextMatch(
+        condition, [col(model.search_names).not_like(f"%{token}%") for token in best_corrections]
+    )
 
 
 def _has_prefix(model: type[SearchableRow], prefix: str) -> ColumnElement[bool]:

@@ -1,7 +1,11 @@
 from slowboat.content.schemas.common import PlaceCategory
 from slowboat.content.schemas.destinations import DestinationFields
 from slowboat.content.schemas.places import PlaceFields
-from slowboat.content.search.normalization import SearchColumns, build_search_columns, normalize_text
+from slowboat.content.search.normalization import (
+    SearchColumns,
+    build_search_columns,
+    normalize_text,
+)
 
 CATEGORY_LABELS: dict[PlaceCategory, str] = {
     "food": "Food",

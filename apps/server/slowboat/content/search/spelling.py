@@ -1,10 +1,8 @@
 """Corrects typos against the tokens of the published content."""
 
-from collections import Counter
-from collections.abc import Iterable
 from string import ascii_lowercase
 
-from sqlalchemy import ARRAY, Integer, String, any_, func, insert, literal, union_all
+from sqlalchemy import any_, func, insert, literal, union_all
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -23,7 +21,11 @@ async def find_corrections(session: AsyncSession, token: str) -> list[str]:
         select(SearchToken.token)
         .where(SearchToken.token == any_(edits))
         .group_by(SearchToken.token)
-        .order_by(func.bool_or(SearchToken.is_curated).desc(), func.sum(SearchToken.row_count).desc(), SearchToken.token)
+        .order_by(
+            func.bool_or(SearchToken.is_curated).desc(),
+            func.sum(SearchToken.row_count).desc(),
+            SearchToken.token,
+        )
         .limit(MAX_CORRECTION_COUNT)
     )
     return list(corrections)
@@ -39,7 +41,9 @@ async def rebuild_tokens(session: AsyncSession, *, is_curated: bool) -> None:
     token = func.unnest(func.string_to_array(func.trim(texts.c.search_text), " ")).label("token")
     counts = select(token, literal(is_curated), func.count()).group_by("token")
     await session.exec(delete(SearchToken).where(col(SearchToken.is_curated) == is_curated))
-    await session.exec(insert(SearchToken).from_select(["token", "is_curated", "row_count"], counts))
+    await session.exec(
+        insert(SearchToken).from_select(["token", "is_curated", "row_count"], counts)
+    )
 
 
 def _generate_edits(token: str) -> set[str]:
