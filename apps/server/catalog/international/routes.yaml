@@ -643,7 +643,7 @@
   durationMin: 240
   departures: []
   fareMin: 20
-  fareMax: 28
+  fareMax: 20
   currency: USD
   borderCrossingId: nong-nok-khiene-trapeang-kriel
   notes: A morning service sold by island agents. Check that the ticket includes the boat to Nakasang, and expect to change vans at the border.
