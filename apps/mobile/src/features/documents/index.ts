@@ -1,6 +1,11 @@
 export { DocumentField } from "./add/DocumentField";
 export { useAddDocument } from "./add/useAddDocument";
-export { DOCUMENT_TYPE_VISUALS } from "./format";
+export { DOCUMENT_TYPE_VISUALS, formatPercentage } from "./format";
+export { DocumentsScreen } from "./list/DocumentsScreen";
 export { openDocument } from "./navigation";
 export { useTripDocuments, useVaultItems } from "./queries";
 export { useFileCleanup } from "./useFileCleanup";
+export { VaultItemScreen } from "./vault/VaultItemScreen";
+export { VaultRow } from "./vault/VaultRow";
+export { VaultScreen } from "./vault/VaultScreen";
+export { DocumentScreen } from "./viewer/DocumentScreen";

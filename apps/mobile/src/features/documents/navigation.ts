@@ -1,7 +1,7 @@
-import { router, type Href } from "expo-router";
+import { router } from "expo-router";
 
 import type { RecordKey } from "@/data/database";
 
 export function openDocument({ tripId, id }: RecordKey): void {
-  router.push(`/trips/${tripId}/document/${id}` as Href);
+  router.push(`/trips/${tripId}/document/${id}`);
 }

@@ -23,7 +23,6 @@ export const documents = {
   noMatches: {
     title: "Nothing under {{filter}}",
     message: "Your other documents are under All.",
-    action: "Show all",
   },
   open: "Open",
   openDocument: "Open {{title}}",
@@ -116,10 +115,12 @@ export const documents = {
       "The file is removed for everyone on this trip, and from any plan or expense it is linked to.",
   },
   viewer: {
+    removed: "Removed from this trip",
     page: "{{page}} of {{count}}",
     notDownloaded: {
       online: "It downloads by itself once it has been uploaded and this trip has synced.",
       offline: "You're offline. It downloads by itself when you have a signal.",
+      signedOut: "Sign in from Profile, and it downloads by itself.",
       readOnly: "This trip no longer syncs, so the file can't be downloaded.",
     },
     missing: {
@@ -157,9 +158,9 @@ export const documents = {
     attach: "Attach to trip",
     attached: "Attached to {{name}}. Only you can see it.",
     alreadyAttached: "Already attached to {{name}}.",
-    tripCount_zero: "Not in any trip yet",
-    tripCount_one: "In {{count}} trip",
-    tripCount_other: "In {{count}} trips",
+    tripCount_one: "{{count}} trip",
+    tripCount_other: "{{count}} trips",
+    unused: "Not in any trip yet",
     usedIn: "Trips that use it",
     detach: "Detach",
     detachFrom: "Detach from {{name}}",

@@ -1,0 +1,1 @@
+export { VaultItemScreen as default } from "@/features/documents";

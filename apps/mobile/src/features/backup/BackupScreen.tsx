@@ -1,0 +1,120 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Banner, Button, QueryView, Screen, ScrollBody, Stat, useDialogs } from "@/components";
+import { restoreBackup, shareBackup, summarizeBackup, type BackupSummary, type RecordCounts, type RestoreResult } from "@/data/backup";
+import { documents, trips, vaultItems } from "@/data/database";
+import { useLocalQuery } from "@/data/queries";
+import { useAccountId } from "@/features/trips";
+import { formatFileSize } from "@/i18n";
+import { useServices } from "@/services";
+import { playHaptic } from "@/theme";
+
+import { TaskCard } from "./TaskCard";
+import { useBackupTask } from "./useBackupTask";
+
+function CreateCard({ summary }: { summary: BackupSummary }): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const task = useBackupTask((onProgress) => {
+    onProgress(0);
+    return shareBackup(services, onProgress);
+  });
+  const isEmpty = summary.tripCount + summary.vaultItemCount === 0;
+  return (
+    <TaskCard
+      kind="create"
+      visual={{ icon: "archive", color: "shopping" }}
+      task={task}
+      action={
+        <Button testID="create-backup" title={t("backup.create.action")} icon="share-outline" isDisabled={isEmpty} onPress={task.start} />
+      }
+    >
+      {isEmpty ? (
+        <Banner testID="backup-empty" tone="neutral" icon="information-circle" message={t("backup.create.empty")} />
+      ) : (
+        <>
+          <View className="flex-row gap-3">
+            <Stat label={t("backup.create.trips")} value={String(summary.tripCount)} />
+            <Stat label={t("backup.create.vault")} value={String(summary.vaultItemCount)} />
+            <Stat label={t("backup.create.files", { count: summary.fileCount })} value={formatFileSize(summary.sizeBytes)} />
+          </View>
+          <Banner testID="backup-warning" icon="lock-open" message={t("backup.create.warning")} />
+        </>
+      )}
+    </TaskCard>
+  );
+}
+
+function RestoreCard(): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const dialogs = useDialogs();
+
+  function formatCounts({ tripCount, vaultItemCount }: RecordCounts): string {
+    return t("backup.counts", {
+      trips: t("backup.trips", { count: tripCount }),
+      vaultItems: t("backup.vaultItems", { count: vaultItemCount }),
+    });
+  }
+
+  async function reportResult({ added, skipped }: RestoreResult): Promise<void> {
+    playHaptic("success");
+    const isConfirmed = await dialogs.confirmAction({
+      title: t(added.tripCount + added.vaultItemCount > 0 ? "backup.restore.done" : "backup.restore.nothingNew"),
+      message: t("backup.restore.result", { added: formatCounts(added), skipped: formatCounts(skipped) }),
+      confirmLabel: t("backup.restore.viewTrips"),
+      cancelLabel: t("common.done"),
+    });
+    if (isConfirmed) router.dismissTo("/");
+  }
+
+  const task = useBackupTask(async (onProgress) => {
+    const archive = await services.pickFile();
+    if (!archive) return;
+    onProgress(0);
+    void reportResult(await restoreBackup(services, archive, onProgress).finally(archive.release));
+  });
+
+  return (
+    <TaskCard
+      kind="restore"
+      visual={{ icon: "refresh", color: "transport" }}
+      task={task}
+      action={
+        <Button
+          testID="restore-backup"
+          title={t("backup.restore.action")}
+          icon="folder-open-outline"
+          variant="secondary"
+          isLoading={task.isRunning}
+          onPress={task.start}
+        />
+      }
+    />
+  );
+}
+
+export function BackupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const accountId = useAccountId();
+  const query = useLocalQuery({
+    queryKey: ["backup-summary", accountId],
+    tables: [trips, documents, vaultItems],
+    read: (db) => summarizeBackup(db, accountId),
+  });
+  return (
+    <Screen testID="backup-screen" title={t("backup.title")}>
+      <QueryView query={query}>
+        {(summary) => (
+          <ScrollBody>
+            <CreateCard summary={summary} />
+            <RestoreCard />
+          </ScrollBody>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { BackupRow } from "./BackupRow";
+export { BackupScreen } from "./BackupScreen";
