@@ -2,7 +2,12 @@ import { getDatabase, type WriteContext } from "@/data/database";
 import { storeFiles } from "@/data/documents/stored-files";
 import { insertDocument, linkDocumentToItem, type StoredFile } from "@/data/repositories/documents";
 import { getItinerary } from "@/data/repositories/itinerary";
-import { attachVaultItem, insertVaultItem, listVaultItems, type VaultItemFields } from "@/data/repositories/vault";
+import {
+  attachVaultItem,
+  insertVaultItem,
+  listVaultItems,
+  type VaultItemFields,
+} from "@/data/repositories/vault";
 import { addDays } from "@/domain/dates";
 import { DOCUMENT_TYPES, isPrivateByDefault, type DocumentType } from "@/domain/documents";
 import type { ItineraryItem } from "@/domain/itinerary";
@@ -22,22 +27,31 @@ interface SampleDocument {
 
 function buildItemDocument(item: ItineraryItem): SampleDocument {
   const { from, to } = item.leg ?? {};
-  return { title: from && to ? `${from.name} → ${to.name}` : item.title, type: item.leg ? "ticket" : "booking", item };
+  return {
+    title: from && to ? `${from.name} → ${to.name}` : item.title,
+    type: item.leg ? "ticket" : "booking",
+    item,
+  };
 }
 
 function listSampleDocuments({ kind, random }: SampleContext, items: ItineraryItem[]): SampleDocument[] {
   const legs = items.filter((item) => item.leg);
   const stays = items.filter((item) => item.kind === "stay");
-  if (kind === "showcase") return [...legs.slice(0, SHOWCASE_TICKET_COUNT), ...stays.slice(1, 2)].map(buildItemDocument);
+  if (kind === "showcase")
+    return [...legs.slice(0, SHOWCASE_TICKET_COUNT), ...stays.slice(1, 2)].map(buildItemDocument);
   const linkedDocuments = [...legs, ...stays].map(buildItemDocument);
   return Array.from(
     { length: SAMPLE_SIZES[kind].documentCount },
-    (_, index) => linkedDocuments[index] ?? { title: `Scan ${index + 1}`, type: random.drawElement(DOCUMENT_TYPES) },
+    (_, index) =>
+      linkedDocuments[index] ?? { title: `Scan ${index + 1}`, type: random.drawElement(DOCUMENT_TYPES) },
   );
 }
 
 function createSamplePdf({ title, item }: Omit<SampleDocument, "type">): Uint8Array<ArrayBuffer> {
-  const heading = title.replace("→", "to").normalize("NFD").replace(/[^ -~]/g, "");
+  const heading = title
+    .replace("→", "to")
+    .normalize("NFD")
+    .replace(/[^ -~]/g, "");
   const lines = item ? [`Date: ${item.dayId}`, `Time: ${item.time ?? "14:00"}`, "Reference: SB-000000"] : [];
   return createPdf([[heading, "Name: Alex", ...lines], CONDITIONS_PAGE]);
 }
@@ -71,7 +85,12 @@ export async function addSampleDocuments(sample: SampleContext): Promise<void> {
       const { items } = await getItinerary(context.db, trip.id);
       for (const { title, type, item } of listSampleDocuments(sample, items)) {
         const file = await storePdf({ title, item });
-        const id = await insertDocument(context, trip.id, { title, type, isPrivate: isPrivateByDefault(type), ...file });
+        const id = await insertDocument(context, trip.id, {
+          title,
+          type,
+          isPrivate: isPrivateByDefault(type),
+          ...file,
+        });
         if (item) await linkDocumentToItem(context, { tripId: trip.id, id: item.id }, id);
       }
       if (kind === "showcase") await attachVaultItems(context);

@@ -13,6 +13,8 @@ export const FILE_SIGNATURE_BYTES = 1_024;
 export const FILE_DIRECTORY = "documents";
 /** Most countries in the region require a passport that is valid for six more months. */
 const EXPIRY_WARNING_DAYS = { passport: 183, other: 30 };
+/** magic-bytes.js lacks the `heix` brand of 10-bit photos. */
+const HEIC_SIGNATURE_PATTERN = /^.{4}ftyp(?:.{4}){0,6}hei[cx]/s;
 
 export const DOCUMENT_TYPES = ["ticket", "booking", "insurance", "passport", "other"] as const;
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];
@@ -32,10 +34,11 @@ function isDocumentMimeType(mimeType: string): mimeType is DocumentMimeType {
 }
 
 export function detectMimeType(leadingBytes: Uint8Array): DocumentMimeType | null {
-  const mimeTypes = filetypemime(leadingBytes).map((type) => (type === "image/heif" ? "image/heic" : type));
+  const header = String.fromCharCode(...leadingBytes);
+  if (HEIC_SIGNATURE_PATTERN.test(header)) return "image/heic";
+  const mimeTypes = filetypemime(leadingBytes).filter((mimeType) => !mimeType.startsWith("text/"));
   // Some booking sites emit text before the header, and PDF readers accept it within the first 1,024 bytes.
-  if (mimeTypes.length === 0 && String.fromCharCode(...leadingBytes).includes("%PDF-"))
-    return "application/pdf";
+  if (mimeTypes.length === 0 && header.includes("%PDF-")) return "application/pdf";
   return mimeTypes.find(isDocumentMimeType) ?? null;
 }
 

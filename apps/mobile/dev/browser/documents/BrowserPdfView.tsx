@@ -10,7 +10,11 @@ export function loadPdfjs(): Promise<typeof import("./pdfjs")> {
   return import("./pdfjs");
 }
 
-async function renderPage(pdf: PDFDocumentProxy, pageIndex: number, canvas: HTMLCanvasElement): Promise<void> {
+async function renderPage(
+  pdf: PDFDocumentProxy,
+  pageIndex: number,
+  canvas: HTMLCanvasElement,
+): Promise<void> {
   const page = await pdf.getPage(pageIndex + 1);
   const viewport = page.getViewport({ scale: CANVAS_WIDTH / page.getViewport({ scale: 1 }).width });
   canvas.width = viewport.width;
@@ -79,7 +83,8 @@ export function BrowserPdfView({ uri, password, onPageChange, onError }: PdfView
       onScroll={(event) => reportPage(event.currentTarget)}
       style={{ position: "absolute", inset: 0, overflowY: "auto" }}
     >
-      {pdf && Array.from({ length: pageCount }, (_, index) => <PdfPage key={index} pdf={pdf} pageIndex={index} />)}
+      {pdf &&
+        Array.from({ length: pageCount }, (_, index) => <PdfPage key={index} pdf={pdf} pageIndex={index} />)}
     </div>
   );
 }

@@ -37,8 +37,12 @@ export async function summarizeBackup(db: Connection, accountId: string | null):
   const tripFiles = await db
     .select({ localPath: documents.localPath, sizeBytes: documents.sizeBytes })
     .from(documents)
-    .where(and(inArray(documents.tripId, tripIds), eq(documents.deleted, false), isNotNull(documents.localPath)));
-  const fileSizes = new Map([...tripFiles, ...vaultItems].map((file) => [String(file.localPath), file.sizeBytes]));
+    .where(
+      and(inArray(documents.tripId, tripIds), eq(documents.deleted, false), isNotNull(documents.localPath)),
+    );
+  const fileSizes = new Map(
+    [...tripFiles, ...vaultItems].map((file) => [String(file.localPath), file.sizeBytes]),
+  );
   return {
     tripCount: tripIds.length,
     vaultItemCount: vaultItems.length,
@@ -83,7 +87,10 @@ export async function shareBackup(services: Services, onProgress: ProgressListen
   const fileSizes = new Map([...listFileSizes(snapshot)].filter(([path]) => storedPaths.has(path)));
   const sizeBytes = sumFileSizes(fileSizes);
   if (sizeBytes > MAX_BACKUP_BYTES)
-    throw new BackupError("archiveTooLarge", `sizeBytes=${sizeBytes} exceeds MAX_BACKUP_BYTES=${MAX_BACKUP_BYTES}`);
+    throw new BackupError(
+      "archiveTooLarge",
+      `sizeBytes=${sizeBytes} exceeds MAX_BACKUP_BYTES=${MAX_BACKUP_BYTES}`,
+    );
 
   const manifest: Manifest = {
     formatVersion: FORMAT_VERSION,

@@ -26,7 +26,9 @@ type TripTable = SQLiteTable & { tripId: SQLiteColumn };
 export type Row = Record<string, unknown>;
 
 /** Every table with a `tripId` column, so a new table is backed up without a change here. */
-export const TRIP_TABLES = Object.values<SQLiteTable>(schema).filter((table): table is TripTable => "tripId" in table);
+export const TRIP_TABLES = Object.values<SQLiteTable>(schema).filter(
+  (table): table is TripTable => "tripId" in table,
+);
 
 export interface TripSnapshot {
   trip: Trip;
@@ -97,6 +99,8 @@ export type Manifest = z.infer<typeof manifestSchema>;
 export const tripSnapshotSchema: z.ZodType<TripSnapshot> = z.object({
   trip: createRowSchema(trips).refine((trip) => countDays(trip) >= 1 && countDays(trip) <= MAX_TRIP_DAYS),
   tables: z.object(
-    Object.fromEntries(TRIP_TABLES.map((table) => [getTableName(table), z.array(createRowSchema(table)).default([])])),
+    Object.fromEntries(
+      TRIP_TABLES.map((table) => [getTableName(table), z.array(createRowSchema(table)).default([])]),
+    ),
   ),
 });

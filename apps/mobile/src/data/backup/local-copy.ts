@@ -21,9 +21,19 @@ export function createLocalCopy({ trip, tables }: TripSnapshot): TripSnapshot {
   }
 
   return {
-    trip: { ...trip, ...UNSYNCED_FIELDS, id: trip.selfMemberId, accountId: null, cursor: null, readOnlyReason: null },
+    trip: {
+      ...trip,
+      ...UNSYNCED_FIELDS,
+      id: trip.selfMemberId,
+      accountId: null,
+      cursor: null,
+      readOnlyReason: null,
+    },
     tables: Object.fromEntries(
-      Object.entries(tables).map(([name, rows]) => [name, rows.map((row) => ({ ...row, ...getLocalFields(name, row) }))]),
+      Object.entries(tables).map(([name, rows]) => [
+        name,
+        rows.map((row) => ({ ...row, ...getLocalFields(name, row) })),
+      ]),
     ),
   };
 }

@@ -49,7 +49,11 @@ export async function openBackup(archive: SourceFile, schemaVersion: number): Pr
   if (versions.formatVersion > FORMAT_VERSION || versions.schemaVersion > schemaVersion)
     throw new BackupError("newerVersion", `versions=${JSON.stringify(versions)} are newer than this app's`);
 
-  const { account, vaultItems, tripCount, filePaths } = parseEntry(MANIFEST_NAME, manifestBytes, manifestSchema);
+  const { account, vaultItems, tripCount, filePaths } = parseEntry(
+    MANIFEST_NAME,
+    manifestBytes,
+    manifestSchema,
+  );
   const trips: TripSnapshot[] = [];
   for (let index = 0; index < tripCount; index++) {
     const name = getTripEntryName(index);

@@ -24,13 +24,20 @@ export interface RestoreResult {
 }
 
 /** Returns the part of `backup` that this device lacks, with every trip visible to `accountId`. */
-async function selectMissingRecords(db: Connection, backup: Snapshot, accountId: string | null): Promise<Snapshot> {
+async function selectMissingRecords(
+  db: Connection,
+  backup: Snapshot,
+  accountId: string | null,
+): Promise<Snapshot> {
   const existingTrips = await db.select().from(trips);
   const existingItemIds = new Set((await listVaultItems(db)).map(({ id }) => id));
   return {
     account: backup.account,
     trips: backup.trips
-      .filter(({ trip }) => !existingTrips.some((existing) => existing.id === trip.id && isTripVisible(existing, accountId)))
+      .filter(
+        ({ trip }) =>
+          !existingTrips.some((existing) => existing.id === trip.id && isTripVisible(existing, accountId)),
+      )
       .map((snapshot) => (isTripVisible(snapshot.trip, accountId) ? snapshot : createLocalCopy(snapshot)))
       .filter(({ trip }) => !existingTrips.some((existing) => existing.id === trip.id)),
     vaultItems: backup.vaultItems.filter(({ id }) => !existingItemIds.has(id)),
@@ -69,7 +76,8 @@ export async function restoreBackup(
   await runWithReservedPaths(services, [...fileSizes.keys()], async () => {
     const storedPaths = new Set(await fileStore.listPaths());
     await processFiles(fileSizes, onProgress, async (path) => {
-      if (backup.filePaths.has(path) && !storedPaths.has(path)) await fileStore.writeBytes(path, await backup.readEntry(path));
+      if (backup.filePaths.has(path) && !storedPaths.has(path))
+        await fileStore.writeBytes(path, await backup.readEntry(path));
     });
     await database.write(({ db }) => insertSnapshot(db, additions));
   });

@@ -48,7 +48,11 @@ async function readCentralDirectory(archive: SourceFile): Promise<Bytes> {
     if (hasRecord(tail, offset, END_RECORD))
       return readExactRange(archive, tail.getUint32(offset + 16, true), tail.getUint32(offset + 12, true));
   }
-  const isTruncatedZip = hasRecord(createView(await archive.readRange(0, LOCAL_HEADER.size)), 0, LOCAL_HEADER);
+  const isTruncatedZip = hasRecord(
+    createView(await archive.readRange(0, LOCAL_HEADER.size)),
+    0,
+    LOCAL_HEADER,
+  );
   throw new BackupError(isTruncatedZip ? "damaged" : "foreign", `name=${archive.name} has no ZIP end record`);
 }
 
@@ -56,7 +60,7 @@ export async function listZipEntries(archive: SourceFile): Promise<ZipEntry[]> {
   const directory = await readCentralDirectory(archive);
   const view = createView(directory);
   const entries: ZipEntry[] = [];
-  for (let offset = 0; offset < directory.length; ) {
+  for (let offset = 0; offset < directory.length;) {
     if (!hasRecord(view, offset, CENTRAL_HEADER))
       throw new BackupError("damaged", `No central directory header at offset=${offset}`);
     const nameEnd = offset + CENTRAL_HEADER.size + view.getUint16(offset + 28, true);
@@ -88,7 +92,9 @@ function inflateEntry(input: Bytes, { name, sizeBytes }: ZipEntry): Bytes {
       inflater.push(input.subarray(offset, end), end >= input.length);
     }
   } catch (cause) {
-    throw new BackupError("damaged", `Entry name=${name} does not inflate to sizeBytes=${sizeBytes}`, { cause });
+    throw new BackupError("damaged", `Entry name=${name} does not inflate to sizeBytes=${sizeBytes}`, {
+      cause,
+    });
   }
   return output;
 }
@@ -104,12 +110,19 @@ function computeCrc(bytes: Bytes): number {
 export async function readZipEntry(archive: SourceFile, entry: ZipEntry): Promise<Bytes> {
   const { name, sizeBytes, headerOffset } = entry;
   if (sizeBytes > MAX_DOCUMENT_BYTES)
-    throw new BackupError("entryTooLarge", `sizeBytes=${sizeBytes} exceeds MAX_DOCUMENT_BYTES=${MAX_DOCUMENT_BYTES}`);
+    throw new BackupError(
+      "entryTooLarge",
+      `sizeBytes=${sizeBytes} exceeds MAX_DOCUMENT_BYTES=${MAX_DOCUMENT_BYTES}`,
+    );
   const header = createView(await readExactRange(archive, headerOffset, LOCAL_HEADER.size));
-  const dataOffset = headerOffset + LOCAL_HEADER.size + header.getUint16(26, true) + header.getUint16(28, true);
+  const dataOffset =
+    headerOffset + LOCAL_HEADER.size + header.getUint16(26, true) + header.getUint16(28, true);
   const data = await readExactRange(archive, dataOffset, entry.compressedBytes);
   const bytes = entry.method === STORED_METHOD ? data : inflateEntry(data, entry);
   if (bytes.length !== sizeBytes || computeCrc(bytes) !== entry.crc)
-    throw new BackupError("damaged", `Entry name=${name} does not match sizeBytes=${sizeBytes} and crc=${entry.crc}`);
+    throw new BackupError(
+      "damaged",
+      `Entry name=${name} does not match sizeBytes=${sizeBytes} and crc=${entry.crc}`,
+    );
   return bytes;
 }

@@ -1,10 +1,16 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Banner, Button, QueryView, Screen, ScrollBody, Stat, useDialogs } from "@/components";
-import { restoreBackup, shareBackup, summarizeBackup, type BackupSummary, type RecordCounts, type RestoreResult } from "@/data/backup";
+import { Banner, Button, QueryView, Screen, ScrollBody, Stat, StatRow, useDialogs } from "@/components";
+import {
+  restoreBackup,
+  shareBackup,
+  summarizeBackup,
+  type BackupSummary,
+  type RecordCounts,
+  type RestoreResult,
+} from "@/data/backup";
 import { documents, trips, vaultItems } from "@/data/database";
 import { useLocalQuery } from "@/data/queries";
 import { useAccountId } from "@/features/trips";
@@ -29,18 +35,32 @@ function CreateCard({ summary }: { summary: BackupSummary }): ReactNode {
       visual={{ icon: "archive", color: "shopping" }}
       task={task}
       action={
-        <Button testID="create-backup" title={t("backup.create.action")} icon="share-outline" isDisabled={isEmpty} onPress={task.start} />
+        <Button
+          testID="create-backup"
+          title={t("backup.create.action")}
+          icon="share-outline"
+          isDisabled={isEmpty}
+          onPress={task.start}
+        />
       }
     >
       {isEmpty ? (
-        <Banner testID="backup-empty" tone="neutral" icon="information-circle" message={t("backup.create.empty")} />
+        <Banner
+          testID="backup-empty"
+          tone="neutral"
+          icon="information-circle"
+          message={t("backup.create.empty")}
+        />
       ) : (
         <>
-          <View className="flex-row gap-3">
+          <StatRow>
             <Stat label={t("backup.create.trips")} value={String(summary.tripCount)} />
             <Stat label={t("backup.create.vault")} value={String(summary.vaultItemCount)} />
-            <Stat label={t("backup.create.files", { count: summary.fileCount })} value={formatFileSize(summary.sizeBytes)} />
-          </View>
+            <Stat
+              label={t("backup.create.files", { count: summary.fileCount })}
+              value={formatFileSize(summary.sizeBytes)}
+            />
+          </StatRow>
           <Banner testID="backup-warning" icon="lock-open" message={t("backup.create.warning")} />
         </>
       )}
@@ -63,7 +83,9 @@ function RestoreCard(): ReactNode {
   async function reportResult({ added, skipped }: RestoreResult): Promise<void> {
     playHaptic("success");
     const isConfirmed = await dialogs.confirmAction({
-      title: t(added.tripCount + added.vaultItemCount > 0 ? "backup.restore.done" : "backup.restore.nothingNew"),
+      title: t(
+        added.tripCount + added.vaultItemCount > 0 ? "backup.restore.done" : "backup.restore.nothingNew",
+      ),
       message: t("backup.restore.result", { added: formatCounts(added), skipped: formatCounts(skipped) }),
       confirmLabel: t("backup.restore.viewTrips"),
       cancelLabel: t("common.done"),

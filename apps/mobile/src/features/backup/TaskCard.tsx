@@ -11,7 +11,7 @@ import type { BackupTask } from "./useBackupTask";
 interface TaskCardProps {
   kind: "create" | "restore";
   visual: Visual;
-  task: BackupTask<unknown>;
+  task: BackupTask;
   /** The progress bar replaces it while the task runs. */
   action: ReactNode;
   children?: ReactNode;
@@ -32,7 +32,12 @@ export function TaskCard({ kind, visual, task, action, children }: TaskCardProps
       </Text>
       {children}
       {task.errorCode && (
-        <Banner testID="backup-error" tone="danger" icon="alert-circle" message={t(`backup.errors.${task.errorCode}`)} />
+        <Banner
+          testID="backup-error"
+          tone="danger"
+          icon="alert-circle"
+          message={t(`backup.errors.${task.errorCode}`)}
+        />
       )}
       {task.progress === null ? (
         action

@@ -39,3 +39,7 @@ export function getVaultCaption(
   const date = formatDate(item.expiryDate, status === "valid" ? "monthYear" : "dayMonthYear");
   return { text: t(`documents.expiry.${status}`, { date }), color: EXPIRY_COLORS[status] };
 }
+
+export function formatPercentage(ratio: number): string {
+  return t("documents.transfer.percentage", { value: Math.round(ratio * 100) });
+}

@@ -1,13 +1,15 @@
 import type { TripDocument } from "@/data/repositories/documents";
 import type { Trip } from "@/data/repositories/trips";
 
-const UPLOAD_STATUSES = { local: "queued", uploading: "uploading", uploaded: "synced", failed: "uploadFailed" } as const;
+const UPLOAD_STATUSES = {
+  local: "queued",
+  uploading: "uploading",
+  uploaded: "synced",
+  failed: "uploadFailed",
+} as const;
 
 export type TransferStatus =
-  | "localOnly"
-  | "notDownloaded"
-  | "downloading"
-  | (typeof UPLOAD_STATUSES)[keyof typeof UPLOAD_STATUSES];
+  "localOnly" | "notDownloaded" | "downloading" | (typeof UPLOAD_STATUSES)[keyof typeof UPLOAD_STATUSES];
 
 /** `progress` is null unless the file is being transferred. */
 export function getTransferStatus(

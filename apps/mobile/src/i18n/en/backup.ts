@@ -8,7 +8,8 @@ export const backup = {
   counts: "{{trips}} and {{vaultItems}}",
   create: {
     title: "Back up",
-    message: "One file with all your trips, your vault and their documents. Keep it somewhere other than this phone.",
+    message:
+      "One file with all your trips, your vault and their documents. Keep it somewhere other than this phone.",
     trips: "Trips",
     vault: "Vault",
     files_one: "{{count}} file",
@@ -20,7 +21,8 @@ export const backup = {
   },
   restore: {
     title: "Restore",
-    message: "Adds the trips and vault documents that aren't on this phone. Nothing here is changed or removed.",
+    message:
+      "Adds the trips and vault documents that aren't on this phone. Nothing here is changed or removed.",
     action: "Choose a backup file",
     progress: "Restoring",
     done: "Backup restored",
@@ -33,6 +35,7 @@ export const backup = {
     damaged: "This backup is incomplete or damaged, so nothing was restored. Download or copy it again.",
     newerVersion: "This backup comes from a newer version of Slowboat. Update the app, then try again.",
     entryTooLarge: "This backup holds a file over the 20 MB limit, so nothing was restored.",
-    archiveTooLarge: "This is too much for one backup, which holds up to 4 GB. Delete some documents or old trips first.",
+    archiveTooLarge:
+      "This is too much for one backup, which holds up to 4 GB. Delete some documents or old trips first.",
   },
 } as const;

@@ -12,7 +12,13 @@ import { DocumentRow } from "./DocumentRow";
 import { buildListEntries, type ListEntry } from "./list-entries";
 import { TodayCard } from "./TodayCard";
 
-export function DocumentList({ documents, items }: { documents: TripDocument[]; items: ItineraryItem[] }): ReactNode {
+export function DocumentList({
+  documents,
+  items,
+}: {
+  documents: TripDocument[];
+  items: ItineraryItem[];
+}): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const paddingBottom = useListBottomPadding();

@@ -8,7 +8,13 @@ import type { ItineraryItem } from "@/domain/itinerary";
 import { useCurrentTrip } from "@/features/trips";
 import { getItemVisual } from "@/theme";
 
-import { DOCUMENT_TYPE_VISUALS, formatFileSummary, formatPercentage, getVaultCaption, type Caption } from "../format";
+import {
+  DOCUMENT_TYPE_VISUALS,
+  formatFileSummary,
+  formatPercentage,
+  getVaultCaption,
+  type Caption,
+} from "../format";
 import { openDocument } from "../navigation";
 import { useTransfer } from "../useTransfer";
 
@@ -31,7 +37,9 @@ export function DocumentRow({ document, item, today }: DocumentRowProps): ReactN
     if (status === "queued") return { text: t("documents.transfer.queued"), color: "textSecondary" };
     if (document.vaultItemId) return getVaultCaption(document, today);
     const author = members.find(({ id }) => id === document.addedBy && id !== trip.selfMemberId);
-    const detail = author ? t("documents.addedBy", { name: author.displayName }) : formatFileSummary(document);
+    const detail = author
+      ? t("documents.addedBy", { name: author.displayName })
+      : formatFileSummary(document);
     return { text: `${t(`documents.types.${document.type}`)} · ${detail}`, color: "textSecondary" };
   }
 

@@ -35,7 +35,12 @@ export function DocumentsScreen(): ReactNode {
         message={t(isReadOnly ? "documents.empty.readOnlyMessage" : "documents.empty.message")}
       >
         {!isReadOnly && (
-          <Button testID="add-document" title={t("documents.add.title")} icon="add" onPress={addTripDocument} />
+          <Button
+            testID="add-document"
+            title={t("documents.add.title")}
+            icon="add"
+            onPress={addTripDocument}
+          />
         )}
       </EmptyState>
     );
@@ -67,7 +72,9 @@ export function DocumentsScreen(): ReactNode {
             message={t("documents.noMatches.message")}
           />
         )}
-        {!isReadOnly && <FloatingButton testID="add-document" title={t("common.add")} onPress={addTripDocument} />}
+        {!isReadOnly && (
+          <FloatingButton testID="add-document" title={t("common.add")} onPress={addTripDocument} />
+        )}
       </View>
     );
   }

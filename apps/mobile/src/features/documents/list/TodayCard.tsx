@@ -20,7 +20,15 @@ function DashedDivider(): ReactNode {
       <View className="h-4 w-4 rounded-pill bg-screen" />
       <View className="flex-1 opacity-40">
         <Svg width="100%" height={2}>
-          <Line x1={0} y1={1} x2="100%" y2={1} stroke={colors.onPrimary} strokeWidth={2} strokeDasharray="6 4" />
+          <Line
+            x1={0}
+            y1={1}
+            x2="100%"
+            y2={1}
+            stroke={colors.onPrimary}
+            strokeWidth={2}
+            strokeDasharray="6 4"
+          />
         </Svg>
       </View>
       <View className="h-4 w-4 rounded-pill bg-screen" />
@@ -60,7 +68,11 @@ export function TodayCard({ document, item }: { document: TripDocument; item: It
         </View>
         <DashedDivider />
         <View className="flex-row items-center gap-1.5 px-4 pb-3 pt-1">
-          <Icon name={document.localPath ? "checkmark-circle" : "cloud-download-outline"} size={16} color="onPrimary" />
+          <Icon
+            name={document.localPath ? "checkmark-circle" : "cloud-download-outline"}
+            size={16}
+            color="onPrimary"
+          />
           <Text variant="caption" color="onPrimary" className="flex-1">
             {formatStatus()}
           </Text>
@@ -69,7 +81,15 @@ export function TodayCard({ document, item }: { document: TripDocument; item: It
           </Text>
         </View>
       </Pressable>
-      {status === "uploadFailed" && <Banner testID="document-retry" tone="danger" icon="refresh" message={`${t("documents.transfer.uploadFailed")} ${t("common.retry")}`} onPress={retry} />}
+      {status === "uploadFailed" && (
+        <Banner
+          testID="document-retry"
+          tone="danger"
+          icon="refresh"
+          message={`${t("documents.transfer.uploadFailed")} ${t("common.retry")}`}
+          onPress={retry}
+        />
+      )}
     </View>
   );
 }

@@ -16,8 +16,14 @@ function prependHeader(section: Section, entries: ListEntry[]): ListEntry[] {
 }
 
 /** Lists each document once. Those needed `today` come first, in the order of `items`. */
-export function buildListEntries(documents: TripDocument[], items: ItineraryItem[], today: string): ListEntry[] {
-  const remainingDocuments = new Map<string | null, TripDocument>(documents.map((document) => [document.id, document]));
+export function buildListEntries(
+  documents: TripDocument[],
+  items: ItineraryItem[],
+  today: string,
+): ListEntry[] {
+  const remainingDocuments = new Map<string | null, TripDocument>(
+    documents.map((document) => [document.id, document]),
+  );
   const cards: ListEntry[] = [];
   for (const item of items) {
     const document = remainingDocuments.get(item.documentId);
@@ -27,7 +33,9 @@ export function buildListEntries(documents: TripDocument[], items: ItineraryItem
   }
 
   const itemsByDocumentId = groupByKey(items, (item) => item.documentId);
-  const sections = groupByKey([...remainingDocuments.values()], ({ vaultItemId }) => (vaultItemId ? "vault" : "trip"));
+  const sections = groupByKey([...remainingDocuments.values()], ({ vaultItemId }) =>
+    vaultItemId ? "vault" : "trip",
+  );
   const buildRows = (section: "trip" | "vault"): ListEntry[] =>
     (sections.get(section) ?? []).map((document, index, { length }) => ({
       kind: "row",

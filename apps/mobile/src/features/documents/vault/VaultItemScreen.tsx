@@ -30,7 +30,9 @@ import { useVaultActions } from "./useVaultActions";
 function TripLinkRow({ link: { trip, documentId, isPrivate } }: { link: VaultLink }): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useDialogs();
-  const detachment = useLocalMutation(deleteDocument, { onSuccess: () => showToast(t("documents.menu.detached")) });
+  const detachment = useLocalMutation(deleteDocument, {
+    onSuccess: () => showToast(t("documents.menu.detached")),
+  });
   return (
     <ListRow
       testID="vault-link"

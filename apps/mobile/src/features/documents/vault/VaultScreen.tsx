@@ -70,7 +70,12 @@ export function VaultScreen(): ReactNode {
           title={t("documents.vault.empty.title")}
           message={t("documents.vault.empty.message")}
         >
-          <Button testID="add-vault-item" title={t("documents.vault.empty.action")} icon="add" onPress={addVaultItem} />
+          <Button
+            testID="add-vault-item"
+            title={t("documents.vault.empty.action")}
+            icon="add"
+            onPress={addVaultItem}
+          />
         </EmptyState>
       );
     return (
@@ -81,7 +86,12 @@ export function VaultScreen(): ReactNode {
           contentContainerClassName="px-gutter"
           ListHeaderComponent={
             <View className="pb-3 pt-1">
-              <Banner testID="vault-privacy" tone="primary" icon="lock-closed" message={t("documents.vault.privacy")} />
+              <Banner
+                testID="vault-privacy"
+                tone="primary"
+                icon="lock-closed"
+                message={t("documents.vault.privacy")}
+              />
             </View>
           }
           ListFooterComponent={<View style={{ paddingBottom }} />}

@@ -23,7 +23,9 @@ export function useVaultActions(item: LinkedVaultItem, onDeleted?: () => void): 
   const { t } = useTranslation();
   const dialogs = useDialogs();
   const { selectTrip } = useTripPicker();
-  const update = useLocalMutation((context, fields: VaultItemFields) => updateVaultItem(context, item, fields));
+  const update = useLocalMutation((context, fields: VaultItemFields) =>
+    updateVaultItem(context, item, fields),
+  );
   const deletion = useLocalMutation(deleteVaultItem, { onSuccess: onDeleted });
   const attachment = useLocalMutation((context, trip: Trip) => attachVaultItem(context, item.id, trip.id), {
     onSuccess: (_documentId, { name }) => dialogs.showToast(t("documents.vault.attached", { name })),
@@ -42,7 +44,9 @@ export function useVaultActions(item: LinkedVaultItem, onDeleted?: () => void): 
       <DocumentFormSheet
         target="vault"
         defaultValues={{ ...item, isPrivate: true }}
-        save={({ title, type, expiryDate }) => update.mutateAsync({ title, type, expiryDate }).then(() => item.id)}
+        save={({ title, type, expiryDate }) =>
+          update.mutateAsync({ title, type, expiryDate }).then(() => item.id)
+        }
         onClose={close}
       />
     ));

@@ -3,7 +3,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { BottomBar, Button, EmptyState, IconButton, ProgressBar, QueryScreen, Screen, Text } from "@/components";
+import {
+  BottomBar,
+  Button,
+  EmptyState,
+  IconButton,
+  ProgressBar,
+  QueryScreen,
+  Screen,
+  Text,
+} from "@/components";
 import { useAuthState } from "@/data/auth-store";
 import type { TripDocument } from "@/data/repositories/documents";
 import { useCurrentTrip } from "@/features/trips";
@@ -31,7 +40,11 @@ function DownloadState({ document }: { document: TripDocument }): ReactNode {
 
   if (status === "downloading")
     return (
-      <EmptyState illustration="no-documents" title={t("documents.transfer.downloading")} message={formatFileSummary(document)}>
+      <EmptyState
+        illustration="no-documents"
+        title={t("documents.transfer.downloading")}
+        message={formatFileSummary(document)}
+      >
         <ProgressBar label={t("documents.transfer.downloading")} ratio={progress} isThick />
       </EmptyState>
     );
@@ -83,7 +96,9 @@ function DocumentView({ document, isRemoved }: { document: TripDocument; isRemov
         )
       }
     >
-      <View className="flex-1">{file ? <FileViewer file={file} /> : <DownloadState document={document} />}</View>
+      <View className="flex-1">
+        {file ? <FileViewer file={file} /> : <DownloadState document={document} />}
+      </View>
       {file && (
         <BottomBar>
           <View className="flex-1">
@@ -103,6 +118,8 @@ export function DocumentScreen(): ReactNode {
   const { documentId } = useLocalSearchParams<{ documentId: string }>();
   const { query, isRemoved } = useOpenRecord(useTripDocuments(useCurrentTrip().trip.id), documentId);
   return (
-    <QueryScreen query={query}>{(document) => <DocumentView document={document} isRemoved={isRemoved} />}</QueryScreen>
+    <QueryScreen query={query}>
+      {(document) => <DocumentView document={document} isRemoved={isRemoved} />}
+    </QueryScreen>
   );
 }

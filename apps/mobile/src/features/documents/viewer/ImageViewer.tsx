@@ -14,7 +14,10 @@ export function ImageViewer({ uri, title }: { uri: string; title: string }): Rea
 
   if (hasError) return <FileProblem code="unreadableImage" />;
   return (
-    <View className="flex-1 overflow-hidden bg-inset" onLayout={({ nativeEvent }) => setContainerSize(nativeEvent.layout)}>
+    <View
+      className="flex-1 overflow-hidden bg-inset"
+      onLayout={({ nativeEvent }) => setContainerSize(nativeEvent.layout)}
+    >
       <ResumableZoom extendGestures maxScale={MAX_SCALE}>
         <Image
           testID="document-image"

@@ -14,7 +14,9 @@ function PasswordSheet({ onClose }: { onClose(password?: string): void }): React
     <Sheet
       title={t("documents.viewer.enterPassword")}
       onClose={onClose}
-      footer={<Button testID="pdf-password-submit" title={t("documents.open")} onPress={() => onClose(password)} />}
+      footer={
+        <Button testID="pdf-password-submit" title={t("documents.open")} onPress={() => onClose(password)} />
+      }
     >
       <TextField
         testID="pdf-password"

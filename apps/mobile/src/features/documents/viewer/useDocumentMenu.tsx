@@ -3,7 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { IconTile, navigateBack, useDialogs } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
-import { deleteDocument, linkDocumentToItem, updateDocument, type DocumentFields, type TripDocument } from "@/data/repositories/documents";
+import {
+  deleteDocument,
+  linkDocumentToItem,
+  updateDocument,
+  type DocumentFields,
+  type TripDocument,
+} from "@/data/repositories/documents";
 import type { ItineraryItem } from "@/domain/itinerary";
 import { useCurrentTrip, useItinerary } from "@/features/trips";
 import { formatDate } from "@/i18n";
@@ -25,7 +31,8 @@ export function useDocumentMenu(document: TripDocument): () => Promise<void> {
     { onSuccess: (documentId) => router.setParams({ documentId }) },
   );
   const linking = useLocalMutation(
-    (context, item: ItineraryItem) => linkDocumentToItem(context, { tripId: trip.id, id: item.id }, document.id),
+    (context, item: ItineraryItem) =>
+      linkDocumentToItem(context, { tripId: trip.id, id: item.id }, document.id),
     { onSuccess: (_result, { title }) => dialogs.showToast(t("documents.menu.linked", { title })) },
   );
   const deletion = useLocalMutation((context) => deleteDocument(context, document), {
@@ -83,7 +90,12 @@ export function useDocumentMenu(document: TripDocument): () => Promise<void> {
       title: document.title,
       actions: [
         { id: "edit", label: t("documents.menu.edit"), icon: "create-outline", onPress: editDetails },
-        items.length > 0 && { id: "link", label: t("documents.menu.link"), icon: "link-outline", onPress: linkToItem },
+        items.length > 0 && {
+          id: "link",
+          label: t("documents.menu.link"),
+          icon: "link-outline",
+          onPress: linkToItem,
+        },
         document.isPrivate && {
           id: "share",
           label: t("documents.form.share"),
@@ -107,7 +119,13 @@ export function useDocumentMenu(document: TripDocument): () => Promise<void> {
               icon: "unlink-outline",
               onPress: deletion.mutate,
             }
-          : { id: "delete", label: t("common.delete"), icon: "trash-outline", isDestructive: true, onPress: confirmDeletion },
+          : {
+              id: "delete",
+              label: t("common.delete"),
+              icon: "trash-outline",
+              isDestructive: true,
+              onPress: confirmDeletion,
+            },
       ],
     });
 }
