@@ -1,4 +1,12 @@
-import { addFile, chooseFile, createOversizePdf, DAMAGED_PDF, readFixture, receiveSharedFile, TICKET_PDF } from "../support/documents";
+import {
+  addFile,
+  chooseFile,
+  createOversizePdf,
+  DAMAGED_PDF,
+  readFixture,
+  receiveSharedFile,
+  TICKET_PDF,
+} from "../support/documents";
 import { expect, test } from "../support/fixtures";
 
 test("documents", async ({ device }) => {
@@ -32,7 +40,10 @@ test("adding documents", async ({ device }) => {
   await chooseFile(device, "option-file", createOversizePdf());
   await expect(device.getByTestId("confirm")).toBeVisible();
   await device.saveScreenshot("documents-too-large");
-  await chooseFile(device, "confirm", { ...DAMAGED_PDF, name: "Booking confirmation for the riverside homestay in Ta Van.pdf" });
+  await chooseFile(device, "confirm", {
+    ...DAMAGED_PDF,
+    name: "Booking confirmation for the riverside homestay in Ta Van.pdf",
+  });
   await expect(device.getByTestId("document-save")).toBeVisible();
   await device.saveScreenshot("documents-form");
   await device.pressTestId("document-save");

@@ -9,25 +9,29 @@ import {
 } from "../support/documents";
 import { expect, test } from "../support/fixtures";
 
-test("a vault passport is listed under its trip until it is deleted from the vault", { tag: "@acceptance" }, async ({ device }) => {
-  const tripId = await device.loadSampleTrip();
-  await device.openPath("/vault");
-  await addFile(device, await readFixture("passport.png"), "add-vault-item");
+test(
+  "a vault passport is listed under its trip until it is deleted from the vault",
+  { tag: "@acceptance" },
+  async ({ device }) => {
+    const tripId = await device.loadSampleTrip();
+    await device.openPath("/vault");
+    await addFile(device, await readFixture("passport.png"), "add-vault-item");
 
-  await device.pressTestId("vault-item-menu");
-  await device.pressTestId("menu-attach");
-  await device.pressTestId(`option-${tripId}`);
-  await device.openPath(`/trips/${tripId}/documents`);
-  await expect(device.getByTestId("document-row")).toContainText(/passport.*Only me/i);
+    await device.pressTestId("vault-item-menu");
+    await device.pressTestId("menu-attach");
+    await device.pressTestId(`option-${tripId}`);
+    await device.openPath(`/trips/${tripId}/documents`);
+    await expect(device.getByTestId("document-row")).toContainText(/passport.*Only me/i);
 
-  await device.openPath("/vault");
-  await device.pressTestId("vault-item-menu");
-  await device.pressTestId("menu-delete");
-  await device.pressTestId("confirm");
-  await expect(device.getByText("Your vault is empty")).toBeVisible();
-  await device.pressTestId("back");
-  await expect(device.getByText("No documents yet")).toBeVisible();
-});
+    await device.openPath("/vault");
+    await device.pressTestId("vault-item-menu");
+    await device.pressTestId("menu-delete");
+    await device.pressTestId("confirm");
+    await expect(device.getByText("Your vault is empty")).toBeVisible();
+    await device.pressTestId("back");
+    await expect(device.getByText("No documents yet")).toBeVisible();
+  },
+);
 
 test("a 25 MB PDF shows a size error and creates no document", { tag: "@acceptance" }, async ({ device }) => {
   await device.openSampleTrip("documents");
@@ -63,7 +67,10 @@ test("a damaged PDF is explained and is still shared under its title", async ({ 
 
   await expect(device.getByText("This PDF can't be shown")).toBeVisible();
   await expect(device.getByText("Night train")).toBeVisible();
-  expect(await receiveSharedFile(device, "share-document")).toEqual({ ...DAMAGED_PDF, name: "Night train.pdf" });
+  expect(await receiveSharedFile(device, "share-document")).toEqual({
+    ...DAMAGED_PDF,
+    name: "Night train.pdf",
+  });
 });
 
 test("a protected PDF opens with its password", async ({ device }) => {

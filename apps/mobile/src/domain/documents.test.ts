@@ -1,6 +1,13 @@
 import { createFileBytes } from "@dev/testing/documents/files";
 
-import { createFileName, detectMimeType, getExpiryStatus, isDocumentNeededOn, suggestTitle, suggestType } from "./documents";
+import {
+  createFileName,
+  detectMimeType,
+  getExpiryStatus,
+  isDocumentNeededOn,
+  suggestTitle,
+  suggestType,
+} from "./documents";
 
 test.each([
   ["a PDF", createFileBytes("pdf"), "application/pdf"],

@@ -53,7 +53,8 @@ async function dumpDevice(services) {
     const rows = await services.executeSql(`SELECT * FROM ${name} ORDER BY 1, 2`, []);
     if (rows.length > 0) dump[name] = rows;
   }
-  for (const path of await services.fileStore.listPaths()) dump[path] = await services.fileStore.readBytes(path);
+  for (const path of await services.fileStore.listPaths())
+    dump[path] = await services.fileStore.readBytes(path);
   return dump;
 }
 
@@ -164,7 +165,8 @@ describe("backup", () => {
     const { services } = await createBackup();
     const readBytes = jest.spyOn(services.fileStore, "readBytes");
     const readCountsAtWrite = new Set();
-    services.shareFile = ({ writeContent }) => writeContent(() => readCountsAtWrite.add(readBytes.mock.calls.length));
+    services.shareFile = ({ writeContent }) =>
+      writeContent(() => readCountsAtWrite.add(readBytes.mock.calls.length));
 
     await shareBackup(services, () => {});
 
@@ -229,7 +231,11 @@ describe("restore", () => {
   });
 
   test("fills a column that an older backup lacks with its default", async () => {
-    const archive = editJsonEntry((await createBackup()).archive, "trips/1.json", ({ trip }) => delete trip.dirty);
+    const archive = editJsonEntry(
+      (await createBackup()).archive,
+      "trips/1.json",
+      ({ trip }) => delete trip.dirty,
+    );
     const target = await createDevice();
 
     await restoreArchive(target, archive);
@@ -241,7 +247,10 @@ describe("restore", () => {
     const { services, archive } = await createBackup();
     const target = await createDevice();
 
-    await restoreArchive(target, zipSync({ ...unzipSync(archive), "../outside.pdf": createFileBytes("pdf") }));
+    await restoreArchive(
+      target,
+      zipSync({ ...unzipSync(archive), "../outside.pdf": createFileBytes("pdf") }),
+    );
 
     expect(await dumpDevice(target)).toEqual(await dumpDevice(services));
   });
@@ -269,7 +278,8 @@ describe("restore", () => {
   });
 
   const editManifest = (editValue) => (archive) => editJsonEntry(archive, MANIFEST_NAME, editValue);
-  const editTrip = (fields) => (archive) => editJsonEntry(archive, "trips/1.json", ({ trip }) => Object.assign(trip, fields));
+  const editTrip = (fields) => (archive) =>
+    editJsonEntry(archive, "trips/1.json", ({ trip }) => Object.assign(trip, fields));
 
   test.each([
     ["an empty file", "foreign", () => new Uint8Array()],
@@ -280,11 +290,23 @@ describe("restore", () => {
     ["a missing file", "damaged", (archive) => replaceLastFile(archive, null)],
     ["an invalid date", "damaged", editTrip({ startDate: "1 March" })],
     ["an end before the start", "damaged", editTrip({ endDate: "2020-01-01" })],
-    ["a path outside the directory", "damaged", editManifest((value) => (value.vaultItems[0].localPath = "documents/../../a.pdf"))],
+    [
+      "a path outside the directory",
+      "damaged",
+      editManifest((value) => (value.vaultItems[0].localPath = "documents/../../a.pdf")),
+    ],
     ["a newer format", "newerVersion", editManifest((value) => value.formatVersion++)],
     ["a newer schema", "newerVersion", editManifest((value) => value.schemaVersion++)],
-    ["an entry over 20 MB", "entryTooLarge", (archive) => replaceLastFile(archive, new Uint8Array(20_971_521))],
-    ["an entry that expands past its size", "damaged", (archive) => understateLastSize(replaceLastFile(archive, new Uint8Array(100_000)))],
+    [
+      "an entry over 20 MB",
+      "entryTooLarge",
+      (archive) => replaceLastFile(archive, new Uint8Array(20_971_521)),
+    ],
+    [
+      "an entry that expands past its size",
+      "damaged",
+      (archive) => understateLastSize(replaceLastFile(archive, new Uint8Array(100_000))),
+    ],
   ])("refuses %s with code %s and adds nothing", async (_description, code, changeArchive) => {
     const archive = changeArchive((await createBackup()).archive);
     const target = await createDevice();

@@ -55,9 +55,13 @@ describe("import", () => {
   test("stores a PNG named .jpg as a PNG", async () => {
     const { services, tripId } = await createDevice();
 
-    await addDocument(services, tripId, { source: createSourceFile("Vé tàu Huế.jpg", createFileBytes("png")) });
+    await addDocument(services, tripId, {
+      source: createSourceFile("Vé tàu Huế.jpg", createFileBytes("png")),
+    });
 
-    expect(await readDocuments(services, tripId)).toMatchObject([{ mimeType: "image/png", fileName: "Vé tàu Huế.png" }]);
+    expect(await readDocuments(services, tripId)).toMatchObject([
+      { mimeType: "image/png", fileName: "Vé tàu Huế.png" },
+    ]);
   });
 
   test("stores a HEIC photo as a JPEG", async () => {
@@ -65,7 +69,9 @@ describe("import", () => {
 
     await addDocument(services, tripId, { source: createSourceFile("IMG_1.HEIC", createFileBytes("heic")) });
 
-    expect(await readDocuments(services, tripId)).toMatchObject([{ mimeType: "image/jpeg", fileName: "IMG_1.jpg" }]);
+    expect(await readDocuments(services, tripId)).toMatchObject([
+      { mimeType: "image/jpeg", fileName: "IMG_1.jpg" },
+    ]);
   });
 
   test("keeps a HEIC photo that the device cannot decode", async () => {
@@ -96,7 +102,9 @@ describe("import", () => {
 
   test("opens every file after the document directory changes prefix", async () => {
     const files = new Map();
-    const { services, tripId } = await createDevice({ fileStore: createMemoryFileStore("file:///old/", files) });
+    const { services, tripId } = await createDevice({
+      fileStore: createMemoryFileStore("file:///old/", files),
+    });
     await addDocument(services, tripId);
     await addPassport(services, [tripId]);
 

@@ -15,9 +15,21 @@ async function createDevice(accountId = null) {
 
 function linkItemAndReceipt(database, { tripId, id }) {
   const expense = {
-    tripId, id: "expense", amountMinor: 100, currency: "USD", rateToBase: "1", category: "food",
-    date: "2027-03-04", scope: "trip", payerId: "a", splitMode: "equal", shares: [], isRefund: false,
-    createdBy: "a", createdAt: 1, receiptDocumentId: id,
+    tripId,
+    id: "expense",
+    amountMinor: 100,
+    currency: "USD",
+    rateToBase: "1",
+    category: "food",
+    date: "2027-03-04",
+    scope: "trip",
+    payerId: "a",
+    splitMode: "equal",
+    shares: [],
+    isRefund: false,
+    createdBy: "a",
+    createdAt: 1,
+    receiptDocumentId: id,
   };
   return database.write(async (context) => {
     await appendItems(context, tripId, [{ dayId: "2027-03-04", kind: "text", title: "Bus", documentId: id }]);
@@ -101,7 +113,10 @@ describe("vault", () => {
 
     await database.write((context) => deleteVaultItem(context, itemId));
 
-    expect(await database.read((db) => db.select().from(documents))).toMatchObject([{ deleted: true }, { deleted: true }]);
+    expect(await database.read((db) => db.select().from(documents))).toMatchObject([
+      { deleted: true },
+      { deleted: true },
+    ]);
   });
 
   test("deleting an item clears its item and receipt links", async () => {
@@ -119,9 +134,13 @@ describe("vault", () => {
     await addPassport(services, [tripId]);
     const [item] = await readVaultItems(services);
 
-    await database.write((context) => updateVaultItem(context, item, { title: "Visa", type: "other", expiryDate: "2027-06-01" }));
+    await database.write((context) =>
+      updateVaultItem(context, item, { title: "Visa", type: "other", expiryDate: "2027-06-01" }),
+    );
 
-    expect(await readDocuments(services, tripId)).toMatchObject([{ title: "Visa", type: "other", expiryDate: "2027-06-01" }]);
+    expect(await readDocuments(services, tripId)).toMatchObject([
+      { title: "Visa", type: "other", expiryDate: "2027-06-01" },
+    ]);
   });
 
   test("an item's links omit another account's trip", async () => {

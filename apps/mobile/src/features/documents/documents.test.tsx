@@ -19,7 +19,9 @@ async function openAddSheet() {
 /** Renders a synced trip with one document. The device is signed out, so no transfer changes the row. */
 async function renderSyncedTrip({ tripFields = {}, documentFields = { uploadState: "uploaded" } } = {}) {
   const services = await createTestServices();
-  getAuthStore(services).setState({ account: { id: "account", email: "a@example.com", displayName: "Alex" } });
+  getAuthStore(services).setState({
+    account: { id: "account", email: "a@example.com", displayName: "Alex" },
+  });
   const trip = await loadSampleTrip(services, { trip: { accountId: "account", ...tripFields } });
   await addDocument(services, trip.id, { title: "Night train" });
   await getDatabase(services).write(({ db }) => db.update(documents).set(documentFields));

@@ -10,10 +10,19 @@ import { importFile, prepareFile } from "../import-file";
 export async function addDocument(
   services: Services,
   tripId: string,
-  { source = createSourceFile("ticket.pdf"), ...fields }: Partial<DocumentFields> & { source?: SourceFile } = {},
+  {
+    source = createSourceFile("ticket.pdf"),
+    ...fields
+  }: Partial<DocumentFields> & { source?: SourceFile } = {},
 ) {
   const id = await importFile(services, await prepareFile(services, source), (context, file) =>
-    insertDocument(context, tripId, { title: "Ticket", type: "ticket", isPrivate: false, ...fields, ...file }),
+    insertDocument(context, tripId, {
+      title: "Ticket",
+      type: "ticket",
+      isPrivate: false,
+      ...fields,
+      ...file,
+    }),
   );
   return { tripId, id };
 }
@@ -22,7 +31,12 @@ export async function addDocument(
 export async function addPassport(services: Services, tripIds: string[] = []) {
   const source = createSourceFile("passport.jpg", createFileBytes("jpeg", "passport scan"));
   return importFile(services, await prepareFile(services, source), async (context, file) => {
-    const id = await insertVaultItem(context, { title: "Passport", type: "passport", expiryDate: "2031-08-12", ...file });
+    const id = await insertVaultItem(context, {
+      title: "Passport",
+      type: "passport",
+      expiryDate: "2031-08-12",
+      ...file,
+    });
     for (const tripId of tripIds) await attachVaultItem(context, id, tripId);
     return id;
   });
