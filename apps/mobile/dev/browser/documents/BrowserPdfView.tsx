@@ -3,12 +3,9 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "rea
 
 import type { PdfViewProps } from "@/services";
 
-const CANVAS_WIDTH = 1_000;
+import { loadPdfjs } from "./vendor";
 
-/** PDF.js is a separate chunk, so that it does not slow the preview's launch. */
-export function loadPdfjs(): Promise<typeof import("./pdfjs")> {
-  return import("./pdfjs");
-}
+const CANVAS_WIDTH = 1_000;
 
 async function renderPage(
   pdf: PDFDocumentProxy,
@@ -66,10 +63,12 @@ export function BrowserPdfView({ uri, password, onPageChange, onError }: PdfView
       const data = await (await fetch(uri)).arrayBuffer();
       return getDocument({ data, password, isEvalSupported: false, verbosity: 0 }).promise;
     }
-    loadPdf().then(
+    const loading = loadPdf();
+    loading.then(
       (loadedPdf) => handleLoad(loadedPdf),
       (error) => handleError(error),
     );
+    return () => void loading.then((loadedPdf) => loadedPdf.destroy()).catch(() => {});
   }, [uri, password]);
 
   function reportPage({ scrollTop, scrollHeight, clientHeight }: HTMLElement): void {

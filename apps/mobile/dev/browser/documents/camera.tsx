@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode 
 
 import type { Camera, CameraPreviewProps } from "@/services";
 
-import { encodeJpeg } from "./source-files";
+import { createBlobSource } from "./source-files";
 
 const FRAME = { width: 900, height: 1_200 };
 const TICKET_LINES = ["VÉ XE KHÁCH", "Hà Nội – Sa Pa", "22:00 · Giường 14A"];
@@ -29,7 +29,12 @@ function CameraPreview({ ref, isTorchOn, onReady }: CameraPreviewProps): ReactNo
     drawTicket(canvasRef.current!.getContext("2d")!, isTorchOn);
     reportReady();
   }, [isTorchOn]);
-  useImperativeHandle(ref, () => ({ takePhoto: () => encodeJpeg(canvasRef.current!, "photo.jpg") }));
+  useImperativeHandle(ref, () => ({
+    takePhoto: () =>
+      new Promise((resolve) =>
+        canvasRef.current!.toBlob((blob) => resolve(createBlobSource(blob!, "photo.jpg")), "image/jpeg"),
+      ),
+  }));
   return (
     <canvas
       ref={canvasRef}

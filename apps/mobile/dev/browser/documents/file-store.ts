@@ -3,6 +3,8 @@ import { del, get, keys, set } from "idb-keyval";
 import { FILE_DIRECTORY } from "@/domain/documents";
 import type { Bytes, FileStore } from "@/services";
 
+import { prefetchPdfjs } from "./vendor";
+
 /** Keeps files in IndexedDB, so that they survive a reload. */
 export const fileStore: FileStore = {
   async getUri(path) {
@@ -14,11 +16,17 @@ export const fileStore: FileStore = {
     if (!bytes) throw new Error(`No stored file at path=${path}`);
     return bytes;
   },
-  // IndexedDB stores a view's whole buffer, so the bytes are copied to a buffer of their own.
-  writeBytes: (path, bytes) =>
-    set(path, bytes.slice()).catch((error: DOMException) => {
+  async writeBytes(path, bytes) {
+    // IndexedDB stores a view's whole buffer, so the bytes are copied to a buffer of their own.
+    await set(path, bytes.slice()).catch((error: DOMException) => {
       throw error.name === "QuotaExceededError" ? new Error(`ENOSPC: cannot write path=${path}`) : error;
-    }),
-  listPaths: async () => (await keys()).map(String).filter((key) => key.startsWith(`${FILE_DIRECTORY}/`)),
+    });
+  },
+  async listPaths() {
+    const paths = (await keys()).map(String).filter((key) => key.startsWith(`${FILE_DIRECTORY}/`));
+    // The app lists its files at launch and after each import, and a stored PDF must open offline.
+    if (paths.some((path) => path.endsWith(".pdf"))) prefetchPdfjs();
+    return paths;
+  },
   deleteFile: (path) => del(path),
 };

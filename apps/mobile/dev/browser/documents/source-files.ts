@@ -2,6 +2,8 @@ import { getDocumentAsync } from "expo-document-picker";
 
 import type { SourceFile } from "@/services";
 
+import { loadHeicDecoder } from "./vendor";
+
 export function createBlobSource(blob: Blob, name: string): SourceFile {
   const uri = URL.createObjectURL(blob);
   return {
@@ -19,14 +21,10 @@ export async function pickBrowserFile(type: string): Promise<SourceFile | null> 
   return file ? createBlobSource(file, file.name) : null;
 }
 
-export async function encodeJpeg(image: ImageBitmap | HTMLCanvasElement, name: string): Promise<SourceFile> {
-  const canvas = new OffscreenCanvas(image.width, image.height);
-  canvas.getContext("2d")?.drawImage(image, 0, 0);
-  return createBlobSource(await canvas.convertToBlob({ type: "image/jpeg" }), name);
-}
-
 export async function convertToJpeg(image: SourceFile): Promise<SourceFile | null> {
   const blob = new Blob([await image.readRange(0, image.sizeBytes)]);
-  const bitmap = await createImageBitmap(blob).catch(() => null);
-  return bitmap && encodeJpeg(bitmap, image.name);
+  const jpeg = await loadHeicDecoder()
+    .then((decodeHeic) => decodeHeic({ blob, type: "image/jpeg" }))
+    .catch(() => null);
+  return jpeg && createBlobSource(jpeg, image.name);
 }
