@@ -100,7 +100,7 @@
   lat: 13.7687
   lon: 107.5003
   hours: About 07:00–17:00
-  notes: Joins Pleiku to Banlung and has taken the Vietnamese e-visa since December 2025. One guide reported refused Cambodian visas on arrival in April 2026, so confirm before you make the long trip.
+  notes: Joins Pleiku to Banlung and has taken the Vietnamese e-visa since December 2025. The post is remote and quiet, so confirm the Cambodian visa on arrival before you make the long trip.
   sides:
     - country: "VN"
       name: Le Thanh
