@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { RowGroup, ScrollBody, SectionHeader, TabScreen } from "@/components";
 import { AccountCard } from "@/features/auth";
+import { BackupRow } from "@/features/backup";
+import { VaultRow } from "@/features/documents";
 import { DownloadsRow } from "@/features/downloads";
 import { AboutRow, PassportRow } from "@/features/handbook";
 
@@ -15,7 +17,9 @@ export function ProfileScreen(): ReactNode {
       <ScrollBody>
         <AccountCard />
         <RowGroup>
+          <VaultRow />
           <DownloadsRow />
+          <BackupRow />
         </RowGroup>
         <SectionHeader title={t("profile.preferences")} variant="label" />
         <RowGroup>

@@ -6,7 +6,7 @@ import { useDialogs } from "@/components";
 import { ApiError } from "@/data/api";
 import { getApiErrorMessage } from "@/data/api/error-message";
 
-const STORAGE_FULL_PATTERN = /disk is full|no space left|ENOSPC/i;
+const STORAGE_FULL_PATTERN = /disk is full|no space left|ENOSPC|out of space|enough space/i;
 
 function getErrorMessage(error: Error): string {
   if (error instanceof ApiError) return getApiErrorMessage(error);
