@@ -42,6 +42,7 @@ test("an exact split that misses the total is rejected", { tag: "@acceptance" },
   await device.pressTestId("form-submit");
 
   await expect(device.getByText("The amounts must total 90 USD. 10 is left.")).toBeInViewport();
+  await expect(device.getByTestId("exact-amount-B")).toBeFocused();
   await device.pressTestId("back");
   await device.pressTestId("confirm");
   await expect(device.getByText("No expenses yet")).toBeVisible();

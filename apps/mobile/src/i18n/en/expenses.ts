@@ -91,7 +91,7 @@ export const expenses = {
     quotePrefix: "1 {{currency}} =",
     rate: "Exchange rate",
     editRate: "Edit rate",
-    tableRateHint: "Starts from the rate of {{date}} by {{source}}. Enter the rate you got.",
+    tableRateHint: "Enter the rate you got. Ours is from {{date}}, by {{source}}.",
     tripRateHint: "Starts from a rate used on this trip. Other expenses keep their own.",
     exactAmount: "Amount for {{name}}",
     weight: "Shares for {{name}}",

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Avatar, IconTile, ListRow, RowGroup, Screen, ScrollBody, SectionHeader, Text } from "@/components";
 import type { StoredExpense } from "@/data/repositories/expenses";
 import { buildRateQuote, computeShares, formatAmount } from "@/domain/money";
+import { openDocument, useTripDocuments } from "@/features/documents";
 import { useCurrentTrip } from "@/features/trips";
 import { formatDate } from "@/i18n";
 
@@ -16,6 +17,7 @@ export function ExpenseDetails({ expense }: { expense: StoredExpense }): ReactNo
   const { t } = useTranslation();
   const { baseCurrency } = useCurrentTrip().trip;
   const getMember = useMemberLookup();
+  const receipt = useTripDocuments(expense.tripId).data?.find(({ id }) => id === expense.receiptDocumentId);
   const { currency } = expense;
   const quote = buildRateQuote({
     fromCurrency: currency,
@@ -54,6 +56,15 @@ export function ExpenseDetails({ expense }: { expense: StoredExpense }): ReactNo
               isPlain
               title={t("expenses.form.rate")}
               trailing={formatQuote(quote)}
+            />
+          )}
+          {receipt && (
+            <ListRow
+              testID="detail-receipt"
+              isPlain
+              title={t("expenses.form.receipt")}
+              hasChevron
+              onPress={() => openDocument(receipt)}
             />
           )}
         </RowGroup>

@@ -3,7 +3,15 @@ import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 
 import { FormTextField, Text } from "@/components";
-import { convertAmount, formatAmount, getTableRate, parseAmount, type RateTable } from "@/domain/money";
+import {
+  applyAmountEdit,
+  convertAmount,
+  formatAmount,
+  getTableRate,
+  groupTypedAmount,
+  parseAmount,
+  type RateTable,
+} from "@/domain/money";
 import { useCurrentTrip } from "@/features/trips";
 import { formatDate } from "@/i18n";
 
@@ -15,7 +23,7 @@ import { useExpenseForm } from "./useExpenseForm";
 export function RateField({ rateTable }: { rateTable: RateTable }): ReactNode {
   const { t } = useTranslation();
   const { baseCurrency } = useCurrentTrip().trip;
-  const { control, values, isSubmitted } = useExpenseForm();
+  const { control, values, isSubmitted, updateValues } = useExpenseForm();
   const { currency, initialRate } = values;
   const [isEditing, setIsEditing] = useState(initialRate === null);
   const { quote, rateToBase, error } = parseRate(values, baseCurrency);
@@ -41,7 +49,7 @@ export function RateField({ rateTable }: { rateTable: RateTable }): ReactNode {
   if (isEditing) {
     return (
       <>
-        <Text color="textSecondary" tabular className="min-h-6 text-center">
+        <Text color="textSecondary" tabular className="mb-2 min-h-6 text-center">
           {convertedAmount}
         </Text>
         <FormTextField
@@ -54,6 +62,8 @@ export function RateField({ rateTable }: { rateTable: RateTable }): ReactNode {
           selectTextOnFocus
           prefix={t("expenses.form.quotePrefix", { currency: quote.unitCurrency })}
           suffix={quote.quoteCurrency}
+          value={groupTypedAmount(values.quote)}
+          onChangeText={(editedText) => updateValues({ quote: applyAmountEdit(values.quote, editedText) })}
           hint={describeInitialRate()}
           error={isSubmitted ? error : undefined}
         />
