@@ -10,6 +10,8 @@ from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 POOL_SIZE = 10
+# Below the idle timeouts after which firewalls and load balancers drop a connection.
+MAX_CONNECTION_AGE_SECONDS = 230
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -29,7 +31,7 @@ async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
         build_sqlalchemy_url(database_url),
         pool_size=POOL_SIZE,
         max_overflow=0,
-        pool_pre_ping=True,
+        pool_recycle=MAX_CONNECTION_AGE_SECONDS,
         # Statement parameters are users' data and must not reach the log through an exception.
         hide_parameters=True,
     )

@@ -103,3 +103,10 @@ async def test_offline_rename_keeps_the_access_of_a_member_who_has_joined(owner,
     await owner.sync(build_member("member", 2, displayName="Linh"))
 
     assert await member.list_trip_ids() == ["trip-1"]
+
+
+async def test_members_pushed_together_keep_their_order(owner):
+    await owner.sync(build_member("tom"), build_member("linh"))
+
+    memberships = sorted((await owner.sync())["memberships"], key=lambda member: member["joinedAt"])
+    assert [member["memberId"] for member in memberships] == ["owner", "tom", "linh"]

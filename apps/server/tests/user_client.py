@@ -2,6 +2,7 @@
 
 import httpx
 
+from slowboat.sync.schemas import SyncResponse
 from tests.records import TRIP_ID
 
 PDF_BYTES = b"%PDF-1.7\n1 0 obj\n<<>>\nendobj\n%%EOF\n"
@@ -15,7 +16,8 @@ class UserClient(httpx.AsyncClient):
     async def sync(self, *changes, cursor=None, trip_id=TRIP_ID, **fields):
         trip = {"tripId": trip_id, "cursor": cursor, "changes": changes, **fields}
         response = await self.post("/trips/sync", json={"trips": [trip]})
-        return response.raise_for_status().json()["trips"][0]
+        SyncResponse.model_validate_json(response.raise_for_status().content, by_name=False)
+        return response.json()["trips"][0]
 
     async def get_cursor(self):
         return (await self.sync())["cursor"]

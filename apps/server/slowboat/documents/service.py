@@ -15,9 +15,10 @@ from starlette.datastructures import UploadFile
 from slowboat.documents.models import Upload
 from slowboat.documents.storage import get_file_path, has_file, write_file
 from slowboat.errors import ApiError, NotFoundError
+from slowboat.sync.events import notify_users
 from slowboat.sync.record_data import DocumentData
 from slowboat.sync.repository import get_records
-from slowboat.trips.access import authorize_member
+from slowboat.trips.access import TripAccess, authorize_member
 from slowboat.trips.models import Membership
 
 MAX_DOCUMENT_BYTES = 20 * 1024 * 1024
@@ -68,9 +69,12 @@ async def get_document(session: AsyncSession, trip_id: str, document_id: str) ->
     return DocumentData.model_validate(record.data)
 
 
-async def authorize_upload(session: AsyncSession, target: UploadTarget, *, lock: bool) -> None:
-    await authorize_member(session, target.trip_id, target.user_id, lock=lock)
+async def authorize_upload(
+    session: AsyncSession, target: UploadTarget, *, lock: bool
+) -> TripAccess:
+    access = await authorize_member(session, target.trip_id, target.user_id, lock=lock)
     await get_document(session, target.trip_id, target.document_id)
+    return access
 
 
 def detect_mime_type(header: bytes) -> str:
@@ -99,7 +103,7 @@ async def store_upload(
     mime_type = detect_mime_type(await file.read(HEADER_BYTES))
 
     # The member or the document can be removed while the body is in transit.
-    await authorize_upload(session, target, lock=True)
+    access = await authorize_upload(session, target, lock=True)
     if existing := await session.get(Upload, (target.trip_id, target.document_id)):
         if await has_file(directory, existing.file_id):
             return
@@ -116,6 +120,7 @@ async def store_upload(
             created_at=now,
         )
     )
+    await notify_users(session, access.active_user_ids)
     await session.commit()
 
 

@@ -147,7 +147,10 @@ async def add_member(
         return former_membership
 
     membership = Membership(
-        trip_id=state.trip.id, member_id=str(uuid4()), user_id=user.id, joined_at=now
+        trip_id=state.trip.id,
+        member_id=str(uuid4()),
+        user_id=user.id,
+        joined_at=state.get_next_join_time(now),
     )
     session.add(membership)
     display_name = user.display_name or user.email.partition("@")[0][:MAX_DISPLAY_NAME_LENGTH]

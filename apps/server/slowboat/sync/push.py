@@ -94,7 +94,7 @@ def add_name_only_member(
     membership = Membership(
         trip_id=state.trip.id,
         member_id=member_id,
-        joined_at=now,
+        joined_at=state.get_next_join_time(now),
         removed_at=now if is_removed or state.is_full else None,
     )
     session.add(membership)

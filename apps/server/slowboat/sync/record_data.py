@@ -1,6 +1,6 @@
 """The `data` of each record type.
 
-Stored records are returned through these schemas, so a change must be additive or migrate the
+Records are validated once and returned as stored, so a change must be additive or migrate the
 stored JSON. No value is normalized: a device receives exactly what another device sent.
 """
 

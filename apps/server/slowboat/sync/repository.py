@@ -6,9 +6,11 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+import orjson
+from sqlalchemy import String, bindparam, text
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete, or_
+from sqlalchemy.orm.attributes import set_committed_value
+from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.clock import to_epoch_ms
@@ -19,25 +21,51 @@ from slowboat.trips.models import Trip
 
 PAGE_SIZE = 1000
 
-# In the order of Record's fields. Plain rows load several times faster than ORM instances.
-RECORD_COLUMNS = (
-    col(RecordRow.type),
-    col(RecordRow.id),
-    col(RecordRow.updated_at),
-    col(RecordRow.data),
-    col(RecordRow.private_user_id),
-)
+# These statements run on every push. Building them with the ORM costs more than executing them.
+SELECT_RECORDS = """
+    SELECT type, id, updated_at, data, private_user_id FROM trip_record WHERE trip_id = :trip_id
+"""
+SELECT_RECORDS_BY_ID = text(f"{SELECT_RECORDS} AND id = ANY(:ids)")
+SELECT_RECORDS_BY_TYPE = text(f"{SELECT_RECORDS} AND type = :type")
 
-INSERT_RECORD = insert(RecordRow)
-UPSERT_RECORD = INSERT_RECORD.on_conflict_do_update(
-    index_elements=["trip_id", "id"],
-    set_={name: INSERT_RECORD.excluded[name] for name in ("data", "updated_at", "version")},
-)
+# A reader holds no lock, so versions above `trip_version` belong to a commit that it has not seen.
+SELECT_PAGE = text("""
+    SELECT type, id, updated_at, data::text AS data_json, version
+    FROM trip_record
+    WHERE trip_id = :trip_id
+      AND version > :after_version
+      AND version <= :trip_version
+      AND (private_user_id IS NULL OR private_user_id = :user_id)
+    ORDER BY version
+    LIMIT :row_limit
+""")
+
+STORE_COMMIT = text("""
+    WITH stored_records AS (
+        INSERT INTO trip_record
+        SELECT * FROM jsonb_populate_recordset(NULL::trip_record, CAST(:rows_json AS jsonb))
+        ON CONFLICT (trip_id, id) DO UPDATE
+        SET data = excluded.data, updated_at = excluded.updated_at, version = excluded.version
+    ), stored_commit AS (
+        INSERT INTO trip_commit (trip_id, id) VALUES (:trip_id, :commit_id)
+    )
+    UPDATE trip SET version = :version, commit_id = :commit_id WHERE id = :trip_id
+""").bindparams(bindparam("trip_id", type_=String))
+
+
+@dataclass(frozen=True)
+class EncodedRecord:
+    """A record whose `data` stays JSON text from the database to the response."""
+
+    type: str
+    id: str
+    updated_at: int
+    data_json: str | None
 
 
 @dataclass(frozen=True)
 class Page:
-    records: list[Record]
+    records: list[EncodedRecord]
     end_version: int
     has_more: bool
 
@@ -60,9 +88,7 @@ async def get_records(
         return {}
     connection = await session.connection()
     rows = await connection.execute(
-        select(*RECORD_COLUMNS).where(
-            col(RecordRow.trip_id) == trip_id, col(RecordRow.id).in_(record_ids)
-        )
+        SELECT_RECORDS_BY_ID, {"trip_id": trip_id, "ids": list(record_ids)}
     )
     return {row.id: Record(*row) for row in rows}
 
@@ -70,9 +96,7 @@ async def get_records(
 async def list_records(session: AsyncSession, trip_id: str, record_type: str) -> list[Record]:
     connection = await session.connection()
     rows = await connection.execute(
-        select(*RECORD_COLUMNS).where(
-            col(RecordRow.trip_id) == trip_id, col(RecordRow.type) == record_type
-        )
+        SELECT_RECORDS_BY_TYPE, {"trip_id": trip_id, "type": record_type}
     )
     return [Record(*row) for row in rows]
 
@@ -81,25 +105,18 @@ async def get_page(session: AsyncSession, trip: Trip, user_id: UUID, after_versi
     """Return the records after `after_version` that `user_id` may see, in version order."""
     if after_version >= trip.version:
         return Page([], trip.version, has_more=False)
-    version = col(RecordRow.version)
-    private_user_id = col(RecordRow.private_user_id)
+    parameters = {
+        "trip_id": trip.id,
+        "after_version": after_version,
+        "trip_version": trip.version,
+        "user_id": user_id,
+        "row_limit": PAGE_SIZE + 1,
+    }
     connection = await session.connection()
-    result = await connection.execute(
-        select(*RECORD_COLUMNS, version)
-        .where(
-            col(RecordRow.trip_id) == trip.id,
-            version > after_version,
-            # A reader holds no lock, so later versions can belong to a commit after trip.commit_id.
-            version <= trip.version,
-            or_(private_user_id.is_(None), private_user_id == user_id),
-        )
-        .order_by(version)
-        .limit(PAGE_SIZE + 1)
-    )
-    rows = result.all()
+    rows = (await connection.execute(SELECT_PAGE, parameters)).all()
     has_more = len(rows) > PAGE_SIZE
     return Page(
-        records=[Record(*row[:-1]) for row in rows[:PAGE_SIZE]],
+        records=[EncodedRecord(*row[:-1]) for row in rows[:PAGE_SIZE]],
         end_version=rows[PAGE_SIZE - 1].version if has_more else trip.version,
         has_more=has_more,
     )
@@ -113,11 +130,13 @@ async def store_records(session: AsyncSession, trip: Trip, records: Collection[R
         vars(record) | {"trip_id": trip.id, "version": version}
         for version, record in enumerate(records, start=trip.version + 1)
     ]
+    trip_columns = {"version": trip.version + len(records), "commit_id": generate_commit_id()}
     connection = await session.connection()
-    await connection.execute(UPSERT_RECORD, rows)
-    trip.version += len(records)
-    trip.commit_id = generate_commit_id()
-    session.add(TripCommit(trip_id=trip.id, id=trip.commit_id))
+    await connection.execute(
+        STORE_COMMIT, {"trip_id": trip.id, "rows_json": orjson.dumps(rows).decode(), **trip_columns}
+    )
+    for name, value in trip_columns.items():
+        set_committed_value(trip, name, value)
 
 
 async def store_member_name(

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Request
+from fastapi import APIRouter, Request, Response
 from sse_starlette import EventSourceResponse
 
 from slowboat.auth.dependencies import CurrentUser
@@ -6,24 +6,26 @@ from slowboat.clock import RequestTime
 from slowboat.database import DatabaseSession
 from slowboat.settings import AppSettings
 from slowboat.sync import service
+from slowboat.sync.encoding import encode_sync_response
 from slowboat.sync.events import LINE_SEPARATOR, EventBroker
 from slowboat.sync.schemas import SyncRequest, SyncResponse
 
 router = APIRouter(tags=["sync"])
 
 
-@router.post("/trips/sync")
+@router.post("/trips/sync", response_model=SyncResponse)
 async def sync_trips(
     body: SyncRequest,
     user: CurrentUser,
     session: DatabaseSession,
     settings: AppSettings,
     now: RequestTime,
-) -> SyncResponse:
+) -> Response:
     """Push at most 500 changes, and pull each trip's records after its cursor."""
-    return await service.sync_trips(
+    result = await service.sync_trips(
         session, body, user.id, document_directory=settings.document_directory, now=now
     )
+    return Response(encode_sync_response(result), media_type="application/json")
 
 
 @router.get(

@@ -5,24 +5,34 @@ from pathlib import Path
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, select
+from sqlmodel import bindparam, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.clock import to_epoch_ms
 from slowboat.documents.storage import delete_files, delete_uploads
+from slowboat.sync.encoding import SyncResult, TripResult, encode_record
 from slowboat.sync.models import TripCommit
 from slowboat.sync.push import push_changes
 from slowboat.sync.repository import generate_commit_id, get_page, has_commit
 from slowboat.sync.schemas import (
     SyncMembership,
     SyncRequest,
-    SyncResponse,
     TripSyncRefusal,
     TripSyncRequest,
     TripSyncSuccess,
 )
 from slowboat.trips.models import MemberRole, Membership, Trip
 from slowboat.trips.state import load_trip_state
+
+SELECT_ACTIVE_TRIP_IDS = (
+    select(Trip.id)
+    .join(Membership)
+    .where(
+        Membership.user_id == bindparam("user_id"),
+        col(Membership.removed_at).is_(None),
+        col(Trip.deleted_at).is_(None),
+    )
+)
 
 
 async def create_trip_if_unknown(
@@ -65,7 +75,7 @@ async def sync_trip(
     user_id: UUID,
     document_directory: Path,
     now: datetime,
-) -> TripSyncSuccess | TripSyncRefusal:
+) -> TripResult | TripSyncRefusal:
     trip_id = request.trip_id
     if request.owner_member_id is not None and request.cursor is None:
         await create_trip_if_unknown(session, trip_id, request.owner_member_id, user_id, now)
@@ -92,32 +102,18 @@ async def sync_trip(
     await session.commit()
     await delete_files(document_directory, file_ids)
 
-    records = {record.id: record for record in page.records} | push.winners
-    return TripSyncSuccess.model_validate(
-        {
-            "trip_id": trip_id,
-            "status": "ok",
-            "cursor": f"{page.end_version}:{state.trip.commit_id}",
-            "has_more": page.has_more,
-            "records": records.values(),
-            "memberships": map(serialize_membership, state.memberships),
-            "rejections": push.rejections,
-        }
+    records = {record.id: record for record in page.records}
+    records.update({record.id: encode_record(record) for record in push.winners.values()})
+    success = TripSyncSuccess(
+        trip_id=trip_id,
+        status="ok",
+        cursor=f"{page.end_version}:{state.trip.commit_id}",
+        has_more=page.has_more,
+        records=[],
+        memberships=[serialize_membership(membership) for membership in state.memberships],
+        rejections=push.rejections,
     )
-
-
-async def list_active_trip_ids(session: AsyncSession, user_id: UUID) -> list[str]:
-    trip_ids = await session.exec(
-        select(Trip.id)
-        .join(Membership)
-        .where(
-            Membership.user_id == user_id,
-            col(Membership.removed_at).is_(None),
-            col(Trip.deleted_at).is_(None),
-        )
-        .order_by(Trip.id)
-    )
-    return list(trip_ids)
+    return TripResult(success, list(records.values()))
 
 
 async def sync_trips(
@@ -127,10 +123,17 @@ async def sync_trips(
     *,
     document_directory: Path,
     now: datetime,
-) -> SyncResponse:
+) -> SyncResult:
+    trip_ids = set(await session.exec(SELECT_ACTIVE_TRIP_IDS, params={"user_id": user_id}))
     results = []
     for trip_request in request.trips:
-        results.append(await sync_trip(session, trip_request, user_id, document_directory, now))
+        result = await sync_trip(session, trip_request, user_id, document_directory, now)
+        results.append(result)
+        # A trip's result is more recent than `trip_ids`.
+        if isinstance(result, TripSyncRefusal) and result.status != "reset":
+            trip_ids.discard(trip_request.trip_id)
+        else:
+            trip_ids.add(trip_request.trip_id)
         # Ends the transaction of a refusal, so that a request never holds two trip locks.
         await session.rollback()
-    return SyncResponse(trip_ids=await list_active_trip_ids(session, user_id), trips=results)
+    return SyncResult(sorted(trip_ids), results)

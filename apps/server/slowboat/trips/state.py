@@ -1,14 +1,28 @@
 """A trip together with its memberships, optionally under the trip's row lock."""
 
 from dataclasses import dataclass
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import bindparam, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.trips.models import Membership, Trip
 
 MAX_MEMBER_COUNT = 12
+
+# populate_existing refreshes instances that the session loaded before it took the lock.
+SELECT_TRIP = (
+    select(Trip).where(Trip.id == bindparam("trip_id")).execution_options(populate_existing=True)
+)
+# FOR NO KEY UPDATE, which does not block foreign key checks.
+LOCK_TRIP = SELECT_TRIP.with_for_update(key_share=True)
+SELECT_MEMBERSHIPS = (
+    select(Membership)
+    .where(Membership.trip_id == bindparam("trip_id"))
+    .order_by(col(Membership.joined_at))
+    .execution_options(populate_existing=True)
+)
 
 
 @dataclass
@@ -28,6 +42,11 @@ class TripState:
     def is_full(self) -> bool:
         return len(self.active_memberships) >= MAX_MEMBER_COUNT
 
+    def get_next_join_time(self, now: datetime) -> datetime:
+        """Join times are distinct, so members added together keep their order on every device."""
+        latest_time = max(membership.joined_at for membership in self.memberships)
+        return max(now, latest_time + timedelta(milliseconds=1))
+
     def find_by_user(self, user_id: UUID) -> Membership | None:
         return next((member for member in self.memberships if member.user_id == user_id), None)
 
@@ -41,17 +60,9 @@ async def load_trip_state(session: AsyncSession, trip_id: str, *, lock: bool) ->
     Every write to a trip passes `lock=True`, which makes version order equal commit order.
     Memberships are read after the lock is granted, so a concurrent removal is visible.
     """
-    trip_query = select(Trip).where(Trip.id == trip_id).execution_options(populate_existing=True)
-    if lock:
-        # FOR NO KEY UPDATE, which does not block foreign key checks.
-        trip_query = trip_query.with_for_update(key_share=True)
-    trip = (await session.exec(trip_query)).first()
+    parameters = {"trip_id": trip_id}
+    trip = (await session.exec(LOCK_TRIP if lock else SELECT_TRIP, params=parameters)).first()
     if trip is None:
         return None
-    memberships = await session.exec(
-        select(Membership)
-        .where(Membership.trip_id == trip_id)
-        .order_by(col(Membership.joined_at), col(Membership.member_id))
-        .execution_options(populate_existing=True)
-    )
+    memberships = await session.exec(SELECT_MEMBERSHIPS, params=parameters)
     return TripState(trip, list(memberships))

@@ -4,7 +4,7 @@ import psycopg
 import pytest
 from sqlmodel import text
 
-from tests.records import PRIVATE_RECORDS, build_item
+from tests.records import PRIVATE_RECORDS, build_document, build_item
 
 CHANGED_EVENT = b"event: changed\ndata: {}\n\n"
 LISTENER_FILTER = (
@@ -69,3 +69,13 @@ async def test_private_write_notifies_only_its_creator(owner, member, database_u
 
         notifications = connection.notifies(timeout=30, stop_after=1)
         assert [notification.payload async for notification in notifications] == [owner_id]
+
+
+async def test_upload_reaches_another_members_stream(owner, stream):
+    await anext(stream)
+    await owner.sync(build_document())
+    await anext(stream)
+
+    await owner.upload()
+
+    assert await anext(stream) == CHANGED_EVENT
