@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, isNull } from "drizzle-orm";
+import { and, eq, isNotNull, isNull } from "drizzle-orm";
 
 import type { ApiSchemas } from "../api";
 import { getDatabase, trips, type Connection } from "../database";
@@ -64,8 +64,8 @@ async function applyResult(
   result: TripResult,
 ): Promise<Outcome> {
   const [trip] = await db.select().from(trips).where(eq(trips.id, request.tripId));
-  // The trip can be deleted or restored from a file while the request is in flight.
-  if (trip?.accountId !== accountId) return "done";
+  // The trip can be deleted, left or restored from a file while the request is in flight.
+  if (trip?.accountId !== accountId || trip.readOnlyReason !== null) return "done";
   if (trip.cursor !== request.cursor) return "repeat";
 
   switch (result.status) {
@@ -83,16 +83,12 @@ async function applyResult(
   }
 }
 
-/** Makes the read-only copies of rejoined trips writable, and returns their ids. */
-async function reopenTrips(db: Connection, accountId: string, activeTripIds: string[]): Promise<string[]> {
-  const rejoinedTrips = await db
+async function listReadOnlyTripIds(db: Connection, accountId: string): Promise<string[]> {
+  const rows = await db
     .select({ id: trips.id })
     .from(trips)
-    .where(
-      and(eq(trips.accountId, accountId), isNotNull(trips.readOnlyReason), inArray(trips.id, activeTripIds)),
-    );
-  for (const { id } of rejoinedTrips) await setDeviceColumns(db, id, { readOnlyReason: null });
-  return rejoinedTrips.map(({ id }) => id);
+    .where(and(eq(trips.accountId, accountId), isNotNull(trips.readOnlyReason)));
+  return rows.map(({ id }) => id);
 }
 
 /** Pushes and pulls the account's trips on this device. Returns the ids of its trips on the server. */
@@ -106,6 +102,8 @@ export async function exchangeChanges(session: Session): Promise<string[]> {
       .slice(0, MAX_TRIPS_PER_REQUEST);
 
   for (;;) {
+    // Read before the request, so that its response cannot reopen a trip that was left meanwhile.
+    const readOnlyTripIds = await database.read((db) => listReadOnlyTripIds(db, accountId));
     const batch = await database.read(async (db) => buildBatch(db, await listRemainingTrips(db)));
     const response = await postSyncRequest(session, batch.requests);
 
@@ -116,8 +114,10 @@ export async function exchangeChanges(session: Session): Promise<string[]> {
       if (outcome === "done" && !batch.truncatedTripIds.includes(request.tripId))
         doneTripIds.add(request.tripId);
     }
-    for (const id of await database.write(({ db }) => reopenTrips(db, accountId, response.tripIds)))
-      doneTripIds.delete(id);
+    for (const rejoinedTripId of readOnlyTripIds.filter((id) => response.tripIds.includes(id))) {
+      await database.write(({ db }) => setDeviceColumns(db, rejoinedTripId, { readOnlyReason: null }));
+      doneTripIds.delete(rejoinedTripId);
+    }
     if ((await database.read(listRemainingTrips)).length === 0) return response.tripIds;
   }
 }

@@ -9,4 +9,4 @@ export {
 export { startBackgroundSync } from "./scheduler";
 export { useSyncStatus, useTripSyncStatus, type TripSyncStatus } from "./status";
 export { retryTransfer, useTransferProgress } from "./transfers";
-export { detachAccountTrips, enableTripSync } from "./trip-accounts";
+export { detachAccountTrips, enableTripSync, resetTripOwnership } from "./trip-accounts";

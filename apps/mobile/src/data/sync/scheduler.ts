@@ -1,15 +1,15 @@
+import { and, eq, getTableName, or } from "drizzle-orm";
 import { AppState } from "react-native";
 
 import type { Services, Unsubscribe } from "@/services";
 
 import { getAuthStore } from "../auth-store";
 import { getDatabase, type Connection } from "../database";
-import { countUnsent } from "./counts";
 import { syncTrips } from "./engine";
 import { listSyncingTrips } from "./exchange";
 import { findSession, getAuthorizationHeaders, renewTokenIfDue, type Session } from "./session";
-import { createSingleFlight } from "./single-flight";
 import { getSyncStatusStore } from "./status";
+import { SYNC_TABLES, type SyncTable } from "./tables";
 import { transferFiles } from "./transfers";
 
 const POLL_INTERVAL_MS = 30_000;
@@ -94,21 +94,26 @@ function watchConnectivity(session: Session, requestSync: () => void): Unsubscri
   };
 }
 
-async function hasPendingWork(db: Connection, accountId: string): Promise<boolean> {
-  for (const { id, cursor } of await listSyncingTrips(db, accountId))
-    if (cursor === null || (await countUnsent(db, id)).queuedCount > 0) return true;
+async function needsSync(db: Connection, accountId: string, writtenTables: SyncTable[]): Promise<boolean> {
+  const syncingTrips = await listSyncingTrips(db, accountId);
+  if (syncingTrips.length === 0) return false;
+  if (syncingTrips.some(({ cursor }) => cursor === null)) return true;
+  for (const { table, matchTrip } of writtenTables) {
+    const isSyncing = or(...syncingTrips.map(({ id }) => matchTrip(id)));
+    if ((await db.$count(table, and(isSyncing, eq(table.dirty, true)))) > 0) return true;
+  }
   return false;
 }
 
+/** A sync's own writes queue nothing, so they start no further sync. */
 function watchWrites({ services, accountId }: Session, requestSync: () => void): Unsubscribe {
   const database = getDatabase(services);
-  // A sync's own writes queue nothing, so they start no further sync.
-  const syncIfPending = createSingleFlight(async () => {
-    if (await database.read((db) => hasPendingWork(db, accountId))) requestSync();
-  });
-  return database.subscribe(() => {
-    if (services.network.isOnline()) runInBackground(syncIfPending());
-  });
+  async function handleCommit(tableNames: ReadonlySet<string>): Promise<void> {
+    const writtenTables = SYNC_TABLES.filter(({ table }) => tableNames.has(getTableName(table)));
+    if (writtenTables.length === 0 || !services.network.isOnline()) return;
+    if (await database.read((db) => needsSync(db, accountId, writtenTables))) requestSync();
+  }
+  return database.subscribe((tableNames) => runInBackground(handleCommit(tableNames)));
 }
 
 function startTriggers(session: Session): Unsubscribe {

@@ -1,6 +1,6 @@
 import { and, eq, isNull } from "drizzle-orm";
 
-import { documents, memberships, trips, type WriteContext } from "../database";
+import { documents, memberships, trips, type Connection, type WriteContext } from "../database";
 import * as schema from "../database/schema";
 import { deleteLocalTrip, type Trip } from "../repositories/trips";
 import { requeueTrip } from "./queue";
@@ -15,6 +15,17 @@ export async function enableTripSync({ db }: WriteContext, tripId: string, accou
   if (trip) await requeueTrip(db, trip);
 }
 
+/** Makes the traveller the owner of a copy that no server knows, and its other members name-only. */
+export async function resetTripOwnership(db: Connection, trip: Trip): Promise<void> {
+  await db.update(memberships).set({ userId: null, role: "member" }).where(eq(memberships.tripId, trip.id));
+  await db
+    .update(memberships)
+    .set({ role: "owner" })
+    .where(and(eq(memberships.tripId, trip.id), eq(memberships.memberId, trip.selfMemberId)));
+  await db.update(documents).set({ uploadState: "local" }).where(eq(documents.tripId, trip.id));
+  await requeueTrip(db, trip);
+}
+
 /** The server reserves a trip's id for good, so a copy needs a new one to be shared again. */
 async function convertToLocalTrip(context: WriteContext, trip: Trip): Promise<void> {
   const { db } = context;
@@ -23,14 +34,7 @@ async function convertToLocalTrip(context: WriteContext, trip: Trip): Promise<vo
   for (const table of Object.values(schema))
     if ("tripId" in table) await db.update(table).set({ tripId }).where(eq(table.tripId, trip.id));
   await deleteLocalTrip(context, trip.id);
-
-  await db.update(memberships).set({ userId: null, role: "member" }).where(eq(memberships.tripId, tripId));
-  await db
-    .update(memberships)
-    .set({ role: "owner" })
-    .where(and(eq(memberships.tripId, tripId), eq(memberships.memberId, trip.selfMemberId)));
-  await db.update(documents).set({ uploadState: "local" }).where(eq(documents.tripId, tripId));
-  await requeueTrip(db, { ...trip, id: tripId });
+  await resetTripOwnership(db, { ...trip, id: tripId });
 }
 
 /** Turns the trips of a deleted account into local trips, under new ids. */

@@ -1,0 +1,181 @@
+import { createFileBytes, createSourceFile } from "@dev/testing/documents/files";
+
+import { checklistItems, days, documents, expenses, items, notes, settlements } from "../database";
+import { createChecklist } from "../repositories/checklists";
+import { createExpense, updateExpense } from "../repositories/expenses";
+import { insertMember, listMembers } from "../repositories/members";
+import { saveNote } from "../repositories/notes";
+import { updateTrip } from "../repositories/trips";
+import { discardRejectedChange, listRejectedChanges, retryRejectedChange } from "./rejections";
+import { buildExpense, createGroup, createOwner, createSecondPhone, syncInOrder } from "./testing/device";
+import { SERVER_STARTUP_TIMEOUT_MS, startRealServer } from "./testing/real-server";
+import { transferFiles } from "./transfers";
+
+const OVERLONG_TITLE = "x".repeat(201);
+
+let server;
+
+beforeAll(async () => {
+  server = await startRealServer();
+}, SERVER_STARTUP_TIMEOUT_MS);
+
+afterAll(() => server?.stop());
+
+async function readTripContent(device) {
+  const tables = [days, items, expenses, settlements, checklistItems, notes];
+  return { trips: await device.listTrips(), rows: await Promise.all(tables.map(device.listRows)) };
+}
+
+async function recordResponses(device, task) {
+  let text = "";
+  device.intercept = async (_config, send) => {
+    const response = await send();
+    text += response.data;
+    return response;
+  };
+  await task();
+  return text;
+}
+
+async function createRejection() {
+  const { owner, member } = await createGroup(["P"], server);
+  await owner.renameItem("P", OVERLONG_TITLE);
+  await owner.addItems("Q");
+  await owner.sync();
+  const [change] = await owner.read((db) => listRejectedChanges(db, owner.tripId));
+  return { owner, member, change };
+}
+
+test.each(["showcase", "large"])("a new phone restores the %s trip exactly", async (kind) => {
+  const owner = await createOwner(server, { kind });
+  // Moves the trip's own record to the last page.
+  await owner.write((context) => updateTrip(context, owner.tripId, { name: "Renamed" }));
+  const newPhone = await createSecondPhone(owner);
+
+  await syncInOrder(owner, newPhone);
+
+  expect(await readTripContent(newPhone)).toEqual(await readTripContent(owner));
+});
+
+test("sharing keeps the members in joining order", async () => {
+  const owner = await createOwner(server);
+  const names = ["Mia", "Tom", "Linh"];
+  for (const [index, displayName] of names.entries()) {
+    const member = { tripId: owner.tripId, id: `member-${9 - index}`, displayName, role: "member" };
+    await owner.write((context) => insertMember({ ...context, now: context.now + index }, member));
+  }
+
+  await owner.sync();
+
+  const members = await owner.read((db) => listMembers(db, owner.tripId));
+  expect(members.map(({ displayName }) => displayName)).toEqual(["Alex", "Mia", "Tom", "Linh"]);
+});
+
+test("a rejected change does not block the others", async () => {
+  const { member } = await createRejection();
+
+  await member.sync();
+
+  expect(await member.listTitles()).toEqual(["P", "Q"]);
+});
+
+test("a rejected change is listed, and its trip shows a conflict", async () => {
+  const { owner, change } = await createRejection();
+
+  expect(change).toMatchObject({ type: "item", label: OVERLONG_TITLE, code: "invalid" });
+  expect(await owner.getStatus()).toEqual({ state: "conflict", pendingCount: 0 });
+});
+
+test("editing a rejected row ends the conflict", async () => {
+  const { owner } = await createRejection();
+
+  await owner.renameItem(OVERLONG_TITLE, "Short");
+  await owner.sync();
+
+  expect(await owner.getStatus()).toEqual({ state: "synced", pendingCount: 0 });
+});
+
+test("retrying a rejected change queues it again", async () => {
+  const { owner, change } = await createRejection();
+
+  await owner.write((context) => retryRejectedChange(context, change));
+
+  expect(await owner.getStatus()).toEqual({ state: "pending", pendingCount: 1 });
+});
+
+test("discarding a rejected change restores the group's version", async () => {
+  const { owner, change } = await createRejection();
+
+  await owner.write((context) => discardRejectedChange(context, change));
+  await owner.sync();
+
+  expect(await owner.listTitles()).toEqual(["P", "Q"]);
+});
+
+test("discarding one rejected change keeps another", async () => {
+  const { owner } = await createRejection();
+  await owner.write((context) => updateTrip(context, owner.tripId, { baseCurrency: "EUR" }));
+  await owner.sync();
+  const [currencyChange] = await owner.read((db) => listRejectedChanges(db, owner.tripId));
+
+  await owner.write((context) => discardRejectedChange(context, currencyChange));
+  await owner.sync();
+
+  expect((await owner.getTrip()).baseCurrency).toBe("USD");
+  expect(await owner.listTitles()).toEqual([OVERLONG_TITLE, "Q"]);
+});
+
+test("a note edited on two phones at once keeps both texts", async () => {
+  const { owner, member } = await createGroup([], server);
+  async function editNote(device, text) {
+    const [previous = null] = await device.listRows(notes);
+    const { id: tripId, selfMemberId: editedBy } = await device.getTrip();
+    await device.write((context) => saveNote(context, { tripId, text, editedBy, previous }));
+  }
+  await editNote(owner, "Meet");
+  await syncInOrder(owner, member);
+
+  await editNote(owner, "Meet at 8");
+  await editNote(member, "Meet at 9");
+  await syncInOrder(owner, member, owner);
+
+  const copyFlagsByText = (await owner.listRows(notes)).map((note) => [note.text, note.isConflictCopy]);
+  expect(Object.fromEntries(copyFlagsByText)).toEqual({ "Meet at 8": false, "Meet at 9": true });
+});
+
+test("another member receives nothing of a personal expense or an Only me list", async () => {
+  const { owner, member } = await createGroup([], server);
+  const trip = await owner.getTrip();
+  const fields = buildExpense(trip, { scope: "personal", title: "Secret gift" });
+  const list = { tripId: trip.id, kind: "packing", title: "Secret list", isPrivate: true };
+
+  const receivedText = await recordResponses(member, async () => {
+    await owner.addItems("Public");
+    await owner.write((context) => createExpense(context, trip, fields));
+    await owner.write((context) =>
+      createChecklist(context, { ...list, items: [{ text: "Secret item", isDone: false }] }),
+    );
+    await syncInOrder(owner, member);
+    const [expense] = await owner.listRows(expenses);
+    await owner.write((context) => updateExpense(context, expense, { ...fields, title: "Secret ring" }));
+    await syncInOrder(owner, member);
+  });
+
+  expect(receivedText).toContain("Public");
+  expect(receivedText).not.toMatch(/Secret|personal/);
+});
+
+test("a file keeps its bytes and its Vietnamese name through upload and download", async () => {
+  const { owner, member } = await createGroup([], server);
+  const bytes = createFileBytes("pdf", "\x00\xff\r\n--");
+  await owner.addDocument(createSourceFile("Vé tàu Huế.pdf", bytes));
+
+  for (const device of [owner, member]) {
+    await device.sync();
+    await transferFiles(device.services);
+  }
+
+  const [document] = await member.listRows(documents);
+  expect(document.fileName).toBe("Vé tàu Huế.pdf");
+  expect(await member.services.fileStore.readBytes(document.localPath)).toEqual(bytes);
+});
