@@ -7,7 +7,7 @@ const START_TIME = "2027-03-04T14:00:00+07:00";
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 /** Chromium logs each failed request, and reanimated reports the reduced motion that tests ask for. */
 const EXPECTED_CONSOLE_PATTERN =
-  /^Failed to load resource|Reduced motion setting|^WebSocket connection|^Disconnected from Metro/;
+  /^Failed to load resource|Reduced motion setting|^WebSocket connection|^Disconnected from Metro|^Failed to initialize devtools/;
 
 interface Fixtures {
   /** Launches another phone with an empty database. */

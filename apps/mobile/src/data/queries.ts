@@ -40,6 +40,7 @@ interface LocalQueryOptions<Data, Selection> {
   read(db: Connection): Promise<Data>;
   select?(data: Data): Selection;
   enabled?: boolean;
+  structuralSharing?: boolean;
 }
 
 export function useLocalQuery<Data, Selection = Data>({
