@@ -1,0 +1,47 @@
+import { findBorderProblem, listCrossingsBetween, type BorderProblem } from "../../borders";
+import type { RuleContext } from "../context";
+import type { Finding } from "../types";
+
+/** Combines the problems of all crossings that a leg without a named crossing could use. */
+function combineProblems(problems: (BorderProblem | null)[]): BorderProblem | null {
+  if (problems.length > 0 && problems.every((problem) => problem?.reason === "closed")) return problems[0];
+  const hasVisaProblem = problems.some(
+    (problem) => problem && problem.reason !== "closed" && problem.reason !== "restricted",
+  );
+  return hasVisaProblem ? { reason: "acceptanceUnknown", isBlocking: false } : null;
+}
+
+export function findBorderProblems({
+  plan,
+  borderCrossings,
+  visaStays,
+  today,
+}: RuleContext): Finding<"border">[] {
+  return plan.legItems.flatMap((item) => {
+    const { mode, from, to, borderCrossingId } = item.leg;
+    const [originCountry, country] = [from?.destination?.country, to?.destination?.country];
+    if (item.dayId < today || mode === "flight" || !originCountry || !country || originCountry === country)
+      return [];
+
+    const entryKind = visaStays.find((stay) => stay.country === country)?.rule?.kind ?? null;
+    const crossing = borderCrossings.find(({ id }) => id === borderCrossingId) ?? null;
+    const problem = crossing
+      ? findBorderProblem(crossing, country, entryKind)
+      : combineProblems(
+          listCrossingsBetween(borderCrossings, [originCountry, country]).map((candidate) =>
+            findBorderProblem(candidate, country, entryKind),
+          ),
+        );
+    if (!problem) return [];
+    return {
+      type: "border",
+      id: `border:${item.id}:${problem.reason}`,
+      severity: problem.isBlocking ? "error" : "warning",
+      date: item.dayId,
+      item,
+      country,
+      crossing,
+      reason: problem.reason,
+    };
+  });
+}
