@@ -5,6 +5,8 @@ import { network } from "../network";
 import { createBrowserStorage } from "../storage";
 import { createOfflineMapsStandIn } from "./offline-maps";
 
+const MAX_POSITION_AGE_MS = 600_000;
+
 const location: DeviceLocation = {
   async getPermission() {
     const { state } = await navigator.permissions.query({ name: "geolocation" });
@@ -21,6 +23,7 @@ const location: DeviceLocation = {
       navigator.geolocation.getCurrentPosition(
         ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }),
         reject,
+        { maximumAge: MAX_POSITION_AGE_MS },
       ),
     ),
 };

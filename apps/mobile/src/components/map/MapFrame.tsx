@@ -35,7 +35,7 @@ export interface MapRendererProps extends MapViewProps {
 type MapFrameProps = MapViewProps & { Renderer: ComponentType<MapRendererProps> };
 
 function MeasuredMap({ Renderer, size, ...props }: MapFrameProps & { size: Size }): ReactNode {
-  const { pins, selectedPinId, padding, isStatic, onPinPress } = props;
+  const { selectedPinId, padding, isStatic, onPinPress } = props;
   const visibleArea = {
     left: 0,
     top: padding?.top ?? 0,
@@ -63,7 +63,7 @@ function MeasuredMap({ Renderer, size, ...props }: MapFrameProps & { size: Size 
         {...props}
         camera={camera}
         viewport={viewport}
-        markers={createMarkers(pins, selectedPinId, camera, size)}
+        markers={createMarkers(props, camera, size)}
         controlBoxes={isStatic ? [scaleBarBox] : [scaleBarBox, zoomButtonsBox]}
         renderMarker={(marker) => <MapMarker marker={marker} onPress={getPressHandler(marker)} />}
         onCameraChange={moveCamera}

@@ -1,3 +1,4 @@
+import { MIN_TOUCH_TARGET } from "@slowboat/tokens";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -8,6 +9,7 @@ import { Icon } from "../Icon";
 import { Text } from "../Text";
 import type { Marker } from "./markers";
 
+const BADGE_OVERHANG = 8;
 const TARGET_CLASS_NAME = "h-touch w-touch items-center justify-center";
 
 function MarkerDisc({ marker: { kind, pin, members, diameter } }: { marker: Marker }): ReactNode {
@@ -42,14 +44,15 @@ export function MapMarker({ marker, onPress }: { marker: Marker; onPress?(): voi
   const { t } = useTranslation();
   const { kind, pin, members } = marker;
   const otherCount = members.length - 1;
+  const badgeInset = (MIN_TOUCH_TARGET - marker.diameter) / 2 - BADGE_OVERHANG;
   const testID = kind === "count" ? "map-cluster" : `map-pin-${pin.id}`;
   const name = pin.number === undefined ? pin.label : `${pin.number}. ${pin.label}`;
   const label = otherCount > 0 ? t("maps.cluster", { name, count: otherCount }) : name;
   const content = (
     <>
       <MarkerDisc marker={marker} />
-      {otherCount > 0 && (kind === "icon" || kind === "number") && (
-        <View className="absolute right-0 top-0 rounded-pill border border-border bg-surface-raised px-[3px]">
+      {marker.hasBadge && (
+        <View className="absolute rounded-pill border border-border bg-surface-raised px-[3px]" style={{ top: badgeInset, right: badgeInset }}>
           <Text variant="label" allowFontScaling={false} style={{ letterSpacing: -0.3 }}>
             +{otherCount}
           </Text>

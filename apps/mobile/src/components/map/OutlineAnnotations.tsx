@@ -5,6 +5,7 @@ import { Circle, G, Polyline, Text as SvgText } from "react-native-svg";
 import {
   containsRectangle,
   createRectangle,
+  expandRectangle,
   getMetersPerPoint,
   getRectangleCenter,
   intersectsPolyline,
@@ -26,6 +27,7 @@ const MAX_LABEL_LENGTH = 20;
 /** SVG text cannot be measured before it is drawn, so `characterWidth` is a generous average. */
 const PIN_FONT = { size: 12, height: 16, characterWidth: 6.9 };
 const COUNTRY_FONT = { size: 10, height: 20, characterWidth: 9 };
+const EDGE_MARGIN = 6;
 const BASELINE_OFFSET = 4;
 const COUNTRY_LABEL_ZOOMS = { min: 3, max: 7 };
 const COUNTRY_LABEL_POSITIONS: Record<string, Coordinates> = {
@@ -182,7 +184,7 @@ export function OutlineAnnotations(props: MapRendererProps): ReactNode {
         height: PIN_FONT.height,
       };
     });
-  const placements = layoutLabels(labels, { area: viewport.visibleArea, obstacles, polylines });
+  const placements = layoutLabels(labels, { area: expandRectangle(viewport.visibleArea, -EDGE_MARGIN), obstacles, polylines });
   const labelBoxes = placements.flatMap((placement) => placement?.box ?? []);
 
   return (

@@ -23,8 +23,8 @@ const GRID_FADE_ZOOMS = { start: 5, end: 10 };
 const PIN_LAND_RADIUS_METERS = 1_800;
 const OUTLINE_WIDTH = 0.7;
 const GRIDS = [
-  { cellSize: 32, strokeWidth: 1, opacity: 0.6 },
-  { cellSize: 128, strokeWidth: 2.5, opacity: 0.85 },
+  { cellSize: 32, strokeWidth: 1, opacity: 0.75 },
+  { cellSize: 128, strokeWidth: 2.5, opacity: 0.95 },
 ];
 
 function getFadeProgress(zoom: number, { start, end }: { start: number; end: number }): number {

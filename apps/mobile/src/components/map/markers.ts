@@ -1,68 +1,63 @@
-import {
-  clusterPins,
-  createRectangle,
-  expandRectangle,
-  intersectsRectangle,
-  projectToScreen,
-  type Camera,
-  type Rectangle,
-  type Size,
-} from "@/domain/geo";
-import type { MapPin } from "@/services";
+import { clusterPins, createRectangle, expandRectangle, intersectsRectangle, projectToScreen, type Camera, type Rectangle, type Size } from "@/domain/geo";
+import type { MapPin, MapViewProps } from "@/services";
 
 /** Points drawn beyond each edge of the map, so that a pan reveals finished content. */
 export const OVERSCAN = 120;
 
-const DIAMETERS = { stop: 15, number: 28, icon: 30, count: 34 };
-const SELECTED_DIAMETERS = { stop: 21, number: 36, icon: 42 };
-const LARGE_CLUSTER = { minPinCount: 10, diameter: 40 };
-/** Leaves room for a pin to become a cluster or to be selected. */
-const CLUSTER_RADII = { stop: 8, number: 16, icon: 22 };
+/** `radius` leaves room for a pin to become a cluster or to be selected. */
+const PIN_STYLES = {
+  stop: { kind: "stop", diameter: 15, selectedDiameter: 21, radius: 8 },
+  number: { kind: "number", diameter: 28, selectedDiameter: 36, radius: 16 },
+  icon: { kind: "icon", diameter: 30, selectedDiameter: 42, radius: 22 },
+  staticIcon: { kind: "icon", diameter: 24, selectedDiameter: 32, radius: 14.5 },
+} as const;
+const COUNT_STYLE = { diameter: 34, largeDiameter: 40, minLargeCount: 10 };
 
 /** What a map draws for one pin or one cluster. */
 export interface Marker {
   /** `count` stands for several pins with the same icon. */
-  kind: keyof typeof DIAMETERS;
+  kind: "stop" | "number" | "icon" | "count";
   /** The selected member, else the first. */
   pin: MapPin;
   members: MapPin[];
   isSelected: boolean;
+  /** Shows the number of other members. */
+  hasBadge: boolean;
   diameter: number;
   box: Rectangle;
 }
 
-function getPinKind({ number, icon }: MapPin): keyof typeof CLUSTER_RADII {
-  if (number !== undefined) return "number";
-  return icon ? "icon" : "stop";
+function getPinStyle({ number, icon }: MapPin, isStatic?: boolean): (typeof PIN_STYLES)[keyof typeof PIN_STYLES] {
+  if (number !== undefined) return PIN_STYLES.number;
+  if (!icon) return PIN_STYLES.stop;
+  return isStatic ? PIN_STYLES.staticIcon : PIN_STYLES.icon;
 }
 
-function getAppearance(members: MapPin[], selectedPin?: MapPin): Pick<Marker, "kind" | "diameter"> {
-  const kind = getPinKind(selectedPin ?? members[0]);
-  if (selectedPin) return { kind, diameter: SELECTED_DIAMETERS[kind] };
-  const isCounted =
-    kind === "icon" && members.length > 1 && members.every(({ icon }) => icon === members[0].icon);
-  if (!isCounted) return { kind, diameter: DIAMETERS[kind] };
-  const isLarge = members.length >= LARGE_CLUSTER.minPinCount;
-  return { kind: "count", diameter: isLarge ? LARGE_CLUSTER.diameter : DIAMETERS.count };
+function createMarker(cluster: MapPin[], { selectedPinId, isStatic }: MapViewProps): Omit<Marker, "box"> {
+  const pin = cluster.find(({ id }) => id === selectedPinId) ?? cluster[0];
+  const isSelected = pin.id === selectedPinId;
+  const { kind, diameter, selectedDiameter } = getPinStyle(pin, isStatic);
+  // A static map cannot expand a cluster, so it shows as many icons as fit and omits the others.
+  const members = isStatic && kind === "icon" ? [pin] : cluster;
+  const isCluster = members.length > 1;
+
+  if (isCluster && !isSelected && kind === "icon" && members.every(({ icon }) => icon === pin.icon)) {
+    const isLarge = members.length >= COUNT_STYLE.minLargeCount;
+    return { kind: "count", pin, members, isSelected, hasBadge: false, diameter: isLarge ? COUNT_STYLE.largeDiameter : COUNT_STYLE.diameter };
+  }
+  return { kind, pin, members, isSelected, hasBadge: isCluster && kind !== "stop", diameter: isSelected ? selectedDiameter : diameter };
 }
 
 export function getDrawnArea({ width, height }: Size): Rectangle {
   return expandRectangle({ left: 0, top: 0, right: width, bottom: height }, OVERSCAN);
 }
 
-export function createMarkers(
-  pins: readonly MapPin[],
-  selectedPinId: string | null | undefined,
-  camera: Camera,
-  size: Size,
-): Marker[] {
-  return clusterPins(pins, camera.zoom, (pin) => CLUSTER_RADII[getPinKind(pin)])
-    .map((members) => {
-      const selectedPin = members.find(({ id }) => id === selectedPinId);
-      const pin = selectedPin ?? members[0];
-      const { kind, diameter } = getAppearance(members, selectedPin);
-      const box = createRectangle(projectToScreen(pin, camera, size), { width: diameter, height: diameter });
-      return { kind, pin, members, isSelected: selectedPin !== undefined, diameter, box };
+export function createMarkers(props: MapViewProps, camera: Camera, size: Size): Marker[] {
+  return clusterPins(props.pins, camera.zoom, (pin) => getPinStyle(pin, props.isStatic).radius)
+    .map((cluster) => {
+      const marker = createMarker(cluster, props);
+      const center = projectToScreen(marker.pin, camera, size);
+      return { ...marker, box: createRectangle(center, { width: marker.diameter, height: marker.diameter }) };
     })
     .filter(({ box }) => intersectsRectangle(box, getDrawnArea(size)));
 }
