@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from "node:fs";
 
-import { geoMercator, geoPath } from "d3-geo";
+import { geoArea, geoMercator, geoPath } from "d3-geo";
 import { feature, transform } from "topojson-client";
 import type { GeometryCollection, Topology } from "topojson-specification";
 
@@ -19,10 +19,17 @@ const CLIP_NORTH_WEST: Position = [60, 64];
 const CLIP_SOUTH_EAST: Position = [172, -55];
 const REGION_TOLERANCE_METERS = 2_600;
 const SURROUNDINGS_TOLERANCE_METERS = 60_000;
+/** Simplifying a shorter arc would erase an islet. */
+const MAX_ISLET_POSITION_COUNT = 8;
 const MAX_OUTPUT_BYTES = 250_000;
 
 /** Keeps both ends of `arc`, so neighbouring countries still share their border exactly. */
 function simplifyArc(arc: number[][]): number[][] {
+  if (
+    arc.length <= MAX_ISLET_POSITION_COUNT &&
+    containsCoordinates(REGION_BOUNDS, { lat: arc[0][1], lon: arc[0][0] })
+  )
+    return arc;
   const keptPositions = [arc[0]];
   for (const [lon, lat] of arc.slice(1, -1)) {
     const [previousLon, previousLat] = keptPositions[keptPositions.length - 1];
@@ -44,7 +51,22 @@ function readSimplifiedCountries(): GeoJSON.FeatureCollection {
   return feature({ ...topology, arcs, transform: undefined }, topology.objects.countries);
 }
 
-function projectRings(countries: GeoJSON.FeatureCollection): Position[][] {
+/** Simplification can reverse a small ring, which d3 would then read as the rest of the globe. */
+function extractLand(countries: GeoJSON.FeatureCollection): GeoJSON.MultiPolygon {
+  const coordinates = countries.features
+    .flatMap(({ geometry }) => {
+      if (geometry.type === "Polygon") return [geometry.coordinates];
+      return geometry.type === "MultiPolygon" ? geometry.coordinates : [];
+    })
+    .map(([outerRing]) => outerRing)
+    .filter((ring) => new Set(ring.map(String)).size > 2)
+    .map((ring) => [
+      geoArea({ type: "Polygon", coordinates: [ring] }) > 2 * Math.PI ? ring.toReversed() : ring,
+    ]);
+  return { type: "MultiPolygon", coordinates };
+}
+
+function projectRings(land: GeoJSON.MultiPolygon): Position[][] {
   const worldSize = getWorldSize(ZOOM);
   const projection = geoMercator()
     .scale(worldSize / (2 * Math.PI))
@@ -52,7 +74,7 @@ function projectRings(countries: GeoJSON.FeatureCollection): Position[][] {
     .precision(0);
   projection.clipExtent([projection(CLIP_NORTH_WEST)!, projection(CLIP_SOUTH_EAST)!]);
 
-  const path = geoPath(projection).digits(0)(countries) ?? "";
+  const path = geoPath(projection).digits(0)(land) ?? "";
   return [...path.matchAll(/M(.*?)Z/g)]
     .map(([, ring]) => ring.split("L").map((point) => point.split(",").map(Number) as Position))
     .filter((ring) => ring.length > 2);
@@ -68,7 +90,7 @@ function createOutline(ring: Position[]): { box: number[]; path: string } {
   };
 }
 
-const outlines = projectRings(readSimplifiedCountries()).map(createOutline);
+const outlines = projectRings(extractLand(readSimplifiedCountries())).map(createOutline);
 const output = JSON.stringify({ zoom: ZOOM, outlines });
 if (output.length > MAX_OUTPUT_BYTES)
   throw new Error(`size=${output.length} exceeds MAX_OUTPUT_BYTES=${MAX_OUTPUT_BYTES}`);

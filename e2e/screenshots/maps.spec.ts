@@ -88,4 +88,27 @@ test("trip overview", async ({ device }) => {
   await device.pressTestId("trip-maps-download");
   await expect(device.getByTestId("trip-maps-saved")).toBeVisible();
   await device.saveScreenshot("maps-overview-saved");
+
+  await device.openPath("/downloads");
+  await device.getByTestId("map-area-sa-pa").scrollIntoViewIfNeeded();
+  await device.saveScreenshot("maps-downloads");
+});
+
+test("place picker", async ({ device }) => {
+  await device.openSampleTrip("item/new?date=2027-03-02&kind=place");
+  await device.pressTestId("item-place");
+  await expect(device.getByTestId(/^place-hanoi/).first()).toBeVisible();
+  await device.saveScreenshot("places-picker");
+
+  await device.pressTestId("picker-mode-pin");
+  await device.getByTestId("pin-map").click({ position: { x: 70, y: 90 } });
+  await device.saveScreenshot("places-picker-pin");
+});
+
+test("small island", async ({ device }) => {
+  await device.openPath("/places/search?destinationId=gili-trawangan");
+  await device.pressTestId("show-map");
+  await expect(device.getByTestId("selected-place")).toBeVisible();
+  for (let step = 0; step < 4; step++) await device.pressTestId("map-zoom-out");
+  await device.saveScreenshot("places-map-island");
 });

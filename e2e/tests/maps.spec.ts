@@ -1,7 +1,15 @@
 import type { Device } from "../support/device";
 import { expect, test } from "../support/fixtures";
 
-const HUE = { id: "hue", name: "Hue", country: "VN", lat: 16.4684, lon: 107.5949, timeZone: "Asia/Ho_Chi_Minh", utcOffsetMinutes: 420 };
+const HUE = {
+  id: "hue",
+  name: "Hue",
+  country: "VN",
+  lat: 16.4684,
+  lon: 107.5949,
+  timeZone: "Asia/Ho_Chi_Minh",
+  utcOffsetMinutes: 420,
+};
 
 /** Presses "Search this area" and returns the centre of the requested bounding box. */
 async function searchVisibleArea(device: Device) {
@@ -11,19 +19,26 @@ async function searchVisibleArea(device: Device) {
   return { lat: (Number(south) + Number(north)) / 2, lon: (Number(west) + Number(east)) / 2 };
 }
 
-test("12. with location denied, the stay map has no Near me and centres on the first destination", { tag: "@acceptance" }, async ({ device }) => {
-  // Chromium denies every permission that a grant omits.
-  await device.page.context().grantPermissions([]);
-  await device.loadSampleTrip({ days: [{ id: "2027-03-01", title: null, destination: HUE }] });
+test(
+  "12. with location denied, the stay map has no Near me and centres on the first destination",
+  { tag: "@acceptance" },
+  async ({ device }) => {
+    // Chromium denies every permission that a grant omits.
+    await device.page.context().grantPermissions([]);
+    await device.loadSampleTrip({ days: [{ id: "2027-03-01", title: null, destination: HUE }] });
 
-  await device.openPath("/places/search?category=stay");
-  await device.pressTestId("show-map");
+    await device.openPath("/places/search?category=stay");
+    await device.pressTestId("show-map");
 
-  await expect(device.getByTestId("selected-place")).toContainText("Hue");
-  await device.pressTestId("map-zoom-in");
-  expect(await searchVisibleArea(device)).toEqual({ lat: expect.closeTo(16.4684, 3), lon: expect.closeTo(107.5949, 3) });
-  await expect(device.getByTestId("near-me")).toHaveCount(0);
-});
+    await expect(device.getByTestId("selected-place")).toContainText("Hue");
+    await device.pressTestId("map-zoom-in");
+    expect(await searchVisibleArea(device)).toEqual({
+      lat: expect.closeTo(16.4684, 3),
+      lon: expect.closeTo(107.5949, 3),
+    });
+    await expect(device.getByTestId("near-me")).toHaveCount(0);
+  },
+);
 
 test("searches the area that the map was dragged to", async ({ device }) => {
   await device.openPath("/places/search?category=stay");
@@ -87,4 +102,37 @@ test("offline with nothing saved, search asks to connect", async ({ device }) =>
   await device.openPath("/places/search?category=stay");
 
   await expect(device.getByText("Connect to search")).toBeVisible();
+});
+
+test("an item takes a dropped pin with no network", async ({ device }) => {
+  await device.goOffline();
+  await device.openSampleTrip("item/new?date=2027-03-02&kind=place");
+  await device.pressTestId("item-place");
+  await device.pressTestId("drop-pin");
+
+  await device.pressTestId("pin-map");
+  await device.getByTestId("pin-name").fill("Linh's homestay");
+  await device.pressTestId("pin-submit");
+
+  await expect(device.getByTestId("item-place")).toContainText("Linh's homestay");
+});
+
+test("a pinch zooms the map", async ({ createDevice }) => {
+  const device = await createDevice({ hasTouch: true });
+  await device.openPath("/places/search?category=stay");
+  await device.pressTestId("show-map");
+  await expect(device.getByTestId("map-scale")).toHaveText("200 m");
+  const session = await device.page.context().newCDPSession(device.page);
+  const createTouchPoints = (offset: number) =>
+    [-1, 1].map((side, id) => ({ id, x: 195 + side * offset, y: 520 }));
+
+  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: createTouchPoints(20) });
+  for (let offset = 30; offset <= 160; offset += 10)
+    await session.send("Input.dispatchTouchEvent", {
+      type: "touchMove",
+      touchPoints: createTouchPoints(offset),
+    });
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+
+  await expect(device.getByTestId("map-scale")).toHaveText("50 m");
 });

@@ -17,7 +17,9 @@ describe("listTripStops", () => {
   test("merges consecutive days in one destination", () => {
     const days = [buildDay(1, "hanoi"), buildDay(2, "hanoi"), buildDay(3, "hanoi")];
 
-    expect(listTripStops({ days, items: [] })).toMatchObject([{ startDate: "2027-03-01", endDate: "2027-03-03" }]);
+    expect(listTripStops({ days, items: [] })).toMatchObject([
+      { startDate: "2027-03-01", endDate: "2027-03-03" },
+    ]);
   });
 
   test.each(["hanoi", "hue"])("orders a travel day that is named %s by its leg", (destinationId) => {
@@ -46,7 +48,10 @@ describe("listTripStops", () => {
   });
 
   test("counts a return as another stop but not another destination", () => {
-    const stops = listTripStops({ days: [buildDay(1, "hanoi"), buildDay(2, "hue"), buildDay(3, "hanoi")], items: [] });
+    const stops = listTripStops({
+      days: [buildDay(1, "hanoi"), buildDay(2, "hue"), buildDay(3, "hanoi")],
+      items: [],
+    });
 
     expect([stops.length, listStopDestinations(stops).length]).toEqual([3, 2]);
   });
@@ -56,11 +61,18 @@ describe("findFirstLocation", () => {
   const buildPinItem = (day) => ({ dayId: formatDay(day), place: { name: "Homestay", lat: 22, lon: 104 } });
 
   test("prefers the first day's destination to an item on that day", () => {
-    expect(findFirstLocation({ days: [buildDay(1, "hue")], items: [buildPinItem(1)] }, ["TH"]).id).toBe("hue");
+    expect(findFirstLocation({ days: [buildDay(1, "hue")], items: [buildPinItem(1)] }, ["TH"]).id).toBe(
+      "hue",
+    );
   });
 
   test("uses a located item that precedes every destination", () => {
-    expect(findFirstLocation({ days: [buildDay(2, "hue")], items: [buildPinItem(1)] }, ["VN"])).toEqual({ id: null, name: "Homestay", lat: 22, lon: 104 });
+    expect(findFirstLocation({ days: [buildDay(2, "hue")], items: [buildPinItem(1)] }, ["VN"])).toEqual({
+      id: null,
+      name: "Homestay",
+      lat: 22,
+      lon: 104,
+    });
   });
 
   test.each([

@@ -1,4 +1,4 @@
-import { FillLayer, LineLayer, ShapeSource, SymbolLayer } from "@rnmapbox/maps";
+import { CircleLayer, FillLayer, LineLayer, ShapeSource, SymbolLayer } from "@rnmapbox/maps";
 import type { ReactNode } from "react";
 
 import type { MapRendererProps } from "@/components/map/MapFrame";
@@ -27,6 +27,7 @@ export function MapboxLayers({ circle, lines = [], markers }: MapRendererProps):
           filter={["==", ["get", "isDashed"], true]}
           style={{ ...lineStyle, lineDasharray: [0.3, 2.3] }}
         />
+        <CircleLayer id="route-points" style={{ circleColor: colors.primary, circleRadius: 4 }} />
       </ShapeSource>
       <ShapeSource id="pins" shape={createLabelFeatures(markers)}>
         <SymbolLayer

@@ -7,7 +7,10 @@ function trackChanges(changes) {
   const tracker = createCameraTracker();
   const cameras = [];
   for (const [zoom, isGestureActive] of changes) {
-    tracker.handleCameraChange({ properties: { center: [105, 21], zoom }, gestures: { isGestureActive } }, (camera) => cameras.push(camera));
+    tracker.handleCameraChange(
+      { properties: { center: [105, 21], zoom }, gestures: { isGestureActive } },
+      (camera) => cameras.push(camera),
+    );
     jest.advanceTimersByTime(16);
   }
   jest.advanceTimersByTime(1_000);
@@ -15,7 +18,11 @@ function trackChanges(changes) {
 }
 
 test("reports a gesture once, at the end of its inertia", () => {
-  const { cameras } = trackChanges([[10, true], [11, true], [12, false]]);
+  const { cameras } = trackChanges([
+    [10, true],
+    [11, true],
+    [12, false],
+  ]);
 
   expect(cameras).toEqual([{ center: { lat: 21, lon: 105 }, zoom: 12 }]);
 });

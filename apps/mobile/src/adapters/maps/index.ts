@@ -5,13 +5,15 @@ import {
   setTelemetryEnabled,
 } from "@rnmapbox/maps";
 import Constants from "expo-constants";
+import * as Location from "expo-location";
 import { Platform } from "react-native";
 
 import { OutlineMap } from "@/components/map/OutlineMap";
 import type { MapServices } from "@/services";
 
+import { createMmkvStorage } from "../core/storage";
 import { createDirectionsUrl } from "./directions";
-import { location } from "./location";
+import { createDeviceLocation } from "./location";
 import { configureMapbox } from "./mapbox-settings";
 import { createMapboxMap } from "./MapboxMap";
 import { createOfflineMaps } from "./offline-maps";
@@ -33,7 +35,7 @@ function createMapProvider(accessToken: unknown): Pick<MapServices, "MapView" | 
 export function createNativeMapServices(): MapServices {
   return {
     ...createMapProvider(Constants.expoConfig?.extra?.mapboxAccessToken),
-    location,
+    location: createDeviceLocation(Location, createMmkvStorage("settings"), Platform.OS),
     createDirectionsUrl: (target) => createDirectionsUrl(target, Platform),
   };
 }

@@ -1,10 +1,18 @@
 import { createOfflineMaps } from "./offline-maps";
 
 const AREA = { id: "hanoi", name: "Hanoi", bounds: { south: 20.9, west: 105.7, north: 21.1, east: 105.9 } };
-const COMPLETE_STATUS = { state: "complete", completedResourceCount: 8, requiredResourceCount: 8, completedResourceSize: 9_000 };
+const COMPLETE_STATUS = {
+  state: "complete",
+  completedResourceCount: 8,
+  requiredResourceCount: 8,
+  completedResourceSize: 9_000,
+};
 
 /** `emitEvents` receives the listeners of each new pack. */
-function createSdk({ emitEvents = (events) => events.emitProgress(COMPLETE_STATUS), configuration = Promise.resolve() } = {}) {
+function createSdk({
+  emitEvents = (events) => events.emitProgress(COMPLETE_STATUS),
+  configuration = Promise.resolve(),
+} = {}) {
   const packs = new Map();
   const manager = {
     createPack: jest.fn(async ({ name, metadata }, onProgress, onError) => {
@@ -38,7 +46,14 @@ test("requests both styles with north-east first and an explicit zoom range", as
 
   await downloadArea();
 
-  const region = { bounds: [[105.9, 21.1], [105.7, 20.9]], minZoom: 6, maxZoom: 14 };
+  const region = {
+    bounds: [
+      [105.9, 21.1],
+      [105.7, 20.9],
+    ],
+    minZoom: 6,
+    maxZoom: 14,
+  };
   expect(manager.createPack.mock.calls.map(([options]) => options)).toMatchObject([
     { ...region, name: "hanoi:light", styleURL: "mapbox://styles/mapbox/streets-v12" },
     { ...region, name: "hanoi:dark", styleURL: "mapbox://styles/mapbox/dark-v11" },
@@ -56,7 +71,12 @@ test("counts the tiles that both styles share once", async () => {
 test("reports finite, non-decreasing progress while the resource count is unknown", async () => {
   const { onProgress, downloadArea } = createSdk({
     emitEvents({ emitProgress }) {
-      emitProgress({ state: "active", completedResourceCount: 0, requiredResourceCount: 0, percentage: null });
+      emitProgress({
+        state: "active",
+        completedResourceCount: 0,
+        requiredResourceCount: 0,
+        percentage: null,
+      });
       emitProgress(COMPLETE_STATUS);
     },
   });
@@ -82,7 +102,8 @@ test("removes the listeners of a failed pack", async () => {
 
 test("lists an area with one finished style as incomplete", async () => {
   const { offlineMaps, downloadArea } = createSdk({
-    emitEvents: ({ name, emitProgress, emitError }) => (name === "hanoi:light" ? emitProgress(COMPLETE_STATUS) : emitError("Offline")),
+    emitEvents: ({ name, emitProgress, emitError }) =>
+      name === "hanoi:light" ? emitProgress(COMPLETE_STATUS) : emitError("Offline"),
   });
 
   await Promise.allSettled([downloadArea()]);

@@ -52,7 +52,10 @@ export function MapMarker({ marker, onPress }: { marker: Marker; onPress?(): voi
     <>
       <MarkerDisc marker={marker} />
       {marker.hasBadge && (
-        <View className="absolute rounded-pill border border-border bg-surface-raised px-[3px]" style={{ top: badgeInset, right: badgeInset }}>
+        <View
+          className="absolute rounded-pill border border-border bg-surface-raised px-[3px]"
+          style={{ top: badgeInset, right: badgeInset }}
+        >
           <Text variant="label" allowFontScaling={false} style={{ letterSpacing: -0.3 }}>
             +{otherCount}
           </Text>

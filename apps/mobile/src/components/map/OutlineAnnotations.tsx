@@ -1,12 +1,11 @@
 import { FONT_FAMILIES } from "@slowboat/tokens";
 import type { ReactNode } from "react";
-import { Circle, G, Polyline, Text as SvgText } from "react-native-svg";
+import { Text as SvgText } from "react-native-svg";
 
 import {
   containsRectangle,
   createRectangle,
   expandRectangle,
-  getMetersPerPoint,
   getRectangleCenter,
   intersectsPolyline,
   intersectsRectangle,
@@ -22,6 +21,7 @@ import { getCountryName } from "@/i18n";
 import { useTheme } from "@/theme";
 
 import type { MapRendererProps } from "./MapFrame";
+import { RadiusCircle, RouteLine } from "./OutlineShapes";
 
 const MAX_LABEL_LENGTH = 20;
 /** SVG text cannot be measured before it is drawn, so `characterWidth` is a generous average. */
@@ -120,50 +120,6 @@ function CountryLabels({
   });
 }
 
-function RouteLine({ points, isDashed }: { points: Point[]; isDashed?: boolean }): ReactNode {
-  const { colors } = useTheme();
-  if (points.length < 2) return null;
-  const pointList = points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(" ");
-  return (
-    <G strokeLinecap="round" strokeLinejoin="round">
-      {!isDashed && (
-        <Polyline
-          points={pointList}
-          fill="none"
-          stroke={colors.surface}
-          strokeOpacity={0.7}
-          strokeWidth={6}
-        />
-      )}
-      <Polyline
-        points={pointList}
-        fill="none"
-        stroke={colors.primary}
-        strokeWidth={3}
-        strokeDasharray={isDashed ? "1 7" : undefined}
-      />
-    </G>
-  );
-}
-
-function RadiusCircle({ circle, camera, viewport }: MapRendererProps): ReactNode {
-  const { colors } = useTheme();
-  if (!circle) return null;
-  const { x, y } = projectToScreen(circle.center, camera, viewport);
-  return (
-    <Circle
-      cx={x}
-      cy={y}
-      r={circle.radiusMeters / getMetersPerPoint({ center: circle.center, zoom: camera.zoom })}
-      fill={colors.primary}
-      fillOpacity={0.08}
-      stroke={colors.primary}
-      strokeWidth={1.25}
-      strokeDasharray="4 3"
-    />
-  );
-}
-
 /** Draws the circle, the lines, and every label that has room. */
 export function OutlineAnnotations(props: MapRendererProps): ReactNode {
   const { camera, viewport, markers, controlBoxes, lines = [] } = props;
@@ -184,7 +140,11 @@ export function OutlineAnnotations(props: MapRendererProps): ReactNode {
         height: PIN_FONT.height,
       };
     });
-  const placements = layoutLabels(labels, { area: expandRectangle(viewport.visibleArea, -EDGE_MARGIN), obstacles, polylines });
+  const placements = layoutLabels(labels, {
+    area: expandRectangle(viewport.visibleArea, -EDGE_MARGIN),
+    obstacles,
+    polylines,
+  });
   const labelBoxes = placements.flatMap((placement) => placement?.box ?? []);
 
   return (
@@ -197,7 +157,7 @@ export function OutlineAnnotations(props: MapRendererProps): ReactNode {
         polylines={polylines}
       />
       {polylines.map((points, index) => (
-        <RouteLine key={index} points={points} isDashed={lines[index].isDashed} />
+        <RouteLine key={index} points={points} size={viewport} isDashed={lines[index].isDashed} />
       ))}
       {placements.map(
         (placement, index) =>

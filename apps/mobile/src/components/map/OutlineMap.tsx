@@ -15,6 +15,7 @@ import { OutlineTerrain } from "./OutlineTerrain";
 
 const styles = StyleSheet.create({
   canvas: { position: "absolute", left: -OVERSCAN, top: -OVERSCAN, pointerEvents: "none" },
+  userLocation: { zIndex: 2, pointerEvents: "none" },
 });
 
 export function OutlineRenderer(props: MapRendererProps): ReactNode {
@@ -36,7 +37,7 @@ export function OutlineRenderer(props: MapRendererProps): ReactNode {
         </Svg>
       </View>
       {userLocation && (
-        <View style={getMarkerStyle(userLocation)}>
+        <View style={[getMarkerStyle(userLocation), styles.userLocation]}>
           <UserLocationMarker />
         </View>
       )}

@@ -1,4 +1,13 @@
-import { clusterPins, createRectangle, expandRectangle, intersectsRectangle, projectToScreen, type Camera, type Rectangle, type Size } from "@/domain/geo";
+import {
+  clusterPins,
+  createRectangle,
+  expandRectangle,
+  intersectsRectangle,
+  projectToScreen,
+  type Camera,
+  type Rectangle,
+  type Size,
+} from "@/domain/geo";
 import type { MapPin, MapViewProps } from "@/services";
 
 /** Points drawn beyond each edge of the map, so that a pan reveals finished content. */
@@ -27,7 +36,10 @@ export interface Marker {
   box: Rectangle;
 }
 
-function getPinStyle({ number, icon }: MapPin, isStatic?: boolean): (typeof PIN_STYLES)[keyof typeof PIN_STYLES] {
+function getPinStyle(
+  { number, icon }: MapPin,
+  isStatic?: boolean,
+): (typeof PIN_STYLES)[keyof typeof PIN_STYLES] {
   if (number !== undefined) return PIN_STYLES.number;
   if (!icon) return PIN_STYLES.stop;
   return isStatic ? PIN_STYLES.staticIcon : PIN_STYLES.icon;
@@ -43,9 +55,23 @@ function createMarker(cluster: MapPin[], { selectedPinId, isStatic }: MapViewPro
 
   if (isCluster && !isSelected && kind === "icon" && members.every(({ icon }) => icon === pin.icon)) {
     const isLarge = members.length >= COUNT_STYLE.minLargeCount;
-    return { kind: "count", pin, members, isSelected, hasBadge: false, diameter: isLarge ? COUNT_STYLE.largeDiameter : COUNT_STYLE.diameter };
+    return {
+      kind: "count",
+      pin,
+      members,
+      isSelected,
+      hasBadge: false,
+      diameter: isLarge ? COUNT_STYLE.largeDiameter : COUNT_STYLE.diameter,
+    };
   }
-  return { kind, pin, members, isSelected, hasBadge: isCluster && kind !== "stop", diameter: isSelected ? selectedDiameter : diameter };
+  return {
+    kind,
+    pin,
+    members,
+    isSelected,
+    hasBadge: isCluster && kind !== "stop",
+    diameter: isSelected ? selectedDiameter : diameter,
+  };
 }
 
 export function getDrawnArea({ width, height }: Size): Rectangle {

@@ -1,5 +1,12 @@
 import { computeBounds, computeBoundsAround } from "./bounds";
-import { computeScaleBar, fitCamera, getVisibleBounds, panCamera, projectToScreen, zoomCamera } from "./camera";
+import {
+  computeScaleBar,
+  fitCamera,
+  getVisibleBounds,
+  panCamera,
+  projectToScreen,
+  zoomCamera,
+} from "./camera";
 
 const HANOI = { lat: 21.0328, lon: 105.8492 };
 const BANGKOK = { lat: 13.7522, lon: 100.4939 };

@@ -11,7 +11,10 @@ const PINS = [
 ];
 
 const pinsArbitrary = array(
-  record({ lat: double({ min: 20, max: 22, noNaN: true }), lon: double({ min: 104, max: 106, noNaN: true }) }),
+  record({
+    lat: double({ min: 20, max: 22, noNaN: true }),
+    lon: double({ min: 104, max: 106, noNaN: true }),
+  }),
   { maxLength: 60, size: "max" },
 );
 const zoomArbitrary = double({ min: 3, max: 18, noNaN: true });
@@ -30,7 +33,9 @@ test("no two clusters overlap", () => {
   assert(
     property(pinsArbitrary, zoomArbitrary, (pins, zoom) => {
       const points = clusterPins(pins, zoom, () => RADIUS).map(([pin]) => projectToWorld(pin, zoom));
-      return points.every(({ x, y }, index) => points.slice(0, index).every((other) => Math.hypot(x - other.x, y - other.y) >= 2 * RADIUS));
+      return points.every(({ x, y }, index) =>
+        points.slice(0, index).every((other) => Math.hypot(x - other.x, y - other.y) >= 2 * RADIUS),
+      );
     }),
     { seed: 1 },
   );

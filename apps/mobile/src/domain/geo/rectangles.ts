@@ -46,23 +46,39 @@ export function containsRectangle(outer: Rectangle, inner: Rectangle): boolean {
   );
 }
 
-function intersectsSegment(rectangle: Rectangle, start: Point, end: Point): boolean {
-  const segmentBox = {
-    left: Math.min(start.x, end.x),
-    top: Math.min(start.y, end.y),
-    right: Math.max(start.x, end.x),
-    bottom: Math.max(start.y, end.y),
-  };
-  if (!intersectsRectangle(rectangle, segmentBox)) return false;
-  // The sign of the cross product tells which side of the segment a corner is on.
-  const sides = [rectangle.left, rectangle.right].flatMap((x) =>
-    [rectangle.top, rectangle.bottom].map((y) =>
-      Math.sign((end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x)),
-    ),
-  );
-  return sides.some((side) => side !== sides[0]);
+/** Returns the part of a segment inside `rectangle`, by the Liang-Barsky algorithm. */
+function clipSegment(
+  { left, top, right, bottom }: Rectangle,
+  start: Point,
+  end: Point,
+): [Point, Point] | null {
+  const axes = [
+    { origin: start.x, delta: end.x - start.x, min: left, max: right },
+    { origin: start.y, delta: end.y - start.y, min: top, max: bottom },
+  ];
+  let entryRatio = 0;
+  let exitRatio = 1;
+  for (const { origin, delta, min, max } of axes) {
+    // For a delta of 0 both ratios are infinite, and differ in sign only if the segment is between the edges.
+    const ratios = [(min - origin) / delta, (max - origin) / delta];
+    entryRatio = Math.max(entryRatio, Math.min(...ratios));
+    exitRatio = Math.min(exitRatio, Math.max(...ratios));
+  }
+  const interpolatePoint = (ratio: number): Point => ({
+    x: start.x + ratio * (end.x - start.x),
+    y: start.y + ratio * (end.y - start.y),
+  });
+  return entryRatio <= exitRatio ? [interpolatePoint(entryRatio), interpolatePoint(exitRatio)] : null;
+}
+
+/** Returns the segments of a polyline that lie inside `rectangle`. */
+export function clipPolyline(rectangle: Rectangle, points: readonly Point[]): [Point, Point][] {
+  return points
+    .slice(1)
+    .map((point, index) => clipSegment(rectangle, points[index], point))
+    .filter((segment) => segment !== null);
 }
 
 export function intersectsPolyline(rectangle: Rectangle, points: readonly Point[]): boolean {
-  return points.some((point, index) => index > 0 && intersectsSegment(rectangle, points[index - 1], point));
+  return clipPolyline(rectangle, points).length > 0;
 }

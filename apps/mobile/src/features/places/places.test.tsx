@@ -44,7 +44,9 @@ test("reports a position request that times out", async () => {
   await pressTestId("near-me");
   await flushUpdates(20_000);
 
-  expect(screen.getByText("We couldn't find you. Check that location is on, then try again.")).toBeOnTheScreen();
+  expect(
+    screen.getByText("We couldn't find you. Check that location is on, then try again."),
+  ).toBeOnTheScreen();
 });
 
 test("keeps the later results when an earlier response arrives last", async () => {
@@ -59,13 +61,17 @@ test("keeps the later results when an earlier response arrives last", async () =
   await enterQuery("giang");
   await flushUpdates(2_000);
 
-  expect(screen.getAllByTestId(/^place-hanoi/).map((row) => row.props.testID)).toEqual(["place-hanoi-cafe-giang"]);
+  expect(screen.getAllByTestId(/^place-hanoi/).map((row) => row.props.testID)).toEqual([
+    "place-hanoi-cafe-giang",
+  ]);
 });
 
 test("shows the card of a pin that is pressed on the outline map", async () => {
   await renderApp(FOOD_SEARCH_URL, await createTestServices({ MapView: OutlineMap }));
   await pressTestId("show-map");
-  fireEvent(screen.getByTestId("result-map"), "layout", { nativeEvent: { layout: { width: 390, height: 844 } } });
+  fireEvent(screen.getByTestId("result-map"), "layout", {
+    nativeEvent: { layout: { width: 390, height: 844 } },
+  });
 
   await pressTestId("map-pin-hanoi-banh-mi-25");
 
@@ -77,11 +83,24 @@ test("adds a stay with its nights to the chosen day", async () => {
   const trip = await loadSampleTrip(services);
   await renderApp(HOSTEL_URL, services);
 
-  for (const testID of ["add-to-itinerary", `option-${trip.id}`, "option-2027-03-02", "nights-increase", "nights-submit"])
+  for (const testID of [
+    "add-to-itinerary",
+    `option-${trip.id}`,
+    "option-2027-03-02",
+    "nights-increase",
+    "nights-submit",
+  ])
     await pressTestId(testID);
 
   const { items } = await getDatabase(services).read((db) => getItinerary(db, trip.id));
-  expect(items).toMatchObject([{ dayId: "2027-03-02", kind: "stay", nightCount: 2, place: { id: "hanoi-old-quarter-view-hanoi-hostel" } }]);
+  expect(items).toMatchObject([
+    {
+      dayId: "2027-03-02",
+      kind: "stay",
+      nightCount: 2,
+      place: { id: "hanoi-old-quarter-view-hanoi-hostel" },
+    },
+  ]);
 });
 
 test("shows a driver the local name", async () => {

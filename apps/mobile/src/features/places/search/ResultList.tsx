@@ -106,12 +106,16 @@ function Results({ search, places }: { search: CategorySearch; places: PlaceResu
 
 export function ResultList({ search, onShowMap }: { search: CategorySearch; onShowMap(): void }): ReactNode {
   const { t } = useTranslation();
+  const paddingBottom = useListBottomPadding();
   return (
     <>
       <SearchHeader search={search}>
         <NearMeChip {...search.userLocation} />
       </SearchHeader>
-      <View className="flex-1 overflow-hidden">
+      <View
+        className="flex-1 overflow-hidden"
+        style={{ paddingBottom: search.results.data?.length ? 0 : paddingBottom }}
+      >
         <ContentView query={search.results}>
           {(places) => <Results search={search} places={places} />}
         </ContentView>
