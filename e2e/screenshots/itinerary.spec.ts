@@ -28,6 +28,8 @@ test("itinerary", async ({ device }) => {
   await device.pressTestId("menu-edit");
   await device.saveScreenshot("itinerary-form-stay");
   await device.pressTestId("delete-item");
+  await expect(device.getByTestId("add-item")).toBeVisible();
+  await expect(device.getByText("Venus Sapa Hostel")).toBeHidden();
   await device.saveScreenshot("itinerary-undo");
 
   await device.pressTestId("trip-menu");
@@ -43,6 +45,7 @@ test("itinerary states", async ({ device }) => {
   await device.openSampleTrip("itinerary", {
     trip: { name: "Hanoi loop", cover: "old-quarter", startDate: "2027-04-05" },
   });
+  await expect(device.getByTestId("itinerary-list")).toBeVisible();
   await device.saveScreenshot("itinerary-empty");
   await device.pressTestId("add-item");
   await device.pressTestId("form-submit");
@@ -60,10 +63,12 @@ test("itinerary states", async ({ device }) => {
   ];
   await device.launchApp();
   await device.openSampleTrip("itinerary", { items });
+  await expect(device.getByTestId("itinerary-list")).toBeVisible();
   await device.saveScreenshot("itinerary-outside-dates");
 
   await device.pressTestId("back");
   await device.openSampleTrip("itinerary", { items, trip: { readOnlyReason: "removed" } });
+  await expect(device.getByTestId("itinerary-list")).toBeVisible();
   await device.saveScreenshot("itinerary-read-only");
   await device.getByTestId("item").first().click();
   await device.saveScreenshot("itinerary-read-only-item");

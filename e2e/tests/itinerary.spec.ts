@@ -56,7 +56,7 @@ test("an order dragged offline survives a restart", { tag: "@acceptance" }, asyn
 
   await dragItem(device, "Market", device.getByText("Pho"));
   await expect(device.getByTestId("item-title")).toHaveText(["Market", "Pho", "Museum"]);
-  // The form reads the stored plan, so opening its day picker waits for the write.
+  // The day picker reads the database, so it opens only after the write has committed.
   await device.pressTestId("add-item");
   await device.pressTestId("item-day");
   await expect(device.getByTestId("sheet")).toBeVisible();

@@ -1,6 +1,8 @@
+import { buildItem } from "@/domain/itinerary/testing/builders";
+
 import { deleteRecords, items } from "../database";
 import { insertItem, moveItem, saveItem } from "./itinerary-items";
-import { buildItem, createPlan } from "./testing/itinerary";
+import { createPlan } from "./testing/itinerary";
 
 const DAY_1 = "2027-03-01";
 const DAY_2 = "2027-03-02";

@@ -1,8 +1,9 @@
 import { getSampleDestination } from "@dev/samples/itinerary-catalog";
 import { buildSampleLeg } from "@dev/samples/itinerary-entries";
+import { buildItem } from "@/domain/itinerary/testing/builders";
 
 import { items } from "../database";
-import { buildItem, createPlan } from "./testing/itinerary";
+import { createPlan } from "./testing/itinerary";
 import { changeTripDates, insertExtraNight } from "./trip-dates";
 
 const HANOI = getSampleDestination("hanoi");

@@ -55,9 +55,9 @@ function formatItemSpan(item: ItineraryItem): string | null {
 /** Returns everything known about `item` besides its title and time, the most useful first. */
 export function listItemFacts(item: ItineraryItem): string[] {
   const { leg, place, title, note } = item;
-  const location = place && joinParts([place.name === title ? null : place.name, place.address]);
-  return [formatItemSpan(item), leg && formatLegRoute(leg), note, location].filter((fact): fact is string =>
-    Boolean(fact),
+  const placeName = place?.name === title ? null : place?.name;
+  return [formatItemSpan(item), leg && formatLegRoute(leg), note, placeName, place?.address].filter(
+    (fact): fact is string => Boolean(fact),
   );
 }
 

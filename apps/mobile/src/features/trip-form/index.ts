@@ -1,2 +1,3 @@
 export { EditTripScreen } from "./EditTripScreen";
 export { NewTripScreen } from "./NewTripScreen";
+export { useSyncBeforeShift } from "./useSyncBeforeShift";

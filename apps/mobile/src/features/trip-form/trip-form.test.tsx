@@ -1,8 +1,12 @@
 import { screen } from "expo-router/testing-library";
 
+import { loadSampleTrip } from "@dev/samples";
 import { enterText, pickDateTime, pressTestId, renderApp, renderTrip } from "@dev/testing/render-app";
 import { createTestServices } from "@dev/testing/services";
+import { getAuthStore } from "@/data/auth-store";
 import { getDatabase, trips } from "@/data/database";
+import { getItinerary } from "@/data/repositories/itinerary";
+import { buildItem } from "@/domain/itinerary/testing/builders";
 
 const readTrips = (services) => getDatabase(services).read((db) => db.select().from(trips));
 
@@ -76,4 +80,72 @@ test("asks before discarding a changed form", async () => {
   await pressTestId("back");
 
   expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
+});
+
+describe("changing the dates", () => {
+  const FULL_PLAN = [1, 2, 3, 4, 5].map((day) => buildItem(`Stop ${day}`, `2027-03-0${day}`));
+
+  /** Submits the edit form, and returns a function that reads the dates of the stored items. */
+  async function submitDates(options, { startDate, endDate }) {
+    const services = await createTestServices();
+    services.setOnline(false);
+    getAuthStore(services).setState({
+      accessToken: "token",
+      account: { id: "account", email: "a@example.com", displayName: "Alex" },
+    });
+    const trip = await loadSampleTrip(services, options);
+    await renderApp(`/trips/${trip.id}/edit`, services);
+    if (startDate) await pickDateTime("trip-start", startDate);
+    if (endDate) await pickDateTime("trip-end", endDate);
+    await pressTestId("form-submit");
+    return async () =>
+      (await getDatabase(services).read((db) => getItinerary(db, trip.id))).items.map((item) =>
+        item.dayId.slice(5),
+      );
+  }
+
+  test("an earlier start leaves a train on its date", async () => {
+    const options = {
+      trip: { startDate: "2027-04-10", endDate: "2027-04-15" },
+      items: [buildItem("Train", "2027-04-12")],
+    };
+
+    const readItemDates = await submitDates(options, { startDate: "2027-04-08" });
+
+    expect(await screen.findByText(/8 – 15 Apr/)).toBeOnTheScreen();
+    expect(await readItemDates()).toEqual(["04-12"]);
+  });
+
+  test("a shorter, later trip offers a shift and then asks about the days that do not fit", async () => {
+    const readItemDates = await submitDates(
+      { items: FULL_PLAN },
+      { startDate: "2027-03-10", endDate: "2027-03-12" },
+    );
+
+    await pressTestId("option-shift");
+    expect(await screen.findByText("Days 4 and 5 no longer fit")).toBeOnTheScreen();
+    await pressTestId("option-move");
+
+    expect(await readItemDates()).toEqual(["03-10", "03-11", "03-12", "03-12", "03-12"]);
+  });
+
+  test("dismissing a question changes nothing", async () => {
+    const readItemDates = await submitDates({ items: FULL_PLAN }, { startDate: "2027-03-02" });
+
+    await pressTestId("option-shift");
+    await pressTestId("sheet-close");
+
+    expect(await readItemDates()).toEqual(["03-01", "03-02", "03-03", "03-04", "03-05"]);
+  });
+
+  test("a shared trip is shifted offline only after a warning", async () => {
+    const options = { trip: { accountId: "account" }, items: FULL_PLAN.slice(0, 1) };
+    const readItemDates = await submitDates(options, { startDate: "2027-03-10" });
+
+    await pressTestId("option-shift");
+    expect(await screen.findByText("Shift without syncing?")).toBeOnTheScreen();
+    await pressTestId("confirm");
+
+    expect(await readItemDates()).toEqual(["03-10"]);
+  });
 });

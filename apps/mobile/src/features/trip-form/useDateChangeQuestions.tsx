@@ -10,6 +10,8 @@ import { useCurrentTrip } from "@/features/trips";
 import { formatDate } from "@/i18n";
 import { useServices } from "@/services";
 
+import { useSyncBeforeShift } from "./useSyncBeforeShift";
+
 const MAX_LISTED_DAYS = 5;
 
 /** Returns a function that asks what new dates do to the plan. It resolves to null if a question is dismissed. */
@@ -18,6 +20,7 @@ export function useDateChangeQuestions(): (range: DateRange) => Promise<DateChan
   const { trip } = useCurrentTrip();
   const database = getDatabase(useServices());
   const dialogs = useDialogs();
+  const syncBeforeShift = useSyncBeforeShift();
 
   function readPlan(): Promise<[Itinerary, DateRange]> {
     return database.read(async (db) => [await getItinerary(db, trip.id), await getTripRange(db, trip.id)]);
@@ -89,7 +92,7 @@ export function useDateChangeQuestions(): (range: DateRange) => Promise<DateChan
   return async (range) => {
     const [itinerary, oldRange] = await readPlan();
     const answer = canShiftPlan(itinerary, oldRange, range) ? await askAboutShift(range) : "keep";
-    if (answer === undefined) return null;
+    if (answer === undefined || (answer === "shift" && !(await syncBeforeShift()))) return null;
     return askAboutDisplacedItems({ range, shouldShiftPlan: answer === "shift" });
   };
 }

@@ -50,6 +50,7 @@ export const itinerary = {
       "This adds a day after {{date}}, and moves the rest of the plan one day later. The trip then ends on {{endDate}}. Remember to change anything you've booked.",
     confirm: "Add the night",
     done: "Night added. The rest of the plan moved a day later.",
+    syncing: "Getting the group's latest changes…",
     tooLong: "A trip can last up to {{max}} days, and this one already does.",
   },
   form: {
@@ -74,6 +75,7 @@ export const itinerary = {
     checkOut: "Check out on {{date}}",
     place: "Place (optional)",
     placePlaceholder: "Search, or drop a pin",
+    placeDetails: "Details",
     mode: "Travelling by",
     from: "From",
     to: "To",

@@ -6,13 +6,6 @@ import { groupByKey } from "@/domain/collections";
 import { getItinerary } from "../itinerary";
 import { getTripRange } from "../trip-dates";
 
-export const buildItem = (title, dayId, fields = {}) => ({
-  kind: "activity" as const,
-  title,
-  dayId,
-  ...fields,
-});
-
 /** Stores a trip, by default from 1 to 5 March 2027, and returns accessors for its plan. */
 export async function createPlan(options) {
   const services = await createTestServices();

@@ -4,6 +4,7 @@ import { useDialogs } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
 import { saveDay } from "@/data/repositories/itinerary";
 import { MAX_DAY_TITLE_LENGTH, type ItineraryDay, type ScheduleDay } from "@/domain/itinerary";
+import { useDestinationPicker } from "@/features/places";
 import { useCurrentTrip } from "@/features/trips";
 
 import { formatDayTitle } from "../format";
@@ -14,6 +15,7 @@ export function useDayMenu(): (day: ScheduleDay) => Promise<void> {
   const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const dialogs = useDialogs();
+  const pickDestination = useDestinationPicker();
   const createExtraNightAction = useExtraNightAction();
   const update = useLocalMutation((context, { id, ...values }: Partial<ItineraryDay> & { id: string }) =>
     saveDay(context, { tripId: trip.id, id }, values),
@@ -31,6 +33,11 @@ export function useDayMenu(): (day: ScheduleDay) => Promise<void> {
     if (title !== undefined) update.mutate({ id: day.id, title: title || null });
   }
 
+  async function changeDestination({ id }: ScheduleDay): Promise<void> {
+    const destination = await pickDestination({ countries: trip.countries });
+    if (destination) update.mutate({ id, destination });
+  }
+
   return (day) =>
     dialogs.showMenu({
       title: formatDayTitle(day),
@@ -46,6 +53,20 @@ export function useDayMenu(): (day: ScheduleDay) => Promise<void> {
           label: t(day.title ? "itinerary.dayMenu.changeTitle" : "itinerary.dayMenu.setTitle"),
           icon: "create-outline",
           onPress: () => changeTitle(day),
+        },
+        {
+          id: "destination",
+          label: t(
+            day.destination ? "itinerary.dayMenu.changeDestination" : "itinerary.dayMenu.setDestination",
+          ),
+          icon: "location-outline",
+          onPress: () => changeDestination(day),
+        },
+        day.destination !== null && {
+          id: "clear-destination",
+          label: t("itinerary.dayMenu.clearDestination"),
+          icon: "close-circle-outline",
+          onPress: () => update.mutate({ id: day.id, destination: null }),
         },
         createExtraNightAction(day.id),
       ],

@@ -5,6 +5,7 @@ import { useLocalMutation } from "@/data/mutations";
 import { insertExtraNight } from "@/data/repositories/trip-dates";
 import { addDays, countDays } from "@/domain/dates";
 import { MAX_TRIP_DAYS } from "@/domain/trips";
+import { useSyncBeforeShift } from "@/features/trip-form";
 import { useCurrentTrip } from "@/features/trips";
 import { formatDate } from "@/i18n";
 
@@ -13,6 +14,7 @@ export function useExtraNightAction(): (date: string) => MenuAction {
   const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const dialogs = useDialogs();
+  const syncBeforeShift = useSyncBeforeShift();
   const insertion = useLocalMutation((context, date: string) => insertExtraNight(context, trip.id, date), {
     onSuccess: () => dialogs.showToast(t("itinerary.extraNight.done")),
   });
@@ -28,7 +30,9 @@ export function useExtraNightAction(): (date: string) => MenuAction {
       }),
       confirmLabel: t("itinerary.extraNight.confirm"),
     });
-    if (isConfirmed) insertion.mutate(date);
+    if (!isConfirmed) return;
+    if (trip.accountId !== null) dialogs.showToast(t("itinerary.extraNight.syncing"));
+    if (await syncBeforeShift()) insertion.mutate(date);
   }
 
   return (date) => ({

@@ -2,8 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { FieldError, TextField } from "@/components";
+import { FieldError, IconButton, TextField } from "@/components";
 import { renameEndpoint, type LegEndpoint } from "@/domain/itinerary";
+import { useDestinationPicker } from "@/features/places";
+import { useCurrentTrip } from "@/features/trips";
 
 interface EndpointFieldProps {
   testID: string;
@@ -16,6 +18,14 @@ interface EndpointFieldProps {
 /** Takes a catalog destination or any typed name, since a ride can start anywhere. */
 export function EndpointField({ testID, label, value, error, onChange }: EndpointFieldProps): ReactNode {
   const { t } = useTranslation();
+  const { countries } = useCurrentTrip().trip;
+  const pickDestination = useDestinationPicker();
+
+  async function searchDestinations(): Promise<void> {
+    const destination = await pickDestination({ title: label, countries });
+    if (destination) onChange({ name: destination.name, destination });
+  }
+
   return (
     <View className="gap-1.5">
       <View className="flex-row items-end gap-1.5">
@@ -30,6 +40,14 @@ export function EndpointField({ testID, label, value, error, onChange }: Endpoin
           onChangeText={(name) => onChange(renameEndpoint(value, name))}
           className="flex-1"
         />
+        <View className="pb-[3px]">
+          <IconButton
+            testID={`${testID}-search`}
+            icon="search"
+            label={t("itinerary.form.searchEndpoint", { label })}
+            onPress={searchDestinations}
+          />
+        </View>
       </View>
       <FieldError message={error} />
     </View>

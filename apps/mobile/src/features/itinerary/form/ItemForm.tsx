@@ -13,9 +13,16 @@ import { useServices } from "@/services";
 
 import { useDeleteItem } from "../actions/useDeleteItem";
 import { getSavedItemStore } from "../navigation";
-import { createFormValues, itemSchema, suggestTitle, type ItemFormValues } from "./item-schema";
+import {
+  createFormValues,
+  hasPlaceField,
+  itemSchema,
+  suggestTitle,
+  type ItemFormValues,
+} from "./item-schema";
 import { KindField } from "./KindField";
 import { LegFields } from "./LegFields";
+import { PlaceField } from "./PlaceField";
 import { ScheduleFields } from "./ScheduleFields";
 
 /** Edits `item` if it has an id, and otherwise adds it. */
@@ -80,8 +87,8 @@ export function ItemForm({ item }: { item: NewItem | ItineraryItem }): ReactNode
         autoFocus={!isStored}
         returnKeyType="done"
       />
-      <ScheduleFields control={control} />
-      {kind === "transport" && <LegFields control={control} />}
+      {hasPlaceField(kind) && <PlaceField control={control} />}
+      {kind === "transport" ? <LegFields control={control} /> : <ScheduleFields control={control} />}
       <FormTextField
         testID="item-note"
         control={control}

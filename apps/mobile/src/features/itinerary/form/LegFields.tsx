@@ -3,17 +3,22 @@ import { useController, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Chip, ChipGroup, Field, Stepper, TimeField } from "@/components";
-import { MAX_ARRIVAL_DAY_OFFSET, reconcileLeg, TRANSPORT_MODES, type ItemLeg } from "@/domain/itinerary";
-import { TRANSPORT_MODE_ICONS } from "@/theme";
+import { Stepper, TimeField } from "@/components";
+import { MAX_ARRIVAL_DAY_OFFSET, reconcileLeg, type ItemLeg } from "@/domain/itinerary";
 
 import { formatLegDuration } from "../format";
+import { DayField } from "./DayField";
 import { EndpointField } from "./EndpointField";
 import type { ItemFormApi } from "./item-schema";
+import { ModeField } from "./ModeField";
 
 export function LegFields({ control }: Pick<ItemFormApi, "control">): ReactNode {
   const { t } = useTranslation();
-  const { value: leg, onChange: setLeg } = useController({ control, name: "leg" }).field;
+  const { value: leg, onChange: setLeg } = useController({
+    control,
+    name: "leg",
+    rules: { deps: "title" },
+  }).field;
   const { value: time, onChange: setTime } = useController({ control, name: "time" }).field;
   const errors = useFormState({ control }).errors.leg;
   const duration = formatLegDuration(time, leg);
@@ -26,20 +31,10 @@ export function LegFields({ control }: Pick<ItemFormApi, "control">): ReactNode 
 
   return (
     <>
-      <Field label={t("itinerary.form.mode")}>
-        <ChipGroup>
-          {TRANSPORT_MODES.map((mode) => (
-            <Chip
-              key={mode}
-              testID={`leg-mode-${mode}`}
-              icon={TRANSPORT_MODE_ICONS[mode]}
-              label={t(`common.modes.${mode}`)}
-              isSelected={mode === leg.mode}
-              onPress={() => changeLeg({ mode })}
-            />
-          ))}
-        </ChipGroup>
-      </Field>
+      <View className="flex-row gap-2.5">
+        <DayField control={control} />
+        <ModeField value={leg.mode} onChange={(mode) => changeLeg({ mode })} />
+      </View>
       {(["from", "to"] as const).map((end) => (
         <EndpointField
           key={end}

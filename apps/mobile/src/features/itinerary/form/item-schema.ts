@@ -9,6 +9,7 @@ import {
   MAX_ITEM_NOTE_LENGTH,
   MAX_ITEM_TITLE_LENGTH,
   TRANSPORT_MODES,
+  type ItemKind,
   type ItemLeg,
   type ItemPlace,
   type LegEndpoint,
@@ -65,11 +66,14 @@ export function createFormValues(item: NewItem): ItemFormValues {
   };
 }
 
+export function hasPlaceField(kind: ItemKind): boolean {
+  return kind !== "transport" && kind !== "text";
+}
+
 /** Returns the title that an empty title field stands for, or "" if the other fields suggest none. */
 export function suggestTitle({ kind, place, leg }: Pick<ItemFormValues, "kind" | "place" | "leg">): string {
-  if (kind === "text") return "";
-  if (kind !== "transport") return place?.name ?? "";
-  const to = leg.to?.name.trim();
+  if (hasPlaceField(kind)) return place?.name ?? "";
+  const to = kind === "transport" && leg.to?.name.trim();
   return to ? t("itinerary.leg.title", { mode: t(`common.modes.${leg.mode}`), to }) : "";
 }
 
@@ -83,7 +87,7 @@ function convertToItem(values: ItemFormValues): Required<NewItem> {
     ...values,
     title: values.title || suggestTitle(values),
     note: values.note || null,
-    place: kind === "transport" || kind === "text" ? null : values.place,
+    place: hasPlaceField(kind) ? values.place : null,
     nightCount: kind === "stay" ? values.nightCount : null,
     leg: kind === "transport" ? { ...leg, from: trimEndpoint(leg.from), to: trimEndpoint(leg.to) } : null,
   };

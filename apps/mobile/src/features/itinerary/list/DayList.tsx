@@ -14,8 +14,10 @@ import type { Viewport } from "../useViewport";
 import { DayRow } from "./DayRow";
 import { ItemRow } from "./ItemRow";
 import { computeRowMetrics } from "./row-metrics";
-import { buildRows, resolveDrop, type Row, type RowOptions } from "./rows";
+import { buildRows, type Row, type RowOptions } from "./rows";
 import { useListScroll, type DayListHandle } from "./useListScroll";
+import { useRowDrag } from "./useRowDrag";
+import { useScrollAnchor } from "./useScrollAnchor";
 import { useStableCallback } from "./useStableCallback";
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 40 };
@@ -58,10 +60,12 @@ export function DayList({
   const { width, height, fontScale } = viewport;
 
   const metrics = useMemo(() => computeRowMetrics(width, fontScale), [width, fontScale]);
-  const rows = useMemo(
+  const currentRows = useMemo(
     () => buildRows(schedule, { metrics, documents, initialDate }),
     [schedule, metrics, documents, initialDate],
   );
+  const drag = useRowDrag(currentRows, onMove);
+  const rows = drag.frozenRows ?? currentRows;
   const [initialWindow] = useState(() => {
     const index = rows.findIndex((row) => row.id === initialDate);
     return {
@@ -70,6 +74,7 @@ export function DayList({
     };
   });
   const list = useListScroll(ref, rows, height - bottomPadding);
+  const handleScroll = useScrollAnchor(list, rows, drag.frozenRows !== null);
 
   const showMap = useStableCallback(onShowMap);
   const showDayMenu = useStableCallback(useDayMenu());
@@ -116,7 +121,8 @@ export function DayList({
       contentContainerStyle={{ paddingBottom: Math.max(bottomPadding, height - lastDayHeight) }}
       panGesture={panGesture}
       shouldUpdateActiveItem
-      onReorder={({ from, to }) => onMove(resolveDrop(rows, from, to))}
+      onScroll={handleScroll}
+      {...drag.handlers}
     />
   );
 }

@@ -100,15 +100,17 @@ export const DayRow = memo(function DayRow({
           />
         )}
       </DayHeading>
-      {day.continuations.map((continuation) => (
-        <Annotation
-          key={continuation.item.id}
-          {...getItemVisual(continuation.item)}
-          text={formatContinuation(continuation)}
-          time={continuation.item.leg?.arrivalTime}
-          metrics={metrics}
-        />
-      ))}
+      <View className="top-1">
+        {day.continuations.map((continuation) => (
+          <Annotation
+            key={continuation.item.id}
+            {...getItemVisual(continuation.item)}
+            text={formatContinuation(continuation)}
+            time={continuation.item.leg?.arrivalTime}
+            metrics={metrics}
+          />
+        ))}
+      </View>
       {day.items.length === 0 && <DayPlaceholder day={day} isIntroduction={isIntroduction} />}
     </View>
   );

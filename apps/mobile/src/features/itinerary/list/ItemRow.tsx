@@ -4,6 +4,7 @@ import { Pressable, View } from "react-native";
 import { useIsActive } from "react-native-reorderable-list";
 
 import { Badge, DragHandle, IconTile, Text } from "@/components";
+import { estimateWalkingMinutes } from "@/domain/geo";
 import { isOvernightLeg, type ItineraryItem } from "@/domain/itinerary";
 import { DOCUMENT_TYPE_VISUALS, openDocument } from "@/features/documents";
 import { useCurrentTrip } from "@/features/trips";
@@ -17,15 +18,13 @@ import { CARD_PADDING, CARD_TEXT_INSET, ICON_TILE_SIZE, type RowMetrics } from "
 import type { ItemRowData } from "./rows";
 
 const MAX_WALKING_METERS = 3_000;
-/** Slower than a walking pace, because streets are longer than the straight line. */
-const WALKING_METERS_PER_MINUTE = 60;
 
 function Distance({ meters, metrics }: { meters: number; metrics: RowMetrics }): ReactNode {
   const { t } = useTranslation();
   const isWalkable = meters <= MAX_WALKING_METERS;
   const text = t(isWalkable ? "itinerary.walkingDistance" : "itinerary.distance", {
     distance: formatDistance(meters),
-    duration: formatDuration(Math.ceil(meters / WALKING_METERS_PER_MINUTE)),
+    duration: formatDuration(estimateWalkingMinutes(meters)),
   });
   return (
     <Annotation

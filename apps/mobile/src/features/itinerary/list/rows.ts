@@ -127,3 +127,10 @@ export function resolveDrop(rows: Row[], from: number, to: number): ItemMove | n
     index: precedingRows.length - 1 - dayRowIndex,
   };
 }
+
+/** Returns how far the day at `scrollOffset` has moved between `previousRows` and `rows`. */
+export function computeAnchorShift(previousRows: Row[], rows: Row[], scrollOffset: number): number {
+  const anchor = previousRows.findLast((row) => row.type === "day" && row.offset <= Math.round(scrollOffset));
+  const movedAnchor = rows.find((row) => row.id === anchor?.id);
+  return anchor && movedAnchor ? movedAnchor.offset - anchor.offset : 0;
+}

@@ -1,12 +1,12 @@
 import { useCallback, useLayoutEffect, useRef } from "react";
 
-/** Returns one function that calls the latest `callback`, so that memoized rows do not render again. */
-export function useStableCallback<Argument>(
-  callback: (argument: Argument) => unknown,
-): (argument: Argument) => void {
+/** Returns one function that calls the latest `callback`, for memoized rows and worklets. */
+export function useStableCallback<Arguments extends unknown[]>(
+  callback: (...args: Arguments) => unknown,
+): (...args: Arguments) => void {
   const latestCallback = useRef(callback);
   useLayoutEffect(() => {
     latestCallback.current = callback;
   });
-  return useCallback((argument) => void latestCallback.current(argument), []);
+  return useCallback((...args) => void latestCallback.current(...args), []);
 }

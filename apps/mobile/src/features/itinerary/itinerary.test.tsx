@@ -1,0 +1,128 @@
+import { screen } from "expo-router/testing-library";
+
+import { enterText, pickDateTime, pressTestId, renderTrip } from "@dev/testing/render-app";
+import { createSourceFile } from "@dev/testing/documents/files";
+import { getSamplePlace } from "@dev/samples/itinerary-catalog";
+import { getDatabase } from "@/data/database";
+import { getItinerary } from "@/data/repositories/itinerary";
+import { buildItem } from "@/domain/itinerary/testing/builders";
+
+const TODAY = "2027-03-04";
+const PHO = buildItem("Pho", TODAY);
+
+async function renderPlan(path, options?) {
+  const { services, trip } = await renderTrip(path, options);
+  const readItinerary = () => getDatabase(services).read((db) => getItinerary(db, trip.id));
+  return { services, readItems: async () => (await readItinerary()).items };
+}
+
+test("Undo restores a deleted item", async () => {
+  const { readItems } = await renderPlan("itinerary", { items: [PHO] });
+  await pressTestId("item-handle");
+  await pressTestId("menu-delete");
+  expect(await readItems()).toEqual([]);
+
+  await pressTestId("toast-action");
+
+  expect(await readItems()).toMatchObject([{ title: "Pho", dayId: TODAY }]);
+});
+
+test("an item outside the trip's dates can be moved to a day", async () => {
+  const { readItems } = await renderPlan("itinerary", { items: [buildItem("Pho", "2027-03-09")] });
+  expect(await screen.findByText("Outside trip dates")).toBeOnTheScreen();
+
+  await pressTestId("item-handle");
+  await pressTestId("menu-move-to-day");
+  await pressTestId("option-2027-03-02");
+
+  expect(await readItems()).toMatchObject([{ dayId: "2027-03-02" }]);
+});
+
+test("Move down takes a day's last item to the next day", async () => {
+  const { readItems } = await renderPlan("itinerary", { items: [PHO] });
+
+  await pressTestId("item-handle");
+  await pressTestId("menu-move-down");
+
+  expect(await readItems()).toMatchObject([{ dayId: "2027-03-05" }]);
+});
+
+test("a day's title appears in its heading", async () => {
+  await renderPlan("itinerary");
+
+  await pressTestId(`day-menu-${TODAY}`);
+  await pressTestId("menu-title");
+  await enterText("prompt-input", " Old Quarter ");
+  await pressTestId("prompt-submit");
+
+  expect(await screen.findByText("Day 4 · Old Quarter")).toBeOnTheScreen();
+});
+
+test("the day map has a pin for each place", async () => {
+  const places = ["hanoi-train-street", "hanoi-banh-mi-25"].map(getSamplePlace);
+  await renderPlan("itinerary", {
+    items: [PHO, ...places.map((place) => buildItem(place.name, TODAY, { place }))],
+  });
+
+  await pressTestId(`show-map-${TODAY}`);
+
+  expect(screen.getAllByTestId(/^map-pin-/)).toHaveLength(2);
+});
+
+test("a read-only trip has no control that changes the plan", async () => {
+  await renderPlan("itinerary", { items: [PHO], trip: { readOnlyReason: "removed" } });
+  await screen.findByText("Pho");
+
+  expect(screen.queryAllByTestId(/^(add-|day-menu-|item-handle)/)).toEqual([]);
+});
+
+test.each([
+  ["an empty title", " ", "Give this a title."],
+  ["a 201-character title", "x".repeat(201), "Use 200 characters or fewer."],
+])("the form refuses %s", async (_description, title, expectedMessage) => {
+  const { readItems } = await renderPlan("item/new");
+
+  await enterText("item-title-input", title);
+  await pressTestId("form-submit");
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(await readItems()).toEqual([]);
+});
+
+test("a night ride needs only its mode, destination and times", async () => {
+  const { readItems } = await renderPlan("item/new?kind=transport&date=2027-03-02");
+
+  await pressTestId("leg-mode");
+  await pressTestId("option-train");
+  await enterText("leg-to", "Hue ");
+  await pickDateTime("item-time", "22:00");
+  await pickDateTime("leg-arrival", "08:30");
+  await pressTestId("form-submit");
+
+  expect(await readItems()).toMatchObject([
+    {
+      title: "Train to Hue",
+      dayId: "2027-03-02",
+      time: "22:00",
+      leg: { to: { name: "Hue" }, arrivalDayOffset: 1 },
+    },
+  ]);
+});
+
+test("the form falls back to today for a link with bad parameters", async () => {
+  await renderPlan("item/new?kind=boat&date=tomorrow&nightCount=-4");
+
+  expect(await screen.findByLabelText("Day: Thu 4 Mar")).toBeOnTheScreen();
+});
+
+test("one tap on a row's ticket opens it", async () => {
+  const { services, readItems } = await renderPlan("itinerary", { items: [PHO] });
+  services.pickFile = async () => createSourceFile("ticket.pdf");
+  for (const testID of ["item", "item-document-field", "option-file", "document-save", "form-submit"])
+    await pressTestId(testID);
+  const [{ tripId, documentId }] = await readItems();
+
+  await pressTestId("item-document");
+
+  expect(screen).toHavePathname(`/trips/${tripId}/document/${documentId}`);
+});
