@@ -124,3 +124,29 @@ test("a time planned in Los Angeles reads the same in Hanoi", async ({ createDev
   await expect(device.getByTestId("item-day")).toHaveAccessibleName("Day: Tue 2 Mar");
   await expect(device.getByTestId("item-time")).toHaveAccessibleName("Time: 08:00");
 });
+
+test("a day gets a destination, a searched place and a dropped pin", async ({ device }) => {
+  await device.openSampleTrip("itinerary");
+  await device.pressTestId("day-menu-2027-03-04");
+  await device.pressTestId("menu-destination");
+  await device.getByTestId("destination-search").fill("hue");
+  await device.pressTestId("destination-hue");
+  await expect(device.getByText("Day 4 · Hue")).toBeInViewport();
+
+  await device.pressTestId("add-item");
+  await device.pressTestId("item-place");
+  await device.getByTestId("place-search").fill("imperial");
+  await device.pressTestId("place-hue-imperial-city");
+  await device.pressTestId("form-submit");
+
+  await device.pressTestId("add-item");
+  await device.pressTestId("item-place");
+  await device.pressTestId("picker-mode-pin");
+  await device.pressTestId("pin-map");
+  await device.getByTestId("pin-name").fill("Bike rental");
+  await device.pressTestId("pin-submit");
+  await device.pressTestId("form-submit");
+
+  await expect(device.getByTestId("item-title")).toHaveText(["Imperial City", "Bike rental"]);
+  await expect(device.getByText(/^About \d+ min · [\d.]+ km$/)).toBeInViewport();
+});

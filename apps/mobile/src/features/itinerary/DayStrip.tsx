@@ -1,5 +1,5 @@
 import { SCREEN_GUTTER, TYPOGRAPHY } from "@slowboat/tokens";
-import { useEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import { useEffect, useMemo, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Pressable, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
@@ -73,14 +73,13 @@ export function DayStrip({ selectedDate, viewport, onSelect }: DayStripProps): R
   const visibleCount = Math.floor((viewport.width - SCREEN_GUTTER) / tabStride);
   const centredIndex = dates.indexOf(selectedDate) - Math.floor(visibleCount / 2);
   const firstIndex = Math.max(0, Math.min(centredIndex, dates.length - visibleCount));
-  const [initialIndex] = useState(firstIndex);
+  const previousFirstIndex = useRef(firstIndex);
 
   useEffect(() => {
-    list.current?.scrollToOffset({
-      offset: firstIndex * tabStride,
-      animated: !isMotionReduced && firstIndex !== initialIndex,
-    });
-  }, [firstIndex, initialIndex, tabStride, isMotionReduced]);
+    if (firstIndex !== previousFirstIndex.current)
+      list.current?.scrollToOffset({ offset: firstIndex * tabStride, animated: !isMotionReduced });
+    previousFirstIndex.current = firstIndex;
+  }, [firstIndex, tabStride, isMotionReduced]);
 
   return (
     <View className="pt-3">
@@ -93,7 +92,7 @@ export function DayStrip({ selectedDate, viewport, onSelect }: DayStripProps): R
         data={dates}
         keyExtractor={(date) => date}
         getItemLayout={(_, index) => ({ index, offset: index * tabStride, length: tabStride })}
-        initialScrollIndex={Math.min(initialIndex, dates.length - 1)}
+        initialScrollIndex={firstIndex}
         initialNumToRender={visibleCount + 1}
         windowSize={3}
         contentContainerStyle={{ paddingLeft: SCREEN_GUTTER, paddingRight: SCREEN_GUTTER - TAB_GAP }}

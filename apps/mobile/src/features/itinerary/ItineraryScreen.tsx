@@ -54,7 +54,7 @@ function Plan({
         schedule={schedule}
         documents={documents}
         viewport={viewport}
-        initialDate={date}
+        selectedDate={date}
         onVisibleDayChange={setDate}
         onShowMap={showMap}
         onMove={applyMove}

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { View, type ViewToken } from "react-native";
+import { View } from "react-native";
 import ReorderableList from "react-native-reorderable-list";
 
 import { useListBottomPadding, useReorderGesture } from "@/components";
@@ -17,10 +17,9 @@ import { computeRowMetrics } from "./row-metrics";
 import { buildRows, type Row, type RowOptions } from "./rows";
 import { useListScroll, type DayListHandle } from "./useListScroll";
 import { useRowDrag } from "./useRowDrag";
-import { useScrollAnchor } from "./useScrollAnchor";
 import { useStableCallback } from "./useStableCallback";
+import { useVisibleDay } from "./useVisibleDay";
 
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 40 };
 /** In list heights: the visible one, and two on each side. */
 const WINDOW_SIZE = 5;
 
@@ -34,8 +33,7 @@ interface DayListProps {
   schedule: Schedule;
   documents: RowOptions["documents"];
   viewport: Viewport;
-  /** Read on mount only. */
-  initialDate: string;
+  selectedDate: string;
   onVisibleDayChange(date: string): void;
   onShowMap(date: string): void;
   /** A null move returns the dropped row to its index. */
@@ -50,13 +48,13 @@ export function DayList({
   onVisibleDayChange,
   onShowMap,
   onMove,
-  ...props
+  selectedDate,
 }: DayListProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const panGesture = useReorderGesture();
   const bottomPadding = useListBottomPadding();
-  const [initialDate] = useState(props.initialDate);
+  const [initialDate] = useState(selectedDate);
   const { width, height, fontScale } = viewport;
 
   const metrics = useMemo(() => computeRowMetrics(width, fontScale), [width, fontScale]);
@@ -66,23 +64,21 @@ export function DayList({
   );
   const drag = useRowDrag(currentRows, onMove);
   const rows = drag.frozenRows ?? currentRows;
-  const [initialWindow] = useState(() => {
-    const index = rows.findIndex((row) => row.id === initialDate);
-    return {
-      index,
-      rowCount: rows.slice(index).filter((row) => row.offset < rows[index].offset + height).length,
-    };
-  });
+  const selectedIndex = rows.findIndex((row) => row.id === selectedDate);
+  const [initialRowCount] = useState(
+    () => rows.slice(selectedIndex).filter((row) => row.offset < rows[selectedIndex].offset + height).length,
+  );
   const list = useListScroll(ref, rows, height - bottomPadding);
-  const handleScroll = useScrollAnchor(list, rows, drag.frozenRows !== null);
+  const handleScroll = useVisibleDay({
+    list,
+    rows,
+    isDragging: drag.frozenRows !== null,
+    onChange: onVisibleDayChange,
+  });
 
   const showMap = useStableCallback(onShowMap);
   const showDayMenu = useStableCallback(useDayMenu());
   const showItemMenu = useStableCallback(useItemMenu(rows, onMove));
-  const reportVisibleDay = useStableCallback(({ viewableItems }: { viewableItems: ViewToken<Row>[] }) => {
-    const dayId = viewableItems[0]?.item.dayId;
-    if (dayId) onVisibleDayChange(dayId);
-  });
 
   function renderRow({ item: row }: { item: Row }): ReactElement {
     if (row.type === "item") return <ItemRow row={row} metrics={metrics} onShowMenu={showItemMenu} />;
@@ -113,11 +109,9 @@ export function DayList({
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemLayout={(_, index) => ({ index, offset: rows[index].offset, length: rows[index].length })}
-      initialScrollIndex={Math.min(initialWindow.index, rows.length - 1)}
-      initialNumToRender={initialWindow.rowCount}
+      initialScrollIndex={selectedIndex}
+      initialNumToRender={initialRowCount}
       windowSize={WINDOW_SIZE}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={reportVisibleDay}
       contentContainerStyle={{ paddingBottom: Math.max(bottomPadding, height - lastDayHeight) }}
       panGesture={panGesture}
       shouldUpdateActiveItem

@@ -128,9 +128,13 @@ export function resolveDrop(rows: Row[], from: number, to: number): ItemMove | n
   };
 }
 
+/** Returns the heading of the day that contains `offset`. */
+export function findDayRow(rows: Row[], offset: number): Row {
+  return rows.findLast((row) => row.type === "day" && row.offset <= Math.round(offset)) ?? rows[0];
+}
+
 /** Returns how far the day at `scrollOffset` has moved between `previousRows` and `rows`. */
 export function computeAnchorShift(previousRows: Row[], rows: Row[], scrollOffset: number): number {
-  const anchor = previousRows.findLast((row) => row.type === "day" && row.offset <= Math.round(scrollOffset));
-  const movedAnchor = rows.find((row) => row.id === anchor?.id);
-  return anchor && movedAnchor ? movedAnchor.offset - anchor.offset : 0;
+  const anchor = findDayRow(previousRows, scrollOffset);
+  return (rows.find((row) => row.id === anchor.id) ?? anchor).offset - anchor.offset;
 }
