@@ -15,7 +15,7 @@ const { result } = concurrently([
   },
   {
     name: "app",
-    command: `npm run dev -w apps/mobile -- --port ${appPort}`,
+    command: `npm run dev -w @slowboat/mobile -- --port ${appPort}`,
     env: { EXPO_PUBLIC_API_URL: apiUrl },
   },
 ]);

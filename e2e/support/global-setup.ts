@@ -35,7 +35,9 @@ async function startApi() {
 }
 
 async function startApp() {
-  await promisify(execFile)("npm", ["run", "build:preview", "-w", "apps/mobile"], { cwd: ROOT_DIRECTORY });
+  await promisify(execFile)("npm", ["run", "build:preview", "-w", "@slowboat/mobile"], {
+    cwd: ROOT_DIRECTORY,
+  });
   const port = await getPort();
   const server = createServer(
     sirv(join(ROOT_DIRECTORY, "apps/mobile/dev/dist-web"), { single: true, etag: true }),
