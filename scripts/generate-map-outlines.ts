@@ -17,7 +17,7 @@ const ZOOM = 8;
 /** The area that a phone shows around the region at the minimum zoom. */
 const CLIP_NORTH_WEST: Position = [60, 64];
 const CLIP_SOUTH_EAST: Position = [172, -55];
-const REGION_TOLERANCE_METERS = 2_600;
+const REGION_TOLERANCE_METERS = 1_900;
 const SURROUNDINGS_TOLERANCE_METERS = 60_000;
 /** Simplifying a shorter arc would erase an islet. */
 const MAX_ISLET_POSITION_COUNT = 8;

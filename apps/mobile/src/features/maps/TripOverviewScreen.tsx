@@ -1,12 +1,11 @@
 import { RADII, SCREEN_GUTTER } from "@slowboat/tokens";
-import { router, type Href } from "expo-router";
+import { router } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
-  BackButton,
   BottomBar,
   Button,
   EmptyState,
@@ -17,7 +16,6 @@ import {
   StatRow,
   Text,
 } from "@/components";
-import { OutlineMap } from "@/components/map/OutlineMap";
 import { countDays } from "@/domain/dates";
 import type { Itinerary } from "@/domain/itinerary";
 import { computeRouteMeters, listStopDestinations, listTripStops, type TripStop } from "@/domain/trip-route";
@@ -25,42 +23,9 @@ import { useCurrentTrip, useItinerary } from "@/features/trips";
 import { formatDistance } from "@/i18n";
 import { useServices } from "@/services";
 
+import { openDestination, RouteMap } from "./RouteMap";
 import { TripMapsButton } from "./TripMapsButton";
 import { TripStopRow } from "./TripStopRow";
-
-function openDestination(destinationId: string): void {
-  router.push(`/destinations/${destinationId}` as Href);
-}
-
-/** A move with no planned ride is a dashed line. */
-function RouteMap({ stops }: { stops: TripStop[] }): ReactNode {
-  const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
-  return (
-    <View className="h-[52%]">
-      <OutlineMap
-        testID="trip-overview-map"
-        label={t("maps.overview.title")}
-        pins={listStopDestinations(stops).map(({ id, name, lat, lon }) => ({
-          id,
-          label: name,
-          lat,
-          lon,
-          number: stops.findIndex(({ destination }) => destination.id === id) + 1,
-        }))}
-        lines={stops.slice(1).map(({ destination, arrivalMode }, index) => ({
-          coordinates: [stops[index].destination, destination],
-          isDashed: arrivalMode === null,
-        }))}
-        padding={{ top, bottom: RADII.sheet }}
-        onPinPress={openDestination}
-      />
-      <View className="absolute left-3.5 mt-1.5" style={{ top }}>
-        <BackButton />
-      </View>
-    </View>
-  );
-}
 
 function RouteSummary({ stops }: { stops: TripStop[] }): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,7 @@
 export * from "./DestinationRow";
 export * from "./detail/PlaceScreen";
+export * from "./NightsSheet";
+export * from "./PhotoGallery";
 export * from "./pickers/useDestinationPicker";
 export * from "./pickers/usePlacePicker";
 export * from "./PlaceRow";

@@ -1,4 +1,3 @@
-import { router, type Href } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -20,13 +19,13 @@ import {
 } from "@/components";
 import { ContentScreen } from "@/components/states/ContentView";
 import { usePlace, type Place, type PlaceDetail } from "@/data/content";
-import { useOpenDirections } from "@/features/maps";
+import { openDestination, useOpenDirections } from "@/features/maps";
 import { PLACE_CATEGORY_VISUALS } from "@/theme";
 
-import { formatPlaceKind } from "../presentation";
+import { PhotoGallery } from "../PhotoGallery";
+import { formatPlaceKind, getPlaceCover } from "../presentation";
 import { DriverSheet } from "./DriverSheet";
 import { NearbyPlaces } from "./NearbyPlaces";
-import { PlaceGallery } from "./PlaceGallery";
 import { PlaceToolbar } from "./PlaceToolbar";
 import { useAddToItinerary } from "./useAddToItinerary";
 
@@ -91,7 +90,7 @@ function PlaceFooter({ place: { destination, sourceId } }: { place: Place }): Re
             title={t("places.detail.moreIn", { name: destination.name })}
             leading={<IconTile icon="compass" color="primary" />}
             hasChevron
-            onPress={() => router.push(`/destinations/${destination.id}` as Href)}
+            onPress={() => openDestination(destination.id)}
           />
         </Card>
       )}
@@ -117,7 +116,7 @@ function PlaceContent({ place, nearby }: PlaceDetail): ReactNode {
           setIsGalleryHidden(nativeEvent.contentOffset.y > GALLERY_HEIGHT - TOOLBAR_HEIGHT)
         }
       >
-        <PlaceGallery place={place} height={top + GALLERY_HEIGHT} />
+        <PhotoGallery cover={getPlaceCover(place)} photos={place.photos} height={top + GALLERY_HEIGHT} />
         <View className="gap-3 p-gutter">
           <PlaceSummary place={place} />
           <NearbyPlaces place={place} nearby={nearby} />

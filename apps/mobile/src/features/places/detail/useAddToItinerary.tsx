@@ -1,17 +1,17 @@
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Sheet, Stepper, useDialogs } from "@/components";
+import { useDialogs } from "@/components";
 import type { Place } from "@/data/content";
 import { useLocalMutation } from "@/data/mutations";
 import { appendItems } from "@/data/repositories/itinerary";
-import { addDays, countDays } from "@/domain/dates";
+import { countDays } from "@/domain/dates";
 import type { ItemKind, NewItem, PlaceCategory } from "@/domain/itinerary";
 import { useTripPicker } from "@/features/trips";
 import { formatDate } from "@/i18n";
 import { playHaptic } from "@/theme";
 
+import { NightsSheet } from "../NightsSheet";
 import { createItemPlace } from "../presentation";
 
 const ITEM_KINDS: Record<PlaceCategory, ItemKind> = {
@@ -21,37 +21,6 @@ const ITEM_KINDS: Record<PlaceCategory, ItemKind> = {
   tour: "activity",
   stay: "stay",
 };
-
-interface NightsSheetProps {
-  checkInDate: string;
-  maxNightCount: number;
-  onClose(nightCount?: number): void;
-}
-
-function NightsSheet({ checkInDate, maxNightCount, onClose }: NightsSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const [nightCount, setNightCount] = useState(1);
-  return (
-    <Sheet
-      title={t("places.add.nightsTitle")}
-      onClose={onClose}
-      footer={
-        <Button testID="nights-submit" title={t("places.add.action")} onPress={() => onClose(nightCount)} />
-      }
-    >
-      <Stepper
-        testID="nights"
-        label={t("places.add.nights")}
-        hint={t("places.add.checkOut", { date: formatDate(addDays(checkInDate, nightCount)) })}
-        value={nightCount}
-        valueText={t("common.units.nights", { count: nightCount })}
-        min={1}
-        max={maxNightCount}
-        onChange={setNightCount}
-      />
-    </Sheet>
-  );
-}
 
 /** The returned function asks for the trip, the day and, for a stay, the nights. */
 export function useAddToItinerary(): (place: Place) => Promise<void> {

@@ -5,25 +5,27 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { Badge, Cover } from "@/components";
-import { usePhotoUrl, type Place } from "@/data/content";
+import { usePhotoUrl, type Photo } from "@/data/content";
 
-import { getPlaceCover } from "../presentation";
-
-/** Pages through the photos of `place`. Its cover shows wherever there is no photo or one cannot load. */
-export function PlaceGallery({ place, height }: { place: Place; height: number }): ReactNode {
+/** Pages through `photos`. `cover` shows wherever there is no photo or one cannot load. */
+export function PhotoGallery({
+  cover,
+  photos,
+  height,
+}: {
+  cover: string;
+  photos: Photo[];
+  height: number;
+}): ReactNode {
   const { t } = useTranslation();
   const getPhotoUrl = usePhotoUrl();
   const [width, setWidth] = useState(0);
-  const total = place.photos.length;
+  const total = photos.length;
   return (
-    <Cover
-      name={getPlaceCover(place)}
-      style={{ height }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
+    <Cover name={cover} style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {total > 0 && (
         <FlatList
-          data={place.photos}
+          data={photos}
           horizontal
           pagingEnabled
           showsHorizontalScrollIndicator={false}
