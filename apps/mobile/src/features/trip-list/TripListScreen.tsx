@@ -55,6 +55,12 @@ function NoTrips(): ReactNode {
   return (
     <EmptyState illustration="no-trips" title={t("trips.empty.title")} message={t("trips.empty.message")}>
       <Button testID="create-trip" icon="add" title={t("trips.create")} onPress={openTripForm} />
+      <Button
+        testID="open-classic-routes"
+        variant="secondary"
+        title={t("classicRoutes.action")}
+        onPress={() => router.push("/classic-routes")}
+      />
       <Button testID="join-trip" variant="ghost" title={t("members.join.action")} onPress={openJoinForm} />
     </EmptyState>
   );

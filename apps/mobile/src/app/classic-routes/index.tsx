@@ -1,0 +1,1 @@
+export { ClassicRoutesScreen as default } from "@/features/classic-routes";

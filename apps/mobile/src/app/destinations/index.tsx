@@ -1,0 +1,1 @@
+export { DestinationSearchScreen as default } from "@/features/explore";

@@ -1,0 +1,2 @@
+export { ClassicRouteScreen } from "./ClassicRouteScreen";
+export { ClassicRoutesScreen } from "./ClassicRoutesScreen";

@@ -1,0 +1,95 @@
+import { SCREEN_GUTTER } from "@slowboat/tokens";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, View } from "react-native";
+
+import { Button, EmptyState, Screen, SearchField, SectionHeader, useListBottomPadding } from "@/components";
+import { ContentView, SavedResultsBanner } from "@/components/states/ContentView";
+import { useDestinationSearch, useRouteNetwork } from "@/data/content";
+import { listTripStops } from "@/domain/trip-route";
+import { useFeaturedTrip, useItinerary } from "@/features/trips";
+
+import { DestinationCard } from "./DestinationCard";
+import { listDirectDestinations } from "./suggestions";
+
+const MAX_SUGGESTIONS = 5;
+
+function NextStopSuggestions({ tripId }: { tripId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { data: itinerary } = useItinerary(tripId);
+  const { data: network } = useRouteNetwork();
+  const origin = itinerary && listTripStops(itinerary).at(-1)?.destination;
+  const suggestions =
+    origin && network ? listDirectDestinations(network, origin.id).slice(0, MAX_SUGGESTIONS) : [];
+  if (!origin || suggestions.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={t("explore.search.oneRideFrom", { name: origin.name })} />
+      {suggestions.map((suggestion) => (
+        <DestinationCard key={suggestion.destination.id} {...suggestion} />
+      ))}
+    </>
+  );
+}
+
+function SuggestionHeader(): ReactNode {
+  const { t } = useTranslation();
+  const { data: featured } = useFeaturedTrip();
+  return (
+    <View className="gap-2.5">
+      {featured && <NextStopSuggestions tripId={featured.trip.id} />}
+      <SectionHeader title={t("explore.search.popular")} />
+    </View>
+  );
+}
+
+export function DestinationSearchScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState("");
+  const search = useDestinationSearch({ query });
+  const paddingBottom = useListBottomPadding();
+
+  return (
+    <Screen testID="destination-search-screen" title={t("explore.whereNext")}>
+      <SearchField
+        testID="destination-query"
+        label={t("explore.search.label")}
+        autoFocus
+        value={query}
+        onChangeText={setQuery}
+        className="mx-gutter mb-2.5"
+      />
+      <SavedResultsBanner query={search} className="px-gutter pb-2.5" />
+      <ContentView query={search}>
+        {(destinations) =>
+          destinations.length === 0 ? (
+            <EmptyState
+              illustration="no-results"
+              title={t("explore.search.emptyTitle")}
+              message={t("explore.search.emptyMessage")}
+            >
+              <Button
+                testID="clear-search"
+                variant="secondary"
+                title={t("explore.search.clear")}
+                onPress={() => setQuery("")}
+              />
+            </EmptyState>
+          ) : (
+            <FlatList
+              data={destinations}
+              initialNumToRender={6}
+              windowSize={5}
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
+              contentContainerStyle={{ gap: 10, paddingHorizontal: SCREEN_GUTTER, paddingBottom }}
+              onEndReached={search.loadMore}
+              ListHeaderComponent={query.trim() === "" ? <SuggestionHeader /> : null}
+              renderItem={({ item }) => <DestinationCard destination={item} />}
+            />
+          )
+        }
+      </ContentView>
+    </Screen>
+  );
+}
