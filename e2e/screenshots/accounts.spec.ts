@@ -63,6 +63,7 @@ test("members", async ({ device }) => {
   await device.pressTestId("add-member");
   await device.getByTestId("prompt-input").fill("Nguyễn Thị Phương Thảo from the Huế dorm");
   await device.pressTestId("prompt-submit");
+  await expect(device.getByTestId("sync-summary")).toContainText("1 change is saved");
   await device.getByTestId("leave-trip").scrollIntoViewIfNeeded();
   await device.saveScreenshot("members-offline");
   await device.pressTestId("back");
@@ -90,7 +91,7 @@ test("joining", async ({ device: owner, createDevice }) => {
   await owner.saveScreenshot("members-delete-trip");
   await owner.pressTestId("confirm");
   await expect(owner.getByText("No trips yet")).toBeVisible();
-  await expect(device.getByText(/^The owner deleted this trip/)).toBeVisible();
+  await expect(device.getByText("Read-only: the owner deleted this trip.")).toBeVisible();
   await device.saveScreenshot("members-read-only");
 });
 

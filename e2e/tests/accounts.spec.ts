@@ -5,7 +5,7 @@ import { expect, test } from "../support/fixtures";
 const TICKET_TITLE = "Vé tàu Huế";
 
 test(
-  "11. the owner sees a checklist item that a member added offline",
+  "the owner sees a checklist item that a member added offline",
   { tag: "@acceptance" },
   async ({ device: owner, createDevice }) => {
     await owner.openSampleTrip("members", { kind: "showcase" });

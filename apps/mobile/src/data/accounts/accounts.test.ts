@@ -1,4 +1,3 @@
-import { loadSampleTrip } from "@dev/samples";
 import { createInvitedTrip, createJoinedTrip, signInAs } from "@dev/testing/accounts";
 
 import { getDatabase } from "../database";

@@ -78,7 +78,7 @@ test("lets the owner leave after choosing a successor", async () => {
 
   await pressInOrder("leave-trip", "option-member-1", "confirm");
 
-  expect(await screen.findByText("You left this trip. This copy is read-only.")).toBeOnTheScreen();
+  expect(await screen.findByText("Read-only: you left this trip.")).toBeOnTheScreen();
 });
 
 test("hides the controls that write on a read-only copy", async () => {

@@ -28,7 +28,9 @@ export function useDeleteTrip(): () => Promise<void> {
   const dialogs = useDialogs();
   const localDeletion = useLocalMutation(deleteLocalTrip, { onSuccess: openTripList });
   const syncedDeletion = useTripRequest(async () => {
+    dialogs.showToast(t("members.deleteTrip.pending"));
     await deleteSyncedTrip(services, trip.id, { isOwner: isTripOwner(currentTrip) });
+    dialogs.showToast(t("common.deleted", { name: trip.name }));
     openTripList();
   });
 

@@ -74,7 +74,7 @@ export const auth = {
     action: "Delete account",
     title: "Delete your account?",
     message:
-      "This can't be undone. We erase your email, name, personal expenses, “Only me” lists, and the passports and insurance you shared.\n\nYou leave every shared trip, and its balances stay right. A trip you own passes to another traveller, or is erased from our server if nobody has joined.\n\nYour trips stay on this phone.",
+      "This can't be undone. Our server erases your email, name, personal expenses, “Only me” lists, and the passports and insurance you shared.\n\nYou leave every shared trip, and its balances stay right. A trip you own passes to another traveller, or is erased from our server if nobody has joined.\n\nYour trips stay on this phone.",
     done: "Account deleted. Your trips are still on this phone.",
   },
   switch: {

@@ -42,6 +42,7 @@ export const members = {
       "This ends the trip for everyone. Its plan, expenses, documents, lists and notes are deleted from this phone and our server. The others keep a read-only copy.",
     member:
       "You leave the trip, and it is deleted from this phone with your “Only me” documents. The group keeps the plan and your shared expenses. Your vault stays as it is.",
+    pending: "Deleting the trip…",
     leaveAndDelete: "Leave and delete",
   },
   invite: {
@@ -50,7 +51,7 @@ export const members = {
     create: "Invite friends",
     offline: "Connect to get an invite code.",
     loadFailed: "The invite code didn't load. Try again.",
-    askOwner: "Someone missing? Ask the owner for an invite code.",
+    askOwner: "Someone missing? Ask the owner for a code.",
     notShareable: "This trip came from someone else's backup. Duplicate it, then share the copy.",
     code: "Invite code",
     expiry: "Works until {{date}}",
@@ -79,7 +80,7 @@ export const members = {
     memberCount_one: "{{count}} traveller",
     memberCount_other: "{{count}} travellers",
     whichOne: "Which one are you?",
-    whichOneMessage: "Pick your name, and the costs already split with it become yours.",
+    whichOneMessage: "Costs already split with that name become yours.",
     notListed: "I'm not on this list",
     privacy:
       "You'll share the plan, costs and documents. Personal expenses and “Only me” items stay private.",

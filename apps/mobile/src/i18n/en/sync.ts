@@ -9,7 +9,7 @@ export const sync = {
   },
   enable: {
     title: "Sync is off",
-    subtitle: "Turn it on to back up this trip to your account.",
+    subtitle: "Turn it on to back up this trip.",
     action: "Turn on",
     label: "Turn on sync",
   },
@@ -24,11 +24,10 @@ export const sync = {
     paused: "Sync is paused. Sign in to send and get changes.",
   },
   readOnly: {
-    left: "You left this trip. This copy is read-only.",
-    removed: "You're no longer on this trip. This copy is read-only.",
-    deleted: "The owner deleted this trip. This copy is read-only.",
-    notFound:
-      "Our server no longer lists you on this trip, so this copy is read-only. Ask the owner for a new invite.",
+    left: "Read-only: you left this trip.",
+    removed: "Read-only: you're no longer on this trip.",
+    deleted: "Read-only: the owner deleted this trip.",
+    notFound: "Read-only: our server no longer lists you on this trip. Ask the owner for a new invite.",
   },
   rejected: {
     banner: "Some of your changes didn't sync. See what to do.",

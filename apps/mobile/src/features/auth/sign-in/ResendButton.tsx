@@ -2,13 +2,13 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, useDialogs } from "@/components";
+import { Button, Text, useDialogs } from "@/components";
 import { useServices } from "@/services";
 
 const RESEND_DELAY_MS = 30_000;
 const MS_PER_SECOND = 1_000;
 
-/** Stays disabled for a while after each code, because a new code invalidates the one in transit. */
+/** Shows a countdown after each code, because a new code invalidates the one in transit. */
 export function ResendButton({ resendCode }: { resendCode(): Promise<void> }): ReactNode {
   const { t } = useTranslation();
   const { getCurrentTime } = useServices();
@@ -32,14 +32,20 @@ export function ResendButton({ resendCode }: { resendCode(): Promise<void> }): R
     },
   });
 
-  const seconds = Math.ceil((RESEND_DELAY_MS - elapsedMs) / MS_PER_SECOND);
+  if (isWaiting) {
+    const seconds = Math.ceil((RESEND_DELAY_MS - elapsedMs) / MS_PER_SECOND);
+    return (
+      <Text variant="caption" color="textSecondary" tabular className="self-center px-1">
+        {t("auth.code.resendIn", { seconds })}
+      </Text>
+    );
+  }
   return (
     <Button
       testID="resend-code"
-      title={isWaiting ? t("auth.code.resendIn", { seconds }) : t("auth.code.resend")}
+      title={t("auth.code.resend")}
       variant="ghost"
       size="small"
-      isDisabled={isWaiting}
       isLoading={request.isPending}
       onPress={request.mutate}
     />

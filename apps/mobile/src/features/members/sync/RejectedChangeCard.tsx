@@ -1,4 +1,4 @@
-import { router, type Href } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -60,7 +60,7 @@ export function RejectedChangeCard({ change }: { change: RejectedChange }): Reac
         subtitle={change.label ? typeName : undefined}
         leading={<IconTile icon={icon} color="danger" />}
         hasChevron
-        onPress={() => router.dismissTo(`/trips/${change.tripId}/${path}` as Href)}
+        onPress={() => router.dismissTo(`/trips/${change.tripId}/${path}`)}
       />
       <View className="gap-3 px-3.5 pb-3.5">
         <Text variant="caption">{t(`sync.rejected.reasons.${code}`)}</Text>
