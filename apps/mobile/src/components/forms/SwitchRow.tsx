@@ -9,12 +9,13 @@ interface SwitchRowProps {
   testID: string;
   title: string;
   subtitle?: string;
+  leading?: ReactNode;
   value: boolean;
   onChange(value: boolean): void;
 }
 
 /** The whole row is the touch target, because the platform switch is under 44 pt high. */
-export function SwitchRow({ testID, title, subtitle, value, onChange }: SwitchRowProps): ReactNode {
+export function SwitchRow({ testID, title, subtitle, leading, value, onChange }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Pressable
@@ -25,6 +26,7 @@ export function SwitchRow({ testID, title, subtitle, value, onChange }: SwitchRo
       onPress={() => onChange(!value)}
       className="min-h-[54px] flex-row items-center gap-3 px-3.5 py-3 active:opacity-70"
     >
+      {leading}
       <View className="flex-1">
         <Text>{title}</Text>
         {subtitle !== undefined && (

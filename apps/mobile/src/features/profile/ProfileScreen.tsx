@@ -7,6 +7,7 @@ import { BackupRow } from "@/features/backup";
 import { VaultRow } from "@/features/documents";
 import { DownloadsRow } from "@/features/downloads";
 import { AboutRow, PassportRow } from "@/features/handbook";
+import { RemindersRow } from "@/features/reminders";
 
 import { AppearanceRow, CurrencyRow } from "./PreferenceRows";
 
@@ -25,6 +26,7 @@ export function ProfileScreen(): ReactNode {
         <RowGroup>
           <CurrencyRow />
           <PassportRow />
+          <RemindersRow />
           <AppearanceRow />
           <AboutRow />
         </RowGroup>

@@ -3,6 +3,8 @@ import { useEffect } from "react";
 import { startBackgroundSync } from "@/data/sync";
 import { useFileCleanup } from "@/features/documents";
 import { useAutomaticDownloads } from "@/features/downloads";
+import { useReminderDelivery } from "@/features/reminders";
+import { useFinishedTripReview } from "@/features/store-review";
 import { useServices } from "@/services";
 
 import { useMutationErrorToasts } from "./useMutationErrorToasts";
@@ -14,5 +16,7 @@ export function BackgroundTasks(): null {
   useMutationErrorToasts();
   useAutomaticDownloads();
   useFileCleanup();
+  useReminderDelivery();
+  useFinishedTripReview();
   return null;
 }

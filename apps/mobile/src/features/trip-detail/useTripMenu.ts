@@ -7,6 +7,7 @@ import { duplicateTrip } from "@/data/repositories/duplicate-trip";
 import { truncateText } from "@/domain/text";
 import { MAX_TRIP_NAME_LENGTH } from "@/domain/trips";
 import { useSharePlanAction } from "@/features/share-plan";
+import { openTripCheck } from "@/features/trip-validation";
 import { useCurrentTrip, useOwnerName } from "@/features/trips";
 
 import { useDeleteTrip } from "./useDeleteTrip";
@@ -46,6 +47,13 @@ export function useTripMenu(): () => Promise<void> {
           label: t("maps.overview.title"),
           icon: "map-outline",
           onPress: () => router.push(`/trips/${trip.id}/overview`),
+        },
+        {
+          id: "check",
+          label: t("tripCheck.title"),
+          description: t("tripCheck.menuDescription"),
+          icon: "shield-checkmark-outline",
+          onPress: () => openTripCheck(trip.id),
         },
         sharePlanAction,
         {
