@@ -15,6 +15,7 @@ export interface VisaRule {
   maxStayDays: number | null;
   note: string | null;
   officialUrl: string | null;
+  isEstimate: boolean;
 }
 
 export interface ArrivalCard {
@@ -75,7 +76,13 @@ interface FindingDetails {
   unknownRule: { country: string; url: string };
   passportValidity: { country: string; passport: Passport; requiredMonthCount: number; requiredDate: string };
   /** `crossing` is null if the leg does not name one. */
-  border: { item: LegItem; country: string; crossing: CrossingRules | null; reason: BorderProblem["reason"] };
+  border: {
+    item: LegItem;
+    from: DestinationRef;
+    to: DestinationRef;
+    crossing: CrossingRules | null;
+    reason: BorderProblem["reason"];
+  };
   missingTransport: { from: DestinationRef; to: DestinationRef };
   legOverlap: { item: LegItem; previousItem: LegItem };
   /** `nightDestinations` has one element for each night, starting at `date`. */

@@ -51,6 +51,10 @@ export function computeVisaStays(
   });
 }
 
+export function isLimitUnknown({ isCitizen, limit, rule }: VisaStay): boolean {
+  return !isCitizen && !limit && !rule?.maxStayDays;
+}
+
 /** On the day of a border crossing, returns the stay that begins, unless the one that ends is at its limit. */
 export function findCurrentStay(stays: readonly VisaStay[], today: string): VisaStay | null {
   const currentStays = stays.filter(({ range }) => range && isDateInRange(today, range));

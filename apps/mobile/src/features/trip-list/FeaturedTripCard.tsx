@@ -6,6 +6,8 @@ import { Pressable, View } from "react-native";
 import { AvatarStack, Badge, Card, Cover, Text } from "@/components";
 import type { TripWithMembers } from "@/data/repositories/trips";
 import { countDays, getDayOffset } from "@/domain/dates";
+import { ReminderPrompt } from "@/features/reminders";
+import { TodayPanel } from "@/features/today";
 import { filterActiveMembers, SyncBadge } from "@/features/trips";
 import { formatDateRange } from "@/i18n";
 import { useToday } from "@/services";
@@ -23,32 +25,36 @@ export function FeaturedTripCard({ trip, members }: TripWithMembers): ReactNode 
       : t("trips.dayOfTrip", { day: dayOffset + 1, dayCount: countDays(trip) });
 
   return (
-    <Card>
-      <Pressable
-        testID="trip-card"
-        role="button"
-        onPress={() => router.push(`/trips/${trip.id}/itinerary`)}
-        className="active:opacity-90"
-      >
-        <Cover name={trip.cover} hasScrim position="bottom" className="min-h-56 justify-between gap-6 p-3">
-          <View className="flex-row flex-wrap justify-between gap-2">
-            <Badge label={progressLabel} tone="accent" />
-            <SyncBadge trip={trip} isOnCover />
-          </View>
-          <View className="pl-1">
-            <Text variant="title" color="onCover" numberOfLines={3}>
-              {trip.name}
-            </Text>
-            <View className="flex-row items-center gap-2">
-              <CountryFlags countries={trip.countries} color="onCover" />
-              <Text variant="caption" weight={600} color="onCover" className="flex-1">
-                {formatDateRange(trip, today)}
-              </Text>
-              <AvatarStack people={filterActiveMembers(members)} size={28} />
+    <View className="gap-3">
+      <Card>
+        <Pressable
+          testID="trip-card"
+          role="button"
+          onPress={() => router.push(`/trips/${trip.id}/itinerary`)}
+          className="active:opacity-90"
+        >
+          <Cover name={trip.cover} hasScrim position="bottom" className="min-h-56 justify-between gap-6 p-3">
+            <View className="flex-row flex-wrap justify-between gap-2">
+              <Badge label={progressLabel} tone="accent" />
+              <SyncBadge trip={trip} isOnCover />
             </View>
-          </View>
-        </Cover>
-      </Pressable>
-    </Card>
+            <View className="pl-1">
+              <Text variant="title" color="onCover" numberOfLines={3}>
+                {trip.name}
+              </Text>
+              <View className="flex-row items-center gap-2">
+                <CountryFlags countries={trip.countries} color="onCover" />
+                <Text variant="caption" weight={600} color="onCover" className="flex-1">
+                  {formatDateRange(trip, today)}
+                </Text>
+                <AvatarStack people={filterActiveMembers(members)} size={28} />
+              </View>
+            </View>
+          </Cover>
+        </Pressable>
+        <TodayPanel trip={trip} />
+      </Card>
+      <ReminderPrompt trip={trip} />
+    </View>
   );
 }

@@ -18,17 +18,17 @@ export function findBorderProblems({
   today,
 }: RuleContext): Finding<"border">[] {
   return plan.legItems.flatMap((item) => {
-    const { mode, from, to, borderCrossingId } = item.leg;
-    const [originCountry, country] = [from?.destination?.country, to?.destination?.country];
-    if (item.dayId < today || mode === "flight" || !originCountry || !country || originCountry === country)
-      return [];
+    const { mode, borderCrossingId } = item.leg;
+    const [from, to] = [item.leg.from?.destination, item.leg.to?.destination];
+    if (item.dayId < today || mode === "flight" || !from || !to || from.country === to.country) return [];
 
+    const { country } = to;
     const entryKind = visaStays.find((stay) => stay.country === country)?.rule?.kind ?? null;
     const crossing = borderCrossings.find(({ id }) => id === borderCrossingId) ?? null;
     const problem = crossing
       ? findBorderProblem(crossing, country, entryKind)
       : combineProblems(
-          listCrossingsBetween(borderCrossings, [originCountry, country]).map((candidate) =>
+          listCrossingsBetween(borderCrossings, [from.country, country]).map((candidate) =>
             findBorderProblem(candidate, country, entryKind),
           ),
         );
@@ -39,7 +39,8 @@ export function findBorderProblems({
       severity: problem.isBlocking ? "error" : "warning",
       date: item.dayId,
       item,
-      country,
+      from,
+      to,
       crossing,
       reason: problem.reason,
     };

@@ -3,7 +3,7 @@ import { addMonths } from "date-fns/addMonths";
 import { addDays, clampDate, formatIsoDate, parseLocalDateTime } from "../../dates";
 import type { RuleContext } from "../context";
 import type { Finding } from "../types";
-import { listPendingEntries } from "../visa-days";
+import { isLimitUnknown, listPendingEntries } from "../visa-days";
 
 const DEFAULT_PASSPORT_VALIDITY_MONTHS = 6;
 
@@ -65,7 +65,7 @@ export function findMissingPassport({
   visaStays,
   trip,
 }: RuleContext): Finding<"missingPassport">[] {
-  if (passportCountry !== null || visaStays.every(({ limit }) => limit !== null)) return [];
+  if (passportCountry !== null || !visaStays.some(isLimitUnknown)) return [];
   return [{ type: "missingPassport", id: "missingPassport", severity: "info", date: trip.startDate }];
 }
 
@@ -78,10 +78,9 @@ export function findUnknownRules({
 }: RuleContext): Finding<"unknownRule">[] {
   if (passportCountry === null) return [];
   const findings = new Map<string, Finding<"unknownRule">>();
-  for (const { country, range, requirements, rule, limit, isCitizen } of visaStays) {
+  for (const { country, range, requirements, rule } of visaStays.filter(isLimitUnknown)) {
     const { startDate, endDate } = range ?? trip;
-    const isKnown = isCitizen || limit !== null || Boolean(rule?.maxStayDays);
-    if (!requirements || isKnown || endDate < today || findings.has(country)) continue;
+    if (!requirements || endDate < today || findings.has(country)) continue;
     findings.set(country, {
       type: "unknownRule",
       id: `unknownRule:${country}`,

@@ -1,0 +1,1 @@
+export { TripCheckScreen as default } from "@/features/trip-validation";

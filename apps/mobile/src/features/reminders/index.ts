@@ -1,0 +1,3 @@
+export { ReminderPrompt } from "./ReminderPrompt";
+export { RemindersRow } from "./RemindersRow";
+export { useReminderDelivery } from "./useReminderDelivery";

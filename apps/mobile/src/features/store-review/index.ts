@@ -1,0 +1,1 @@
+export { useFinishedTripReview, useReviewRequest } from "./useReviewRequest";

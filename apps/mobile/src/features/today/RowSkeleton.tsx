@@ -1,0 +1,18 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Skeleton, SkeletonBlock } from "@/components";
+
+export function RowSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <View className="flex-row items-center gap-3 px-3.5 py-3">
+        <SkeletonBlock className="h-10 w-10" />
+        <View className="flex-1 gap-2">
+          <SkeletonBlock className="h-2.5 w-1/4" />
+          <SkeletonBlock className="h-3.5 w-3/5" />
+        </View>
+      </View>
+    </Skeleton>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Banner, Divider } from "@/components";
+import type { Trip } from "@/data/repositories/trips";
+import { useTripCheck } from "@/features/trip-validation";
+import { useToday } from "@/services";
+
+import { NextItems } from "./NextItems";
+import { Readiness } from "./Readiness";
+import { RowSkeleton } from "./RowSkeleton";
+import { TodayFigures } from "./TodayFigures";
+
+/** The lower part of the featured trip's card: today's essentials, or readiness before departure. */
+export function TodayPanel({ trip }: { trip: Trip }): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { data: check, isError, refetch } = useTripCheck(trip);
+
+  if (isError && !check) {
+    return (
+      <View className="p-3">
+        <Banner
+          testID="today-retry"
+          tone="danger"
+          icon="refresh"
+          message={t("today.loadFailed")}
+          onPress={refetch}
+        />
+      </View>
+    );
+  }
+  if (today < trip.startDate) {
+    if (check) return <Readiness tripId={trip.id} check={check} />;
+    return (
+      <>
+        <RowSkeleton />
+        <Divider />
+        <RowSkeleton />
+      </>
+    );
+  }
+  return (
+    <>
+      <NextItems trip={trip} />
+      <Divider />
+      <TodayFigures trip={trip} visaStays={check?.visaStays} />
+    </>
+  );
+}
