@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from "node:util";
+
 import { getTableColumns, getTableName } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 
@@ -32,8 +34,12 @@ const DEVICE_COLUMNS = ["dirty", "syncError", "baseUpdatedAt"];
 
 /** Plain SQL, because the simulation reads every row before and after each edit. */
 const SELECT_RECORDS = TABLES.map((table) => {
-  const keys = Object.keys(getTableColumns(table)).filter((key) => !DEVICE_COLUMNS.includes(key));
-  const pairs = keys.map((key) => `'${key}', ${toSnakeCase(key)}`);
+  const pairs = Object.entries(getTableColumns(table))
+    .filter(([key]) => !DEVICE_COLUMNS.includes(key))
+    .map(
+      ([key, { dataType }]) =>
+        `'${key}', ${dataType === "json" ? `json(${toSnakeCase(key)})` : toSnakeCase(key)}`,
+    );
   return `select id, json_object(${pairs.join()}) from ${getTableName(table)}`;
 }).join(" union all ");
 
@@ -113,7 +119,7 @@ class Simulation {
     await this.random.drawElement(this.listEdits(device, await device.getTrip(), `<${++this.textCount}>`))();
     for (const [id, record] of await readRecords(device)) {
       const base = before.get(id);
-      if (JSON.stringify(record) !== JSON.stringify(base))
+      if (!isDeepStrictEqual(record, base))
         this.writes.push({ deviceIndex: this.devices.indexOf(device), record, base });
     }
   }
