@@ -62,7 +62,7 @@ export const SHOWCASE_DAYS: SampleDay[] = [
       buildVisit("sa-pa-sapa-sisters", "08:30", { title: "Meet the guide", note: "Bring a rain jacket" }),
       buildVisit("sa-pa-muong-hoa-valley", "10:00", { kind: "activity" }),
     ],
-    "Rice terrace trek",
+    "Rice terraces and villages with a local guide",
   ),
   buildDay("sa-pa", [
     buildVisit("sa-pa-silver-waterfall", "10:00"),

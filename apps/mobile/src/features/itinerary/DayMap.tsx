@@ -10,7 +10,7 @@ import { useServices, useToday, type MapPin } from "@/services";
 import { getItemVisual } from "@/theme";
 
 import { DayHeading } from "./DayHeading";
-import { formatDaySubtitle, formatDayTitle, joinParts, listItemFacts } from "./format";
+import { formatDayDate, formatDayTitle, joinParts, listItemFacts } from "./format";
 import { openItem } from "./navigation";
 
 const MIN_BOTTOM_PADDING = 12;
@@ -77,7 +77,7 @@ export function DayMap({ day, onClose }: { day: ScheduleDay; onClose(): void }):
   const title = formatDayTitle(day);
   return (
     <View className="flex-1 gap-2 px-gutter" style={{ paddingBottom: Math.max(bottom, MIN_BOTTOM_PADDING) }}>
-      <DayHeading title={title} subtitle={formatDaySubtitle(day, today)}>
+      <DayHeading title={title} subtitle={formatDayDate(day.id, today)}>
         <Chip testID="show-list" icon="list" label={t("itinerary.map.hide")} onPress={onClose} />
       </DayHeading>
       {stops.length > 0 ? (

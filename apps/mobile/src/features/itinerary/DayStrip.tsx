@@ -11,6 +11,7 @@ import { formatDate } from "@/i18n";
 import { useToday } from "@/services";
 import { playHaptic } from "@/theme";
 
+import { formatDayDate } from "./format";
 import type { Viewport } from "./useViewport";
 
 const TAB_WIDTH = 48;
@@ -21,19 +22,18 @@ interface DayTabProps {
   dayNumber: number;
   width: number;
   isSelected: boolean;
-  isToday: boolean;
+  today: string;
   onSelect(date: string): void;
 }
 
-function DayTab({ date, dayNumber, width, isSelected, isToday, onSelect }: DayTabProps): ReactNode {
+function DayTab({ date, dayNumber, width, isSelected, today, onSelect }: DayTabProps): ReactNode {
   const { t } = useTranslation();
-  const idleClassName = isToday ? "border-primary bg-primary-subtle" : "border-border bg-surface";
-  const dateLabel = isToday ? t("itinerary.todayDate", { date: formatDate(date) }) : formatDate(date);
+  const idleClassName = date === today ? "border-primary bg-primary-subtle" : "border-border bg-surface";
   return (
     <Pressable
       testID={`day-tab-${date}`}
       role="tab"
-      aria-label={`${t("trips.dayNumber", { day: dayNumber })}, ${dateLabel}`}
+      aria-label={`${t("trips.dayNumber", { day: dayNumber })}, ${formatDayDate(date, today)}`}
       aria-selected={isSelected}
       onPress={() => {
         playHaptic("selection");
@@ -102,7 +102,7 @@ export function DayStrip({ selectedDate, viewport, onSelect }: DayStripProps): R
             dayNumber={index + 1}
             width={tabWidth}
             isSelected={date === selectedDate}
-            isToday={date === today}
+            today={today}
             onSelect={onSelect}
           />
         )}

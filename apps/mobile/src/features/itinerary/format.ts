@@ -11,17 +11,24 @@ import {
 } from "@/domain/itinerary";
 import { formatDate, formatDuration } from "@/i18n";
 
+const MAX_HEADING_TITLE_LENGTH = 14;
+
 export function joinParts(parts: (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
 
-export function formatDayTitle({ dayNumber, title, destination }: ScheduleDay): string {
-  return joinParts([t("trips.dayNumber", { day: dayNumber }), title ?? destination?.name]);
+/** Returns the day's title unless the heading shows it, which it does for a short title and no destination. */
+export function getDayCaption({ title, destination }: ScheduleDay): string | null {
+  return destination || (title ?? "").length > MAX_HEADING_TITLE_LENGTH ? title : null;
 }
 
-export function formatDaySubtitle({ id, title, destination }: ScheduleDay, today: string): string {
-  const date = formatDate(id);
-  return joinParts([id === today ? t("itinerary.todayDate", { date }) : date, title && destination?.name]);
+export function formatDayTitle(day: ScheduleDay): string {
+  const name = day.destination?.name ?? (getDayCaption(day) ? null : day.title);
+  return joinParts([t("trips.dayNumber", { day: day.dayNumber }), name]);
+}
+
+export function formatDayDate(date: string, today: string): string {
+  return date === today ? t("itinerary.todayDate", { date: formatDate(date) }) : formatDate(date);
 }
 
 function formatLegRoute({ from, to }: ItemLeg): string | null {

@@ -1,4 +1,4 @@
 export { EditItemScreen } from "./form/EditItemScreen";
 export { NewItemScreen } from "./form/NewItemScreen";
-export { formatContinuation, formatDayTitle, listItemFacts } from "./format";
+export { formatContinuation, formatDayTitle, getDayCaption, listItemFacts } from "./format";
 export { ItineraryScreen } from "./ItineraryScreen";

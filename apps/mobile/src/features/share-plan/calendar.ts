@@ -99,7 +99,7 @@ export function formatPlanCalendar(
     [
       createText("version", "2.0"),
       createText("prodid", "-//Slowboat//Trip plan//EN"),
-      createText("name", trip.name),
+      createText("x-wr-calname", trip.name),
     ],
     [
       ...uniqueZones.map(createTimeZone),

@@ -2,7 +2,7 @@ import { t } from "i18next";
 
 import type { DateRange } from "@/domain/dates";
 import { buildSchedule, type Itinerary, type ItineraryItem, type ScheduleDay } from "@/domain/itinerary";
-import { formatContinuation, formatDayTitle, listItemFacts } from "@/features/itinerary";
+import { formatContinuation, formatDayTitle, getDayCaption, listItemFacts } from "@/features/itinerary";
 import { formatDate } from "@/i18n";
 
 function formatEntry(time: string | null | undefined, text: string): string {
@@ -21,7 +21,8 @@ function formatDay(day: ScheduleDay): string {
     ),
     ...day.items.map(formatItem),
   ];
-  return `${formatDayTitle(day)} (${formatDate(day.id)})\n${entries.join("\n") || t("itinerary.emptyDayReadOnly")}`;
+  const heading = [formatDayTitle(day), getDayCaption(day)].filter(Boolean).join(": ");
+  return `${heading} (${formatDate(day.id)})\n${entries.join("\n") || t("itinerary.emptyDayReadOnly")}`;
 }
 
 export function formatPlanText(trip: DateRange & { name: string }, itinerary: Itinerary): string {

@@ -9,7 +9,7 @@ import { useCurrentTrip } from "@/features/trips";
 import { getItemVisual, ILLUSTRATIONS } from "@/theme";
 
 import { DayHeading } from "../DayHeading";
-import { formatContinuation, formatDaySubtitle, formatDayTitle } from "../format";
+import { formatContinuation, formatDayDate, formatDayTitle, getDayCaption } from "../format";
 import { openNewItem } from "../navigation";
 import { Annotation } from "./Annotation";
 import type { RowMetrics } from "./row-metrics";
@@ -18,7 +18,7 @@ import type { DayRowData } from "./rows";
 const PLACEHOLDER_CLASS_NAME =
   "mt-2 flex-1 items-center justify-center gap-2 rounded-card border border-dashed border-border-strong/50 px-6 py-3";
 
-function DayPlaceholder({ day, isIntroduction }: Omit<DayRowData, "type">): ReactNode {
+function DayPlaceholder({ day, isIntroduction }: Pick<DayRowData, "day" | "isIntroduction">): ReactNode {
   const { t } = useTranslation();
   const { trip, isReadOnly } = useCurrentTrip();
   if (isReadOnly) {
@@ -70,7 +70,7 @@ interface DayRowProps {
 }
 
 export const DayRow = memo(function DayRow({
-  row: { day, length, isIntroduction },
+  row: { day, length, isIntroduction, captionLineCount },
   metrics,
   today,
   onShowMap,
@@ -81,7 +81,7 @@ export const DayRow = memo(function DayRow({
   const title = formatDayTitle(day);
   return (
     <View testID={`day-${day.id}`} className="px-gutter" style={{ height: length }}>
-      <DayHeading title={title} subtitle={formatDaySubtitle(day, today)} height={metrics.headingHeight}>
+      <DayHeading title={title} subtitle={formatDayDate(day.id, today)} height={metrics.headingHeight}>
         {day.items.some((item) => item.place !== null) && (
           <Chip
             testID={`show-map-${day.id}`}
@@ -100,6 +100,17 @@ export const DayRow = memo(function DayRow({
           />
         )}
       </DayHeading>
+      {captionLineCount > 0 && (
+        <Text
+          variant="caption"
+          weight={700}
+          color="primary"
+          numberOfLines={captionLineCount}
+          style={{ height: captionLineCount * metrics.captionLineHeight }}
+        >
+          {getDayCaption(day)}
+        </Text>
+      )}
       <View className="top-1">
         {day.continuations.map((continuation) => (
           <Annotation

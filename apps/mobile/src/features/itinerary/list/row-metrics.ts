@@ -16,6 +16,8 @@ export interface RowMetrics {
   /** The number of characters that one line of an item's title holds. */
   titleLineLength: number;
   titleLineHeight: number;
+  /** The number of characters that one line of a day's caption holds. */
+  captionLineLength: number;
   captionLineHeight: number;
   badgeRowHeight: number;
   headingHeight: number;
@@ -30,15 +32,18 @@ export function computeRowMetrics(listWidth: number, fontScale: number): RowMetr
     Math.min(fontScale, TYPOGRAPHY[role].maxFontSizeMultiplier);
   const getLineHeight = (role: TypographyRole): number =>
     Math.ceil(TYPOGRAPHY[role].lineHeight * getScale(role));
+  const countGlyphs = (role: TypographyRole, width: number): number =>
+    Math.floor(width / (TYPOGRAPHY[role].fontSize * getScale(role) * AVERAGE_GLYPH_WIDTH_EM));
 
   const timeColumnWidth = Math.ceil(TIME_COLUMN_WIDTH * getScale("badge"));
-  const titleWidth = listWidth - 2 * SCREEN_GUTTER - timeColumnWidth - CARD_TEXT_INSET - MIN_TOUCH_TARGET;
-  const glyphWidth = TYPOGRAPHY.subheading.fontSize * getScale("subheading") * AVERAGE_GLYPH_WIDTH_EM;
+  const contentWidth = listWidth - 2 * SCREEN_GUTTER;
+  const titleWidth = contentWidth - timeColumnWidth - CARD_TEXT_INSET - MIN_TOUCH_TARGET;
   const captionLineHeight = getLineHeight("caption");
   return {
     timeColumnWidth,
-    titleLineLength: Math.floor(titleWidth / glyphWidth),
+    titleLineLength: countGlyphs("subheading", titleWidth),
     titleLineHeight: getLineHeight("subheading"),
+    captionLineLength: countGlyphs("caption", contentWidth),
     captionLineHeight,
     badgeRowHeight: getLineHeight("badge") + 12,
     headingHeight: Math.max(MIN_TOUCH_TARGET, getLineHeight("heading") + captionLineHeight) + 14,

@@ -8,6 +8,7 @@ import {
   type ScheduleDay,
 } from "@/domain/itinerary";
 
+import { getDayCaption } from "../format";
 import { CARD_PADDING, ICON_TILE_SIZE, type RowMetrics } from "./row-metrics";
 
 const CARD_GAP = 8;
@@ -19,6 +20,7 @@ export interface DayRowData {
   day: ScheduleDay;
   /** True for the day that introduces a plan without items. */
   isIntroduction: boolean;
+  captionLineCount: number;
 }
 
 export interface ItemRowData {
@@ -85,12 +87,14 @@ function buildItemRow(
 }
 
 function buildDayRow(metrics: RowMetrics, day: ScheduleDay, isIntroduction: boolean): SizedRow {
+  const captionLineCount = Math.ceil((getDayCaption(day) ?? "").length / metrics.captionLineLength);
   const placeholderHeight = isIntroduction ? metrics.emptyPlanHeight : metrics.emptyDayHeight;
   const length =
     metrics.headingHeight +
+    captionLineCount * metrics.captionLineHeight +
     day.continuations.length * metrics.annotationHeight +
     (day.items.length === 0 ? placeholderHeight : 0);
-  return { type: "day", id: day.id, dayId: day.id, length, day, isIntroduction };
+  return { type: "day", id: day.id, dayId: day.id, length, day, isIntroduction, captionLineCount };
 }
 
 /** Flattens the schedule, so that a drag can cross days in one list. */
