@@ -6,6 +6,7 @@ import { FloatingButton, QueryView } from "@/components";
 import { getDayOffset } from "@/domain/dates";
 import type { Itinerary } from "@/domain/itinerary";
 import { useTripDocuments } from "@/features/documents";
+import { TripCheckBanner } from "@/features/trip-validation";
 import { useCurrentTrip, useItinerary } from "@/features/trips";
 
 import { DayMap } from "./DayMap";
@@ -80,6 +81,7 @@ export function ItineraryScreen(): ReactNode {
   return (
     <View testID="itinerary-screen" className="flex-1">
       <DayStrip selectedDate={selectedDay.date} viewport={viewport} onSelect={selectedDay.showDate} />
+      <TripCheckBanner className="px-gutter pt-2.5" />
       <View className="mt-1 flex-1" onLayout={handleLayout}>
         <QueryView query={itineraryQuery} skeleton={<ItinerarySkeleton />}>
           {(itinerary) => (

@@ -1,4 +1,5 @@
-import { screen } from "expo-router/testing-library";
+import { router } from "expo-router";
+import { act, screen } from "expo-router/testing-library";
 
 import { enterText, pickDateTime, pressTestId, renderTrip } from "@dev/testing/render-app";
 import { createSourceFile } from "@dev/testing/documents/files";
@@ -56,6 +57,14 @@ test("a day's title appears in its heading", async () => {
   await pressTestId("prompt-submit");
 
   expect(await screen.findByText("Day 4 · Old Quarter")).toBeOnTheScreen();
+});
+
+test("a link to a date selects that day in the open itinerary", async () => {
+  const { trip } = await renderTrip("itinerary");
+
+  await act(async () => router.navigate(`/trips/${trip.id}/itinerary?date=2027-03-02`));
+
+  expect(await screen.findByTestId("day-tab-2027-03-02")).toBeSelected();
 });
 
 test("the day map has a pin for each place", async () => {

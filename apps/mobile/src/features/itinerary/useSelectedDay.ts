@@ -42,13 +42,19 @@ export function useSelectedDay(): SelectedDay {
     setDate(nextDate);
   }
 
-  const showRequestedDate = useEffectEvent(() => {
-    showDate(resolveTripDate(trip, requestedDate, today));
+  const [previousRequestedDate, setPreviousRequestedDate] = useState(requestedDate);
+  if (requestedDate !== previousRequestedDate) {
+    setPreviousRequestedDate(requestedDate);
+    if (requestedDate !== undefined) setDate(resolveTripDate(trip, requestedDate, today));
+  }
+
+  const scrollToRequestedDate = useEffectEvent(() => {
+    listRef.current?.scrollToDay(date, false);
     // Clearing the parameter lets a later link request the same date again.
     navigation.setParams({ date: undefined });
   });
   useEffect(() => {
-    if (isFocused && requestedDate !== undefined) showRequestedDate();
+    if (isFocused && requestedDate !== undefined) scrollToRequestedDate();
   }, [isFocused, requestedDate]);
 
   return { date: clampDate(date, trip), listRef, setDate, showDate };
