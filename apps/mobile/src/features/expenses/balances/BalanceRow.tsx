@@ -45,14 +45,14 @@ export function BalanceRow({ memberId, balanceMinor, maxBalanceMinor }: BalanceR
     >
       <Avatar person={member} />
       <View className="flex-1 gap-1">
-        <View className="flex-row items-center gap-2">
-          <Text numberOfLines={2} className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+          <Text numberOfLines={2} className="max-w-full grow">
             {member.label}
             {member.isFormer && (
               <Text variant="caption" color="textSecondary">{` · ${t("expenses.formerMember")}`}</Text>
             )}
           </Text>
-          <Text variant="subheading" color={getBalanceColor(balanceMinor)} tabular className="max-w-[75%]">
+          <Text variant="subheading" color={getBalanceColor(balanceMinor)} tabular>
             {formatSignedAmount(balanceMinor, trip.baseCurrency)}
           </Text>
         </View>

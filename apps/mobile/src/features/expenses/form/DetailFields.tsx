@@ -92,7 +92,7 @@ function PayerButton(): ReactNode {
       onPress={selectPayer}
       className="min-h-[52px] max-w-full flex-row items-center gap-2 active:opacity-60"
     >
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" className="shrink-0">
         {label}
       </Text>
       <Avatar person={payer} size={24} />

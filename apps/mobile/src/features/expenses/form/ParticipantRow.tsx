@@ -65,8 +65,8 @@ export function ParticipantRow({
         >
           <CheckMark isChecked={isIncluded} />
           <Avatar person={member} size={28} />
-          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text color={isIncluded ? "text" : "textSecondary"} numberOfLines={2} className="max-w-full">
+          <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
+            <Text color={isIncluded ? "text" : "textSecondary"} numberOfLines={2} className="max-w-full grow">
               {member.isFormer ? `${member.label} · ${t("expenses.formerMember")}` : member.label}
             </Text>
             {isIncluded && splitMode !== "exact" && (
