@@ -16,6 +16,8 @@ export function useExpenses(tripId: string): UseQueryResult<StoredExpense[]> {
     queryKey: ["expenses", tripId],
     tables: [expenses],
     read: (db) => listExpenses(db, tripId),
+    // Sharing compares rows by index, and a new expense shifts every row.
+    structuralSharing: false,
   });
 }
 
