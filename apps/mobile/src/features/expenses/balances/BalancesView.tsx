@@ -7,6 +7,7 @@ import { View } from "react-native";
 
 import { Button, EmptyState, GroupedRow, SectionHeader, useListBottomPadding } from "@/components";
 import { getLocalConversion, summarizeLedger } from "@/domain/money";
+import { useReviewRequest } from "@/features/store-review";
 import { useCurrentTrip } from "@/features/trips";
 
 import type { StoredLedger } from "../queries";
@@ -20,6 +21,7 @@ export function BalancesView({ ledger }: { ledger: StoredLedger }): ReactNode {
   const paddingBottom = useListBottomPadding();
   const summary = useMemo(() => summarizeLedger(ledger), [ledger]);
   const history = [...ledger.settlements].reverse();
+  useReviewRequest(history.length > 0 && summary.balances[trip.selfMemberId] === 0);
 
   if (Object.keys(summary.balances).length < 2 && !isReadOnly) {
     return (

@@ -47,10 +47,12 @@ export function ExpenseForm<Result>({
   const [importedReceiptId, setImportedReceiptId] = useState<string>();
   const mutation = useLocalMutation(
     async (context, fields: ExpenseFields) => {
+      const result = await write(context, fields);
+      // Sharing can change the document's id, and only links that are already stored follow it.
       if (fields.scope === "trip" && fields.receiptDocumentId === importedReceiptId) {
         await shareImportedReceipt(context, { tripId: trip.id, id: importedReceiptId });
       }
-      return write(context, fields);
+      return result;
     },
     { onSuccess: onSaved },
   );
