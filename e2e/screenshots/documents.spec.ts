@@ -1,3 +1,4 @@
+import { joinTrip, shareTrip } from "../support/accounts";
 import {
   addFile,
   chooseFile,
@@ -53,7 +54,7 @@ test("adding documents", async ({ device }) => {
   await device.pressTestId("back");
 
   await addFile(device, await readFixture("protected.pdf"));
-  await device.getByText(/^protected$/i).click();
+  await device.getByText("Protected").click();
   await expect(device.getByTestId("file-problem")).toBeVisible();
   await device.saveScreenshot("documents-password");
   await device.pressTestId("back");
@@ -103,4 +104,28 @@ test("vault and backup", async ({ device }) => {
   await chooseFile(device, "restore-backup", backup);
   await expect(device.getByTestId("sheet")).toBeVisible();
   await device.saveScreenshot("backup-restored");
+});
+
+test("document transfers", async ({ device, createDevice }) => {
+  // The first upload succeeds, the second is refused, and the third never gets an answer.
+  let uploadCount = 0;
+  await device.page.context().route(`${process.env.API_URL}/documents*`, (route) => {
+    uploadCount++;
+    if (uploadCount === 1) return route.continue();
+    if (uploadCount === 2)
+      return route.fulfill({ status: 413, json: { code: "quotaExceeded", message: "" } });
+  });
+  await device.openSampleTrip("itinerary", { kind: "showcase" });
+  const code = await shareTrip(device);
+  await device.pressTestId("section-documents");
+  await expect(device.getByTestId("document-retry")).toBeVisible();
+  await device.saveScreenshot("documents-uploads");
+
+  const member = await createDevice();
+  await joinTrip(member, code);
+  await member.pressTestId("section-documents");
+  await expect(member.getByText("Not on this phone yet")).toHaveCount(3);
+  await member.saveScreenshot("documents-downloads");
+  await member.getByText("Not on this phone yet").first().click();
+  await member.saveScreenshot("documents-not-downloaded");
 });

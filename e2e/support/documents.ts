@@ -1,5 +1,7 @@
-import { readFile } from "node:fs/promises";
+import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
+
+import { test } from "@playwright/test";
 
 import { createPdf } from "@dev/samples/pdf";
 
@@ -28,8 +30,10 @@ export async function readFixture(name: string): Promise<TestFile> {
 
 /** Presses `testId` and answers the file chooser that it opens. */
 export async function chooseFile(device: Device, testId: string, file: TestFile) {
+  const path = test.info().outputPath(file.name);
+  await writeFile(path, file.buffer);
   const [chooser] = await Promise.all([device.page.waitForEvent("filechooser"), device.pressTestId(testId)]);
-  await chooser.setFiles({ ...file, mimeType: "application/octet-stream" });
+  await chooser.setFiles(path);
 }
 
 /** Adds `file` under its suggested title. */

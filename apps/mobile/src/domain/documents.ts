@@ -56,7 +56,9 @@ export function createFileName(name: string, mimeType: DocumentMimeType): string
 export function suggestTitle(fileName: string): string {
   const title = removeExtension(fileName)
     .normalize("NFC")
-    .replace(/[_\s]+/g, " ");
+    .replace(/[_\s]+/g, " ")
+    .trim()
+    .replace(/^./u, (character) => character.toUpperCase());
   return truncateText(title, MAX_DOCUMENT_TITLE_LENGTH).trim();
 }
 

@@ -23,7 +23,7 @@ const STORED_PATH_PATTERN = new RegExp(`^${FILE_DIRECTORY}/[\\w-]{1,64}\\.[a-z]{
 const DATE_COLUMN_PATTERN = /^(date|dayId|\w+Date)$/;
 
 type TripTable = SQLiteTable & { tripId: SQLiteColumn };
-export type Row = Record<string, unknown>;
+type Row = Record<string, unknown>;
 
 /** Every table with a `tripId` column, so a new table is backed up without a change here. */
 export const TRIP_TABLES = Object.values<SQLiteTable>(schema).filter(
@@ -34,6 +34,8 @@ export interface TripSnapshot {
   trip: Trip;
   /** Rows by SQL table name. */
   tables: Record<string, Row[]>;
+  /** Set during a restore, never in an archive. */
+  isLocalCopy?: boolean;
 }
 
 export interface Snapshot {

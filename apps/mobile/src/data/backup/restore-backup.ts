@@ -7,8 +7,8 @@ import { getDatabase, insertRows, trips, vaultItems, type Connection } from "../
 import { deleteUnreferencedFiles, runWithReservedPaths } from "../documents/stored-files";
 import { isTripVisible } from "../repositories/trips";
 import { listVaultItems } from "../repositories/vault";
-import { getSchemaVersion, listFileSizes, TRIP_TABLES, type Snapshot } from "./format";
-import { createLocalCopy } from "./local-copy";
+import { resetTripOwnership } from "../sync";
+import { getSchemaVersion, listFileSizes, TRIP_TABLES, type Snapshot, type TripSnapshot } from "./format";
 import { openBackup } from "./open-backup";
 import { processFiles, type ProgressListener } from "./progress";
 
@@ -21,6 +21,18 @@ export interface RestoreResult {
   added: RecordCounts;
   /** The trips and vault items that were already on this device. */
   skipped: RecordCounts;
+}
+
+/**
+ * Another account's synced trip is restored as a local trip. It needs an id that the server does not know and
+ * that is the same at every restore; the traveller's member id is both.
+ */
+function createLocalCopy({ trip, tables }: TripSnapshot): TripSnapshot {
+  return {
+    trip: { ...trip, id: trip.selfMemberId, accountId: null, readOnlyReason: null },
+    tables,
+    isLocalCopy: true,
+  };
 }
 
 /** Returns the part of `backup` that this device lacks, with every trip visible to `accountId`. */
@@ -46,12 +58,13 @@ async function selectMissingRecords(
 
 async function insertSnapshot(db: Connection, snapshot: Snapshot): Promise<void> {
   await insertRows(db, vaultItems, snapshot.vaultItems);
-  for (const { trip, tables } of snapshot.trips) {
+  for (const { trip, tables, isLocalCopy } of snapshot.trips) {
     await db.insert(trips).values(trip);
     for (const table of TRIP_TABLES) {
       const rows = tables[getTableName(table)].map((row) => ({ ...row, tripId: trip.id }));
       await insertRows(db, table, rows);
     }
+    if (isLocalCopy) await resetTripOwnership(db, trip);
   }
 }
 

@@ -72,8 +72,8 @@ export async function deleteDocument(context: WriteContext, key: RecordKey): Pro
 }
 
 /**
- * Returns the document's id, which changes when a document of a synced trip becomes private: only a tombstone
- * removes the other members' copies, and a tombstone's id cannot be used again.
+ * Returns the document's id, which changes with its visibility in a synced trip. Only a tombstone removes the
+ * other members' copies, and a private row restored from a backup must not mask a shared record of the same id.
  */
 export async function updateDocument(
   context: WriteContext,
@@ -87,8 +87,8 @@ export async function updateDocument(
     .where(matchRecord(documents, key));
   if (!row || row.document.deleted) return key.id;
 
-  const needsTombstone = fields.isPrivate === true && !row.document.isPrivate && row.accountId !== null;
-  if (!needsTombstone) {
+  const { isPrivate = row.document.isPrivate } = fields;
+  if (isPrivate === row.document.isPrivate || row.accountId === null) {
     await updateRecord(context, documents, key, fields);
     return key.id;
   }

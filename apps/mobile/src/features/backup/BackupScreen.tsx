@@ -57,8 +57,8 @@ function CreateCard({ summary }: { summary: BackupSummary }): ReactNode {
             <Stat label={t("backup.create.trips")} value={String(summary.tripCount)} />
             <Stat label={t("backup.create.vault")} value={String(summary.vaultItemCount)} />
             <Stat
-              label={t("backup.create.files", { count: summary.fileCount })}
-              value={formatFileSize(summary.sizeBytes)}
+              label={t("backup.create.files")}
+              value={`${summary.fileCount} · ${formatFileSize(summary.sizeBytes)}`}
             />
           </StatRow>
           <Banner testID="backup-warning" icon="lock-open" message={t("backup.create.warning")} />

@@ -9,7 +9,8 @@ interface Transfer {
   status: TransferStatus;
   /** From 0 to 1. */
   progress: number;
-  retry(): void;
+  /** Resolves when the transfer queue is idle. */
+  retry(): Promise<void>;
 }
 
 export function useTransfer(document: TripDocument): Transfer {
@@ -19,6 +20,6 @@ export function useTransfer(document: TripDocument): Transfer {
   return {
     status: getTransferStatus(document, trip, progress),
     progress: progress ?? 0,
-    retry: () => void retryTransfer(services, document),
+    retry: () => retryTransfer(services, document),
   };
 }

@@ -8,12 +8,10 @@ export const backup = {
   counts: "{{trips}} and {{vaultItems}}",
   create: {
     title: "Back up",
-    message:
-      "One file with all your trips, your vault and their documents. Keep it somewhere other than this phone.",
+    message: "All your trips, your vault and their documents in one file. Keep it somewhere off this phone.",
     trips: "Trips",
     vault: "Vault",
-    files_one: "{{count}} file",
-    files_other: "{{count}} files",
+    files: "Files",
     warning: "The file contains your passport scans and has no password. Save it where only you can open it.",
     action: "Save a backup",
     progress: "Writing your backup",

@@ -39,6 +39,7 @@ export const documents = {
     percentage: "{{value}}%",
     retryFor: "Retry {{title}}",
     download: "Download now",
+    unavailable: "It isn't available yet. Whoever added it may still need a signal.",
   },
   add: {
     title: "Add a document",
@@ -108,6 +109,10 @@ export const documents = {
     detachHint: "It stays in your vault.",
     detached: "Detached. It's still in your vault.",
   },
+  sharePassport: {
+    title: "Share your passport?",
+    message: "Everyone who joins this trip can open it and save a copy.",
+  },
   delete: {
     title: "Delete “{{title}}”?",
     localMessage: "The file is removed from this phone, and from any plan or expense it is linked to.",
@@ -148,6 +153,8 @@ export const documents = {
     summary_zero: "Passport and insurance, for every trip",
     summary_one: "{{count}} document, on this phone only",
     summary_other: "{{count}} documents, on this phone only",
+    sharedSummary_one: "{{count}} document, shared with a group",
+    sharedSummary_other: "{{count}} documents, {{sharedCount}} shared with a group",
     privacy: "Only on this phone, unless you share one with a trip's group.",
     empty: {
       title: "Your vault is empty",

@@ -6,7 +6,7 @@ import { Button, Icon, SelectField } from "@/components";
 import type { DocumentType } from "@/domain/documents";
 
 import { DOCUMENT_TYPE_VISUALS } from "../format";
-import { openDocument } from "../navigation";
+import { previewDocument } from "../navigation";
 import { useTripDocuments } from "../queries";
 import { useAddDocument } from "./useAddDocument";
 
@@ -76,7 +76,7 @@ export function DocumentField({
           title={t("documents.open")}
           accessibilityLabel={t("documents.openDocument", { title: document.title })}
           variant="secondary"
-          onPress={() => openDocument(document)}
+          onPress={() => previewDocument(document)}
         />
       )}
     </View>

@@ -8,13 +8,17 @@ import { useVaultItems } from "../queries";
 
 export function VaultRow(): ReactNode {
   const { t } = useTranslation();
-  const count = useVaultItems().data?.length ?? 0;
+  const items = useVaultItems().data ?? [];
+  const sharedCount = items.filter(({ links }) => links.some((link) => !link.isPrivate)).length;
   return (
     <ListRow
       testID="open-vault"
       hasChevron
       title={t("documents.vault.title")}
-      subtitle={t("documents.vault.summary", { count })}
+      subtitle={t(sharedCount > 0 ? "documents.vault.sharedSummary" : "documents.vault.summary", {
+        count: items.length,
+        sharedCount,
+      })}
       leading={<IconTile icon="lock-closed" color="primary" />}
       onPress={() => router.push("/vault")}
     />

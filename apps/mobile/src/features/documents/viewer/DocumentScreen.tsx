@@ -1,9 +1,11 @@
+import { useMutation } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {
+  Banner,
   BottomBar,
   Button,
   EmptyState,
@@ -29,6 +31,7 @@ function DownloadState({ document }: { document: TripDocument }): ReactNode {
   const { t } = useTranslation();
   const { trip, isReadOnly } = useCurrentTrip();
   const { status, progress, retry } = useTransfer(document);
+  const download = useMutation({ mutationFn: retry });
   const isOnline = useIsOnline();
   const isSignedIn = useAuthState(({ accessToken }) => accessToken !== null);
 
@@ -54,12 +57,20 @@ function DownloadState({ document }: { document: TripDocument }): ReactNode {
       title={t("documents.transfer.notDownloaded")}
       message={t(`documents.viewer.notDownloaded.${getReason()}`)}
     >
+      {getReason() === "online" && download.isSuccess && (
+        <Banner
+          testID="download-unavailable"
+          icon="time-outline"
+          message={t("documents.transfer.unavailable")}
+        />
+      )}
       {getReason() === "online" && (
         <Button
           testID="download-document"
           title={t("documents.transfer.download")}
           icon="cloud-download-outline"
-          onPress={retry}
+          isLoading={download.isPending}
+          onPress={download.mutate}
         />
       )}
     </EmptyState>
@@ -69,6 +80,7 @@ function DownloadState({ document }: { document: TripDocument }): ReactNode {
 function DocumentView({ document, isRemoved }: { document: TripDocument; isRemoved: boolean }): ReactNode {
   const { t } = useTranslation();
   const { isReadOnly } = useCurrentTrip();
+  const { mode } = useLocalSearchParams<{ mode?: "preview" }>();
   const { status } = useTransfer(document);
   const showMenu = useDocumentMenu(document);
   const file = document.localPath === null ? null : { ...document, localPath: document.localPath };
@@ -85,7 +97,8 @@ function DocumentView({ document, isRemoved }: { document: TripDocument; isRemov
       testID="document-screen"
       title={document.title}
       actions={
-        !isReadOnly && (
+        !isReadOnly &&
+        mode !== "preview" && (
           <IconButton
             testID="document-menu"
             icon="ellipsis-horizontal"

@@ -10,6 +10,7 @@ import {
   type DocumentFields,
   type TripDocument,
 } from "@/data/repositories/documents";
+import { isPrivateByDefault } from "@/domain/documents";
 import type { ItineraryItem } from "@/domain/itinerary";
 import { useCurrentTrip, useItinerary } from "@/features/trips";
 import { formatDate } from "@/i18n";
@@ -75,6 +76,17 @@ export function useDocumentMenu(document: TripDocument): () => Promise<void> {
     if (item) linking.mutate(item);
   }
 
+  async function shareWithGroup(): Promise<void> {
+    const isConfirmed =
+      !isPrivateByDefault(document.type) ||
+      (await dialogs.confirmAction({
+        title: t("documents.sharePassport.title"),
+        message: t("documents.sharePassport.message"),
+        confirmLabel: t("documents.form.share"),
+      }));
+    if (isConfirmed) update.mutate({ isPrivate: false });
+  }
+
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await dialogs.confirmAction({
       title: t("documents.delete.title", { title: document.title }),
@@ -101,7 +113,7 @@ export function useDocumentMenu(document: TripDocument): () => Promise<void> {
           label: t("documents.form.share"),
           description: t("documents.form.sharedHint"),
           icon: "people-outline",
-          onPress: () => update.mutate({ isPrivate: false }),
+          onPress: shareWithGroup,
         },
         !document.isPrivate &&
           isOwnFile && {
