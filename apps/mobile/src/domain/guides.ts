@@ -74,7 +74,9 @@ export interface ExcerptWord {
 
 /** Returns the line of `text` with the most words of `query`, from shortly before the first one. */
 export function buildExcerpt(text: string, query: string): ExcerptWord[] {
-  const terms = parseQuery(query).terms.filter((term) => term.length >= MIN_HIGHLIGHT_LENGTH);
+  const terms = parseQuery(query.replaceAll("-", "")).terms.filter(
+    (term) => term.length >= MIN_HIGHLIGHT_LENGTH,
+  );
   const markWord = (word: string): ExcerptWord => {
     const parts = splitWords(word);
     const isMatch = [parts.join(""), ...parts].some((part) => terms.some((term) => part.startsWith(term)));

@@ -2,6 +2,9 @@ import { ApiError } from "../api";
 
 const NOT_FOUND_STATUS = 404;
 
+/** The first element of the key of every query that requests content. */
+export const REMOTE_CONTENT_KEY = "content";
+
 /** How long a response is used without asking the server again. */
 export const CONTENT_STALE_TIME_MS = 60_000;
 

@@ -5,11 +5,14 @@ import { memoizePerServices, useServices, type Services } from "@/services";
 
 import { getApiClient } from "../api";
 import { createPersistedStore } from "../persisted-store";
-import { extractBody } from "./requests";
+import { buildConditionalHeaders, extractBody, NOT_MODIFIED_STATUS } from "./requests";
 
 // The table is not in the response cache, because eviction would turn the rates back to the bundled ones.
 const getRateStore = memoizePerServices(({ cacheStorage }) =>
-  createPersistedStore<{ table: RateTable | null }>(cacheStorage, "rates", { table: null }),
+  createPersistedStore<{ table: RateTable | null; etag: string | null }>(cacheStorage, "rates", {
+    table: null,
+    etag: null,
+  }),
 );
 
 /** Returns the newest of the downloaded table and the bundled one. */
@@ -22,6 +25,10 @@ export function useRateTable(): RateTable {
 }
 
 export async function refreshRateTable(services: Services): Promise<void> {
-  const response = await getApiClient(services).get("/content/rates");
-  getRateStore(services).setState({ table: extractBody<RateTable>(response, "perUsd") });
+  const store = getRateStore(services);
+  const response = await getApiClient(services).get("/content/rates", {
+    headers: buildConditionalHeaders(store.getState().etag),
+  });
+  if (response.status === NOT_MODIFIED_STATUS) return;
+  store.setState({ table: extractBody<RateTable>(response, "perUsd"), etag: response.headers.etag ?? null });
 }

@@ -7,6 +7,7 @@ import { useIsOnline, useServices, type Services } from "@/services";
 import { getDatabase } from "../database";
 import { getQueryClient } from "../queries";
 import { listPackSummaries } from "../repositories/country-packs";
+import { REMOTE_CONTENT_KEY } from "./content-state";
 import { RESOURCE_ENDPOINTS } from "./endpoints";
 import { getPackDownloads } from "./pack-downloads";
 import { isPackCurrent } from "./pack-hooks";
@@ -33,6 +34,14 @@ export async function refreshPacks(services: Services, countryCodes: readonly st
   }
 }
 
+/** A request can time out without the phone going offline, and then no reconnection repeats it. */
+function retryFailedRequests(services: Services): Promise<void> {
+  return getQueryClient(services).refetchQueries(
+    { queryKey: [REMOTE_CONTENT_KEY], type: "active", predicate: ({ state }) => state.status === "error" },
+    { cancelRefetch: false },
+  );
+}
+
 /** Refreshes the rate table and the packs of `countryCodes` at launch, on reconnecting and on returning to the app. */
 export function useContentRefresh(countryCodes: readonly string[] | undefined): void {
   const services = useServices();
@@ -47,8 +56,10 @@ export function useContentRefresh(countryCodes: readonly string[] | undefined): 
 
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active" && isEnabled) void refetch({ cancelRefetch: false });
+      if (state !== "active" || !isEnabled) return;
+      void refetch({ cancelRefetch: false });
+      void retryFailedRequests(services);
     });
     return () => subscription.remove();
-  }, [isEnabled, refetch]);
+  }, [isEnabled, refetch, services]);
 }

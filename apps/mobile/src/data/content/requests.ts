@@ -8,7 +8,7 @@ import type { Endpoint } from "./endpoints";
 import { getResponseCache } from "./response-cache";
 import { SAVED_CONTENT_KEY } from "./saved-content";
 
-const NOT_MODIFIED_STATUS = 304;
+export const NOT_MODIFIED_STATUS = 304;
 
 export interface ContentRequest {
   /** The value of the path's parameter. */
@@ -29,6 +29,10 @@ export function buildCacheKey(endpoint: Endpoint<unknown>, { id, params = {} }: 
   return `${buildPath(endpoint, id)}?${pairs.sort().join("&")}`;
 }
 
+export function buildConditionalHeaders(etag: string | null | undefined): Record<string, string> {
+  return etag ? { "If-None-Match": etag } : {};
+}
+
 /** JSON without `requiredField` did not come from our server, and counts as offline. */
 export function extractBody<Body>({ data, status }: AxiosResponse, requiredField: string): Body {
   if (data?.[requiredField] === undefined) throw new ApiError("offline", { status });
@@ -44,11 +48,11 @@ export async function fetchContent<Body>(
   const cache = getResponseCache(services);
   const key = buildCacheKey(endpoint, request);
   const cachedBody = cache.getBody(key) as Body | undefined;
-  const cachedEtag = cachedBody && cache.listEntries().find((entry) => entry.key === key)?.etag;
+  const cachedEtag = cachedBody ? cache.listEntries().find((entry) => entry.key === key)?.etag : null;
 
   const response = await getApiClient(services).get(buildPath(endpoint, request.id), {
     params: { ...endpoint.defaultParams, ...request.params },
-    headers: cachedEtag ? { "If-None-Match": cachedEtag } : {},
+    headers: buildConditionalHeaders(cachedEtag),
     signal: request.signal,
   });
   const body =

@@ -6,6 +6,7 @@ import { useIsOnline, useServices } from "@/services";
 import {
   CONTENT_STALE_TIME_MS,
   getRequestFailure,
+  REMOTE_CONTENT_KEY,
   resolveContentState,
   type ContentQuery,
 } from "./content-state";
@@ -59,7 +60,7 @@ export function usePagedList<Item extends { id: string }, Params extends { query
   const isEnabled = rawParams !== null;
 
   const remote = useInfiniteQuery({
-    queryKey: ["content", key],
+    queryKey: [REMOTE_CONTENT_KEY, key],
     queryFn: ({ pageParam, signal }) =>
       fetchContent(services, endpoint, { params: { ...params, cursor: pageParam }, signal }),
     initialPageParam: null as string | null,

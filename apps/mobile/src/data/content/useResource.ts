@@ -5,6 +5,7 @@ import { useIsOnline, useServices, type Services } from "@/services";
 import {
   CONTENT_STALE_TIME_MS,
   getRequestFailure,
+  REMOTE_CONTENT_KEY,
   resolveContentState,
   type ContentQuery,
 } from "./content-state";
@@ -18,7 +19,7 @@ export function buildResourceOptions<Body>(
   id = "",
 ): UseQueryOptions<Body, Error, Body, string[]> {
   return queryOptions({
-    queryKey: ["content", buildCacheKey(endpoint, { id })],
+    queryKey: [REMOTE_CONTENT_KEY, buildCacheKey(endpoint, { id })],
     // The request outlives its screen, so that a slow response is still cached.
     queryFn: () => fetchContent(services, endpoint, { id }),
     staleTime: CONTENT_STALE_TIME_MS,

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
-import { IconTile, RowGroup } from "@/components";
+import { IconTile, RowGroup, Text } from "@/components";
 import type { Guide } from "@/data/content";
 import { usePreference } from "@/data/preferences";
 import { findEntryRule } from "@/domain/entry-rules";
@@ -13,16 +14,23 @@ type Entry = Guide["entry"];
 
 function ArrivalCardRow({ card }: { card: NonNullable<Entry["arrivalCard"]> }): ReactNode {
   const { t } = useTranslation();
-  const opening =
-    card.opensDaysBefore && t("handbook.guide.arrivalCardOpens", { count: card.opensDaysBefore });
+  const dayCount = card.opensDaysBefore;
   return (
-    <LinkRow
-      testID="arrival-card"
-      title={card.name}
-      description={[opening, card.note, formatProvenance(card)].filter(Boolean).join(" ")}
-      leading={<IconTile icon="reader" color="shopping" size={36} />}
-      url={card.url}
-    />
+    <>
+      <LinkRow
+        testID="arrival-card"
+        title={card.name}
+        description={dayCount ? t("handbook.guide.arrivalCardOpens", { count: dayCount }) : null}
+        leading={<IconTile icon="reader" color="shopping" size={36} />}
+        url={card.url}
+      />
+      <View className="gap-1.5 px-3.5 pb-3">
+        {card.note !== null && <Text variant="caption">{card.note}</Text>}
+        <Text variant="badge" weight={500} color="textSecondary">
+          {formatProvenance(card)}
+        </Text>
+      </View>
+    </>
   );
 }
 

@@ -20,7 +20,7 @@ function GuideTitle({ guide }: { guide: Guide }): ReactNode {
   const { t } = useTranslation();
   const control = usePackControl(guide.country, guide.name);
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+    <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-2">
       <Text role="heading" variant="display" color="onCover">
         {guide.name}
       </Text>

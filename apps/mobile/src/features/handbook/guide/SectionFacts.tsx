@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card, IconTile, ListRow, Text } from "@/components";
+import { Banner, Card, IconTile, ListRow, Text } from "@/components";
 import type { Guide } from "@/data/content";
 import type { GuideSection } from "@/domain/guides";
 
@@ -12,17 +12,27 @@ import { EntryLinks } from "./EntryLinks";
 import { QuickFacts } from "./QuickFacts";
 import { UpcomingHolidays } from "./UpcomingHolidays";
 
+/** An editor starts a country's summary with these words to have it shown as a warning. */
+const TRAVEL_WARNING_PREFIX = "Travel warning";
+
+function GuideSummary({ summary }: { summary: string }): ReactNode {
+  if (summary.startsWith(TRAVEL_WARNING_PREFIX))
+    return <Banner testID="travel-warning" tone="danger" icon="warning" message={summary} />;
+  return (
+    <Text variant="caption" color="textSecondary">
+      {summary}
+    </Text>
+  );
+}
+
 /** The structured data that precedes a section's text. */
 export function SectionFacts({ guide, section }: { guide: Guide; section: GuideSection }): ReactNode {
   const { t } = useTranslation();
   switch (section) {
     case "visa":
-      // The summary opens the guide, because it carries a country's travel warning.
       return (
         <>
-          <Text variant="caption" weight={600}>
-            {guide.summary}
-          </Text>
+          <GuideSummary summary={guide.summary} />
           <QuickFacts guide={guide} />
           <EntryRuleCard guide={guide} />
           <EntryLinks entry={guide.entry} />

@@ -10,7 +10,14 @@ import { useToday } from "@/services";
 
 const COLLAPSED_ROW_COUNT = 4;
 
-function HolidayRow({ period, today }: { period: HolidayPeriod; today: string }): ReactNode {
+interface HolidayRowProps {
+  period: HolidayPeriod;
+  today: string;
+  /** True if the row above has the same note, as a day off in lieu does. */
+  isNoteRepeated: boolean;
+}
+
+function HolidayRow({ period, today, isNoteRepeated }: HolidayRowProps): ReactNode {
   const { t } = useTranslation();
   const isMajor = period.note !== null;
   return (
@@ -29,12 +36,14 @@ function HolidayRow({ period, today }: { period: HolidayPeriod; today: string })
         <Text variant="subheading">{period.name}</Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="caption" color="textSecondary">
-            {formatDateRange(period, today)}
+            {period.startDate === period.endDate
+              ? formatDate(period.startDate)
+              : formatDateRange(period, today)}
           </Text>
           {period.startDate <= today && <Badge label={t("handbook.holidays.current")} tone="accent" />}
           {isMajor && <Badge label={t("handbook.holidays.affectsTravel")} tone="warning" />}
         </View>
-        {isMajor && (
+        {isMajor && !isNoteRepeated && (
           <Text variant="caption" className="pt-1">
             {period.note}
           </Text>
@@ -59,8 +68,13 @@ export function UpcomingHolidays({ holidays }: { holidays: Holiday[] }): ReactNo
     <View className="gap-1.5">
       <SectionHeader title={t("handbook.holidays.title")} />
       <RowGroup>
-        {visiblePeriods.map((period) => (
-          <HolidayRow key={period.startDate + period.name} period={period} today={today} />
+        {visiblePeriods.map((period, index) => (
+          <HolidayRow
+            key={period.startDate + period.name}
+            period={period}
+            today={today}
+            isNoteRepeated={period.note === periods[index - 1]?.note}
+          />
         ))}
         {visiblePeriods.length < periods.length && (
           <Button

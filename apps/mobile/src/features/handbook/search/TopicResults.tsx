@@ -14,7 +14,7 @@ function TopicCard({ topic, query }: { topic: GuideTopic; query: string }): Reac
   return (
     <PressableCard
       testID="guide-result"
-      className="gap-1 px-3.5 py-3"
+      className="mt-2.5 gap-1 px-3.5 py-3"
       onPress={() => router.push(`/guides/${topic.country}?section=${topic.section}&topic=${topic.index}`)}
     >
       <View className="flex-row items-center gap-1.5">
@@ -57,7 +57,7 @@ export function TopicResults({ guides, query, empty }: TopicResultsProps): React
       keyExtractor={({ country, section, index }) => `${country}/${section}/${index}`}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerClassName="gap-2.5 px-gutter pt-2"
+      contentContainerClassName="px-gutter pt-2"
       ListHeaderComponent={
         <SectionHeader variant="label" title={t("handbook.search.resultCount", { count: matches.length })} />
       }

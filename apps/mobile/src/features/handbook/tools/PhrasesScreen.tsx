@@ -10,7 +10,9 @@ import { CountryToolScreen } from "./CountryToolScreen";
 
 // Thai, Lao, Khmer and Burmese stack marks above and below a letter, and need taller lines than Latin text.
 const LIST_SCRIPT_STYLE = { fontSize: 18, lineHeight: 30 };
-const LARGE_SCRIPT_STYLE = { fontSize: 44, lineHeight: 72, letterSpacing: 0 };
+const LONG_PHRASE_STYLE = { fontSize: 44, lineHeight: 72, letterSpacing: 0 };
+const SHORT_PHRASE_STYLE = { fontSize: 60, lineHeight: 98, letterSpacing: 0 };
+const MAX_SHORT_PHRASE_LENGTH = 9;
 
 function PhraseSheet({ phrase, onClose }: { phrase: Phrase; onClose(): void }): ReactNode {
   const { t } = useTranslation();
@@ -23,7 +25,7 @@ function PhraseSheet({ phrase, onClose }: { phrase: Phrase; onClose(): void }): 
             variant="display"
             allowFontScaling={false}
             className="text-center"
-            style={LARGE_SCRIPT_STYLE}
+            style={phrase.local.length <= MAX_SHORT_PHRASE_LENGTH ? SHORT_PHRASE_STYLE : LONG_PHRASE_STYLE}
           >
             {phrase.local}
           </Text>

@@ -1,6 +1,6 @@
-import { compareStrings } from "@/domain/ordering";
-import { REGION_COUNTRIES } from "@/domain/trips";
 import { usePacks } from "@/data/content";
+import { buildPlan, findDestinationOn } from "@/domain/trip-validation/plan";
+import { REGION_COUNTRIES } from "@/domain/trips";
 import { useFeaturedTrip, useItinerary } from "@/features/trips";
 import { useToday } from "@/services";
 
@@ -16,11 +16,6 @@ export function useCurrentCountry(): string | null {
   const packs = usePacks();
   if ([featuredTrip, itinerary, packs].some(({ isPending }) => isPending)) return null;
 
-  const latestDay = itinerary.data?.days
-    .filter(({ id, destination }) => id <= today && destination !== null)
-    .sort((first, second) => compareStrings(first.id, second.id))
-    .at(-1);
-  return (
-    latestDay?.destination?.country ?? trip?.countries[0] ?? packs.data?.[0]?.country ?? REGION_COUNTRIES[0]
-  );
+  const destination = trip && itinerary.data && findDestinationOn(buildPlan(trip, itinerary.data), today);
+  return destination?.country ?? trip?.countries[0] ?? packs.data?.[0]?.country ?? REGION_COUNTRIES[0];
 }
