@@ -60,7 +60,7 @@ export async function insertItem(context: WriteContext, tripId: string, item: Ne
 export async function saveItem(context: WriteContext, key: RecordKey, fields: NewItem): Promise<string> {
   const storedItem = await findItem(context.db, key);
   if (!storedItem) return insertItem(context, key.tripId, fields);
-  await updateRecord(context, items, key, fields);
+  await updateRecord(context, items, key, { ...fields, ...key, orderKey: storedItem.orderKey });
   if (fields.dayId !== storedItem.dayId) await moveItemToDay(context, key, fields);
   return key.id;
 }
