@@ -3,6 +3,7 @@ const ES_MODULE_PACKAGES = [
   "fractional-indexing",
   "supercluster",
   "kdbush",
+  "tinyqueue",
   "d3-",
   "internmap",
 ];

@@ -1,4 +1,5 @@
-import { convertAtTableRate, formatAmount, formatAmountInput, getMinorUnitFactor } from "@/domain/money";
+import { convertAtTableRate, getMinorUnitFactor } from "@/domain/money";
+import { formatAmountRange } from "@/domain/money/format-range";
 
 import { useDefaultCurrency } from "../preferences";
 import { useRateTable } from "./rates";
@@ -18,6 +19,5 @@ export function useEstimateFormatter(): (rangeUsd: { min: number; max: number })
     return Number(amountMinor.toPrecision(SIGNIFICANT_DIGITS));
   }
 
-  return ({ min, max }) =>
-    `${formatAmount(convertEstimate(min), currency)}–${formatAmountInput(convertEstimate(max), currency)}`;
+  return ({ min, max }) => formatAmountRange(convertEstimate(min), convertEstimate(max), currency);
 }

@@ -1,0 +1,5 @@
+export * from "./booking";
+export * from "./comparison";
+export * from "./graph";
+export * from "./schedule";
+export * from "./search";

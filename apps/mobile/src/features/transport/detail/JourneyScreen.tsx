@@ -1,0 +1,187 @@
+import { RADII } from "@slowboat/tokens";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { z } from "zod";
+
+import {
+  BackButton,
+  Banner,
+  BottomBar,
+  Button,
+  Chip,
+  ChipGroup,
+  Field,
+  NotFoundScreen,
+  Stat,
+  StatRow,
+  Stepper,
+  Text,
+} from "@/components";
+import { OutlineMap } from "@/components/map/OutlineMap";
+import { ContentScreen } from "@/components/states/ContentView";
+import { useGuides, useRouteNetwork, type RouteNetwork } from "@/data/content";
+import { listJourneys, MAX_PASSENGERS, resolvePath, type Edge } from "@/domain/journeys";
+import { findMajorHoliday } from "@/domain/major-holidays";
+import { filterActiveMembers, useTrip } from "@/features/trips";
+import { formatDate } from "@/i18n";
+import { useServices } from "@/services";
+
+import { useBooking } from "../booking/useBooking";
+import { formatJourneyDuration, formatPair, useFareLabels } from "../format";
+import { useGraph } from "../useGraph";
+import { LegNotes } from "./LegNotes";
+import { Timeline } from "./Timeline";
+import { useAddJourney } from "./useAddJourney";
+
+const MAP_HEIGHT = 235;
+
+/** `routeIds` is a path id, and `departureIndex` an index into the path's journeys on `date`. */
+export type JourneyParams = { routeIds: string; date: string; departureIndex?: string; tripId?: string };
+
+function JourneyDetail({
+  network,
+  path,
+  params,
+}: {
+  network: RouteNetwork;
+  path: Edge[];
+  params: JourneyParams;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { getCurrentTime } = useServices();
+  const { top } = useSafeAreaInsets();
+  const { data: tripEntry } = useTrip(params.tripId ?? "");
+  const [journeys] = useState(() =>
+    listJourneys(path, { date: params.date, now: getCurrentTime().getTime() }),
+  );
+  const [journey, setJourney] = useState(journeys[Number(params.departureIndex)] ?? journeys[0]);
+  const [passengerCount, setPassengerCount] = useState(
+    tripEntry ? Math.min(filterActiveMembers(tripEntry.members).length, MAX_PASSENGERS) : 1,
+  );
+  const addJourney = useAddJourney(tripEntry?.trip);
+  const bookJourney = useBooking(tripEntry?.trip);
+
+  const { legs } = journey;
+  const destinations = [path[0].from.destination, ...path.map((edge) => edge.to.destination)];
+  const countries = [...new Set(destinations.map((destination) => destination.country))];
+  const { data: guides = [] } = useGuides(countries);
+  const startDate = legs[0].departure.date;
+  const holiday = findMajorHoliday(guides, countries, {
+    startDate,
+    endDate: legs[legs.length - 1].arrival.date,
+  });
+  const fare = useFareLabels(path).at(-1);
+  const isBookable = legs.some((leg) => leg.route.bookable);
+
+  return (
+    <View testID="journey-screen" className="flex-1 bg-screen">
+      <ScrollView bounces={false}>
+        <View style={{ height: top + MAP_HEIGHT }}>
+          <OutlineMap
+            testID="journey-map"
+            isStatic
+            label={t("transport.detail.map")}
+            pins={destinations.map(({ id, name, lat, lon }) => ({ id, label: name, lat, lon }))}
+            lines={[{ coordinates: destinations }]}
+            padding={{ top, bottom: RADII.sheet }}
+          />
+        </View>
+        <View className="gap-3 rounded-t-sheet bg-screen p-gutter" style={{ marginTop: -RADII.sheet }}>
+          <Text role="heading" variant="title">
+            {formatPair(destinations[0], destinations[legs.length])}
+          </Text>
+          <StatRow>
+            <Stat label={t("transport.detail.total")} value={formatJourneyDuration(journey)} />
+            <Stat
+              label={t("transport.detail.changes")}
+              value={legs.length > 1 ? String(legs.length - 1) : t("transport.detail.direct")}
+            />
+            {fare !== undefined && <Stat label={t("transport.detail.fare")} value={fare} />}
+          </StatRow>
+          {holiday && (
+            <Banner
+              testID="holiday-warning"
+              icon="calendar"
+              message={t("transport.detail.holiday", {
+                name: holiday.name,
+                date: formatDate(holiday.date),
+                note: holiday.note ?? "",
+              })}
+            />
+          )}
+          <Timeline legs={legs} crossings={network.borderCrossings} guides={guides} />
+          {legs[0].departure.time !== null && (
+            <Field label={t("transport.detail.departures", { date: formatDate(params.date) })}>
+              <ChipGroup>
+                {journeys.map((option, index) => {
+                  const { date, time } = option.legs[0].departure;
+                  return (
+                    <Chip
+                      key={index}
+                      testID={`departure-${time}`}
+                      label={date === params.date ? `${time}` : `${formatDate(date, "weekday")} ${time}`}
+                      isSelected={option === journey}
+                      onPress={() => setJourney(option)}
+                    />
+                  );
+                })}
+              </ChipGroup>
+            </Field>
+          )}
+          {isBookable && (
+            <Stepper
+              testID="passengers"
+              label={t("transport.detail.passengers")}
+              value={passengerCount}
+              valueText={t("transport.detail.passengerCount", { count: passengerCount })}
+              min={1}
+              max={MAX_PASSENGERS}
+              onChange={setPassengerCount}
+            />
+          )}
+          <LegNotes legs={legs} />
+        </View>
+      </ScrollView>
+      <View className="absolute left-3.5 mt-1.5" style={{ top }}>
+        <BackButton />
+      </View>
+      <BottomBar>
+        <Button
+          testID="add-journey"
+          variant={isBookable ? "secondary" : "primary"}
+          title={t("transport.detail.addToItinerary")}
+          onPress={() => addJourney(journey, journeys.indexOf(journey))}
+          className="shrink grow"
+        />
+        {isBookable && (
+          <Button
+            testID="book-journey"
+            icon="open-outline"
+            title={t("transport.detail.book")}
+            onPress={() => bookJourney(legs, passengerCount)}
+            className="grow"
+          />
+        )}
+      </BottomBar>
+    </View>
+  );
+}
+
+function ResolvedJourney({ network, params }: { network: RouteNetwork; params: JourneyParams }): ReactNode {
+  const path = resolvePath(useGraph(network), params.routeIds ?? "");
+  return path && z.iso.date().safeParse(params.date).success ? (
+    <JourneyDetail network={network} path={path} params={params} />
+  ) : (
+    <NotFoundScreen />
+  );
+}
+
+export function JourneyScreen(params: JourneyParams): ReactNode {
+  return (
+    <ContentScreen query={useRouteNetwork()}>
+      {(network) => <ResolvedJourney network={network} params={params} />}
+    </ContentScreen>
+  );
+}

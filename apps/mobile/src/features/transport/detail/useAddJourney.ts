@@ -1,0 +1,49 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { useDialogs } from "@/components";
+import { useLocalMutation } from "@/data/mutations";
+import { saveRide } from "@/data/repositories/journeys";
+import type { Trip } from "@/data/repositories/trips";
+import { isDateInRange } from "@/domain/dates";
+import { listJourneys, type Journey, type JourneyLeg } from "@/domain/journeys";
+import { useTripPicker } from "@/features/trips";
+import { formatDate } from "@/i18n";
+import { playHaptic } from "@/theme";
+
+import { createRideItem } from "../format";
+
+/** The returned function asks for the trip unless there is a `presetTrip`, and for the day if the date is outside it. */
+export function useAddJourney(
+  presetTrip: Trip | undefined,
+): (journey: Journey, departureIndex: number) => Promise<void> {
+  const { t } = useTranslation();
+  const { showToast } = useDialogs();
+  const { selectTrip, selectDay } = useTripPicker();
+  const addition = useLocalMutation(
+    async (context, { trip, legs }: { trip: Trip; legs: JourneyLeg[] }) => {
+      for (const leg of legs) await saveRide(context, trip.id, createRideItem(leg));
+    },
+    {
+      onSuccess(_result, { trip, legs: [{ departure }] }) {
+        playHaptic("success");
+        showToast(t("places.add.added", { date: formatDate(departure.date) }), {
+          label: t("places.add.view"),
+          onPress: () => router.push(`/trips/${trip.id}/itinerary?date=${departure.date}`),
+        });
+      },
+    },
+  );
+
+  return async ({ legs }, departureIndex) => {
+    const trip = presetTrip ?? (await selectTrip());
+    if (!trip) return;
+    const { date: searchedDate } = legs[0].departure;
+    if (isDateInRange(searchedDate, trip)) return addition.mutate({ trip, legs });
+
+    const date = await selectDay(trip, {
+      title: t("transport.detail.whichDay", { date: formatDate(searchedDate) }),
+    });
+    if (date) addition.mutate({ trip, legs: listJourneys(legs, { date, now: 0 })[departureIndex].legs });
+  };
+}

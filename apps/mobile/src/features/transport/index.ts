@@ -1,0 +1,2 @@
+export { JourneyScreen, type JourneyParams } from "./detail/JourneyScreen";
+export { JourneySearchScreen, TransportScreen, type SearchParams } from "./search/JourneySearch";

@@ -1,0 +1,139 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { z } from "zod";
+
+import {
+  Card,
+  Chip,
+  ChipRow,
+  FieldError,
+  Screen,
+  Skeleton,
+  SkeletonBlock,
+  TabScreen,
+  useDialogs,
+} from "@/components";
+import { ContentView, SavedResultsBanner } from "@/components/states/ContentView";
+import { useRouteNetwork, type RouteNetwork } from "@/data/content";
+import { formatDate } from "@/i18n";
+import { useServices, useToday } from "@/services";
+
+import { useGraph } from "../useGraph";
+import { EndpointsCard } from "./EndpointsCard";
+import { JourneyResults } from "./JourneyResults";
+import { recordSearch, type DestinationPair } from "./recent-searches";
+import { SearchSuggestions } from "./SearchSuggestions";
+
+/** `from` and `to` are destination ids. `tripId` is the trip that a chosen journey is added to. */
+export type SearchParams = { from?: string; to?: string; date?: string; tripId?: string };
+
+function ResultsSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <View className="gap-2.5 px-gutter">
+        {[0, 1, 2, 3].map((index) => (
+          <Card key={index} className="gap-4 p-3.5">
+            <View className="flex-row items-center gap-3">
+              <SkeletonBlock className="h-9 w-9" />
+              <SkeletonBlock className="h-4 w-2/5" />
+            </View>
+            <SkeletonBlock className="h-4" />
+            <SkeletonBlock className="h-5 w-1/4" />
+          </Card>
+        ))}
+      </View>
+    </Skeleton>
+  );
+}
+
+function SearchForm({ network, params }: { network: RouteNetwork; params: SearchParams }): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const dialogs = useDialogs();
+  const today = useToday();
+  const graph = useGraph(network);
+  const [{ fromId, toId }, setPair] = useState<Partial<DestinationPair>>({
+    fromId: params.from,
+    toId: params.to,
+  });
+  const [date = today, setDate] = useState(z.iso.date().safeParse(params.date).data);
+  const isPastDate = date < today;
+  const pair = fromId && toId && fromId !== toId ? { fromId, toId } : null;
+
+  useEffect(() => {
+    if (fromId && toId && fromId !== toId) recordSearch(services, { fromId, toId });
+  }, [services, fromId, toId]);
+
+  async function pickDate(): Promise<void> {
+    setDate((await dialogs.pickDateTime({ mode: "date", title: t("transport.date"), value: date })) ?? date);
+  }
+
+  const dateChip = (
+    <Chip testID="journey-date" icon="calendar-outline" label={formatDate(date)} onPress={pickDate} />
+  );
+  return (
+    <>
+      <EndpointsCard destinations={network.destinations} fromId={fromId} toId={toId} onChange={setPair} />
+      {pair && !isPastDate ? (
+        <JourneyResults
+          key={`${fromId}/${toId}`}
+          {...pair}
+          network={network}
+          graph={graph}
+          date={date}
+          tripId={params.tripId}
+          dateChip={dateChip}
+          onClearDestination={() => setPair({ fromId })}
+        />
+      ) : (
+        <>
+          <ChipRow>{dateChip}</ChipRow>
+          <View className="px-gutter">
+            <FieldError message={isPastDate ? t("transport.errors.pastDate") : undefined} />
+          </View>
+          <SearchSuggestions
+            network={network}
+            graph={graph}
+            fromId={fromId}
+            toId={toId}
+            onSelect={(suggestion) => {
+              setPair(suggestion);
+              if (suggestion.date) setDate(suggestion.date);
+            }}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+function JourneySearch(params: SearchParams): ReactNode {
+  const query = useRouteNetwork();
+  return (
+    <>
+      <SavedResultsBanner query={query} className="px-gutter pb-2.5" />
+      <ContentView query={query} skeleton={<ResultsSkeleton />}>
+        {(network) => <SearchForm network={network} params={params} />}
+      </ContentView>
+    </>
+  );
+}
+
+export function TransportScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TabScreen testID="transport-screen" title={t("transport.title")}>
+      <JourneySearch />
+    </TabScreen>
+  );
+}
+
+export function JourneySearchScreen(params: SearchParams): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen testID="journey-search-screen" title={t("transport.title")}>
+      <JourneySearch {...params} />
+    </Screen>
+  );
+}
