@@ -1,5 +1,8 @@
+import { join } from "node:path";
+
 import { expect, test } from "../support/fixtures";
 
+const COVER_DIRECTORY = join(__dirname, "../../apps/mobile/assets/covers");
 const HOAN_KIEM_LAKE = { latitude: 21.0302, longitude: 105.8525 };
 
 test("category search", async ({ createDevice }) => {
@@ -111,4 +114,23 @@ test("small island", async ({ device }) => {
   await expect(device.getByTestId("selected-place")).toBeVisible();
   for (let step = 0; step < 4; step++) await device.pressTestId("map-zoom-out");
   await device.saveScreenshot("places-map-island");
+});
+
+test("stay with photos", async ({ device }) => {
+  const photos = ["bungalow", "guesthouse"].map((name) => ({
+    url: `/test-photos/${name}.webp`,
+    credit: "Slowboat, CC BY-SA 4.0",
+  }));
+  await device.page.route("**/content/places/chumphon-salsa-hostel", async (route) => {
+    const response = await route.fetch();
+    const { place, nearby } = await response.json();
+    await route.fulfill({ response, json: { place: { ...place, photos }, nearby } });
+  });
+  await device.page.route("**/test-photos/*", (route) =>
+    route.fulfill({ path: join(COVER_DIRECTORY, route.request().url().split("/").pop()) }),
+  );
+
+  await device.openPath("/places/chumphon-salsa-hostel");
+  await expect(device.page.getByAltText("Photo 1 of 2")).toBeVisible();
+  await device.saveScreenshot("places-stay-photos");
 });

@@ -53,8 +53,9 @@ function MeasuredMap({ Renderer, size, ...props }: MapFrameProps & { size: Size 
       return () => moveCamera(fitCamera(computeBounds(members), viewport, { maxZoom }));
     }
     // Each press on a cluster that cannot expand selects its next pin.
-    const nextIndex = (members.findIndex(({ id }) => id === selectedPinId) + 1) % members.length;
-    return onPinPress && (() => onPinPress(members[nextIndex].id));
+    const memberIds = props.pins.filter((pin) => members.includes(pin)).map(({ id }) => id);
+    const nextIndex = (memberIds.findIndex((id) => id === selectedPinId) + 1) % memberIds.length;
+    return onPinPress && (() => onPinPress(memberIds[nextIndex]));
   }
 
   return (

@@ -21,6 +21,10 @@ const SEA_FADE_ZOOMS = { start: 9.75, end: 10.25 };
 const GRID_FADE_ZOOMS = { start: 5, end: 10 };
 /** Land drawn under each pin, because the outlines omit small islands such as the Gilis. */
 const PIN_LAND_RADIUS_METERS = 1_800;
+/** From `minZoom`, that land shows around the pin. */
+const SHORE = { minZoom: 7, width: 5 };
+/** The grid has more contrast on the sea than on land. */
+const GRID_DIMMING_OVER_SEA = 0.55;
 const OUTLINE_WIDTH = 0.7;
 const GRIDS = [
   { cellSize: 32, strokeWidth: 1, opacity: 0.75 },
@@ -88,9 +92,18 @@ export function OutlineTerrain({ camera, viewport, markers }: MapRendererProps):
         <G opacity={seaOpacity}>
           <Rect x={left} y={top} width={right - left} height={bottom - top} fill={colors.mapWater} />
           <Countries camera={camera} size={viewport} />
-          {markers.map(({ pin, box }) => {
+          {markers.map(({ pin, box, diameter }) => {
             const { x, y } = getRectangleCenter(box);
-            return <Circle key={pin.id} cx={x} cy={y} r={landRadius} fill={colors.mapLand} />;
+            const shoreRadius = camera.zoom >= SHORE.minZoom ? diameter / 2 + SHORE.width : 0;
+            return (
+              <Circle
+                key={pin.id}
+                cx={x}
+                cy={y}
+                r={Math.max(landRadius, shoreRadius)}
+                fill={colors.mapLand}
+              />
+            );
           })}
         </G>
       )}
@@ -101,7 +114,7 @@ export function OutlineTerrain({ camera, viewport, markers }: MapRendererProps):
             d={createGridPath(camera, viewport, cellSize)}
             stroke={colors.surfaceRaised}
             strokeWidth={strokeWidth * gridOpacity}
-            strokeOpacity={opacity * gridOpacity}
+            strokeOpacity={opacity * gridOpacity * (1 - GRID_DIMMING_OVER_SEA * seaOpacity)}
           />
         ))}
     </>

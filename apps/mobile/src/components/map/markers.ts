@@ -26,7 +26,7 @@ const COUNT_STYLE = { diameter: 34, largeDiameter: 40, minLargeCount: 10 };
 export interface Marker {
   /** `count` stands for several pins with the same icon. */
   kind: "stop" | "number" | "icon" | "count";
-  /** The selected member, else the first. */
+  /** The first member. */
   pin: MapPin;
   members: MapPin[];
   isSelected: boolean;
@@ -46,7 +46,7 @@ function getPinStyle(
 }
 
 function createMarker(cluster: MapPin[], { selectedPinId, isStatic }: MapViewProps): Omit<Marker, "box"> {
-  const pin = cluster.find(({ id }) => id === selectedPinId) ?? cluster[0];
+  const [pin] = cluster;
   const isSelected = pin.id === selectedPinId;
   const { kind, diameter, selectedDiameter } = getPinStyle(pin, isStatic);
   // A static map cannot expand a cluster, so it shows as many icons as fit and omits the others.
@@ -78,8 +78,17 @@ export function getDrawnArea({ width, height }: Size): Rectangle {
   return expandRectangle({ left: 0, top: 0, right: width, bottom: height }, OVERSCAN);
 }
 
+/** A selected pin is drawn at its own position, so it must lead its cluster to stay clear of the others. */
+function createClusters({ pins, selectedPinId, isStatic }: MapViewProps, zoom: number): MapPin[][] {
+  const getRadius = (pin: MapPin): number => getPinStyle(pin, isStatic).radius;
+  const clusters = clusterPins(pins, zoom, getRadius);
+  const selectedPin = pins.find(({ id }) => id === selectedPinId);
+  if (!selectedPin || clusters.some(([firstPin]) => firstPin === selectedPin)) return clusters;
+  return clusterPins([selectedPin, ...pins.filter((pin) => pin !== selectedPin)], zoom, getRadius);
+}
+
 export function createMarkers(props: MapViewProps, camera: Camera, size: Size): Marker[] {
-  return clusterPins(props.pins, camera.zoom, (pin) => getPinStyle(pin, props.isStatic).radius)
+  return createClusters(props, camera.zoom)
     .map((cluster) => {
       const marker = createMarker(cluster, props);
       const center = projectToScreen(marker.pin, camera, size);

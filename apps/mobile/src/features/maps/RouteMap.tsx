@@ -1,5 +1,5 @@
 import { RADII } from "@slowboat/tokens";
-import { router, type Href } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,7 +10,7 @@ import { OutlineMap } from "@/components/map/OutlineMap";
 import { listStopDestinations, type TripStop } from "@/domain/trip-route";
 
 export function openDestination(destinationId: string): void {
-  router.push(`/destinations/${destinationId}` as Href);
+  router.push(`/destinations/${destinationId}`);
 }
 
 /** A move with no planned ride is a dashed line. */

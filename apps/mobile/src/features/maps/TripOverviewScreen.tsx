@@ -73,7 +73,10 @@ function TripOverview({ itinerary }: { itinerary: Itinerary }): ReactNode {
   return (
     <View testID="trip-overview-screen" className="flex-1 bg-screen">
       <RouteMap stops={stops} />
-      <View className="flex-1 overflow-hidden rounded-t-sheet bg-screen" style={{ marginTop: -RADII.sheet }}>
+      <View
+        className="flex-1 overflow-hidden rounded-t-sheet border-t border-border bg-screen"
+        style={{ marginTop: -RADII.sheet }}
+      >
         <FlatList
           data={stops}
           contentContainerStyle={{ padding: SCREEN_GUTTER, paddingBottom: SCREEN_GUTTER + bottom }}

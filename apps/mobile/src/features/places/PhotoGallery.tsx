@@ -34,7 +34,8 @@ export function PhotoGallery({
             <View className="flex-row items-end justify-end p-3" style={{ width, height }}>
               <Image
                 source={getPhotoUrl(item)}
-                alt={t("places.detail.photo", { number: index + 1, total })}
+                accessible
+                accessibilityLabel={t("places.detail.photo", { number: index + 1, total })}
                 contentFit="cover"
                 transition={MOTION_DURATION_MS.base}
                 style={StyleSheet.absoluteFill}

@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import { t } from "i18next";
 
 import type { Place } from "@/data/content";
-import { createDestinationRef, type ItemPlace } from "@/domain/itinerary";
 import type { MapPin } from "@/services";
 import { PLACE_CATEGORY_VISUALS, type CoverName } from "@/theme";
 
@@ -33,16 +32,4 @@ export function formatPlaceKind(
 
 export function createPlacePin({ id, name, lat, lon, category }: Place): MapPin {
   return { id, label: name, lat, lon, ...PLACE_CATEGORY_VISUALS[category] };
-}
-
-export function createItemPlace({ id, name, category, lat, lon, address, destination }: Place): ItemPlace {
-  return {
-    id,
-    name,
-    category,
-    lat,
-    lon,
-    address,
-    destination: destination && createDestinationRef(destination),
-  };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useDialogs } from "@/components";
 import type { Place } from "@/data/content";
+import { createItemPlace } from "@/data/content/item-place";
 import { useLocalMutation } from "@/data/mutations";
 import { appendItems } from "@/data/repositories/itinerary";
 import { countDays } from "@/domain/dates";
@@ -12,9 +13,8 @@ import { formatDate } from "@/i18n";
 import { playHaptic } from "@/theme";
 
 import { NightsSheet } from "../NightsSheet";
-import { createItemPlace } from "../presentation";
 
-const ITEM_KINDS: Record<PlaceCategory, ItemKind> = {
+const ITEM_KIND_BY_CATEGORY: Record<PlaceCategory, ItemKind> = {
   food: "place",
   attraction: "place",
   thingsToDo: "activity",
@@ -41,7 +41,7 @@ export function useAddToItinerary(): (place: Place) => Promise<void> {
   );
 
   return async (place) => {
-    const kind = ITEM_KINDS[place.category];
+    const kind = ITEM_KIND_BY_CATEGORY[place.category];
     const trip = await selectTrip();
     if (!trip) return;
     const dayId = await selectDay(trip, kind === "stay" ? { title: t("places.add.checkIn") } : undefined);

@@ -4,13 +4,13 @@ import { View } from "react-native";
 
 import { Button, EmptyState, QueryView, SearchField, SegmentedControl, Sheet } from "@/components";
 import { usePlaceSearch } from "@/data/content";
+import { createItemPlace } from "@/data/content/item-place";
 import { computeDistanceMeters, type Coordinates } from "@/domain/geo";
 import type { DestinationRef, ItemPlace, PlaceCategory } from "@/domain/itinerary";
 import { useFirstLocation } from "@/features/maps";
 import { formatDistance } from "@/i18n";
 
 import { PlaceRow } from "../PlaceRow";
-import { createItemPlace } from "../presentation";
 import { PickerList } from "./PickerList";
 import { PinPicker } from "./PinPicker";
 

@@ -8,6 +8,7 @@ import {
   Button,
   EmptyState,
   FloatingButton,
+  IconButton,
   IconTile,
   PressableCard,
   SkeletonRows,
@@ -106,21 +107,25 @@ function Results({ search, places }: { search: CategorySearch; places: PlaceResu
 
 export function ResultList({ search, onShowMap }: { search: CategorySearch; onShowMap(): void }): ReactNode {
   const { t } = useTranslation();
-  const paddingBottom = useListBottomPadding();
+  // On a small phone a floating button would cover the action of an empty, offline or error state.
+  const hasRows = search.results.status === "loading" || Boolean(search.results.data?.length);
+  const mapLabel = t("places.search.map");
   return (
     <>
       <SearchHeader search={search}>
-        <NearMeChip {...search.userLocation} />
+        <View className="flex-row gap-1">
+          <NearMeChip {...search.userLocation} />
+          {!hasRows && (
+            <IconButton testID="show-map" icon="map-outline" label={mapLabel} onPress={onShowMap} />
+          )}
+        </View>
       </SearchHeader>
-      <View
-        className="flex-1 overflow-hidden"
-        style={{ paddingBottom: search.results.data?.length ? 0 : paddingBottom }}
-      >
+      <View className="flex-1 overflow-hidden">
         <ContentView query={search.results}>
           {(places) => <Results search={search} places={places} />}
         </ContentView>
       </View>
-      <FloatingButton testID="show-map" icon="map" title={t("places.search.map")} onPress={onShowMap} />
+      {hasRows && <FloatingButton testID="show-map" icon="map" title={mapLabel} onPress={onShowMap} />}
     </>
   );
 }
