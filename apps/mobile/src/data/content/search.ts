@@ -26,13 +26,17 @@ const CATEGORY_KEYWORDS: Record<Place["category"], string> = {
   tour: "Tours",
 };
 
-/** Normalization dominates the cost of a search, and entries are immutable. */
-const tokensByEntry = new WeakMap<object, SearchTokens>();
-
-function getMemoizedTokens(entry: object, createTokens: () => SearchTokens): SearchTokens {
-  const tokens = tokensByEntry.get(entry) ?? createTokens();
-  tokensByEntry.set(entry, tokens);
-  return tokens;
+/** Normalization dominates the cost of a search, and entries are immutable, so each is tokenized once. */
+function memoizeByEntry<Args extends [entry: object, ...unknown[]]>(
+  buildTokens: (...args: Args) => SearchTokens,
+): (...args: Args) => SearchTokens {
+  const tokensByEntry = new WeakMap<object, SearchTokens>();
+  return (...args) => {
+    const [entry] = args;
+    const tokens = tokensByEntry.get(entry) ?? buildTokens(...args);
+    tokensByEntry.set(entry, tokens);
+    return tokens;
+  };
 }
 
 function matchesFilter(value: string | null | undefined, filter: string | null | undefined): boolean {
@@ -43,6 +47,26 @@ function listNames({ name, localName, aliases }: Destination): (string | null)[]
   return [name, localName, ...aliases];
 }
 
+const getDestinationTokens = memoizeByEntry((destination: Destination) =>
+  buildSearchTokens(listNames(destination), [destination.region, destination.countryName]),
+);
+
+const getDestinationNameTokens = memoizeByEntry((destination: Destination) =>
+  buildSearchTokens(listNames(destination), []),
+);
+
+const getPlaceTokens = memoizeByEntry((place: Place, destinations: Destination[]) => {
+  const { names, text } = buildSearchTokens(
+    [place.name, place.localName],
+    [place.kind, CATEGORY_KEYWORDS[place.category]],
+  );
+  const destination = destinations.find(({ id }) => id === place.destinationId);
+  const destinationTokens = destination
+    ? getDestinationNameTokens(destination)
+    : buildSearchTokens([place.destination?.name ?? null], []);
+  return { names, text: text + destinationTokens.text.trimStart() };
+});
+
 export function searchDestinations(
   destinations: readonly Destination[],
   { query = "", country }: DestinationSearchParams,
@@ -50,11 +74,7 @@ export function searchDestinations(
   const candidates = destinations
     .filter((destination) => matchesFilter(destination.country, country))
     .sort((first, second) => Number(second.isMain) - Number(first.isMain));
-  return findMatches(candidates, query, (destination) =>
-    getMemoizedTokens(destination, () =>
-      buildSearchTokens(listNames(destination), [destination.region, destination.countryName]),
-    ),
-  );
+  return findMatches(candidates, query, getDestinationTokens);
 }
 
 function isInBoundingBox({ lat, lon }: Place, { south, west, north, east }: PlaceSearchParams): boolean {
@@ -62,15 +82,6 @@ function isInBoundingBox({ lat, lon }: Place, { south, west, north, east }: Plac
   const crossesAntimeridian = west > east;
   const isInLongitudeRange = crossesAntimeridian ? lon >= west || lon <= east : west <= lon && lon <= east;
   return south <= lat && lat <= north && isInLongitudeRange;
-}
-
-function buildPlaceTokens(place: Place, destinations: Destination[]): SearchTokens {
-  const destination = destinations.find(({ id }) => id === place.destinationId);
-  const destinationNames = destination ? listNames(destination) : [place.destination?.name ?? null];
-  return buildSearchTokens(
-    [place.name, place.localName],
-    [place.kind, CATEGORY_KEYWORDS[place.category], ...destinationNames],
-  );
 }
 
 /** Orders curated places first, then by distance if `params` has a centre, else by relevance. */
@@ -86,9 +97,7 @@ export function searchPlaces({ places, network }: SavedContent, params: PlaceSea
       isInBoundingBox(place, params) &&
       (radiusMeters == null || (getDistanceMeters(place) ?? 0) <= radiusMeters),
   );
-  return findMatches(candidates, query, (place) =>
-    getMemoizedTokens(place, () => buildPlaceTokens(place, network.destinations)),
-  )
+  return findMatches(candidates, query, (place) => getPlaceTokens(place, network.destinations))
     .map((place) => ({ ...place, distanceMeters: getDistanceMeters(place) }))
     .sort(
       (first, second) =>
