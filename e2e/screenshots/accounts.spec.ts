@@ -96,7 +96,7 @@ test("joining", async ({ device: owner, createDevice }) => {
 });
 
 test("sync problems", async ({ device }) => {
-  const overlongNote = "x".repeat(2_001);
+  const overlongNote = "Bring a dry bag. ".repeat(200);
   await device.openSampleTrip("members", {
     items: [{ dayId: "2027-03-04", kind: "activity", title: "Kayaking in Lan Ha Bay", note: overlongNote }],
   });

@@ -30,7 +30,7 @@ export const sync = {
     notFound: "Read-only: our server no longer lists you on this trip. Ask the owner for a new invite.",
   },
   rejected: {
-    banner: "Some of your changes didn't sync. See what to do.",
+    banner: "Some changes didn't sync",
     title: "Not synced",
     intro: "These changes are only on this phone. The rest of the trip syncs as usual.",
     discard: "Discard",

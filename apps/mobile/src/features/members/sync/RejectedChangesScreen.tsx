@@ -38,7 +38,11 @@ export function RejectedChangesScreen(): ReactNode {
               data={changes}
               keyExtractor={({ id }) => id}
               contentContainerClassName="gap-3 px-gutter"
-              ListHeaderComponent={<Text color="textSecondary">{t("sync.rejected.intro")}</Text>}
+              ListHeaderComponent={
+                <Text color="textSecondary" className="pb-1">
+                  {t("sync.rejected.intro")}
+                </Text>
+              }
               ListFooterComponent={<View style={{ height: bottomPadding }} />}
               renderItem={({ item }) => <RejectedChangeCard change={item} />}
             />
