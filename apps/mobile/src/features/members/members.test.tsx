@@ -105,3 +105,15 @@ test("offers only unclaimed names on a full trip", async () => {
   expect(await screen.findByTestId("claim-B")).toBeOnTheScreen();
   expect(screen.queryByTestId("join-as-new")).toBeNull();
 });
+
+test("discarding a rejected change restores the synced version", async () => {
+  const { owner, trip } = await createInvitedTrip();
+  await getDatabase(owner).write(({ db }) =>
+    db.update(trips).set({ name: "Rejected name", syncError: "invalid" }),
+  );
+  await renderApp(`/trips/${trip.id}/members`, owner);
+
+  await pressInOrder("conflict-banner", "discard-change", "confirm", "back-to-trip");
+
+  expect(await screen.findByText("Vietnam north to south")).toBeOnTheScreen();
+});
