@@ -150,3 +150,13 @@ test("a day gets a destination, a searched place and a dropped pin", async ({ de
   await expect(device.getByTestId("item-title")).toHaveText(["Imperial City", "Bike rental"]);
   await expect(device.getByText(/^About \d+ min · [\d.]+ km$/)).toBeInViewport();
 });
+
+test("the list stays on its day after an item is deleted in its form", async ({ device }) => {
+  await device.openSampleTrip("itinerary?date=2027-03-05", { kind: "showcase" });
+  await device.getByText("Venus Sapa Hostel").click();
+
+  await device.pressTestId("delete-item");
+
+  await expect(device.getByText("Cat Cat Village")).toBeInViewport();
+  await expect(getSelectedTab(device)).toHaveAccessibleName("Day 5, Fri 5 Mar");
+});

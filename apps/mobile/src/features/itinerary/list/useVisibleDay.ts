@@ -40,5 +40,8 @@ export function useVisibleDay({
     if (date !== position.current.date) onChange(date);
     position.current = { offset, date };
   });
-  return useAnimatedScrollHandler(({ contentOffset }) => scheduleOnRN(trackOffset, contentOffset.y));
+  return useAnimatedScrollHandler(({ contentOffset, layoutMeasurement }) => {
+    // A list that the navigator has collapsed behind another screen reports an offset of 0.
+    if (layoutMeasurement.height > 0) scheduleOnRN(trackOffset, contentOffset.y);
+  });
 }
