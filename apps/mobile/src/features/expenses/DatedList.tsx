@@ -1,15 +1,14 @@
-import { FlashList } from "@shopify/flash-list";
 import { SCREEN_GUTTER } from "@slowboat/tokens";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { GroupedRow, SectionHeader, Text, useListBottomPadding } from "@/components";
 import { useToday } from "@/services";
 
 import { formatExpenseDate } from "./labels";
 
-/** FlashList's default would keep a row that is inserted at the top out of view. */
-const SCROLL_ANCHORING = { disabled: true };
+/** Every mounted row renders again after a save, so the window is smaller than the default of 21. */
+const RENDERED_VIEWPORT_COUNT = 5;
 
 interface DatedListProps<Item> {
   testID: string;
@@ -20,7 +19,10 @@ interface DatedListProps<Item> {
   getDateSummary?(date: string): string;
 }
 
-/** A virtualized list with a heading and a card for each date. */
+/**
+ * A virtualized list with a heading and a card for each date. It changes while a form covers it, and FlashList
+ * keeps mounting rows while a hidden screen measures them as zero height.
+ */
 export function DatedList<Item extends { id: string; date: string }>({
   testID,
   items,
@@ -33,12 +35,11 @@ export function DatedList<Item extends { id: string; date: string }>({
   const isFirstOfDate = (item: Item, index: number): boolean => items[index - 1]?.date !== item.date;
 
   return (
-    <FlashList
+    <FlatList
       testID={testID}
       data={items}
       keyExtractor={(item) => item.id}
-      getItemType={(item, index) => (isFirstOfDate(item, index) ? "rowWithHeading" : "row")}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      windowSize={RENDERED_VIEWPORT_COUNT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom }}

@@ -1,9 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { SCREEN_GUTTER } from "@slowboat/tokens";
 import { router } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { Button, EmptyState, GroupedRow, SectionHeader, useListBottomPadding } from "@/components";
 import { getLocalConversion, summarizeLedger } from "@/domain/money";
@@ -41,10 +40,9 @@ export function BalancesView({ ledger }: { ledger: StoredLedger }): ReactNode {
   }
 
   return (
-    <FlashList
+    <FlatList
       data={history}
       keyExtractor={(settlement) => settlement.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom }}
       ListHeaderComponent={
         <View className="gap-3 pb-1">
