@@ -31,7 +31,7 @@ export function CategoryField({ value, onChange }: CategoryFieldProps): ReactNod
         playHaptic("selection");
         onChange(category);
       }}
-      className="min-w-[54px] grow items-center gap-1 active:opacity-70"
+      className="min-w-[54px] items-center gap-1 active:opacity-70"
     >
       <IconTile {...CATEGORY_VISUALS[category]} size={46} isFilled={category === value} />
       <Text variant="badge" weight={category === value ? 700 : 500}>
@@ -47,7 +47,7 @@ export function CategoryField({ value, onChange }: CategoryFieldProps): ReactNod
       className="-mx-1.5 flex-row flex-wrap gap-y-2"
     >
       {CATEGORY_GROUPS.map((categories) => (
-        <View key={categories[0]} className="grow flex-row">
+        <View key={categories[0]} className="grow flex-row justify-around">
           {categories.map(renderOption)}
         </View>
       ))}

@@ -79,14 +79,16 @@ export function CategoryChart({ totals, currency, expenseCount }: CategoryChartP
           </Text>
         )}
         {totals.map(({ category, amountMinor }) => (
-          <View key={category} accessible className="flex-row items-center gap-2">
-            <View
-              className="h-2.5 w-2.5 rounded-pill"
-              style={{ backgroundColor: colors[CATEGORY_VISUALS[category].color] }}
-            />
-            <Text variant="caption" className="shrink grow">
-              {getCategoryLabel(category)}
-            </Text>
+          <View key={category} accessible className="flex-row items-center justify-between gap-2">
+            <View className="shrink flex-row items-center gap-2">
+              <View
+                className="h-2.5 w-2.5 rounded-pill"
+                style={{ backgroundColor: colors[CATEGORY_VISUALS[category].color] }}
+              />
+              <Text variant="caption" className="shrink">
+                {getCategoryLabel(category)}
+              </Text>
+            </View>
             <Text variant="caption" weight={700} tabular>
               {formatAmount(amountMinor, currency)}
             </Text>
