@@ -3,10 +3,24 @@ import type { ItemLeg, NewItem } from "@/domain/itinerary";
 import { fetchDestination } from "../support/catalog";
 import { expect, test } from "../support/fixtures";
 
-async function buildRide(dayId: string, time: string, destinationIds: string[], fields: Partial<ItemLeg>): Promise<NewItem> {
+async function buildRide(
+  dayId: string,
+  time: string,
+  destinationIds: string[],
+  fields: Partial<ItemLeg>,
+): Promise<NewItem> {
   const destinations = await Promise.all(destinationIds.map(fetchDestination));
   const [from, to] = destinations.map((destination) => ({ name: destination.name, destination }));
-  const leg: ItemLeg = { mode: "bus", from, to, arrivalTime: null, arrivalDayOffset: 0, routeId: null, borderCrossingId: null, ...fields };
+  const leg: ItemLeg = {
+    mode: "bus",
+    from,
+    to,
+    arrivalTime: null,
+    arrivalDayOffset: 0,
+    routeId: null,
+    borderCrossingId: null,
+    ...fields,
+  };
   return { dayId, time, kind: "transport", title: `Bus to ${to.name}`, leg };
 }
 
@@ -39,10 +53,23 @@ test("current trip", async ({ device }) => {
 test("upcoming trip", async ({ device }) => {
   await device.changePreferences({ passportCountry: "AU" });
   await device.loadSampleTrip({
-    trip: { name: "Overland to Angkor", startDate: "2027-03-06", endDate: "2027-04-20", countries: ["VN", "LA", "TH", "KH"], cover: "khmer-temple" },
+    trip: {
+      name: "Overland to Angkor",
+      startDate: "2027-03-06",
+      endDate: "2027-04-20",
+      countries: ["VN", "LA", "TH", "KH"],
+      cover: "khmer-temple",
+    },
     items: await Promise.all([
-      buildRide("2027-03-11", "18:00", ["hanoi", "vientiane"], { arrivalDayOffset: 1, borderCrossingId: "cau-treo-nam-phao" }),
-      buildRide("2027-04-12", "19:00", ["vientiane", "bangkok"], { arrivalDayOffset: 1, arrivalTime: "07:30", borderCrossingId: "friendship-bridge-1" }),
+      buildRide("2027-03-11", "18:00", ["hanoi", "vientiane"], {
+        arrivalDayOffset: 1,
+        borderCrossingId: "cau-treo-nam-phao",
+      }),
+      buildRide("2027-04-12", "19:00", ["vientiane", "bangkok"], {
+        arrivalDayOffset: 1,
+        arrivalTime: "07:30",
+        borderCrossingId: "friendship-bridge-1",
+      }),
       buildRide("2027-04-13", "07:00", ["bangkok", "siem-reap"], {}),
     ]),
   });
@@ -51,14 +78,22 @@ test("upcoming trip", async ({ device }) => {
 
   await device.pressTestId("today-check");
   await device.saveScreenshot("trip-check-countries");
-  for (const [name, testId] of [["borders", "finding-legOverlap"], ["entry", "finding-holidayTravel"]]) {
-    await device.getByTestId(testId).first().evaluate((element) => element.scrollIntoView({ block: "end" }));
+  for (const [name, testId] of [
+    ["borders", "finding-legOverlap"],
+    ["entry", "finding-holidayTravel"],
+  ]) {
+    await device
+      .getByTestId(testId)
+      .first()
+      .evaluate((element) => element.scrollIntoView({ block: "end" }));
     await device.saveScreenshot(`trip-check-${name}`);
   }
 });
 
 test("empty trip", async ({ device }) => {
-  await device.loadSampleTrip({ trip: { baseCurrency: "VND", budgetMinor: 1_000_000_000, countries: ["VN", "LA"] } });
+  await device.loadSampleTrip({
+    trip: { baseCurrency: "VND", budgetMinor: 1_000_000_000, countries: ["VN", "LA"] },
+  });
   await expect(device.getByTestId("today-visa")).toBeVisible();
   await device.saveScreenshot("today-empty");
 

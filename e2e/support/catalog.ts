@@ -21,7 +21,13 @@ export async function fetchDestination(id: string) {
 export function buildValidationInput(routeDays: ClassicRoute["days"], startDate: string): ValidationInput {
   const days = routeDays.map((day, index) => ({ ...day, id: addDays(startDate, index) }));
   const items = days.flatMap((day) =>
-    day.items.map((item, index) => ({ ...item, id: `${day.id}-${index}`, dayId: day.id, orderKey: String(index), documentId: null })),
+    day.items.map((item, index) => ({
+      ...item,
+      id: `${day.id}-${index}`,
+      dayId: day.id,
+      orderKey: String(index),
+      documentId: null,
+    })),
   );
   return {
     trip: { startDate, endDate: days.at(-1).id, countries: [] },

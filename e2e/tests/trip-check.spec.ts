@@ -28,8 +28,36 @@ test("no classic route lacks a ride or a bed, or has overlapping legs", async ()
   expect(findingIds).toEqual([]);
 });
 
+test("a leg deleted from a classic route gives a finding whose action repairs it, offline", async ({
+  device,
+}) => {
+  await launchOfflineWithTrip(device, {});
+  await device.openPath("/classic-routes/northern-vietnam");
+  await device.pickDateTime("start-classic-route", "2027-06-01");
+  await device.pressTestId("trip-check-banner");
+  await expect(device.getByTestId("visa-day-count")).toHaveText("10 of 45");
+  await expect(device.getByTestId("finding-missingTransport")).toHaveCount(0);
+
+  await device.pressTestId("back");
+  await device.pressTestId("day-tab-2027-06-03");
+  await device.page.getByRole("button", { name: "Move Van to Sa Pa" }).click();
+  await device.pressTestId("menu-delete");
+  await device.pressTestId("trip-check-banner");
+  await expect(device.getByText("No transport from Lao Cai to Sa Pa")).toBeVisible();
+
+  await device.pressTestId("fix-missingTransport");
+  await device.getByTestId("journey-card").first().click();
+  await device.pressTestId("add-journey");
+  await device.pressTestId("back");
+  await device.pressTestId("back");
+  await expect(device.getByTestId("visa-day-count")).toBeVisible();
+  await expect(device.getByTestId("finding-missingTransport")).toHaveCount(0);
+});
+
 test("35 days in Thailand on a UK passport are 5 too many, offline", async ({ device }) => {
-  await launchOfflineWithTrip(device, { trip: { countries: ["TH"], startDate: "2027-03-01", endDate: "2027-04-04" } });
+  await launchOfflineWithTrip(device, {
+    trip: { countries: ["TH"], startDate: "2027-03-01", endDate: "2027-04-04" },
+  });
 
   await device.pressTestId("today-visa");
 

@@ -20,7 +20,7 @@ export function findMajorHoliday(
   countries: readonly string[],
   range: DateRange,
 ): MajorHoliday | null {
-  for (const country of countries) {
+  for (const country of new Set(countries)) {
     const holiday = calendars
       .find((calendar) => calendar.country === country)
       ?.holidays.find(({ date, isMajor }) => isMajor && isDateInRange(date, range));

@@ -27,7 +27,8 @@ export function buildPlan(trip: TripOutline, itinerary: Itinerary): Plan {
   };
 }
 
-/** Returns the last destination that the plan reaches by the end of `date`. */
-export function findDestinationOn({ stops }: Plan, date: string): DestinationRef | null {
-  return stops.findLast((stop) => stop.startDate <= date)?.destination ?? null;
+/** Returns the last destination reached by the end of `date`, or null if no country stay includes that date. */
+export function findDestinationOn({ stops, countryStays }: Plan, date: string): DestinationRef | null {
+  if (!countryStays.some(({ range }) => range && isDateInRange(date, range))) return null;
+  return (stops.findLast((stop) => stop.startDate <= date) ?? stops.at(0))?.destination ?? null;
 }

@@ -32,7 +32,7 @@ function formatTiming(
   const parts = isInProgress
     ? [t("today.now"), leg?.arrivalTime ? t("today.arrives", { time: leg.arrivalTime }) : time]
     : [
-        t(`today.${position}`),
+        (position === "next" || dayOffset === 0) && t(`today.${position}`),
         dayOffset === 1 && t("today.tomorrow"),
         dayOffset > 1 && formatDate(dayId, "dayMonth"),
         time,

@@ -1,13 +1,15 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Button, Divider, IconTile, ListRow } from "@/components";
+import { isLimitUnknown } from "@/domain/trip-validation";
 import {
   formatMissingDownloads,
   openTripCheck,
   useDownloadAll,
   type TripCheck,
 } from "@/features/trip-validation";
+import type { Visual } from "@/theme";
 
 interface ReadinessProps {
   tripId: string;
@@ -15,7 +17,6 @@ interface ReadinessProps {
 }
 
 function OfflineRow({ tripId, check: { missingDownloads, missingMapAreas } }: ReadinessProps): ReactNode {
-  const { t } = useTranslation();
   const { isPending, startDownload } = useDownloadAll(tripId, missingMapAreas);
   if (!missingDownloads) {
     return (
@@ -48,10 +49,18 @@ function OfflineRow({ tripId, check: { missingDownloads, missingMapAreas } }: Re
   );
 }
 
+function summarizeCheck({ findings, visaStays }: TripCheck): Visual & { summary: string } {
+  if (findings.length > 0) {
+    const color = findings[0].severity === "error" ? "danger" : "warning";
+    return { summary: t("tripCheck.count", { count: findings.length }), icon: "alert-circle", color };
+  }
+  if (visaStays.some((stay) => isLimitUnknown(stay) || stay.range === null))
+    return { summary: t("tripCheck.missingPassport.title"), icon: "help-circle", color: "primary" };
+  return { summary: t("tripCheck.summary.clear.title"), icon: "shield-checkmark", color: "success" };
+}
+
 export function Readiness({ tripId, check }: ReadinessProps): ReactNode {
-  const { t } = useTranslation();
-  const findingCount = check.findings.length;
-  const findingColor = check.findings.at(0)?.severity === "error" ? "danger" : "warning";
+  const { summary, ...visual } = summarizeCheck(check);
   return (
     <>
       <OfflineRow tripId={tripId} check={check} />
@@ -60,18 +69,8 @@ export function Readiness({ tripId, check }: ReadinessProps): ReactNode {
         testID="today-check"
         hasChevron
         title={t("tripCheck.title")}
-        subtitle={
-          findingCount > 0
-            ? t("tripCheck.count", { count: findingCount })
-            : t("tripCheck.summary.clear.title")
-        }
-        leading={
-          findingCount > 0 ? (
-            <IconTile icon="alert-circle" color={findingColor} />
-          ) : (
-            <IconTile icon="shield-checkmark" color="success" />
-          )
-        }
+        subtitle={summary}
+        leading={<IconTile {...visual} />}
         onPress={() => openTripCheck(tripId)}
       />
     </>

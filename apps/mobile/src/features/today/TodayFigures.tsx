@@ -45,15 +45,16 @@ interface FigureButtonProps {
   onPress(): void;
 }
 
+/** Takes nearly all spare width, so the Expense button grows only once it wraps to its own line. */
 function FigureButton({ testID, figure, onPress }: FigureButtonProps): ReactNode {
   if (figure === null) return null;
-  if (figure === undefined) return <SkeletonBlock className="my-1 h-9 w-16 grow" />;
+  if (figure === undefined) return <SkeletonBlock className="my-1 h-9 w-16 grow-[100]" />;
   return (
     <Pressable
       testID={testID}
       role="button"
       onPress={onPress}
-      className="min-h-touch max-w-full grow flex-row items-center active:opacity-60"
+      className="min-h-touch max-w-full grow-[100] py-[3px] active:opacity-60"
     >
       <Stat testID={`${testID}-value`} {...figure} />
     </Pressable>
@@ -71,7 +72,7 @@ export function TodayFigures({
   const today = useToday();
   const budget = useTodayBudget(trip);
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1 px-3.5 py-2.5">
+    <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-2 px-3.5 py-2.5">
       <FigureButton
         testID="today-budget"
         figure={budget && describeBudget(budget, trip.baseCurrency)}
@@ -88,6 +89,7 @@ export function TodayFigures({
           variant="secondary"
           size="small"
           icon="add"
+          className="grow"
           title={t("today.expense")}
           accessibilityLabel={t("today.expenseLabel")}
           onPress={() => router.push(`/trips/${trip.id}/expense/new`)}

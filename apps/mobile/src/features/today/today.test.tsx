@@ -46,6 +46,12 @@ test("becomes ready for offline use with one tap before departure", async () => 
   expect(await screen.findByText("Ready for offline")).toBeOnTheScreen();
 });
 
+test("does not call a trip with an unknown visa limit clear", async () => {
+  await renderTrips({ trip: { startDate: "2027-04-01", countries: ["MM"] } });
+
+  expect(await screen.findByTestId("today-check")).toHaveTextContent(/Visa days not checked/);
+});
+
 describe("reminders", () => {
   test("are not offered while the plan has no departure", async () => {
     await renderTrips();

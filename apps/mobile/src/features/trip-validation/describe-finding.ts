@@ -11,6 +11,11 @@ interface FindingText {
   message: string;
 }
 
+/** Uses no-break spaces, so that a sentence never wraps inside the date. */
+function formatInlineDate(...parameters: Parameters<typeof formatDate>): string {
+  return formatDate(...parameters).replace(/ /g, "\u00a0");
+}
+
 function joinSentences(...sentences: (string | null | undefined)[]): string {
   return sentences.filter(Boolean).join(" ");
 }
@@ -21,11 +26,13 @@ function formatList(parts: string[]): string {
 }
 
 function formatDateTime(date: string, time: string | null): string {
-  return time ? t("tripCheck.legOverlap.dateTime", { date: formatDate(date), time }) : formatDate(date);
+  return time
+    ? t("tripCheck.legOverlap.dateTime", { date: formatInlineDate(date), time })
+    : formatInlineDate(date);
 }
 
 function formatLegDate({ title, dayId }: LegItem): string {
-  return t("tripCheck.legDate", { title, date: formatDate(dayId) });
+  return t("tripCheck.legDate", { title, date: formatInlineDate(dayId) });
 }
 
 export function formatMissingDownloads({ countries, mapAreaIds, documentIds }: MissingDownloads): string {
@@ -46,7 +53,7 @@ function describeAdvanceVisa({ country, entryDate, rule }: Finding<"advanceVisa"
     }),
     message: joinSentences(
       entryDate
-        ? t("tripCheck.advanceVisa.datedMessage", { date: formatDate(entryDate) })
+        ? t("tripCheck.advanceVisa.datedMessage", { date: formatInlineDate(entryDate) })
         : t("tripCheck.advanceVisa.message"),
       rule.note,
     ),
@@ -59,12 +66,15 @@ function describeArrivalCard({
   card,
   pendingOpenDate,
 }: Finding<"arrivalCard">): FindingText {
-  const values = { name: card.name, date: formatDate(entryDate, "dayMonth") };
+  const values = { name: card.name, date: formatInlineDate(entryDate, "dayMonth") };
   return {
     title: t("tripCheck.arrivalCard.title", { country: getCountryName(country) }),
     message: joinSentences(
       pendingOpenDate
-        ? t("tripCheck.arrivalCard.pending", { ...values, openDate: formatDate(pendingOpenDate, "dayMonth") })
+        ? t("tripCheck.arrivalCard.pending", {
+            ...values,
+            openDate: formatInlineDate(pendingOpenDate, "dayMonth"),
+          })
         : t("tripCheck.arrivalCard.open", values),
       card.note,
     ),
@@ -78,8 +88,7 @@ function describeBorder({ item, to: { country }, crossing, reason }: Finding<"bo
     }),
     message: joinSentences(
       formatLegDate(item),
-      t(`tripCheck.border.${reason}.message`, { country: getCountryName(country) }),
-      crossing?.notes,
+      crossing?.notes ?? t(`tripCheck.border.${reason}.message`, { country: getCountryName(country) }),
     ),
   };
 }
@@ -94,7 +103,10 @@ function describeMissingLodging({ date, nightDestinations }: Finding<"missingLod
         ]
       : names;
   return {
-    title: t("tripCheck.missingLodging.title", { count: nightDestinations.length, date: formatDate(date) }),
+    title: t("tripCheck.missingLodging.title", {
+      count: nightDestinations.length,
+      date: formatInlineDate(date),
+    }),
     message:
       names.length > 0
         ? t("tripCheck.missingLodging.locatedMessage", { destinations: formatList(listedNames) })
@@ -111,7 +123,7 @@ export function describeFinding(finding: Finding): FindingText {
           country: getCountryName(finding.country),
         }),
         message: t(`tripCheck.overstay.${finding.isStamped ? "byStamp" : "byRule"}`, {
-          date: formatDate(finding.lastPermittedDate, "dayMonth"),
+          date: formatInlineDate(finding.lastPermittedDate, "dayMonth"),
         }),
       };
     case "advanceVisa":
@@ -130,10 +142,10 @@ export function describeFinding(finding: Finding): FindingText {
         title: t("tripCheck.passportValidity.title"),
         message: t("tripCheck.passportValidity.message", {
           name: finding.passport.title,
-          expiryDate: formatDate(finding.passport.expiryDate, "dayMonthYear"),
+          expiryDate: formatInlineDate(finding.passport.expiryDate, "dayMonthYear"),
           country: getCountryName(finding.country),
           count: finding.requiredMonthCount,
-          requiredDate: formatDate(finding.requiredDate, "dayMonthYear"),
+          requiredDate: formatInlineDate(finding.requiredDate, "dayMonthYear"),
         }),
       };
     case "border":
@@ -141,7 +153,7 @@ export function describeFinding(finding: Finding): FindingText {
     case "missingTransport":
       return {
         title: t("tripCheck.missingTransport.title", { from: finding.from.name, to: finding.to.name }),
-        message: t("tripCheck.missingTransport.message", { date: formatDate(finding.date) }),
+        message: t("tripCheck.missingTransport.message", { date: formatInlineDate(finding.date) }),
       };
     case "legOverlap":
       return {

@@ -1,4 +1,4 @@
-import { router, type Href } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useDialogs } from "@/components";
@@ -43,7 +43,7 @@ export function useFindingActions(missingMapAreas: MapArea[]): (finding: Finding
   }
 
   function openJourneySearch({ date, from, to }: Finding<"border" | "missingTransport">): void {
-    router.push(`/journeys/search?from=${from.id}&to=${to.id}&date=${date}&tripId=${trip.id}` as Href);
+    router.push(`/journeys/search?from=${from.id}&to=${to.id}&date=${date}&tripId=${trip.id}`);
   }
 
   function addStay({ date, nightDestinations }: Finding<"missingLodging">): void {

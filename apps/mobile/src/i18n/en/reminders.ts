@@ -1,7 +1,7 @@
 export const reminders = {
   title: "Reminders",
-  description: "Before each departure and before a visa ends",
-  blockedDescription: "Notifications are off in your phone's settings",
+  description: "For departures and visa deadlines",
+  blockedDescription: "Blocked in your phone's settings",
   enabled: "Reminders are on. They work without a signal.",
   scheduleFailed: "Your reminders couldn't be updated. We'll try again when you next open the app.",
   prompt: {

@@ -36,6 +36,7 @@ export const tripCheck = {
     noLimit: "{{rule}}, limit unknown",
     estimate: "{{rule}} (estimate)",
     unplanned: "Give your days a destination in {{country}} to count them.",
+    incomplete: "Some days aren't counted yet. Give your days a destination in each country.",
     plannedRange: "Planned for {{range}}. The day you enter and the day you leave both count.",
     enterStamp: "Enter the date on your stamp",
     changeStamp: "Change the stamped date",
@@ -113,7 +114,7 @@ export const tripCheck = {
   legDate: "{{title}}, {{date}}.",
   missingTransport: {
     title: "No transport from {{from}} to {{to}}",
-    message: "Nothing in your plan takes you there on {{date}}.",
+    message: "Nothing takes you there on {{date}}.",
   },
   legOverlap: {
     title: "You'd miss “{{title}}”",

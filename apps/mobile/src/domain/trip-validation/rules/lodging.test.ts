@@ -56,3 +56,14 @@ test("omits past nights without changing the id", () => {
 test("reports nothing for an empty plan", () => {
   expect(listGaps()).toEqual([]);
 });
+
+test("locates the nights before the first leg at its origin", () => {
+  const context = buildContext({ items: [buildLeg("2027-03-03", "hanoi", "hue")] });
+
+  expect(findMissingLodging(context)[0].nightDestinations.map(({ id }) => id)).toEqual([
+    "hanoi",
+    "hanoi",
+    "hue",
+    "hue",
+  ]);
+});

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { Flag, Icon, ProgressBar, RowGroup, Text } from "@/components";
+import { Banner, Flag, Icon, ProgressBar, RowGroup, Text } from "@/components";
 import type { Guide } from "@/data/content";
 import { usePreference } from "@/data/preferences";
 import { countDays } from "@/domain/dates";
@@ -36,7 +36,6 @@ function VisaStayRow({ stay, onPress }: { stay: VisaStay; onPress(): void }): Re
   const [passportCountry] = usePreference("passportCountry");
   const { range, limit, rule } = stay;
   const country = getCountryName(stay.country);
-  const notes = [range ? null : t("tripCheck.visa.unplanned", { country }), rule?.note].filter(Boolean);
 
   return (
     <Pressable
@@ -65,22 +64,33 @@ function VisaStayRow({ stay, onPress }: { stay: VisaStay; onPress(): void }): Re
           color={limit.excessDayCount > 0 ? "danger" : "success"}
         />
       )}
-      {notes.map((note) => (
-        <Text key={note} variant="caption" color="textSecondary">
-          {note}
+      {rule?.note ? (
+        <Text variant="caption" color="textSecondary">
+          {rule.note}
         </Text>
-      ))}
+      ) : null}
     </Pressable>
   );
 }
 
 export function VisaDaysCard({ stays, guides }: { stays: VisaStay[]; guides: Guide[] }): ReactNode {
+  const { t } = useTranslation();
   const openStaySheet = useVisaStaySheet(guides);
   return (
     <RowGroup>
       {stays.map((stay) => (
         <VisaStayRow key={stay.id} stay={stay} onPress={() => void openStaySheet(stay)} />
       ))}
+      {stays.some(({ range }) => range === null) && (
+        <View className="p-3">
+          <Banner
+            testID="visa-days-incomplete"
+            tone="neutral"
+            icon="information-circle"
+            message={t("tripCheck.visa.incomplete")}
+          />
+        </View>
+      )}
     </RowGroup>
   );
 }
