@@ -33,3 +33,10 @@ export function formatPlaceKind(
 export function createPlacePin({ id, name, lat, lon, category }: Place): MapPin {
   return { id, label: name, lat, lon, ...PLACE_CATEGORY_VISUALS[category] };
 }
+
+/** The link opens on any phone, with or without a map app. */
+export function formatShareText({ name, address, lat, lon }: Place): string {
+  return [name, address, `https://www.google.com/maps/search/?api=1&query=${lat}%2C${lon}`]
+    .filter(Boolean)
+    .join("\n");
+}

@@ -1,7 +1,8 @@
-import { router, type Href } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
   BottomBar,
@@ -9,8 +10,9 @@ import {
   Card,
   Chip,
   ChipRow,
-  CoverHeader,
+  Cover,
   Flag,
+  HeroScrollView,
   Icon,
   IconTile,
   ListRow,
@@ -89,11 +91,18 @@ function Guides({ destination, feedItems }: DestinationDetail): ReactNode {
 function DestinationPage(detail: DestinationDetail): ReactNode {
   const { t } = useTranslation();
   const { destination, places, feedItems } = detail;
+  const { top } = useSafeAreaInsets();
   const addToTrip = useAddDestination(destination);
   return (
     <View testID="destination-screen" className="flex-1 bg-screen">
-      <ScrollView bounces={false} contentContainerClassName="gap-3 pb-6">
-        <CoverHeader cover={destination.cover} position="bottom" height={HEADER_HEIGHT}>
+      <HeroScrollView title={destination.name} heroKind="cover">
+        <Cover
+          name={destination.cover}
+          hasScrim
+          position="bottom"
+          className="justify-end px-gutter pb-3"
+          style={{ minHeight: top + HEADER_HEIGHT }}
+        >
           <View className="flex-row items-center gap-2">
             <Flag country={destination.country} />
             <Text variant="caption" weight={600} color="onCover" className="flex-1">
@@ -103,43 +112,45 @@ function DestinationPage(detail: DestinationDetail): ReactNode {
           <Text role="heading" variant="display" color="onCover">
             {destination.name}
           </Text>
-        </CoverHeader>
-        <Overview destination={destination} />
-        <ChipRow>
-          {PLACE_CATEGORIES.map((category) => {
-            const { icon, color } = PLACE_CATEGORY_VISUALS[category];
-            return (
-              <Chip
-                key={category}
-                testID={`destination-category-${category}`}
-                label={t(`places.categories.${category}`)}
-                leading={<Icon name={icon} color={color} size={16} />}
-                onPress={() => openCategorySearch(category, destination.id)}
-              />
-            );
-          })}
-        </ChipRow>
-        {places.length > 0 && (
-          <View className="gap-1.5">
-            <View className="px-gutter">
-              <SectionHeader title={t("explore.destination.topPlaces")} />
+        </Cover>
+        <View className="gap-3 pb-6 pt-3">
+          <Overview destination={destination} />
+          <ChipRow>
+            {PLACE_CATEGORIES.map((category) => {
+              const { icon, color } = PLACE_CATEGORY_VISUALS[category];
+              return (
+                <Chip
+                  key={category}
+                  testID={`destination-category-${category}`}
+                  label={t(`places.categories.${category}`)}
+                  leading={<Icon name={icon} color={color} size={16} />}
+                  onPress={() => openCategorySearch(category, destination.id)}
+                />
+              );
+            })}
+          </ChipRow>
+          {places.length > 0 && (
+            <View className="gap-1.5">
+              <View className="px-gutter">
+                <SectionHeader title={t("explore.destination.topPlaces")} />
+              </View>
+              <TopPlaces places={places} />
             </View>
-            <TopPlaces places={places} />
-          </View>
-        )}
-        <Guides {...detail} />
-        <StoryStrip stories={feedItems.filter((item) => item.kind === "story")} />
-        <Text variant="caption" color="textSecondary" className="px-gutter text-center">
-          {t("explore.destination.costNote")}
-        </Text>
-      </ScrollView>
+          )}
+          <Guides {...detail} />
+          <StoryStrip stories={feedItems.filter((item) => item.kind === "story")} />
+          <Text variant="caption" color="textSecondary" className="px-gutter text-center">
+            {t("explore.destination.costNote")}
+          </Text>
+        </View>
+      </HeroScrollView>
       <BottomBar>
         <Button
           testID="get-there"
           variant="secondary"
           icon="bus-outline"
           title={t("explore.destination.getThere")}
-          onPress={() => router.push(`/journeys/search?to=${destination.id}` as Href)}
+          onPress={() => router.push(`/journeys/search?to=${destination.id}`)}
           className="grow"
         />
         <Button

@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from "react";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
@@ -9,6 +10,7 @@ import {
   Card,
   Chip,
   ChipGroup,
+  HeroScrollView,
   Icon,
   IconTile,
   ListRow,
@@ -20,17 +22,16 @@ import {
 import { ContentScreen } from "@/components/states/ContentView";
 import { usePlace, type Place, type PlaceDetail } from "@/data/content";
 import { openDestination, useOpenDirections } from "@/features/maps";
+import { useServices } from "@/services";
 import { PLACE_CATEGORY_VISUALS } from "@/theme";
 
 import { PhotoGallery } from "../PhotoGallery";
-import { formatPlaceKind, getPlaceCover } from "../presentation";
+import { formatPlaceKind, formatShareText, getPlaceCover } from "../presentation";
 import { DriverSheet } from "./DriverSheet";
 import { NearbyPlaces } from "./NearbyPlaces";
-import { PlaceToolbar } from "./PlaceToolbar";
 import { useAddToItinerary } from "./useAddToItinerary";
 
 const GALLERY_HEIGHT = 190;
-const TOOLBAR_HEIGHT = 56;
 const SOURCES = ["osm", "wikivoyage"] as const;
 
 function PlaceSummary({ place }: { place: Place }): ReactNode {
@@ -107,14 +108,19 @@ function PlaceContent({ place, nearby }: PlaceDetail): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const addToItinerary = useAddToItinerary();
-  const [isGalleryHidden, setIsGalleryHidden] = useState(false);
+  const { shareText } = useServices();
+  const share = useMutation({ mutationFn: () => shareText(formatShareText(place)) });
   return (
     <View testID="place-screen" className="flex-1 bg-screen">
-      <ScrollView
-        scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) =>
-          setIsGalleryHidden(nativeEvent.contentOffset.y > GALLERY_HEIGHT - TOOLBAR_HEIGHT)
-        }
+      <HeroScrollView
+        title={place.name}
+        heroKind="cover"
+        action={{
+          testID: "share-place",
+          icon: "share-outline",
+          label: t("common.share"),
+          onPress: share.mutate,
+        }}
       >
         <PhotoGallery cover={getPlaceCover(place)} photos={place.photos} height={top + GALLERY_HEIGHT} />
         <View className="gap-3 p-gutter">
@@ -122,8 +128,7 @@ function PlaceContent({ place, nearby }: PlaceDetail): ReactNode {
           <NearbyPlaces place={place} nearby={nearby} />
           <PlaceFooter place={place} />
         </View>
-      </ScrollView>
-      <PlaceToolbar place={place} isOpaque={isGalleryHidden} />
+      </HeroScrollView>
       <BottomBar>
         {place.priceHint !== null && (
           <View className="flex-1">

@@ -1,18 +1,18 @@
 import { RADII } from "@slowboat/tokens";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { z } from "zod";
 
 import {
-  BackButton,
   Banner,
   BottomBar,
   Button,
   Chip,
   ChipGroup,
   Field,
+  HeroScrollView,
   NotFoundScreen,
   Stat,
   StatRow,
@@ -65,6 +65,7 @@ function JourneyDetail({
 
   const { legs } = journey;
   const destinations = [path[0].from.destination, ...path.map((edge) => edge.to.destination)];
+  const title = formatPair(destinations[0], destinations[legs.length]);
   const countries = [...new Set(destinations.map((destination) => destination.country))];
   const { data: guides = [] } = useGuides(countries);
   const startDate = legs[0].departure.date;
@@ -77,7 +78,7 @@ function JourneyDetail({
 
   return (
     <View testID="journey-screen" className="flex-1 bg-screen">
-      <ScrollView bounces={false}>
+      <HeroScrollView title={title} heroKind="map">
         <View style={{ height: top + MAP_HEIGHT }}>
           <OutlineMap
             testID="journey-map"
@@ -90,7 +91,7 @@ function JourneyDetail({
         </View>
         <View className="gap-3 rounded-t-sheet bg-screen p-gutter" style={{ marginTop: -RADII.sheet }}>
           <Text role="heading" variant="title">
-            {formatPair(destinations[0], destinations[legs.length])}
+            {title}
           </Text>
           <StatRow>
             <Stat label={t("transport.detail.total")} value={formatJourneyDuration(journey)} />
@@ -113,7 +114,7 @@ function JourneyDetail({
           )}
           <Timeline legs={legs} crossings={network.borderCrossings} guides={guides} />
           {legs[0].departure.time !== null && (
-            <Field label={t("transport.detail.departures", { date: formatDate(params.date) })}>
+            <Field label={t("transport.detail.departures")}>
               <ChipGroup>
                 {journeys.map((option, index) => {
                   const { date, time } = option.legs[0].departure;
@@ -143,10 +144,7 @@ function JourneyDetail({
           )}
           <LegNotes legs={legs} />
         </View>
-      </ScrollView>
-      <View className="absolute left-3.5 mt-1.5" style={{ top }}>
-        <BackButton />
-      </View>
+      </HeroScrollView>
       <BottomBar>
         <Button
           testID="add-journey"
