@@ -82,6 +82,8 @@ test("a drag moves an item to another day", async ({ device }) => {
     buildItem("Market", "2027-03-05"),
   ];
   await device.openSampleTrip("itinerary", { trip: MARCH_TRIP, items });
+  // The banner loads after the list and moves it down.
+  await expect(device.getByTestId("trip-check-banner")).toBeVisible();
 
   await dragItem(device, "Pho", device.getByText("Museum"));
 
