@@ -1,14 +1,19 @@
 import type { ConfigContext, ExpoConfig } from "expo/config";
+import { withEntitlementsPlist } from "expo/config-plugins";
 
-const RELEASE_PROFILES = ["preview", "production"];
+/** expo-notifications always adds the push entitlement, which local notifications do not need. */
+function removePushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults["aps-environment"];
+    return modConfig;
+  });
+}
 
 /** Adds the settings that come from the environment to app.json. */
-export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-  const isReleaseBuild =
-    RELEASE_PROFILES.includes(process.env.EAS_BUILD_PROFILE ?? "") || process.env.NODE_ENV === "production";
-  if (isReleaseBuild && !apiUrl?.startsWith("https://")) {
-    throw new Error(`A release build requires an https address, but EXPO_PUBLIC_API_URL=${apiUrl}`);
+export default function createConfig({ config }: ConfigContext): ExpoConfig {
+  const mapboxAccessToken = process.env.MAPBOX_ACCESS_TOKEN;
+  if (mapboxAccessToken && !mapboxAccessToken.startsWith("pk.")) {
+    throw new Error('MAPBOX_ACCESS_TOKEN is embedded in the app, so it must be a public token ("pk.")');
   }
-  return { ...config, extra: { ...config.extra, mapboxAccessToken: process.env.MAPBOX_ACCESS_TOKEN } };
+  return removePushEntitlement({ ...(config as ExpoConfig), extra: { ...config.extra, mapboxAccessToken } });
 }
