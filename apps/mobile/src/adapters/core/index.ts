@@ -1,9 +1,10 @@
+import { focusManager } from "@tanstack/react-query";
 import { getAdapter } from "axios";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { openURL } from "expo-linking";
 import { getLocales } from "expo-localization";
-import { Appearance, BackHandler } from "react-native";
+import { Appearance, AppState, BackHandler } from "react-native";
 
 import type { CoreServices } from "@/services";
 
@@ -23,6 +24,9 @@ function getApiUrl(): string {
 }
 
 export function createNativeCoreServices(): CoreServices {
+  // TanStack Query detects a return to the app only in a browser. Permissions can change in the meantime.
+  AppState.addEventListener("change", (state) => focusManager.setFocused(state !== "background"));
+
   return {
     executeSql: openSqlite("slowboat.db"),
     settingsStorage: createMmkvStorage("settings"),

@@ -1,9 +1,9 @@
 import type { DocumentServices } from "@/services";
 
+import { deleteExportedFiles, shareFile } from "../core/sharing";
 import { camera } from "./camera";
 import { fileStore } from "./file-store";
 import { NativePdfView } from "./NativePdfView";
-import { deleteExportedFiles, shareFile } from "./sharing";
 import { convertToJpeg, pickFile, pickPhoto } from "./source-files";
 
 export function createNativeDocumentServices(): DocumentServices {
