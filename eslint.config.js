@@ -57,6 +57,26 @@ const PHONE_RESTRICTIONS = [
     "MemberExpression[object.name='Intl'][property.name=/^(DisplayNames|ListFormat|PluralRules|RelativeTimeFormat|Segmenter)$/]",
     "Hermes lacks this Intl API.",
   ],
+  [
+    "MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!='next']",
+    "Hermes lacks iterator helpers. Spread the iterator into an array.",
+  ],
+  [
+    "MemberExpression[property.name='throwIfAborted']",
+    "React Native's AbortSignal lacks throwIfAborted. Read signal.aborted.",
+  ],
+  [
+    "JSXAttribute[name.name=/^onAccessibility(Escape|Tap)$/] > JSXExpressionContainer > Identifier",
+    "A phone passes an event that the type omits. Wrap the handler in an arrow function.",
+  ],
+  [
+    "JSXOpeningElement[name.name='View']:has(> JSXAttribute[name.name='role'][value.value=/^(alert|img|progressbar)$/]):not(:has(> JSXAttribute[name.name='accessible']))",
+    "VoiceOver ignores the role and label of a View that is not `accessible`.",
+  ],
+  [
+    ":matches(JSXElement, JSXFragment) > JSXExpressionContainer > LogicalExpression[operator='&&']:matches([left.property.name=/^(length|size)$|(Count|Minor)$/], [left.name=/^count$|(Count|Minor)$/])",
+    "This renders 0 outside Text, which is an error on a phone. Compare the number.",
+  ],
   ["MemberExpression[object.name='crypto']", "Hermes has no crypto global. Use Services.createId."],
   ["BinaryExpression[left.property.name='OS'][right.value='web']", "Hand a stand-in in through Services."],
 ].map(([selector, message]) => ({ selector, message }));
@@ -80,6 +100,7 @@ module.exports = defineConfig([
       "@typescript-eslint/explicit-module-boundary-types": "error",
       "@typescript-eslint/no-explicit-any": "error",
       "import/no-cycle": ["error", { ignoreExternal: true }],
+      "no-restricted-globals": ["error", "document", "localStorage", "location", "navigator", "window"],
       "no-restricted-syntax": ["error", ...PHONE_RESTRICTIONS],
     },
   },

@@ -1,4 +1,9 @@
 import { COLORS, createColorVariables, type Colors, type ColorScheme } from "@slowboat/tokens";
+import {
+  DefaultTheme,
+  ThemeProvider as NavigationThemeProvider,
+  type Theme as NavigationTheme,
+} from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { vars } from "nativewind";
@@ -20,8 +25,15 @@ const COLOR_VARIABLES = {
   light: vars(createColorVariables("light")),
   dark: vars(createColorVariables("dark")),
 };
+const NAVIGATION_THEMES = { light: createNavigationTheme("light"), dark: createNavigationTheme("dark") };
 
 const ThemeContext = createContext(THEMES.light);
+
+/** A native stack shows this background between its screens during a transition. */
+function createNavigationTheme(scheme: ColorScheme): NavigationTheme {
+  const colors = { ...DefaultTheme.colors, background: COLORS[scheme].screen };
+  return { ...DefaultTheme, dark: scheme === "dark", colors };
+}
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);
@@ -45,7 +57,7 @@ export function ThemeProvider({
     <ThemeContext value={THEMES[scheme]}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
       <View className="flex-1 bg-screen" style={COLOR_VARIABLES[scheme]}>
-        {children}
+        <NavigationThemeProvider value={NAVIGATION_THEMES[scheme]}>{children}</NavigationThemeProvider>
       </View>
     </ThemeContext>
   );

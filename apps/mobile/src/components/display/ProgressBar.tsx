@@ -25,6 +25,7 @@ export function ProgressBar({
   const percentage = Math.round(Math.min(1, Math.max(0, ratio)) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

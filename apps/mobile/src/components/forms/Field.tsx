@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo, View } from "react-native";
 
 import { Icon } from "../Icon";
 import { Text } from "../Text";
@@ -24,9 +24,14 @@ export function getControlClassName({
 }
 
 export function FieldError({ message }: { message?: string }): ReactNode {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
-    <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5">
+    <View accessible role="alert" className="flex-row gap-1.5">
       <Icon name="alert-circle" size={16} color="danger" />
       <Text variant="caption" color="danger" className="shrink">
         {message}

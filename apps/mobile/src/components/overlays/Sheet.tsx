@@ -1,5 +1,5 @@
 import { MOTION_DURATION_MS } from "@slowboat/tokens";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -36,7 +36,9 @@ export function Sheet({ title, message, onClose, isFullHeight, footer, children 
   const keyboardOverlap = useKeyboardOverlap();
   const offset = useSharedValue(height);
 
-  useEffect(() => interceptBackButton(onClose), [interceptBackButton, onClose]);
+  // The latest subscriber receives the back button, so subscribing again would take it from a sheet above.
+  const handleBackButton = useEffectEvent(onClose);
+  useEffect(() => interceptBackButton(() => handleBackButton()), [interceptBackButton]);
   useEffect(() => offset.set(withTiming(0, { duration: MOTION_DURATION_MS.slow })), [offset]);
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / height }));
@@ -45,7 +47,11 @@ export function Sheet({ title, message, onClose, isFullHeight, footer, children 
     .runOnJS(true)
     .activeOffsetY(10)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => (translationY > DISMISS_DISTANCE ? onClose() : offset.set(withTiming(0))));
+    .onEnd(({ translationY }) => {
+      // A sheet with unsaved changes stays open after `onClose`.
+      offset.set(withTiming(0));
+      if (translationY > DISMISS_DISTANCE) onClose();
+    });
 
   return (
     <KeyboardAvoidingView
@@ -68,7 +74,7 @@ export function Sheet({ title, message, onClose, isFullHeight, footer, children 
           role="dialog"
           aria-modal
           aria-label={title}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={() => onClose()}
           className="shrink grow rounded-t-sheet border-t border-border bg-screen"
           style={{ paddingBottom: Math.max(bottom, EDGE_MARGIN) }}
         >

@@ -5,6 +5,9 @@ import { playHaptic } from "@/theme";
 
 import { Text } from "../Text";
 
+/** A larger label breaks inside a word. */
+const MAX_FONT_SCALE = 1.5;
+
 export interface SelectionProps<Value extends string> {
   /** Each option's test id is `${testID}-${value}`. */
   testID: string;
@@ -43,6 +46,7 @@ export function SegmentedControl<Value extends string>({
                 variant="caption"
                 weight={600}
                 color={isSelected ? "text" : "textSecondary"}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 className="text-center"
               >
                 {option.label}

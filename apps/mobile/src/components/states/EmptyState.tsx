@@ -25,6 +25,7 @@ export function EmptyState({ illustration, title, message, testID, children }: E
     <ScrollView
       testID={testID}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerClassName="grow justify-center gap-2 px-9 pb-10 pt-4"
     >
       <Image source={ILLUSTRATIONS[illustration]} alt="" contentFit="contain" style={{ height }} />

@@ -65,7 +65,7 @@ export function DocumentRow({ document, item, today }: DocumentRowProps): ReactN
     if (status === "queued") return <Icon name="cloud-upload-outline" color="textSecondary" />;
     if (status !== "synced") return null;
     return (
-      <View testID="document-synced" role="img" aria-label={t("documents.shared")}>
+      <View testID="document-synced" accessible role="img" aria-label={t("documents.shared")}>
         <Icon name="cloud-done-outline" color="success" />
       </View>
     );

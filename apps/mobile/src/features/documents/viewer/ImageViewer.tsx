@@ -22,6 +22,7 @@ export function ImageViewer({ uri, title }: { uri: string; title: string }): Rea
         <Image
           testID="document-image"
           source={{ uri }}
+          accessible
           alt={title}
           // A downscaled bitmap blurs a QR code when zoomed, and a cached one would outlive its document.
           allowDownscaling={false}

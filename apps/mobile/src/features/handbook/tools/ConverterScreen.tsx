@@ -50,11 +50,17 @@ function RateDetails({ conversion, table }: { conversion: Conversion; table: Rat
       <RowGroup>
         {listCommonAmounts(conversion.fromCurrency, table).map((amountMinor) => (
           <View key={amountMinor} accessible className="flex-row items-center gap-2 px-3.5 py-2.5">
-            <Text tabular className="flex-1">
+            <Text tabular numberOfLines={1} adjustsFontSizeToFit className="flex-1">
               {formatAmount(amountMinor, conversion.fromCurrency)}
             </Text>
             <Icon name="arrow-forward" size={14} color="textSecondary" />
-            <Text variant="subheading" tabular className="flex-1 text-right">
+            <Text
+              variant="subheading"
+              tabular
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              className="flex-1 text-right"
+            >
               {formatAmount(convertAmount(amountMinor, conversion), conversion.toCurrency)}
             </Text>
           </View>
