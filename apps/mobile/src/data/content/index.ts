@@ -1,6 +1,7 @@
 export type { PackSummary } from "../repositories/country-packs";
 export type { ContentQuery, ContentStatus } from "./content-state";
 export * from "./hooks";
+export { createItemPlace } from "./item-place";
 export { getPackDownloads } from "./pack-downloads";
 export {
   useDeletePack,
@@ -17,5 +18,6 @@ export { searchDestinations } from "./search";
 export type * from "./types";
 export { useCountryOptions, type CountryOption } from "./useCountryOptions";
 export { SEARCH_DEBOUNCE_MS, useDebouncedQuery } from "./useDebouncedQuery";
+export { useEstimateFormatter } from "./useEstimateFormatter";
 export { useGuides } from "./useGuides";
 export type { PagedContentQuery } from "./usePagedList";

@@ -1,5 +1,4 @@
-import { convertAtTableRate, getMinorUnitFactor } from "@/domain/money";
-import { formatAmountRange } from "@/domain/money/format-range";
+import { convertAtTableRate, formatAmountRange, getMinorUnitFactor } from "@/domain/money";
 
 import { useDefaultCurrency } from "../preferences";
 import { useRateTable } from "./rates";

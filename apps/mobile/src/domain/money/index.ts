@@ -18,6 +18,7 @@ export {
   getAmountPrefix,
   groupDigits,
 } from "./format-amount";
+export { formatAmountRange } from "./format-range";
 export {
   EXPENSE_CATEGORIES,
   EXPENSE_SCOPES,

@@ -1,4 +1,4 @@
-export { buildPlan, type Plan } from "./plan";
+export { buildPlan, findDestinationOn, type Plan } from "./plan";
 export type * from "./types";
 export * from "./validate-trip";
 export {

@@ -7,6 +7,7 @@ import { FlatList, View } from "react-native";
 import {
   BottomBar,
   Button,
+  ContentScreen,
   GroupedRow,
   Icon,
   SectionHeader,
@@ -15,9 +16,7 @@ import {
   Text,
   useDialogs,
 } from "@/components";
-import { ContentScreen } from "@/components/states/ContentView";
-import { useClassicRoute, type ClassicRoute } from "@/data/content";
-import { useEstimateFormatter } from "@/data/content/useEstimateFormatter";
+import { useClassicRoute, useEstimateFormatter, type ClassicRoute } from "@/data/content";
 import { useLocalMutation } from "@/data/mutations";
 import { useDefaultCurrency } from "@/data/preferences";
 import { buildClassicItinerary, createTripFromRoute } from "@/data/repositories/classic-routes";

@@ -4,10 +4,19 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
-import { Badge, Cover, Flag, PressableCard, Screen, Text, useListBottomPadding } from "@/components";
-import { ContentView, OfflineState, SavedResultsBanner } from "@/components/states/ContentView";
-import { useClassicRoutes, type ClassicRoute } from "@/data/content";
-import { useEstimateFormatter } from "@/data/content/useEstimateFormatter";
+import {
+  Badge,
+  ContentView,
+  Cover,
+  Flag,
+  OfflineState,
+  PressableCard,
+  SavedResultsBanner,
+  Screen,
+  Text,
+  useListBottomPadding,
+} from "@/components";
+import { useClassicRoutes, useEstimateFormatter, type ClassicRoute } from "@/data/content";
 
 function ClassicRouteCard({ route }: { route: ClassicRoute }): ReactNode {
   const { t } = useTranslation();

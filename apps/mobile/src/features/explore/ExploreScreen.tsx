@@ -3,8 +3,17 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { Chip, ChipRow, Icon, Skeleton, SkeletonBlock, TabScreen, Text } from "@/components";
-import { ContentView, SavedResultsBanner } from "@/components/states/ContentView";
+import {
+  Chip,
+  ChipRow,
+  ContentView,
+  Icon,
+  SavedResultsBanner,
+  Skeleton,
+  SkeletonBlock,
+  TabScreen,
+  Text,
+} from "@/components";
 import { useFeed } from "@/data/content";
 import { PLACE_CATEGORIES, type PlaceCategory } from "@/domain/itinerary";
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 
-import { Icon, ListRow, Text, type ListRowProps } from "@/components";
-import { useOpenLink } from "@/components/useOpenLink";
+import { Icon, ListRow, Text, useOpenLink, type ListRowProps } from "@/components";
 
 interface LinkRowProps extends Pick<ListRowProps, "testID" | "title" | "leading"> {
   /** Shown in full, unlike a `ListRow` subtitle. */

@@ -5,8 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { BackButton } from "@/components";
-import { OutlineMap } from "@/components/map/OutlineMap";
+import { BackButton, OutlineMap } from "@/components";
 import { listStopDestinations, type TripStop } from "@/domain/trip-route";
 
 export function openDestination(destinationId: string): void {

@@ -4,7 +4,7 @@ import { createFakeApi } from "@dev/fake-api";
 import { loadSampleTrip } from "@dev/samples";
 import { enterText, flushUpdates, pressTestId, renderApp } from "@dev/testing/render-app";
 import { createTestServices } from "@dev/testing/services";
-import { OutlineMap } from "@/components/map/OutlineMap";
+import { OutlineMap } from "@/components";
 import { SEARCH_DEBOUNCE_MS } from "@/data/content";
 import { getDatabase } from "@/data/database";
 import { getItinerary } from "@/data/repositories/itinerary";

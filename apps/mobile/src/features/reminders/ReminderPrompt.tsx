@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components";
-import { NoticeCard } from "@/components/lists/NoticeCard";
+import { Button, NoticeCard } from "@/components";
 import type { Trip } from "@/data/repositories/trips";
 import { useItinerary } from "@/features/trips";
 import { useToday } from "@/services";

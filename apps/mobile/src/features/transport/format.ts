@@ -4,7 +4,7 @@ import { useRateTable } from "@/data/content";
 import { useDefaultCurrency } from "@/data/preferences";
 import type { NewItem } from "@/domain/itinerary";
 import { createItemLeg, sumFares, type Edge, type Journey, type JourneyLeg } from "@/domain/journeys";
-import { formatAmountRange } from "@/domain/money/format-range";
+import { formatAmountRange } from "@/domain/money";
 import { formatDuration } from "@/i18n";
 
 export function formatPair(from: { name: string }, to: { name: string }): string {

@@ -2,8 +2,7 @@ import type { ColorName } from "@slowboat/tokens";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components";
-import { NoticeCard } from "@/components/lists/NoticeCard";
+import { Button, NoticeCard } from "@/components";
 import type { Finding, FindingType, Severity } from "@/domain/trip-validation";
 import type { IconName } from "@/theme";
 

@@ -1,8 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { useDialogs } from "@/components";
-import { useOpenLink } from "@/components/useOpenLink";
+import { useDialogs, useOpenLink } from "@/components";
 import type { Finding } from "@/domain/trip-validation";
 import { useSelectPassport } from "@/features/handbook";
 import { useCurrentTrip } from "@/features/trips";

@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Avatar, Button, Card, IconTile, ListRow, Text } from "@/components";
-import { MenuIndicator } from "@/components/lists/MenuIndicator";
+import { Avatar, Button, Card, IconTile, ListRow, MenuIndicator, Text } from "@/components";
 import { useAuthState, type Account } from "@/data/auth-store";
 import { APP_ICON } from "@/theme";
 

@@ -9,6 +9,7 @@ import {
   Card,
   Chip,
   ChipGroup,
+  confirmDiscard,
   Field,
   FormTextField,
   SelectField,
@@ -16,7 +17,6 @@ import {
   SwitchRow,
   useDialogs,
 } from "@/components";
-import { confirmDiscard } from "@/components/forms/confirm-discard";
 import { DOCUMENT_TYPES, isPrivateByDefault, type DocumentType } from "@/domain/documents";
 import { formatDate } from "@/i18n";
 import { useToday } from "@/services";

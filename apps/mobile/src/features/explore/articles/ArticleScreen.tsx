@@ -2,9 +2,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Divider, RowGroup, Screen, ScrollBody, SectionHeader, Text } from "@/components";
-import { Markdown } from "@/components/Markdown";
-import { ContentScreen } from "@/components/states/ContentView";
+import {
+  ContentScreen,
+  Divider,
+  Markdown,
+  RowGroup,
+  Screen,
+  ScrollBody,
+  SectionHeader,
+  Text,
+} from "@/components";
 import { useFeedItem, type FeedItemDetail } from "@/data/content";
 import { openDestination } from "@/features/maps";
 import { DestinationRow, openPlace, PhotoGallery, PlaceRow } from "@/features/places";

@@ -10,6 +10,7 @@ import {
   Card,
   Chip,
   ChipRow,
+  ContentScreen,
   Cover,
   Flag,
   HeroScrollView,
@@ -22,9 +23,12 @@ import {
   StatRow,
   Text,
 } from "@/components";
-import { ContentScreen } from "@/components/states/ContentView";
-import { useDestination, type Destination, type DestinationDetail } from "@/data/content";
-import { useEstimateFormatter } from "@/data/content/useEstimateFormatter";
+import {
+  useDestination,
+  useEstimateFormatter,
+  type Destination,
+  type DestinationDetail,
+} from "@/data/content";
 import { PLACE_CATEGORIES } from "@/domain/itinerary";
 import { MapAreaRow } from "@/features/maps";
 import { useServices } from "@/services";

@@ -3,8 +3,16 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
-import { Button, EmptyState, Screen, SearchField, SectionHeader, useListBottomPadding } from "@/components";
-import { ContentView, SavedResultsBanner } from "@/components/states/ContentView";
+import {
+  Button,
+  ContentView,
+  EmptyState,
+  SavedResultsBanner,
+  Screen,
+  SearchField,
+  SectionHeader,
+  useListBottomPadding,
+} from "@/components";
 import { useDestinationSearch, useRouteNetwork } from "@/data/content";
 import { listTripStops } from "@/domain/trip-route";
 import { useFeaturedTrip, useItinerary } from "@/features/trips";

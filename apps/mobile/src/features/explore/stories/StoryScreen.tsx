@@ -6,8 +6,16 @@ import { Pressable, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { BackButton, Button, Cover, IconButton, navigateBack, NotFoundScreen, Text } from "@/components";
-import { ContentScreen } from "@/components/states/ContentView";
+import {
+  BackButton,
+  Button,
+  ContentScreen,
+  Cover,
+  IconButton,
+  navigateBack,
+  NotFoundScreen,
+  Text,
+} from "@/components";
 import { useFeedItem, type FeedItem } from "@/data/content";
 import { openPlace } from "@/features/places";
 

@@ -3,9 +3,15 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Button, Skeleton, SkeletonBlock, useDialogs } from "@/components";
-import { Markdown } from "@/components/Markdown";
-import { ContentScreen, OfflineState } from "@/components/states/ContentView";
+import {
+  Button,
+  ContentScreen,
+  Markdown,
+  OfflineState,
+  Skeleton,
+  SkeletonBlock,
+  useDialogs,
+} from "@/components";
 import { useGuide, type Guide } from "@/data/content";
 import { GUIDE_SECTIONS, splitTopics, type GuideSection } from "@/domain/guides";
 import { getCountryName } from "@/i18n";

@@ -6,14 +6,15 @@ import {
   Button,
   Chip,
   ChipGroup,
+  ContentView,
   EmptyState,
+  SavedResultsBanner,
   Screen,
   ScrollBody,
   SearchField,
   SectionHeader,
   SkeletonRows,
 } from "@/components";
-import { ContentView, SavedResultsBanner } from "@/components/states/ContentView";
 import { useCountryOptions, useDebouncedQuery, useGuides } from "@/data/content";
 
 import { CountryChips } from "../CountryChips";

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from "react";
 
-import { Screen, SkeletonRows } from "@/components";
-import { ContentView, OfflineState } from "@/components/states/ContentView";
+import { ContentView, OfflineState, Screen, SkeletonRows } from "@/components";
 import { useCountryOptions, useGuide, type Guide } from "@/data/content";
 
 import { CountryChips } from "../CountryChips";

@@ -1,5 +1,5 @@
 import { usePacks } from "@/data/content";
-import { buildPlan, findDestinationOn } from "@/domain/trip-validation/plan";
+import { buildPlan, findDestinationOn } from "@/domain/trip-validation";
 import { REGION_COUNTRIES } from "@/domain/trips";
 import { useFeaturedTrip, useItinerary } from "@/features/trips";
 import { useToday } from "@/services";

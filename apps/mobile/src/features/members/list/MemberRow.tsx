@@ -2,8 +2,7 @@ import { t } from "i18next";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Avatar, Badge, ListRow, useDialogs } from "@/components";
-import { MenuIndicator } from "@/components/lists/MenuIndicator";
+import { Avatar, Badge, ListRow, MenuIndicator, useDialogs } from "@/components";
 import type { Member } from "@/data/repositories/members";
 import { formatIsoDate } from "@/domain/dates";
 import { useCurrentTrip } from "@/features/trips";

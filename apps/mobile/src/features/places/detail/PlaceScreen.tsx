@@ -10,6 +10,7 @@ import {
   Card,
   Chip,
   ChipGroup,
+  ContentScreen,
   HeroScrollView,
   Icon,
   IconTile,
@@ -19,7 +20,6 @@ import {
   Text,
   useDialogs,
 } from "@/components";
-import { ContentScreen } from "@/components/states/ContentView";
 import { usePlace, type Place, type PlaceDetail } from "@/data/content";
 import { openDestination, useOpenDirections } from "@/features/maps";
 import { useServices } from "@/services";

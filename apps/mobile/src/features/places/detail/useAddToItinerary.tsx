@@ -2,8 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useDialogs } from "@/components";
-import type { Place } from "@/data/content";
-import { createItemPlace } from "@/data/content/item-place";
+import { createItemPlace, type Place } from "@/data/content";
 import { useLocalMutation } from "@/data/mutations";
 import { appendItems } from "@/data/repositories/itinerary";
 import { countDays } from "@/domain/dates";

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { FlatList } from "react-native";
 
-import { GroupedRow } from "@/components";
-import { ContentView, SavedResultsBanner } from "@/components/states/ContentView";
+import { ContentView, GroupedRow, SavedResultsBanner } from "@/components";
 import type { PagedContentQuery } from "@/data/content";
 
 interface PickerListProps<Item> {

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, EmptyState, QueryView, SearchField, SegmentedControl, Sheet } from "@/components";
-import { usePlaceSearch } from "@/data/content";
-import { createItemPlace } from "@/data/content/item-place";
+import { createItemPlace, usePlaceSearch } from "@/data/content";
 import { computeDistanceMeters, type Coordinates } from "@/domain/geo";
 import type { DestinationRef, ItemPlace, PlaceCategory } from "@/domain/itinerary";
 import { useFirstLocation } from "@/features/maps";

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { QueryScreen } from "@/components";
-import { ContentScreen, OfflineState } from "@/components/states/ContentView";
+import { ContentScreen, OfflineState, QueryScreen } from "@/components";
 import { useDestination } from "@/data/content";
 import { PLACE_CATEGORIES, type PlaceCategory } from "@/domain/itinerary";
 import type { NamedLocation } from "@/domain/trip-route";

@@ -6,6 +6,7 @@ import { FlatList, View } from "react-native";
 import {
   Badge,
   Button,
+  ContentView,
   EmptyState,
   FloatingButton,
   IconButton,
@@ -15,7 +16,6 @@ import {
   Text,
   useListBottomPadding,
 } from "@/components";
-import { ContentView } from "@/components/states/ContentView";
 import type { PlaceResult } from "@/data/content";
 import { formatDistance } from "@/i18n";
 import { PLACE_CATEGORY_VISUALS } from "@/theme";

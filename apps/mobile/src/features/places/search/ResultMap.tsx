@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Chip, Icon } from "@/components";
-import { MapOverlay } from "@/components/map/MapOverlay";
+import { Chip, Icon, MapOverlay } from "@/components";
 import type { Bounds } from "@/domain/geo";
 import { useServices, type MapPin } from "@/services";
 

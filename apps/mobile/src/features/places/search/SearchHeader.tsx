@@ -3,9 +3,16 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { BackButton, Button, Chip, Icon, SearchField, useDialogs } from "@/components";
-import { MapOverlay } from "@/components/map/MapOverlay";
-import { SavedResultsBanner } from "@/components/states/ContentView";
+import {
+  BackButton,
+  Button,
+  Chip,
+  Icon,
+  MapOverlay,
+  SavedResultsBanner,
+  SearchField,
+  useDialogs,
+} from "@/components";
 import { PLACE_CATEGORIES } from "@/domain/itinerary";
 import { useFeaturedTrip } from "@/features/trips";
 

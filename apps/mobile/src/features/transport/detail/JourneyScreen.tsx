@@ -11,16 +11,16 @@ import {
   Button,
   Chip,
   ChipGroup,
+  ContentScreen,
   Field,
   HeroScrollView,
   NotFoundScreen,
+  OutlineMap,
   Stat,
   StatRow,
   Stepper,
   Text,
 } from "@/components";
-import { OutlineMap } from "@/components/map/OutlineMap";
-import { ContentScreen } from "@/components/states/ContentView";
 import { useGuides, useRouteNetwork, type RouteNetwork } from "@/data/content";
 import { listJourneys, MAX_PASSENGERS, resolvePath, type Edge } from "@/domain/journeys";
 import { findMajorHoliday } from "@/domain/major-holidays";

@@ -7,14 +7,15 @@ import {
   Card,
   Chip,
   ChipRow,
+  ContentView,
   FieldError,
+  SavedResultsBanner,
   Screen,
   Skeleton,
   SkeletonBlock,
   TabScreen,
   useDialogs,
 } from "@/components";
-import { ContentView, SavedResultsBanner } from "@/components/states/ContentView";
 import { useRouteNetwork, type RouteNetwork } from "@/data/content";
 import { formatDate } from "@/i18n";
 import { useServices, useToday } from "@/services";
