@@ -1,12 +1,4 @@
-const ES_MODULE_PACKAGES = [
-  "@shopify/flash-list",
-  "fractional-indexing",
-  "supercluster",
-  "kdbush",
-  "tinyqueue",
-  "d3-",
-  "internmap",
-];
+const ES_MODULE_PACKAGES = ["@shopify/flash-list", "fractional-indexing", "tinyqueue"];
 
 function createProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

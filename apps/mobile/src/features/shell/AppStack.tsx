@@ -12,6 +12,8 @@ export function AppStack(): ReactNode {
     <Stack
       screenOptions={({ route }) => ({
         headerShown: false,
+        // By default iOS 26 goes back on a swipe from anywhere, which competes with panning a map or an image.
+        fullScreenGestureEnabled: false,
         contentStyle: { backgroundColor: colors.screen },
         animation: FORM_ROUTE_PATTERN.test(route.name) ? "slide_from_bottom" : "default",
       })}

@@ -6,6 +6,8 @@ import { Pressable, View } from "react-native";
 import { Icon, Text } from "@/components";
 import { playHaptic, useTheme } from "@/theme";
 
+/** Larger labels touch each other. */
+const MAX_LABEL_SCALE = 1.15;
 const TABS = [
   { name: "index", icon: "map" },
   { name: "explore", icon: "compass" },
@@ -43,6 +45,7 @@ function MainTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode
               weight={isSelected ? 700 : 500}
               color={color}
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
               adjustsFontSizeToFit
             >
               {t(`common.tabs.${name}`)}

@@ -1,6 +1,6 @@
 import { t } from "i18next";
 import { Fragment, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Card, Icon, Text } from "@/components";
 import type { BorderCrossing, Guide } from "@/data/content";
@@ -10,6 +10,8 @@ import { TRANSPORT_MODE_ICONS, type Visual } from "@/theme";
 
 import { useFareLabels } from "../format";
 import { BorderNotice } from "./BorderNotice";
+
+const TIME_COLUMN_WIDTH = 46;
 
 function StopRow({
   stop,
@@ -22,9 +24,10 @@ function StopRow({
   showsDate: boolean;
   children?: ReactNode;
 }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <View className="flex-row gap-2.5">
-      <View className="min-w-[46px]">
+      <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
         {stopTime.time !== null && (
           <Text variant="subheading" tabular>
             {stopTime.time}
