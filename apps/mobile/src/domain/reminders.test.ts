@@ -1,6 +1,7 @@
 import { formatIsoDate } from "./dates";
+import { buildItem } from "./itinerary/testing/builders";
 import { listDepartureReminders, listVisaReminders } from "./reminders";
-import { buildContext, buildGuide, buildItem, buildLeg } from "./trip-validation/testing/builders";
+import { buildContext, buildGuide, buildLeg } from "./trip-validation/testing/builders";
 
 function listTriggerTimes(...items) {
   return listDepartureReminders(buildContext({ items }).plan.days, []).map(
@@ -36,7 +37,7 @@ test("triggers once on the evening before a day of untimed legs", () => {
 });
 
 test("has no reminder for an item that is not a leg", () => {
-  expect(listTriggerTimes(buildItem("2027-03-02", { time: "10:00" }))).toEqual([]);
+  expect(listTriggerTimes(buildItem("museum", "2027-03-02", { time: "10:00" }))).toEqual([]);
 });
 
 test("triggers 7 days and 1 day before the last permitted date", () => {

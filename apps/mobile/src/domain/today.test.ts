@@ -1,10 +1,11 @@
+import { buildItem } from "./itinerary/testing/builders";
 import { listUpcomingItems } from "./today";
-import { buildItem, buildLeg } from "./trip-validation/testing/builders";
+import { buildLeg } from "./trip-validation/testing/builders";
 
 const TODAY = "2027-03-04";
-const MUSEUM = buildItem(TODAY, { title: "museum", time: "09:00" });
-const LAUNDRY = buildItem(TODAY, { title: "laundry" });
-const DINNER = buildItem(TODAY, { title: "dinner", time: "19:00" });
+const MUSEUM = buildItem("museum", TODAY, { time: "09:00" });
+const LAUNDRY = buildItem("laundry", TODAY);
+const DINNER = buildItem("dinner", TODAY, { time: "19:00" });
 const UNTIMED_BUS = buildLeg(TODAY, "hanoi", "hue");
 
 const listTitles = (items, time) => listUpcomingItems(items, TODAY, time).map(({ item }) => item.title);
@@ -30,7 +31,7 @@ test("drops an untimed item once the following timed item has started", () => {
 });
 
 test("continues with the next day", () => {
-  expect(listTitles([DINNER, buildItem("2027-03-05", { title: "market" })], "23:00")).toEqual(["market"]);
+  expect(listTitles([DINNER, buildItem("market", "2027-03-05")], "23:00")).toEqual(["market"]);
 });
 
 test("keeps yesterday's night ride in progress until it arrives", () => {

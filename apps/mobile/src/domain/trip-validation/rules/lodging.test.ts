@@ -1,4 +1,5 @@
-import { buildContext, buildItem, buildLeg, buildStay } from "../testing/builders";
+import { buildItem } from "../../itinerary/testing/builders";
+import { buildContext, buildLeg, buildStay } from "../testing/builders";
 import { findMissingLodging } from "./lodging";
 
 const listGaps = (options) =>
@@ -8,7 +9,7 @@ const listGaps = (options) =>
   ]);
 
 test("groups consecutive nights, and counts no night after the last day", () => {
-  expect(listGaps({ items: [buildItem("2027-03-01")] })).toEqual([["2027-03-01", 4]]);
+  expect(listGaps({ items: [buildItem("museum")] })).toEqual([["2027-03-01", 4]]);
 });
 
 test("splits a group at a stay", () => {
@@ -46,7 +47,7 @@ test("accepts both nights of a two-night ride", () => {
 });
 
 test("omits past nights without changing the id", () => {
-  const context = buildContext({ items: [buildItem("2027-03-01")], today: "2027-03-04" });
+  const context = buildContext({ items: [buildItem("museum")], today: "2027-03-04" });
 
   expect(findMissingLodging(context)).toMatchObject([
     { id: "missingLodging:2027-03-01:4", date: "2027-03-04", nightDestinations: [null] },

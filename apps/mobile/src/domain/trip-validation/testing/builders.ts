@@ -1,3 +1,4 @@
+import { buildItem, buildLeg as buildItemLeg } from "../../itinerary/testing/builders";
 import { createRuleContext } from "../context";
 
 const COUNTRIES = {
@@ -28,40 +29,14 @@ export function buildDays(destinationIds) {
   }));
 }
 
-export function buildItem(dayId, fields = {}) {
-  const item = {
-    dayId,
-    orderKey: "a0",
-    kind: "activity",
-    title: "item",
-    time: null,
-    note: null,
-    documentId: null,
-    place: null,
-    nightCount: null,
-    leg: null,
-    ...fields,
-  };
-  return { id: item.title, ...item };
-}
-
 export function buildStay(dayId, nightCount) {
-  return buildItem(dayId, { kind: "stay", nightCount });
+  return buildItem("stay", dayId, { kind: "stay", nightCount });
 }
 
 export function buildLeg(dayId, fromId, toId, { time = null, ...legFields } = {}) {
   const [from, to] = [fromId, toId].map((id) => id && { name: id, destination: buildDestination(id) });
-  const leg = {
-    mode: "bus",
-    from,
-    to,
-    arrivalTime: null,
-    arrivalDayOffset: 0,
-    routeId: null,
-    borderCrossingId: null,
-    ...legFields,
-  };
-  return buildItem(dayId, { kind: "transport", title: `${fromId}-${toId}`, time, leg });
+  const leg = buildItemLeg({ mode: "bus", from, to, arrivalTime: null, ...legFields });
+  return buildItem(`${fromId}-${toId}`, dayId, { kind: "transport", time, leg });
 }
 
 export function buildGuide(country, { rule = {}, entry = {}, holidays = [] } = {}) {
