@@ -34,7 +34,7 @@ export function TabStrip<Value extends string>({
         role="tablist"
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="px-[5px]"
+        contentContainerClassName="px-2"
       >
         {options.map((option) => {
           const isSelected = option.value === value;
@@ -52,7 +52,7 @@ export function TabStrip<Value extends string>({
                 playHaptic("selection");
                 onChange(option.value);
               }}
-              className="min-h-touch min-w-touch justify-end px-[11px] active:opacity-60"
+              className="min-h-touch min-w-touch justify-end px-2 active:opacity-60"
             >
               <Text
                 variant="subheading"
