@@ -1,4 +1,4 @@
-import { buildSchedule } from "./schedule";
+import { buildSchedule, clipItinerary } from "./schedule";
 import { buildItem, buildLeg, TRIP } from "./testing/builders";
 
 const listContinuationTypes = (item) =>
@@ -32,4 +32,17 @@ test("items before and after the trip are outside it", () => {
     { id: "Before" },
     { id: "After" },
   ]);
+});
+
+test("clipping omits the days and items dated outside the trip", () => {
+  const dates = ["2027-02-28", "2027-03-01", "2027-03-05", "2027-03-06"];
+  const itinerary = {
+    days: dates.map((id) => ({ id, title: "Hanoi", destination: null })),
+    items: dates.map((date) => buildItem("Market", date)),
+  };
+
+  expect(clipItinerary(itinerary, TRIP)).toMatchObject({
+    days: [{ id: "2027-03-01" }, { id: "2027-03-05" }],
+    items: [{ dayId: "2027-03-01" }, { dayId: "2027-03-05" }],
+  });
 });

@@ -1,4 +1,4 @@
-import { getDayOffset, listDates, type DateRange } from "../dates";
+import { getDayOffset, isDateInRange, listDates, type DateRange } from "../dates";
 import { getArrivalDate, isOvernightLeg } from "./timing";
 import type { Itinerary, ItineraryDay, ItineraryItem } from "./types";
 
@@ -49,4 +49,12 @@ export function buildSchedule(range: DateRange, itinerary: Itinerary): Schedule 
       daysById.get(getArrivalDate(item))?.continuations.push({ type: "arrival", item });
   }
   return { days, outsideItems };
+}
+
+/** Omits the records dated outside `range`, such as the day records that remain after a trip is shortened. */
+export function clipItinerary({ days, items }: Itinerary, range: DateRange): Itinerary {
+  return {
+    days: days.filter((day) => isDateInRange(day.id, range)),
+    items: items.filter((item) => isDateInRange(item.dayId, range)),
+  };
 }

@@ -1,5 +1,11 @@
 import { isDateInRange } from "../dates";
-import { buildSchedule, type DestinationRef, type Itinerary, type ScheduleDay } from "../itinerary";
+import {
+  buildSchedule,
+  clipItinerary,
+  type DestinationRef,
+  type Itinerary,
+  type ScheduleDay,
+} from "../itinerary";
 import { listTripStops, type TripStop } from "../trip-route";
 import { listCountryStays, type CountryStay } from "./country-stays";
 import type { LegItem, TripOutline } from "./types";
@@ -15,7 +21,7 @@ export interface Plan {
 
 export function buildPlan(trip: TripOutline, itinerary: Itinerary): Plan {
   const { days } = buildSchedule(trip, itinerary);
-  const items = itinerary.items.filter((item) => isDateInRange(item.dayId, trip));
+  const { items } = clipItinerary(itinerary, trip);
   const legItems = items.filter((item): item is LegItem => item.leg !== null);
   const stops = listTripStops({ days, items });
   return {

@@ -1,6 +1,6 @@
 import { RADII, SCREEN_GUTTER } from "@slowboat/tokens";
 import { router } from "expo-router";
-import { useMemo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -17,9 +17,8 @@ import {
   Text,
 } from "@/components";
 import { countDays } from "@/domain/dates";
-import type { Itinerary } from "@/domain/itinerary";
-import { computeRouteMeters, listStopDestinations, listTripStops, type TripStop } from "@/domain/trip-route";
-import { useCurrentTrip, useItinerary } from "@/features/trips";
+import { computeRouteMeters, listStopDestinations, type TripStop } from "@/domain/trip-route";
+import { useCurrentTrip, useTripStops } from "@/features/trips";
 import { formatDistance } from "@/i18n";
 import { useServices } from "@/services";
 
@@ -46,12 +45,11 @@ function RouteSummary({ stops }: { stops: TripStop[] }): ReactNode {
   );
 }
 
-function TripOverview({ itinerary }: { itinerary: Itinerary }): ReactNode {
+function TripOverview({ stops }: { stops: TripStop[] }): ReactNode {
   const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const { offlineMaps } = useServices();
   const { bottom } = useSafeAreaInsets();
-  const stops = useMemo(() => listTripStops(itinerary), [itinerary]);
 
   if (stops.length === 0) {
     return (
@@ -102,6 +100,6 @@ function TripOverview({ itinerary }: { itinerary: Itinerary }): ReactNode {
 }
 
 export function TripOverviewScreen(): ReactNode {
-  const query = useItinerary(useCurrentTrip().trip.id);
-  return <QueryScreen query={query}>{(itinerary) => <TripOverview itinerary={itinerary} />}</QueryScreen>;
+  const query = useTripStops(useCurrentTrip().trip);
+  return <QueryScreen query={query}>{(stops) => <TripOverview stops={stops} />}</QueryScreen>;
 }

@@ -4,6 +4,7 @@ import { days, items, members, memberships, trips } from "@/data/database";
 import { useLocalQuery } from "@/data/queries";
 import { getItinerary } from "@/data/repositories/itinerary";
 import { listTrips } from "@/data/repositories/trips";
+import { clipItinerary } from "@/domain/itinerary";
 import { findFirstLocation, MAIN_DESTINATIONS, type NamedLocation } from "@/domain/trip-route";
 import { findFeaturedTrip } from "@/domain/trips";
 import { useAccountId } from "@/features/trips";
@@ -19,7 +20,8 @@ export function useFirstLocation(): UseQueryResult<NamedLocation> {
     async read(db) {
       const entry = findFeaturedTrip(await listTrips(db, accountId), today);
       if (!entry) return MAIN_DESTINATIONS.VN;
-      return findFirstLocation(await getItinerary(db, entry.trip.id), entry.trip.countries);
+      const { trip } = entry;
+      return findFirstLocation(clipItinerary(await getItinerary(db, trip.id), trip), trip.countries);
     },
   });
 }

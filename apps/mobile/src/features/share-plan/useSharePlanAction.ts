@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useDialogs, type MenuAction } from "@/components";
 import { getDatabase } from "@/data/database";
 import { getItinerary } from "@/data/repositories/itinerary";
-import { isDateInRange } from "@/domain/dates";
+import { clipItinerary } from "@/domain/itinerary";
 import { useCurrentTrip } from "@/features/trips";
 import { useServices } from "@/services";
 
@@ -21,8 +21,7 @@ export function useSharePlanAction(): MenuAction {
   async function sharePlan(format: "text" | "calendar"): Promise<void> {
     const itinerary = await getDatabase(services).read((db) => getItinerary(db, trip.id));
     if (format === "text") return services.shareText(formatPlanText(trip, itinerary));
-    if (!itinerary.items.some(({ dayId }) => isDateInRange(dayId, trip)))
-      return dialogs.showToast(t("sharePlan.empty"));
+    if (clipItinerary(itinerary, trip).items.length === 0) return dialogs.showToast(t("sharePlan.empty"));
     const text = formatPlanCalendar(trip, itinerary, services.getCurrentTime());
     return services.shareTextFile({ fileName: `${trip.name}.ics`, mimeType: "text/calendar", text });
   }

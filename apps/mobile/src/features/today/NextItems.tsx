@@ -6,7 +6,8 @@ import { Pressable, View } from "react-native";
 import { Button, Divider, IconTile, ListRow, Text } from "@/components";
 import type { TripDocument } from "@/data/repositories/documents";
 import type { Trip } from "@/data/repositories/trips";
-import { getDayOffset, isDateInRange } from "@/domain/dates";
+import { getDayOffset } from "@/domain/dates";
+import { clipItinerary } from "@/domain/itinerary";
 import { listUpcomingItems, type UpcomingItem } from "@/domain/today";
 import { openDocument, useTripDocuments } from "@/features/documents";
 import { useItinerary } from "@/features/trips";
@@ -113,7 +114,7 @@ export function NextItems({ trip }: { trip: Trip }): ReactNode {
     const documentsById = new Map<string | null, TripDocument>(
       documents.map((document) => [document.id, document]),
     );
-    const items = itinerary.items.filter(({ dayId }) => isDateInRange(dayId, trip));
+    const { items } = clipItinerary(itinerary, trip);
     return listUpcomingItems(items, today, time).map((entry) => ({
       ...entry,
       document: documentsById.get(entry.item.documentId),

@@ -8,11 +8,11 @@ import { useLocalQuery } from "@/data/queries";
 import { getStampDates, listDismissedFindingIds } from "@/data/repositories/trip-validation";
 import type { Trip } from "@/data/repositories/trips";
 import type { VaultItem } from "@/data/repositories/vault";
-import { listStopDestinations, listTripStops } from "@/domain/trip-route";
+import { listStopDestinations } from "@/domain/trip-route";
 import { validateTrip, type Finding, type Passport, type TripValidation } from "@/domain/trip-validation";
 import { useTripDocuments, useVaultItems } from "@/features/documents";
 import { useMissingMapAreas } from "@/features/maps";
-import { useItinerary } from "@/features/trips";
+import { useItinerary, useTripStops } from "@/features/trips";
 import { useToday, type MapArea } from "@/services";
 
 /** `findings` excludes `dismissedFindings`. */
@@ -29,13 +29,13 @@ function listPassports(vaultItems: VaultItem[]): Passport[] {
 }
 
 /** Omits the destinations that the traveller has left. */
-function useMissingTripAreas(tripId: string): MapArea[] {
+function useMissingTripAreas(trip: Trip): MapArea[] {
   const today = useToday();
-  const itinerary = useItinerary(tripId).data;
+  const stops = useTripStops(trip).data;
   const destinations = useMemo(() => {
-    const stops = itinerary ? listTripStops(itinerary) : [];
-    return listStopDestinations(stops.filter((_, index) => (stops[index + 1]?.startDate ?? today) >= today));
-  }, [itinerary, today]);
+    const remainingStops = stops?.filter((_, index) => (stops[index + 1]?.startDate ?? today) >= today);
+    return listStopDestinations(remainingStops ?? []);
+  }, [stops, today]);
   return useMissingMapAreas(destinations);
 }
 
@@ -43,7 +43,7 @@ function useMissingTripAreas(tripId: string): MapArea[] {
 export function useTripCheck(trip: Trip): QueryViewProps<TripCheck>["query"] {
   const today = useToday();
   const [passportCountry] = usePreference("passportCountry");
-  const missingMapAreas = useMissingTripAreas(trip.id);
+  const missingMapAreas = useMissingTripAreas(trip);
   const queries = [
     useItinerary(trip.id),
     useTripDocuments(trip.id),

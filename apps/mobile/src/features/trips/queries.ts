@@ -1,12 +1,15 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { QueryViewProps } from "@/components";
 import { useAuthState } from "@/data/auth-store";
 import { days, items, members, memberships, trips } from "@/data/database";
 import { useLocalQuery } from "@/data/queries";
 import { getItinerary } from "@/data/repositories/itinerary";
-import { isTripVisible, listAllTrips, type TripWithMembers } from "@/data/repositories/trips";
-import type { Itinerary } from "@/domain/itinerary";
+import { isTripVisible, listAllTrips, type Trip, type TripWithMembers } from "@/data/repositories/trips";
+import { clipItinerary, type Itinerary } from "@/domain/itinerary";
+import { listTripStops, type TripStop } from "@/domain/trip-route";
 import { findFeaturedTrip } from "@/domain/trips";
 import { useToday } from "@/services";
 
@@ -51,4 +54,11 @@ export function useItinerary(tripId: string): UseQueryResult<Itinerary> {
     tables: [days, items],
     read: (db) => getItinerary(db, tripId),
   });
+}
+
+/** Returns the destinations within the dates of `trip`, in travel order. */
+export function useTripStops(trip: Trip): QueryViewProps<TripStop[]>["query"] {
+  const { data: itinerary, isError, refetch } = useItinerary(trip.id);
+  const data = useMemo(() => itinerary && listTripStops(clipItinerary(itinerary, trip)), [itinerary, trip]);
+  return { data, isError, refetch };
 }

@@ -14,19 +14,19 @@ import {
   useListBottomPadding,
 } from "@/components";
 import { useDestinationSearch, useRouteNetwork } from "@/data/content";
-import { listTripStops } from "@/domain/trip-route";
-import { useFeaturedTrip, useItinerary } from "@/features/trips";
+import type { Trip } from "@/data/repositories/trips";
+import { useFeaturedTrip, useTripStops } from "@/features/trips";
 
 import { DestinationCard } from "./DestinationCard";
 import { listDirectDestinations } from "./suggestions";
 
 const MAX_SUGGESTIONS = 5;
 
-function NextStopSuggestions({ tripId }: { tripId: string }): ReactNode {
+function NextStopSuggestions({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
-  const { data: itinerary } = useItinerary(tripId);
+  const { data: stops } = useTripStops(trip);
   const { data: network } = useRouteNetwork();
-  const origin = itinerary && listTripStops(itinerary).at(-1)?.destination;
+  const origin = stops?.at(-1)?.destination;
   const suggestions =
     origin && network ? listDirectDestinations(network, origin.id).slice(0, MAX_SUGGESTIONS) : [];
   if (!origin || suggestions.length === 0) return null;
@@ -45,7 +45,7 @@ function SuggestionHeader(): ReactNode {
   const { data: featured } = useFeaturedTrip();
   return (
     <View className="gap-2.5">
-      {featured && <NextStopSuggestions tripId={featured.trip.id} />}
+      {featured && <NextStopSuggestions trip={featured.trip} />}
       <SectionHeader title={t("explore.search.popular")} />
     </View>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, SelectField } from "@/components";
+import { clipItinerary } from "@/domain/itinerary";
 import { listTripStops } from "@/domain/trip-route";
 import { openPlace, usePlacePicker } from "@/features/places";
 import { useCurrentTrip, useItinerary } from "@/features/trips";
@@ -12,7 +13,8 @@ import type { ItemFormApi } from "./item-schema";
 
 export function PlaceField({ control }: Pick<ItemFormApi, "control">): ReactNode {
   const { t } = useTranslation();
-  const { data: itinerary = { days: [], items: [] } } = useItinerary(useCurrentTrip().trip.id);
+  const { trip } = useCurrentTrip();
+  const { data: itinerary = { days: [], items: [] } } = useItinerary(trip.id);
   const pickPlace = usePlacePicker();
   const [kind, dayId] = useWatch({ control, name: ["kind", "dayId"] });
   // A place can stand for the title, so choosing one validates the title again.
@@ -23,13 +25,14 @@ export function PlaceField({ control }: Pick<ItemFormApi, "control">): ReactNode
   }).field;
 
   async function changePlace(): Promise<void> {
-    const stopsSoFar = listTripStops({
-      days: itinerary.days.filter((day) => day.id <= dayId),
-      items: itinerary.items.filter((item) => item.dayId < dayId),
+    const { days, items } = clipItinerary(itinerary, trip);
+    const reachedStops = listTripStops({
+      days: days.filter((day) => day.id <= dayId),
+      items: items.filter((item) => item.dayId < dayId),
     });
     const pickedPlace = await pickPlace({
       near: place,
-      destination: stopsSoFar.at(-1)?.destination,
+      destination: reachedStops.at(-1)?.destination,
       category: kind === "stay" ? "stay" : undefined,
     });
     if (pickedPlace) setPlace(pickedPlace);

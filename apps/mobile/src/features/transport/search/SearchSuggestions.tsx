@@ -7,8 +7,7 @@ import type { RouteNetwork } from "@/data/content";
 import type { Trip } from "@/data/repositories/trips";
 import { groupByKey } from "@/domain/collections";
 import type { Edge, Graph } from "@/domain/journeys";
-import { listTripStops } from "@/domain/trip-route";
-import { useFeaturedTrip, useItinerary } from "@/features/trips";
+import { useFeaturedTrip, useTripStops } from "@/features/trips";
 import { formatDate, formatDuration } from "@/i18n";
 import { useServices, useToday } from "@/services";
 import { TRANSPORT_MODE_ICONS } from "@/theme";
@@ -46,8 +45,7 @@ function listPopularPairs({ network, graph, fromId, toId }: SearchSuggestionsPro
 function NextMove({ trip, onSelect }: { trip: Trip } & Pick<SearchSuggestionsProps, "onSelect">): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { data: itinerary } = useItinerary(trip.id);
-  const stops = itinerary ? listTripStops(itinerary) : [];
+  const { data: stops = [] } = useTripStops(trip);
   const move = stops
     .slice(1)
     .map((stop, index) => ({
