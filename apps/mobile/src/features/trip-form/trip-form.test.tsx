@@ -1,4 +1,4 @@
-import { screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
 import { loadSampleTrip } from "@dev/samples";
 import { enterText, pickDateTime, pressTestId, renderApp, renderTrip } from "@dev/testing/render-app";
@@ -6,6 +6,7 @@ import { createTestServices } from "@dev/testing/services";
 import { getAuthStore } from "@/data/auth-store";
 import { getDatabase, trips } from "@/data/database";
 import { getItinerary } from "@/data/repositories/itinerary";
+import { updateTrip } from "@/data/repositories/trips";
 import { buildItem } from "@/domain/itinerary/testing/builders";
 
 const readTrips = (services) => getDatabase(services).read((db) => db.select().from(trips));
@@ -70,6 +71,18 @@ test("leaves the currency of a local trip without expenses editable", async () =
   await renderTrip("edit", { kind: "blank" });
 
   expect(await screen.findByTestId("trip-currency")).toBeEnabled();
+});
+
+test("saving keeps a field that another member changed while the form was open", async () => {
+  const services = await createTestServices();
+  const trip = await loadSampleTrip(services, { kind: "blank" });
+  await renderApp(`/trips/${trip.id}/edit`, services);
+  await enterText("trip-budget", "900");
+  await act(() => getDatabase(services).write((context) => updateTrip(context, trip.id, { name: "Mekong" })));
+
+  await pressTestId("form-submit");
+
+  expect(await readTrips(services)).toMatchObject([{ name: "Mekong", budgetMinor: 90_000 }]);
 });
 
 test("asks before discarding a changed form", async () => {

@@ -7,7 +7,15 @@ import { useCurrentTrip } from "@/features/trips";
 
 import { useDateChangeQuestions } from "./useDateChangeQuestions";
 
-/** Returns a function that saves the edit form. It resolves to null if the traveller backs out. */
+function pickChangedFields(fields: Partial<TripFields>, initialFields: TripFields): Partial<TripFields> {
+  return Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialFields[name as keyof TripFields]),
+    ),
+  );
+}
+
+/** Returns a function that saves the edit form. It resolves to null if the traveller cancels. */
 export function useSaveTrip(): (fields: TripFields) => Promise<void | null> {
   const { trip } = useCurrentTrip();
   const [initialTrip] = useState(trip);
@@ -19,8 +27,9 @@ export function useSaveTrip(): (fields: TripFields) => Promise<void | null> {
     },
   );
 
-  return async ({ startDate, endDate, ...fields }) => {
-    // Untouched dates are not written, since another member may have changed them while the form was open.
+  return async ({ startDate, endDate, ...otherFields }) => {
+    // Unchanged fields are not written, since another member may have changed them while the form was open.
+    const fields = pickChangedFields(otherFields, initialTrip);
     if (startDate === initialTrip.startDate && endDate === initialTrip.endDate)
       return update.mutateAsync(fields);
     const dateChange = await askDateChangeQuestions({ startDate, endDate });
