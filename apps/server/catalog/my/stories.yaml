@@ -1,7 +1,7 @@
 - id: malaysia-in-five-dishes
   title: Malaysia in five dishes
   category: food
-  cover: noodle-bowl
+  cover: rice-plate
   publishedAt: "2027-01-09"
   destinationIds: [penang, ipoh, kuala-lumpur, kota-bharu, kuching]
   frames:

@@ -1,7 +1,7 @@
 - id: thailand-coast-to-coast
   title: Coast to coast
   category: thingsToDo
-  cover: island-beach
+  cover: bungalow
   publishedAt: "2027-01-09"
   destinationIds: [koh-tao, khao-sok, krabi, koh-lanta]
   frames:

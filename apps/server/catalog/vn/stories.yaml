@@ -69,7 +69,7 @@
       heading: "Cao lầu for breakfast"
       text: "The town's own chewy noodles come with pork and herbs at the market counters."
       placeId: hoi-an-central-market
-    - cover: golden-temple
+    - cover: imperial-gate
       heading: "Spend your ticket well"
       text: "The Old Town ticket covers only a handful of sights. Make this assembly hall one of them."
       placeId: hoi-an-fujian-assembly-hall

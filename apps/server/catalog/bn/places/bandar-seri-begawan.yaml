@@ -20,7 +20,6 @@
   priceHint: Free
   sourceId: wikivoyage:005404abaf
   summary: Wave down a water taxi, agree the fare and wander the boardwalks of a whole town on stilts.
-  cover: river-slowboat
 
 - id: bandar-seri-begawan-royal-regalia-museum
   name: Royal Regalia Museum

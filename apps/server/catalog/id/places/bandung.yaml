@@ -7,7 +7,6 @@
   address: off Jl. Raya Soreang Ciwidey
   sourceId: wikivoyage:201f9beb1c
   summary: A milky turquoise sulphur lake that takes most of a day to visit; bring a mask and a warm layer.
-  cover: highland-lake
 
 - id: bandung-gedung-sate
   name: Gedung Sate

@@ -8,7 +8,6 @@
   address: Merdeka Square
   sourceId: osm:w1159084257
   summary: The gold-tipped column known as Monas is next to Gambir station and closes on Mondays.
-  cover: city-skyline
 
 - id: jakarta-istiqlal-mosque
   name: Istiqlal Mosque

@@ -8,7 +8,6 @@
   address: Komodo Island
   sourceId: wikivoyage:6e62493519
   summary: Dragons are seen only on foot with a ranger; check your boat's life jackets and which fees are included.
-  cover: karst-bay
 
 - id: labuan-bajo-fish-market
   name: Fish Market
@@ -51,4 +50,3 @@
   address: Jln. Soekarno Hatta
   sourceId: osm:n5442591123
   summary: The office opens from 16:00 to 20:00; ask which boat you would be on and how many it carries.
-  cover: karst-bay

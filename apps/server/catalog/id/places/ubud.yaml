@@ -8,7 +8,6 @@
   priceHint: Rp130,000
   sourceId: wikivoyage:36bae3e991
   summary: Hundreds of macaques live among mossy shrines; zip away food and sunglasses, and have any bite treated the same day.
-  cover: jungle-waterfall
 
 - id: ubud-campuhan-ridge-walk
   name: Campuhan Ridge Walk
@@ -19,7 +18,6 @@
   address: Campuhan
   sourceId: wikivoyage:d9f198a759
   summary: A paved path along a grassy ridge with no shade, so go soon after sunrise.
-  cover: rice-terraces
 
 - id: ubud-saraswati-temple
   name: Saraswati Temple

@@ -61,7 +61,6 @@
   address: Jl Jenderal Ahmad Yani No.6
   sourceId: wikivoyage:122f3e013d
   summary: A Dutch fort whose dioramas tell the story of Indonesia's fight for independence.
-  cover: museum
 
 - id: yogyakarta-gudeg-yu-djum
   name: Gudeg Yu Djum

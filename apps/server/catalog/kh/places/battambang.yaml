@@ -7,7 +7,6 @@
   address: Phnom Sampeau, Battambang
   sourceId: "osm:n2393687557"
   summary: Be at the foot of the hill before dusk, when bats stream out in a ribbon that lasts half an hour or more.
-  cover: cave-river
 
 - id: battambang-phare-ponleu-selpak-circus
   name: Phare Ponleu Selpak Circus

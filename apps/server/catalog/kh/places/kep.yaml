@@ -20,7 +20,6 @@
   address: Hill behind town, Kep
   sourceId: "wikivoyage:dc8a8cd3e3"
   summary: An easy 8 km track circles the hill, with views across to Phu Quoc.
-  cover: jungle-waterfall
 
 - id: kep-jungle-house
   name: Jungle House Kep

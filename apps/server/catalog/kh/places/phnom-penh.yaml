@@ -35,7 +35,6 @@
   priceHint: about US$5
   sourceId: "wikivoyage:217662fd35"
   summary: The school that became the Khmer Rouge's S-21 prison; take the audio guide and plan nothing demanding afterwards.
-  cover: museum
 
 - id: phnom-penh-choeung-ek-killing-fields
   name: Choeung Ek Killing Fields
@@ -47,7 +46,6 @@
   priceHint: US$6 with audio tour
   sourceId: "wikivoyage:4b0a709474"
   summary: Survivors narrate the walk around the graves of Tuol Sleng's prisoners; visit after the museum and dress modestly.
-  cover: museum
 
 - id: phnom-penh-wat-phnom
   name: Wat Phnom
@@ -94,7 +92,6 @@
   address: Toul Tom Poung, Phnom Penh
   sourceId: "wikivoyage:12fab337ba"
   summary: A hot, tight maze that is the best place to replace worn-out clothes; go in the morning and bargain gently.
-  cover: night-market
 
 - id: phnom-penh-night-market
   name: Night Market

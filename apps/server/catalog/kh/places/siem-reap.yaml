@@ -22,7 +22,6 @@
   priceHint: Angkor Pass
   sourceId: "wikivoyage:d079a69b46"
   summary: Look up for the giant stone faces, then along the outer wall for carvings of markets, cockfights and river battles.
-  cover: khmer-temple
 
 - id: siem-reap-ta-prohm
   name: Ta Prohm
@@ -35,7 +34,6 @@
   priceHint: Angkor Pass
   sourceId: "wikivoyage:7dc0b2ae7f"
   summary: Tree roots pour over the walls and the narrow paths clog by mid-morning, so come first thing or late.
-  cover: khmer-temple
 
 - id: siem-reap-preah-khan
   name: Preah Khan
@@ -47,7 +45,6 @@
   priceHint: Angkor Pass
   sourceId: "osm:r3046217"
   summary: As overgrown as Ta Prohm and much quieter; have your driver meet you at the opposite gate.
-  cover: khmer-temple
 
 - id: siem-reap-pre-rup
   name: Pre Rup
@@ -73,7 +70,6 @@
   priceHint: Angkor Pass
   sourceId: "wikivoyage:b2f7fac1dd"
   summary: Angkor's finest carving, in pink sandstone, is an hour away by tuk-tuk and costs extra in fare.
-  cover: khmer-temple
 
 - id: siem-reap-phare-the-cambodian-circus
   name: Phare, the Cambodian Circus
@@ -185,7 +181,6 @@
   priceHint: US$35–65 a day
   sourceId: "wikivoyage:69a275fc33"
   summary: Guided mountain bike days on country tracks make a good break between temple visits.
-  cover: rice-terraces
 
 - id: siem-reap-kampong-phluk
   name: Kampong Phluk
@@ -198,7 +193,6 @@
   priceHint: about US$25
   sourceId: "wikivoyage:0f7110baff"
   summary: A village on towering stilts that is best at high water, from about September to December; agree what the price covers first.
-  cover: river-slowboat
 
 - id: siem-reap-onederz
   name: Onederz Siem Reap

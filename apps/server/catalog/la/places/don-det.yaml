@@ -32,7 +32,6 @@
   address: Between Don Det and Don Khon
   sourceId: "osm:w36778212"
   summary: The former railway bridge links the two islands and is the natural turning point for a sunset cycle.
-  cover: river-slowboat
 
 - id: don-det-green-paradise-travel
   name: Green Paradise Travel

@@ -8,7 +8,6 @@
   priceHint: from about US$190
   sourceId: "osm:n2294678333"
   summary: The operator's town office; ask about dates and how fit you need to be before you fix your slow boat day.
-  cover: jungle-waterfall
 
 - id: huay-xai-wat-chom-khao-manilath
   name: Wat Chom Khao Manilath

@@ -22,7 +22,6 @@
   priceHint: ₭30,000
   sourceId: "wikivoyage:c4543f5a17"
   summary: Some 300 steps lead to a view over both rivers, packed at sunset and nearly empty at sunrise.
-  cover: mountain-pass
 
 - id: luang-prabang-royal-palace-museum
   name: Royal Palace Museum
@@ -72,7 +71,6 @@
   priceHint: Free
   sourceId: "wikivoyage:e549ef6767"
   summary: A small weekday-only exhibition on unexploded bombs that is worth seeing before any trek.
-  cover: museum
 
 - id: luang-prabang-traditional-arts-and-ethnology-centre
   name: Traditional Arts and Ethnology Centre

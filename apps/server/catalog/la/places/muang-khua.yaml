@@ -7,7 +7,6 @@
   address: Town centre, Muang Khua
   sourceId: "osm:n11645209871"
   summary: A swaying footbridge over the Nam Phak gives the best view of the town.
-  cover: river-slowboat
 
 - id: muang-khua-khao-soi-stalls
   name: Khao Soi Stalls

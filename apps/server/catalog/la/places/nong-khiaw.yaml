@@ -8,7 +8,6 @@
   address: Above the village, Nong Khiaw
   sourceId: "osm:n4914478022"
   summary: Climb the Sleeping Woman mountain early for cloud in the valley, and never leave the path, as wartime bombs remain.
-  cover: mountain-pass
 
 - id: nong-khiaw-pha-tok-cave
   name: Pha Tok Cave
@@ -19,7 +18,6 @@
   address: East of the bridge, Nong Khiaw
   sourceId: "osm:n3294134845"
   summary: Villagers sheltered from bombing in these chambers, a 3 km walk or cycle from town; bring a torch.
-  cover: cave-river
 
 - id: nong-khiaw-mama-alex-restaurant
   name: Mama Alex Restaurant

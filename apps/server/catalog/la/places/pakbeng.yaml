@@ -8,7 +8,6 @@
   priceHint: from US$58
   sourceId: "osm:w654728718"
   summary: Open from 11:00 to 16:30, when the slow boats are on the river, so a visit needs a second night.
-  cover: jungle-waterfall
 
 - id: pakbeng-wat-kok-kor
   name: Wat Kok Kor

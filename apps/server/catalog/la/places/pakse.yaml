@@ -43,7 +43,6 @@
   priceHint: Free
   sourceId: "osm:n1336191447"
   summary: Join the golden Buddha on the hill for a late-afternoon view of the town and river.
-  cover: golden-temple
 
 - id: pakse-naihom-coffee
   name: Naihom Coffee

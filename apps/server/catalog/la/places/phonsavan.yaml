@@ -27,7 +27,6 @@
   address: Main street, Phonsavan
   sourceId: "osm:n2815736333"
   summary: Open until 20:00, so you can learn about bomb clearance on the evening before you visit the jars.
-  cover: museum
 
 - id: phonsavan-kong-keo-guesthouse
   name: Kong Keo Guesthouse

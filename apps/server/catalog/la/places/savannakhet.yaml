@@ -19,7 +19,6 @@
   address: North-east of town, Savannakhet
   sourceId: "wikivoyage:8c8a407234"
   summary: One of southern Laos's holiest stupas makes a half-day cycle; women are asked to wear a Lao skirt.
-  cover: golden-temple
 
 - id: savannakhet-night-market
   name: Night Market

@@ -7,7 +7,6 @@
   address: Ban Na Thong, Vang Vieng
   sourceId: "osm:n1530714712"
   summary: The nearest and busiest lagoon is calm only early on; bring a torch for Poukham Cave above it.
-  cover: cave-river
 
 - id: vang-vieng-nam-xay-viewpoint
   name: Nam Xay Viewpoint
@@ -19,7 +18,6 @@
   priceHint: about ₭20,000
   sourceId: "osm:n11127497437"
   summary: A steep half-hour scramble to a karst summit; it needs trainers and is treacherous after rain.
-  cover: mountain-pass
 
 - id: vang-vieng-tham-jang
   name: Tham Jang
@@ -30,7 +28,6 @@
   address: South of town, Vang Vieng
   sourceId: "osm:n653284512"
   summary: A lit cave with steps and a valley view, close enough to walk to; it shuts for lunch.
-  cover: cave-river
 
 - id: vang-vieng-nam-song-tubing
   name: Nam Song Tubing
@@ -41,7 +38,6 @@
   address: Town centre, Vang Vieng
   sourceId: "wikivoyage:7e6a917a84"
   summary: Start before noon, wear a life jacket and drink afterwards, as the river runs dangerously fast in the rains.
-  cover: kayak
 
 - id: vang-vieng-green-discovery
   name: Green Discovery Vang Vieng
@@ -63,7 +59,6 @@
   address: Town centre, Vang Vieng
   sourceId: "osm:n2265522650"
   summary: Lao and Thai dishes from a wholly meat-free kitchen, open all day.
-  cover: rice-plate
 
 - id: vang-vieng-mad-monkey
   name: Mad Monkey Vang Vieng

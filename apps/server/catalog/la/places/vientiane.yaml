@@ -44,7 +44,6 @@
   address: Setthathirath Road, Vientiane
   sourceId: "osm:w37886433"
   summary: The former home of the Emerald Buddha now shows Lao bronzes, across the road from Wat Si Saket.
-  cover: museum
 
 - id: vientiane-cope-visitor-centre
   name: COPE Visitor Centre
@@ -56,7 +55,6 @@
   priceHint: Free
   sourceId: "osm:w202507944"
   summary: A clear, moving account of the bombs still buried in Laos and of the people fitted with new limbs here.
-  cover: museum
 
 - id: vientiane-buddha-park
   name: Buddha Park

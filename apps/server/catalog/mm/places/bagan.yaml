@@ -8,7 +8,6 @@
   address: Old Bagan
   sourceId: "wikivoyage:61cf5c596b"
   summary: Four tall gilded Buddhas stand inside Bagan's best-preserved temple, one to save until travel warnings ease.
-  cover: golden-temple
 
 - id: bagan-shwezigon-pagoda
   name: Shwezigon Pagoda

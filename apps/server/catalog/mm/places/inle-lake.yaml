@@ -8,4 +8,3 @@
   address: South end of Inle Lake
   sourceId: "wikivoyage:6189191318"
   summary: The lake's main shrine is reached by boat; official travel warnings apply in Shan State.
-  cover: highland-lake

@@ -7,7 +7,6 @@
   address: Amarapura, Mandalay
   sourceId: "wikivoyage:9aa57e834d"
   summary: A 1.2 km teak footbridge in a district hit by the 2025 earthquake; check travel warnings before considering a visit.
-  cover: highland-lake
 
 - id: mandalay-kuthodaw-pagoda
   name: Kuthodaw Pagoda

@@ -7,7 +7,6 @@
   address: Gunung Brinchang
   sourceId: wikivoyage:8b2a395989
   summary: A boardwalk through dripping, stunted forest near the top of Gunung Brinchang; check that it is open before paying for a ride up.
-  cover: jungle-waterfall
 
 - id: cameron-highlands-boh-sungai-palas-tea-centre
   name: BOH Sungai Palas Tea Centre
@@ -19,7 +18,6 @@
   priceHint: Free tours
   sourceId: wikivoyage:222c3f7c8f
   summary: A terrace juts out over the tea slopes; go on a weekday, as the single-track road jams.
-  cover: rice-terraces
 
 - id: cameron-highlands-robinson-waterfall
   name: Robinson Waterfall

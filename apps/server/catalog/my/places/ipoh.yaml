@@ -7,7 +7,6 @@
   address: Pesiaran Sepakat 3, Tmn Endah Jaya
   sourceId: wikivoyage:7cdcbdac7a
   summary: Walk straight through the cavern to a garden enclosed by cliffs; you will need a ride from town.
-  cover: cave-river
 
 - id: ipoh-concubine-lane
   name: Concubine Lane

@@ -19,7 +19,6 @@
   address: Kota Bharu
   sourceId: osm:w157569287
   summary: A carved timber palace that explains Kelantan's royal ceremonies.
-  cover: museum
 
 - id: kota-bharu-pesona-backpackers-inn
   name: Pesona Backpackers Inn

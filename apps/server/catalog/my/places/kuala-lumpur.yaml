@@ -9,7 +9,6 @@
   priceHint: Skybridge from RM80
   sourceId: wikivoyage:055cb6c89b
   summary: Skybridge tickets are timed and sell out, but the best view is free from the park behind, after dark.
-  cover: city-skyline
 
 - id: kuala-lumpur-batu-caves
   name: Batu Caves
@@ -21,7 +20,6 @@
   priceHint: Free
   sourceId: wikivoyage:43d42facb2
   summary: Climb 272 painted steps to a Hindu shrine inside a limestone hill; cover your knees and hide food from the macaques.
-  cover: cave-river
 
 - id: kuala-lumpur-islamic-arts-museum
   name: Islamic Arts Museum
@@ -91,7 +89,6 @@
   address: Bukit Nanas
   sourceId: wikivoyage:ef9bc48541
   summary: A scrap of rainforest with a canopy walkway at the foot of KL Tower; it closes on Fridays.
-  cover: jungle-waterfall
 
 - id: kuala-lumpur-petaling-street
   name: Petaling Street

@@ -7,7 +7,6 @@
   address: Semenggoh
   sourceId: wikivoyage:7dd6dfcd2c
   summary: Semi-wild orangutans come to morning and afternoon feedings, though they may stay away when the forest is in fruit.
-  cover: jungle-waterfall
 
 - id: kuching-bako-national-park
   name: Bako National Park
@@ -19,7 +18,6 @@
   address: Bako
   sourceId: wikivoyage:35fcd8bb40
   summary: A bus and a boat bring you to proboscis monkeys and coastal trails; agree your return boat on arrival.
-  cover: jungle-waterfall
 
 - id: kuching-borneo-cultures-museum
   name: Borneo Cultures Museum

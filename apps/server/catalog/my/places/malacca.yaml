@@ -19,7 +19,6 @@
   priceHint: RM10
   sourceId: wikivoyage:117ad10308
   summary: The red Dutch town hall anchors the main square and houses the city's history museum.
-  cover: museum
 
 - id: malacca-baba-nyonya-heritage-museum
   name: Baba Nyonya Heritage Museum

@@ -28,7 +28,6 @@
   address: Air Itam
   sourceId: wikivoyage:fb4b28b9b3
   summary: A hillside of pagodas under a giant bronze Guanyin; pair it with Penang Hill, which is in the same suburb.
-  cover: golden-temple
 
 - id: penang-hill
   name: Penang Hill
@@ -62,7 +61,6 @@
   priceHint: RM50
   sourceId: wikivoyage:15e2e7a36b
   summary: Jungle trails lead to a turtle beach; ask at the gate which are open and arrange any boat back before you set off.
-  cover: jungle-waterfall
 
 - id: penang-sup-hameed
   name: Sup Hameed

@@ -18,7 +18,6 @@
   address: Corella
   sourceId: wikivoyage:f464c1611c
   summary: Guides point out tarsiers asleep in the forest; keep silent, switch off your flash and arrive by 15:30.
-  cover: jungle-waterfall
 
 - id: bohol-loboc-river-cruise
   name: Loboc River Cruise

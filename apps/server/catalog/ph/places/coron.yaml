@@ -7,7 +7,6 @@
   address: Coron
   sourceId: wikivoyage:1ed9549bab
   summary: Seven islets ringed by protected coral, close enough to town for a half day.
-  cover: kayak
 
 - id: coron-neptune-dive-center
   name: Neptune Dive Center
@@ -18,7 +17,6 @@
   address: Coron
   sourceId: wikivoyage:41afeaddb6
   summary: Ask which wrecks suit your certification, as several are deep or involve swimming inside.
-  cover: karst-bay
 
 - id: coron-lolo-nonoys-food-station
   name: Lolo Nonoy's Food Station

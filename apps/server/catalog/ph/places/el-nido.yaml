@@ -7,7 +7,6 @@
   address: Hama Street
   sourceId: wikivoyage:039484b3a8
   summary: A dive shop on Hama Street, for seeing Bacuit Bay from below the tour boats.
-  cover: karst-bay
 
 - id: el-nido-trattoria-altrove
   name: Trattoria Altrove

@@ -9,7 +9,6 @@
   priceHint: Free outdoors
   sourceId: wikivoyage:4f6a780c90
   summary: The outdoor gardens and the evening Supertree light show are free; the domes and walkways need tickets.
-  cover: city-skyline
 
 - id: singapore-buddha-tooth-relic-temple
   name: Buddha Tooth Relic Temple
@@ -125,7 +124,6 @@
   priceHint: Free
   sourceId: wikivoyage:3ded8a1224
   summary: Start a walk around Marina Bay here at dusk, as the skyline lights up.
-  cover: city-skyline
 
 - id: singapore-fort-canning-park
   name: Fort Canning Park

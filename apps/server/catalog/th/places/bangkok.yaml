@@ -33,7 +33,6 @@
   address: Wat Pho pier, Rattanakosin, Bangkok
   sourceId: "osm:n6232721188"
   summary: Watch the sun set behind the porcelain-covered spire from the east bank, or come earlier and cross by ferry to climb its terraces.
-  cover: golden-temple
 
 - id: bangkok-wat-saket-and-the-golden-mount
   name: Wat Saket and the Golden Mount
@@ -72,7 +71,6 @@
   priceHint: from ฿200
   sourceId: "wikivoyage:4ada11432d"
   summary: A vanished silk merchant's teak home and art collection, quickest to reach from the old city by Saen Saep canal boat.
-  cover: museum
 
 - id: bangkok-wat-traimit
   name: Wat Traimit
@@ -143,7 +141,6 @@
   address: Chakphet Rd, Bangkok
   sourceId: "wikivoyage:16f6d44198"
   summary: The wholesale flower market never shuts and is busiest before dawn, which makes it a good use of jet lag.
-  cover: night-market
 
 - id: bangkok-thip-samai
   name: Thip Samai
@@ -190,7 +187,6 @@
   address: Phra Nakhon, Bangkok
   sourceId: "osm:n2339262164"
   summary: An all-vegetarian kitchen in the old city, open from breakfast until late evening.
-  cover: rice-plate
 
 - id: bangkok-co-van-kessel
   name: Co van Kessel

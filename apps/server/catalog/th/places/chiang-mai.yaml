@@ -9,7 +9,6 @@
   priceHint: ฿50
   sourceId: "wikivoyage:d6caa5bbcc"
   summary: A huge half-fallen stupa in the middle of the old city, where novices practise English at the monk chat tables.
-  cover: golden-temple
 
 - id: chiang-mai-wat-phra-singh
   name: Wat Phra Singh
@@ -69,7 +68,6 @@
   address: Slopes of Doi Suthep, Chiang Mai
   sourceId: "wikivoyage:6cbd7f56ef"
   summary: Follow the Monk's Trail from behind the university for about 45 minutes to this mossy temple beside a stream.
-  cover: jungle-waterfall
 
 - id: chiang-mai-sunday-walking-street
   name: Sunday Walking Street
@@ -170,7 +168,6 @@
   address: Central Chiang Mai
   sourceId: "osm:n6185526689"
   summary: Call in to talk through a hill trek, and ask about group size and hours of walking before you pay.
-  cover: mountain-pass
 
 - id: chiang-mai-baan-klang-vieng
   name: Baan Klang Vieng

@@ -32,7 +32,6 @@
   priceHint: ฿80
   sourceId: "wikivoyage:5d06d28959"
   summary: The artist Thawan Duchanee filled these dark timber halls with horns, hides and bones.
-  cover: museum
 
 - id: chiang-rai-night-bazaar-food-court
   name: Night Bazaar Food Court

@@ -8,7 +8,6 @@
   address: Town centre, Hua Hin
   sourceId: "wikivoyage:71e9e5b381"
   summary: See the red-and-cream royal waiting room beside the old platform before you catch your train.
-  cover: coastal-train
 
 - id: hua-hin-wat-khao-takiab
   name: Wat Khao Takiab
@@ -20,7 +19,6 @@
   address: Khao Takiab, Hua Hin
   sourceId: "osm:n9832045285"
   summary: A headland temple with a view up the whole beach; keep food and sunglasses away from the macaques.
-  cover: island-beach
 
 - id: hua-hin-cicada-market
   name: Cicada Market

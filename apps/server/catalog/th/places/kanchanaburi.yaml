@@ -18,7 +18,6 @@
   priceHint: ฿160
   sourceId: "wikivoyage:4aba5a5c1b"
   summary: Visit before the bridge to understand what the railway cost prisoners and Asian labourers; the war cemetery is next door.
-  cover: museum
 
 - id: kanchanaburi-hellfire-pass-interpretive-centre
   name: Hellfire Pass Interpretive Centre
@@ -30,7 +29,6 @@
   address: Highway 323, Sai Yok, Kanchanaburi
   sourceId: "osm:n947378546"
   summary: A memorial walk through a rock cutting dug by hand, about 80 km from town; it closes at 16:00, so set off early.
-  cover: museum
 
 - id: kanchanaburi-erawan-falls
   name: Erawan Falls

@@ -7,7 +7,6 @@
   address: Khao Sok National Park
   sourceId: "osm:n6377281685"
   summary: Limestone towers rise from a flooded valley; boats leave from Ratchaprapha Dam, and a night in a raft house adds the dawn gibbon chorus.
-  cover: karst-bay
 
 - id: khao-sok-visitor-centre
   name: Khao Sok Visitor Centre

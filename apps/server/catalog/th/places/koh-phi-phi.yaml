@@ -9,7 +9,7 @@
   priceHint: from ฿400
   sourceId: "osm:n5314772921"
   summary: Swimming is banned and the bay closes for part of each year to recover, so check before you book a boat.
-  cover: karst-bay
+  cover: island-beach
 
 - id: koh-phi-phi-phi-phi-viewpoint-2
   name: Phi Phi Viewpoint 2
@@ -20,7 +20,7 @@
   address: Above Tonsai village, Koh Phi Phi
   sourceId: "osm:n2077185464"
   summary: A sweaty half-hour climb gives the classic view of the twin bays; take a torch if you stay for sunset.
-  cover: karst-bay
+  cover: island-beach
 
 - id: koh-phi-phi-long-beach
   name: Long Beach

@@ -8,7 +8,6 @@
   address: Bang Rak, Koh Samui
   sourceId: "wikivoyage:52362493bc"
   summary: A 12 m golden Buddha on a causeway islet; go late in the day, when the steps are cool enough for bare feet.
-  cover: golden-temple
 
 - id: koh-samui-na-mueang-waterfall
   name: Na Mueang Waterfall

@@ -30,7 +30,6 @@
   address: Krabi River
   sourceId: "wikivoyage:3c0f1ea928"
   summary: Share a longtail from the town waterfront to these twin cliffs, their cave and the mangroves around them.
-  cover: karst-bay
 
 - id: krabi-phra-nang-nai-cave
   name: Phra Nang Nai Cave
@@ -43,7 +42,6 @@
   priceHint: ฿200
   sourceId: "wikivoyage:4e66b83304"
   summary: A short boardwalk through glittering rock, and a shady break in a day on Railay's beaches.
-  cover: cave-river
 
 - id: krabi-real-rocks-climbing-school
   name: Real Rocks Climbing School
@@ -54,7 +52,6 @@
   address: Railay East Beach, Krabi
   sourceId: "wikivoyage:a5f1bc178c"
   summary: A place to try Railay's limestone on a rope; check that your insurance covers climbing.
-  cover: karst-bay
 
 - id: krabi-siam-smile-travel
   name: Siam Smile Travel

@@ -8,7 +8,6 @@
   priceHint: Free
   sourceId: "wikivoyage:441e606547"
   summary: "Narrow, crumbly ridges with unfenced drops: wear proper shoes, and be back at the steps before the sunset fades."
-  cover: mountain-pass
 
 - id: pai-white-buddha
   name: White Buddha
@@ -31,7 +30,6 @@
   priceHint: ฿30
   sourceId: "wikivoyage:3243ec8c67"
   summary: A springy walkway over rice fields, green from about July to October and dry stubble by winter.
-  cover: rice-terraces
 
 - id: pai-tha-pai-hot-springs
   name: Tha Pai Hot Springs
@@ -42,7 +40,6 @@
   address: Mae Hi, Pai
   sourceId: "wikivoyage:a147c1c1d2"
   summary: Warm forest pools that feel best on a cold morning; national park entry fees apply.
-  cover: jungle-waterfall
 
 - id: pai-night-market
   name: Pai Night Market

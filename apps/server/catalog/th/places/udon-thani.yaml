@@ -7,7 +7,6 @@
   address: Tambon Chiang Haeo, Kumphawapi District, Udon Thani
   sourceId: "wikivoyage:e40ece4b72"
   summary: Share a boat at dawn between December and February, because the pink lilies close by late morning.
-  cover: highland-lake
 
 - id: udon-thani-ud-town
   name: UD Town

@@ -7,7 +7,6 @@
   address: Dili
   sourceId: wikivoyage:22c81241f1
   summary: Climb the steps to the statue late in the afternoon, then look over the back for a quieter beach.
-  cover: island-beach
 
 - id: dili-resistance-archive-and-museum
   name: Resistance Archive and Museum
@@ -30,7 +29,6 @@
   address: Avenida de Balide
   sourceId: wikivoyage:3cddddcafd
   summary: The truth commission's findings, displayed in a former prison; it opens on weekdays and shuts for lunch.
-  cover: museum
 
 - id: dili-tais-market
   name: Tais Market

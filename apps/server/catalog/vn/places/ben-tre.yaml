@@ -29,7 +29,6 @@
   address: "Ben Tre"
   sourceId: "osm:w230395498"
   summary: "Buy pomelo and fresh coconuts by the river before cycling into the groves."
-  cover: night-market
 
 - id: ben-tre-ba-danh-homestay
   name: "Ba Danh Homestay"

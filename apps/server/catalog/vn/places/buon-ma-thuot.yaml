@@ -43,7 +43,6 @@
   address: "33 km south-east of Buon Ma Thuot"
   sourceId: "wikivoyage:01605a6f28"
   summary: "M'nong villages line this lake on the road to Da Lat; choose a canoe over an elephant ride."
-  cover: highland-lake
 
 - id: buon-ma-thuot-banh-uot-chong-dia-ban-me
   name: "Banh Uot Chong Dia Ban Me"

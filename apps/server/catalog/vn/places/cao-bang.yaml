@@ -20,7 +20,6 @@
   address: "50 km north-east of Cao Bang"
   sourceId: "osm:n4527762070"
   summary: "A lit walk through large limestone chambers, only a few kilometres from Ban Gioc."
-  cover: cave-river
 
 - id: cao-bang-gods-eye-mountain
   name: "God's Eye Mountain"
@@ -32,7 +31,6 @@
   address: "14 km north-east of Cao Bang"
   sourceId: "wikivoyage:93d25f05cf"
   summary: "A peak with a round hole right through it, above a grazing valley that floods in the wet months."
-  cover: mountain-pass
 
 - id: cao-bang-pac-bo
   name: "Pac Bo"

@@ -20,7 +20,6 @@
   address: "6 km north-west of Cat Ba town"
   sourceId: "osm:w454322289"
   summary: "A bomb-proof wartime hospital built inside a hill, on the road to the national park."
-  cover: cave-river
 
 - id: cat-ba-trung-trang-cave
   name: "Trung Trang Cave"
@@ -32,7 +31,6 @@
   address: "9 km north-west of Cat Ba town"
   sourceId: "osm:n6474418794"
   summary: "A long passage with low ceilings, easily added to a morning in the park."
-  cover: cave-river
 
 - id: cat-ba-cat-co-1-beach
   name: "Cat Co 1 Beach"

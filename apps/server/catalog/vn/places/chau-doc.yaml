@@ -19,7 +19,6 @@
   address: "17 km south-west of Chau Doc"
   sourceId: "osm:n9992439396"
   summary: "Glide through flooded cajuput trees and duckweed, greenest from September to November."
-  cover: river-slowboat
 
 - id: chau-doc-hang-pagoda
   name: "Hang Pagoda"
@@ -54,7 +53,6 @@
   address: "Chau Doc"
   sourceId: "osm:w116866865"
   summary: "Follow your nose to the pyramids of mắm, the fermented fish that the town is known for."
-  cover: night-market
 
 - id: chau-doc-hero-hostel
   name: "Hero Hostel"

@@ -8,7 +8,6 @@
   address: "Con Dao"
   sourceId: "osm:w751056578"
   summary: "The oldest of the island's jails stands in the middle of town, with shackled figures in its cells."
-  cover: museum
 
 - id: con-dao-museum
   name: "Con Dao Museum"
@@ -44,7 +43,6 @@
   address: "Con Dao"
   sourceId: "osm:n7040229642"
   summary: "A short national park trail descends through forest to a rocky shore; check the tide if you want to snorkel."
-  cover: jungle-waterfall
 
 - id: con-dao-infiniti
   name: "Infiniti"

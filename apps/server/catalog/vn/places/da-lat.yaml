@@ -29,7 +29,6 @@
   address: "1 Triệu Việt Vương, Da Lat"
   sourceId: "osm:n5274759821"
   summary: "The last emperor's 1930s villa, left with its furniture in place among the pines."
-  cover: museum
 
 - id: da-lat-datanla-waterfall
   name: "Datanla Waterfall"
@@ -64,7 +63,6 @@
   address: "10 km north of Da Lat"
   sourceId: "osm:n7959462165"
   summary: "A half-day climb through pines and cloud forest; start early and check locally whether the trail is open."
-  cover: highland-lake
 
 - id: da-lat-linh-son-pagoda
   name: "Linh Son Pagoda"
@@ -97,7 +95,6 @@
   address: "Nguyễn Thị Minh Khai, Da Lat"
   sourceId: "wikivoyage:21311720cd"
   summary: "Buy strawberries, avocados and dried fruit for the winding bus ride down to the coast."
-  cover: night-market
 
 - id: da-lat-night-market
   name: "Da Lat Night Market"
@@ -143,7 +140,6 @@
   address: "97C Nguyen Van Troi, Da Lat"
   sourceId: "osm:n5963217089"
   summary: "Meat-free rice plates in Vietnam's vegetable-growing capital; it closes by 19:30."
-  cover: rice-plate
 
 - id: da-lat-me-linh-coffee-garden
   name: "Me Linh Coffee Garden"
@@ -165,7 +161,6 @@
   address: "43 Nguyễn Văn Cừ, Da Lat"
   sourceId: "osm:n7092963885"
   summary: "Vietnamese dishes without animal products; the kitchen takes a break in mid-afternoon."
-  cover: rice-plate
 
 - id: da-lat-banh-canh-ca-loc
   name: "Banh Canh Ca Loc"

@@ -21,7 +21,6 @@
   priceHint: "Free"
   sourceId: "wikivoyage:0c14fcc02a"
   summary: "Locals swim at sunrise and after 16:00; stay between the flags, as rip currents are common in winter."
-  cover: island-beach
 
 - id: da-nang-marble-mountains
   name: "Marble Mountains"
@@ -33,7 +32,6 @@
   address: "8 km south-east of Da Nang"
   sourceId: "wikivoyage:c44f8a99cd"
   summary: "Shrines fill sunlit caves in a limestone hill beside the road to Hoi An; the polished steps are slippery."
-  cover: cave-river
 
 - id: da-nang-dragon-bridge
   name: "Dragon Bridge"
@@ -46,7 +44,6 @@
   priceHint: "Free"
   sourceId: "wikivoyage:52d1b79963"
   summary: "The dragon breathes fire and then water on weekend nights, so stand upwind."
-  cover: city-skyline
 
 - id: da-nang-museum-of-cham-sculpture
   name: "Museum of Cham Sculpture"
@@ -105,7 +102,6 @@
   address: "119 Trần Phú, Da Nang"
   sourceId: "osm:w204885903"
   summary: "Dried fruit and coffee downstairs, cheap clothing upstairs, and bargaining expected on both floors."
-  cover: night-market
 
 - id: da-nang-son-tra-peninsula
   name: "Son Tra Peninsula"
@@ -129,7 +125,6 @@
   address: "290 Đường Hùng Vương, Da Nang"
   sourceId: "osm:w204790989"
   summary: "The better of the two central markets for eating, with rows of snack and dessert counters."
-  cover: night-market
 
 - id: da-nang-mi-quang-1a
   name: "Mi Quang 1A"

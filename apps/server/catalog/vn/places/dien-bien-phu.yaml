@@ -18,7 +18,6 @@
   address: "Dien Bien Phu"
   sourceId: "osm:n3294335517"
   summary: "Start here, where a wraparound painting of the siege makes sense of the sites outside."
-  cover: museum
 
 - id: dien-bien-phu-victory-monument
   name: "Victory Monument"

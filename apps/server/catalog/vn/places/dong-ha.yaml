@@ -39,7 +39,6 @@
   address: "Kid First Village, Dong Ha"
   sourceId: "wikivoyage:7abf7f097d"
   summary: "Explains the continuing work of clearing unexploded bombs, and why you keep to paths in this province."
-  cover: museum
 
 - id: dong-ha-market
   name: "Dong Ha Market"
@@ -51,7 +50,6 @@
   address: "Dong Ha"
   sourceId: "osm:n1633652258"
   summary: "The simplest place to find breakfast and supplies before a day among the battlefields."
-  cover: night-market
 
 - id: dong-ha-muong-thanh-grand-quang-tri
   name: "Muong Thanh Grand Quang Tri"

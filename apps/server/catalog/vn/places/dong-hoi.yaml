@@ -18,7 +18,6 @@
   address: "Dong Hoi"
   sourceId: "osm:n9946489226"
   summary: "Long, open sand north of the river mouth; currents are strong when the surf is up."
-  cover: island-beach
 
 - id: dong-hoi-tree-hugger-cafe
   name: "Tree Hugger Cafe"

@@ -65,7 +65,6 @@
   address: "Dong Van"
   sourceId: "wikivoyage:552fd9d1ab"
   summary: "A steep path reaches the ruined French lookout above town; bring a torch if you stay for sunset."
-  cover: mountain-pass
 
 - id: dong-van-market
   name: "Dong Van Market"
@@ -77,7 +76,6 @@
   address: "Dong Van"
   sourceId: "osm:w853584056"
   summary: "On Sunday, get here by 07:00 and eat breakfast among the traders who have walked in from the hills."
-  cover: night-market
 
 - id: dong-van-green-karst
   name: "Green Karst"

@@ -20,7 +20,6 @@
   address: "7 km north of Du Gia"
   sourceId: "wikivoyage:b96e8ee9c5"
   summary: "The remains of a French post make a natural break on the mountain road in from Mau Due."
-  cover: mountain-pass
 
 - id: du-gia-hmong-restaurant
   name: "H'mong Restaurant"

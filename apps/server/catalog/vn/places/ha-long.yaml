@@ -20,7 +20,6 @@
   address: "13 km south of Ha Long"
   sourceId: "osm:n3494812595"
   summary: "The bay's biggest show cave is a standard cruise stop, with many steps and a one-way path."
-  cover: cave-river
 
 - id: ha-long-luon-cave
   name: "Luon Cave"
@@ -44,7 +43,6 @@
   address: "5 km east of Ha Long"
   sourceId: "osm:n5395107122"
   summary: "A black glass box on the Hon Gai waterfront, and the best fallback when weather cancels the boats."
-  cover: museum
 
 - id: ha-long-hong-hanh-3
   name: "Hong Hanh 3"

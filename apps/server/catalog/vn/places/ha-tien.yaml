@@ -8,7 +8,6 @@
   address: "4 km north of Ha Tien"
   sourceId: "osm:n2327003316"
   summary: "A shrine inside a limestone tower, with openings that look across to Cambodia."
-  cover: cave-river
 
 - id: ha-tien-mac-cuu-tombs
   name: "Mac Cuu Tombs"
@@ -31,7 +30,6 @@
   address: "Ha Tien"
   sourceId: "osm:n13565873301"
   summary: "Vegetarian hotpot in a town that otherwise lives on seafood."
-  cover: rice-plate
 
 - id: ha-tien-gia-phuc-guesthouse
   name: "Gia Phuc Guesthouse"

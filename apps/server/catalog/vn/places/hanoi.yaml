@@ -32,7 +32,6 @@
   address: "1 Hỏa Lò, Hoan Kiem, Hanoi"
   sourceId: "wikivoyage:8fb18077c4"
   summary: "The French colonial jail later known to American pilots as the Hanoi Hilton; allow 90 minutes with the audio guide."
-  cover: museum
 
 - id: hanoi-ho-chi-minh-mausoleum
   name: "Ho Chi Minh Mausoleum"
@@ -147,7 +146,6 @@
   address: "Hanoi"
   sourceId: "osm:w1212230635"
   summary: "The Old Quarter's big covered market is the place to replace flip-flops or buy a rain poncho before the mountains."
-  cover: night-market
 
 - id: hanoi-bia-hoi-corner
   name: "Bia Hoi Corner"
@@ -284,7 +282,6 @@
   address: "79A Pho Tran Hung Dao, Hanoi"
   sourceId: "wikivoyage:d7387f0566"
   summary: "A long meat-free menu, mock meats included, for when you tire of asking what is in the broth."
-  cover: rice-plate
 
 - id: hanoi-tam-vi
   name: "Tam Vi"

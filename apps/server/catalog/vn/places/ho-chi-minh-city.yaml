@@ -8,7 +8,6 @@
   address: "28 Vo Van Tan St, Ho Chi Minh City"
   sourceId: "wikivoyage:6878754c86"
   summary: "Harrowing photographs of the war and Agent Orange; allow two hours and plan something quiet afterwards."
-  cover: museum
 
 - id: ho-chi-minh-city-independence-palace
   name: "Independence Palace"
@@ -21,7 +20,6 @@
   priceHint: "₫40,000"
   sourceId: "wikivoyage:2ae3be18e9"
   summary: "South Vietnam's presidential palace is kept as it was in 1975, down to the map rooms in the basement."
-  cover: museum
 
 - id: ho-chi-minh-city-central-post-office
   name: "Central Post Office"
@@ -89,7 +87,6 @@
   address: "Công trường Quách Thị Trang, Ho Chi Minh City"
   sourceId: "osm:w39514795"
   summary: "Good for a look and a snack, but opening prices for souvenirs are steep, so bargain or walk on."
-  cover: night-market
 
 - id: ho-chi-minh-city-binh-tay-market
   name: "Binh Tay Market"
@@ -101,7 +98,6 @@
   address: "57A Đường Tháp Mười, Ho Chi Minh City"
   sourceId: "osm:r2552505"
   summary: "Chinatown's wholesale market has a courtyard, a clock tower and far less sales pressure than Ben Thanh."
-  cover: night-market
 
 - id: ho-chi-minh-city-nguyen-hue-walking-street
   name: "Nguyen Hue Walking Street"
@@ -216,7 +212,6 @@
   address: "175/9 Phạm Ngũ Lão, Ho Chi Minh City"
   sourceId: "wikivoyage:9bc777863b"
   summary: "A sit-down vegetarian restaurant within a few minutes of the hostels."
-  cover: rice-plate
 
 - id: ho-chi-minh-city-banh-mi-37
   name: "Banh Mi 37"

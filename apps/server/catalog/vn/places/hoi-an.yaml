@@ -31,7 +31,6 @@
   address: "46 Tran Phu St, Hoi An"
   sourceId: "wikivoyage:e0d5b73391"
   summary: "The most ornate of the Chinese halls, hung with incense coils for the sea goddess Thien Hau."
-  cover: golden-temple
 
 - id: hoi-an-precious-heritage-museum
   name: "Precious Heritage Museum"
@@ -76,7 +75,6 @@
   address: "Cẩm Thanh, Hoi An"
   sourceId: "osm:n13797708575"
   summary: "Round bamboo boats spin through the water palms; expect loud music unless you ask for a quiet channel."
-  cover: river-slowboat
 
 - id: hoi-an-night-market
   name: "Hoi An Night Market"
@@ -99,7 +97,6 @@
   address: "24 Tran Phu St, Hoi An"
   sourceId: "wikivoyage:902ff0145c"
   summary: "A red-and-gold shrine to a Chinese general, opposite the market and quick to see."
-  cover: golden-temple
 
 - id: hoi-an-museum-of-trade-ceramics
   name: "Museum of Trade Ceramics"
@@ -122,7 +119,6 @@
   address: "Hoi An"
   sourceId: "osm:w35952504"
   summary: "The food hall lets you try cao lầu and mì Quảng side by side at simple counters."
-  cover: night-market
 
 - id: hoi-an-banh-mi-phuong
   name: "Banh Mi Phuong"
@@ -178,7 +174,6 @@
   address: "62 Đường Nguyễn Huệ, Hoi An"
   sourceId: "osm:n7118673485"
   summary: "Meat-free bánh mì from early morning, with no need to negotiate over the pâté."
-  cover: rice-plate
 
 - id: hoi-an-tribee-hostel
   name: "Tribee Hostel"

@@ -111,7 +111,6 @@
   address: "Hue"
   sourceId: "osm:w161714451"
   summary: "Graze on Hue's little rice cakes and sweet soups, asking each price before you sit."
-  cover: night-market
 
 - id: hue-hanh
   name: "Hanh"
@@ -133,7 +132,6 @@
   address: "Số 03 Lê Quý Đôn, Hue"
   sourceId: "wikivoyage:1e2b0f7441"
   summary: "Buddhist vegetarian cooking, with monks and nuns among the lunchtime regulars."
-  cover: rice-plate
 
 - id: hue-banh-mi-truong-tien-o-tho
   name: "Banh Mi Truong Tien O Tho"

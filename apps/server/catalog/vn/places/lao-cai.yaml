@@ -19,7 +19,6 @@
   address: "Bắc Hà"
   sourceId: "osm:w234956885"
   summary: "Flower Hmong families trade cloth, buffalo and corn wine on Sunday morning; set off early, as the mountain road takes about two hours."
-  cover: night-market
 
 - id: lao-cai-coc-leu-market
   name: "Coc Leu Market"
@@ -31,7 +30,6 @@
   address: "Lao Cai"
   sourceId: "osm:w1452788357"
   summary: "Stock up on fruit and snacks for the night train at the town's main market."
-  cover: night-market
 
 - id: lao-cai-thien-hai-hotel
   name: "Thien Hai Hotel"

@@ -7,7 +7,6 @@
   address: "Mai Chau"
   sourceId: "osm:n5112141922"
   summary: "Roughly 1,200 steps climb to a cavern high above the valley; go in the morning with plenty of water."
-  cover: cave-river
 
 - id: mai-chau-flagpole-viewpoint
   name: "Mai Chau Flagpole Viewpoint"

@@ -8,7 +8,6 @@
   address: "8 km north of Meo Vac"
   sourceId: "osm:n264318945"
   summary: "Boats run along the green water into Tu San gorge; allow half a day with the steep descent from the road."
-  cover: cave-river
 
 - id: meo-vac-pa-vi
   name: "Pa Vi"
@@ -31,7 +30,6 @@
   address: "Meo Vac"
   sourceId: "osm:w1327813922"
   summary: "Sunday morning brings noodle stalls, corn wine and a cattle sale next door."
-  cover: night-market
 
 - id: meo-vac-little-bean
   name: "Little Bean"

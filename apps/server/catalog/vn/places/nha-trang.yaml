@@ -8,7 +8,6 @@
   priceHint: "Free"
   sourceId: "wikivoyage:67b536021d"
   summary: "Several kilometres of public sand and shaded park, calmest in the morning."
-  cover: island-beach
 
 - id: nha-trang-po-nagar-towers
   name: "Po Nagar Towers"
@@ -53,7 +52,6 @@
   address: "4 km north of Nha Trang"
   sourceId: "wikivoyage:28f3e707b9"
   summary: "Stacked granite boulders north of the river, with a view back across the bay."
-  cover: island-beach
 
 - id: nha-trang-thap-ba-hot-springs
   name: "Thap Ba Hot Springs"

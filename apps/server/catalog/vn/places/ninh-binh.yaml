@@ -32,7 +32,6 @@
   address: "Khe Dau Ha, Hoa Lu, Ninh Binh"
   sourceId: "wikivoyage:622e369ad1"
   summary: "Some 500 unshaded steps lead to a stone dragon above the Tam Coc river, so climb early or late."
-  cover: karst-bay
 
 - id: ninh-binh-bich-dong-pagoda
   name: "Bich Dong Pagoda"
@@ -89,7 +88,6 @@
   address: "39 km west of Ninh Binh"
   sourceId: "wikivoyage:64b8b8ce70"
   summary: "Vietnam's first national park combines old forest with primate and turtle rescue centres, and takes a full day."
-  cover: jungle-waterfall
 
 - id: ninh-binh-thai-vi-temple
   name: "Thai Vi Temple"

@@ -8,7 +8,6 @@
   address: "14 km south-west of Phong Nha"
   sourceId: "wikivoyage:1b488cf975"
   summary: "A boardwalk runs for a kilometre through an immense dry cave, after a steep walk up to the entrance."
-  cover: cave-river
 
 - id: phong-nha-cave
   name: "Phong Nha Cave"
@@ -85,7 +84,6 @@
   address: "Phong Nha"
   sourceId: "osm:n12843375601"
   summary: "A plant-based kitchen a short cycle from the centre, open for lunch and dinner."
-  cover: rice-plate
 
 - id: phong-nha-central-backpackers-hostel
   name: "Central Backpackers Hostel Phong Nha"

@@ -30,7 +30,6 @@
   address: "21 km south of Duong Dong"
   sourceId: "wikivoyage:cd65eedc63"
   summary: "Nearly 8 km over fishing boats and islets; check the times, since it pauses during the day."
-  cover: island-beach
 
 - id: phu-quoc-prison
   name: "Phu Quoc Prison"
@@ -43,7 +42,6 @@
   priceHint: "Free"
   sourceId: "wikivoyage:6facefe88b"
   summary: "A wartime prison camp with graphic reconstructions, close to the turning for Sao Beach."
-  cover: museum
 
 - id: phu-quoc-dinh-cau
   name: "Dinh Cau"

@@ -43,7 +43,6 @@
   priceHint: "Free"
   sourceId: "wikivoyage:877c46377c"
   summary: "The promenade is empty at noon and full of volleyball and snack carts by late afternoon."
-  cover: island-beach
 
 - id: quy-nhon-bun-cha-ca-phuong-teo
   name: "Bun Cha Ca Phuong Teo"

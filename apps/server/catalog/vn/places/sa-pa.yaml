@@ -20,7 +20,6 @@
   address: "8 km south-west of Sa Pa"
   sourceId: "wikivoyage:871e88b7be"
   summary: "Vietnam's highest summit is a cable-car ride or a hard guided climb; check that the top is clear of cloud before you pay."
-  cover: mountain-pass
 
 - id: sa-pa-cat-cat-village
   name: "Cat Cat Village"
@@ -124,7 +123,6 @@
   address: "Sa Pa"
   sourceId: "osm:w1419391643"
   summary: "Walk out past the lake for fruit, trail snacks and stalls of warm clothing."
-  cover: night-market
 
 - id: sa-pa-hoa-tam
   name: "Hoa Tam"
@@ -135,7 +133,6 @@
   address: "Sa Pa"
   sourceId: "wikivoyage:928be45b70"
   summary: "One of the town's few meat-free kitchens, down a flight of steps near the church."
-  cover: rice-plate
 
 - id: sa-pa-the-mist-sapa
   name: "The Mist Sapa"
@@ -179,7 +176,6 @@
   address: "1 Tan Van Giay, Sa Pa"
   sourceId: "osm:n13154793644"
   summary: "A plant-based lunch stop down in Ta Van, at the end of the valley walk."
-  cover: rice-plate
 
 - id: sa-pa-venus-sapa-hostel
   name: "Venus Sapa Hostel"

@@ -31,7 +31,6 @@
   address: "Vung Tau"
   sourceId: "wikivoyage:48b4c0966a"
   summary: "The main swimming beach is quiet on weekdays; black flags mark dangerous currents."
-  cover: island-beach
 
 - id: vung-tau-banh-khot-368
   name: "Banh Khot 368"

@@ -21,7 +21,6 @@
   address: "13 km west of Yen Minh"
   sourceId: "osm:n4518601444"
   summary: "An uphill walk from the road leads to a lit cave, a good leg-stretch on the loop's first day."
-  cover: cave-river
 
 - id: yen-minh-lung-tam-linen-cooperative
   name: "Lung Tam Linen Cooperative"
@@ -43,7 +42,6 @@
   address: "Yen Minh"
   sourceId: "osm:n8042146303"
   summary: "Buy fruit and water in the middle of town before the climb towards Dong Van."
-  cover: night-market
 
 - id: yen-minh-bong-bang-homestay
   name: "Bong Bang Homestay"
