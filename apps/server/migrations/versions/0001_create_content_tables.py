@@ -103,21 +103,28 @@ def upgrade() -> None:
         "ix_place_curated", "place", ["position"], postgresql_where=sa.text("is_curated")
     )
     op.create_index("ix_place_destination_id", "place", ["destination_id", "category"])
-    op.create_index("ix_place_lat_lon", "place", ["lat", "lon"])
     op.create_index(
-        "ix_place_search_text",
+        "ix_place_category",
         "place",
-        ["search_text"],
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
+        ["category", "position"],
         postgresql_where=sa.text("NOT is_curated"),
     )
+    op.create_index("ix_place_lat_lon", "place", ["lat", "lon"])
+    for column_name in ("search_names", "search_text"):
+        op.create_index(
+            f"ix_place_{column_name}",
+            "place",
+            [column_name],
+            postgresql_using="gin",
+            postgresql_ops={column_name: "gin_trgm_ops"},
+            postgresql_where=sa.text("NOT is_curated"),
+        )
     op.create_table(
         "search_token",
         sa.Column("token", sa.String(), nullable=False),
         sa.Column("is_curated", sa.Boolean(), nullable=False),
         sa.Column("row_count", sa.Integer(), nullable=False),
-        sa.PrimaryKeyConstraint("token", "is_curated"),
+        sa.PrimaryKeyConstraint("is_curated", "token"),
     )
 
 

@@ -20,3 +20,9 @@ def compute_distance_km(start: Point, end: Point) -> float:
         * sin(radians(end.lon - start.lon) / 2) ** 2
     )
     return 2 * EARTH_RADIUS_KM * asin(min(1, sqrt(haversine)))
+
+
+def compute_spans_degrees(lat: float, distance_km: float) -> tuple[float, float]:
+    """Returns the degrees of latitude and of longitude that `distance_km` covers at `lat`."""
+    lat_span = distance_km / KM_PER_DEGREE
+    return lat_span, min(360, lat_span / cos(radians(lat)))

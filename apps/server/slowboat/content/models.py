@@ -50,17 +50,23 @@ class FeedItem(ResponseRow, table=True):
     is_published: bool = False
 
 
+def _build_trigram_index(column_name: str) -> Index:
+    return Index(
+        f"ix_place_{column_name}",
+        column_name,
+        postgresql_using="gin",
+        postgresql_ops={column_name: "gin_trgm_ops"},
+        postgresql_where=text("NOT is_curated"),
+    )
+
+
 class Place(SearchableRow, table=True):
     __table_args__ = (
-        Index(
-            "ix_place_search_text",
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-            postgresql_where=text("NOT is_curated"),
-        ),
+        _build_trigram_index("search_names"),
+        _build_trigram_index("search_text"),
         Index("ix_place_lat_lon", "lat", "lon"),
         Index("ix_place_destination_id", "destination_id", "category"),
+        Index("ix_place_category", "category", "position", postgresql_where=text("NOT is_curated")),
         # Scanning every curated place is faster than finding them among a trigram's matches.
         Index("ix_place_curated", "position", postgresql_where=text("is_curated")),
     )
@@ -88,8 +94,8 @@ class SearchToken(SQLModel, table=True):
 
     __tablename__ = "search_token"
 
-    token: str = Field(primary_key=True)
     is_curated: bool = Field(primary_key=True)
+    token: str = Field(primary_key=True)
     row_count: int
 
 

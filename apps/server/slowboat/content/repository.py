@@ -1,15 +1,16 @@
 """Reads of published content that requests, packs and imports share."""
 
-from typing import TypeVar
+from collections.abc import Iterable
+from typing import Any, TypeVar
 
 import sqlalchemy
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, inspect, true
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, inspect, literal, true
 from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.content.models import Dataset, DatasetId, Destination, FeedItem, Place, SearchableRow
-from slowboat.content.schemas.destinations import DestinationResponse
+from slowboat.content.schemas.destinations import DestinationResponse, DestinationSummary
 from slowboat.content.schemas.feed import FeedItemResponse
 from slowboat.content.schemas.places import PlaceResponse
 from slowboat.errors import NotFoundError
@@ -20,6 +21,20 @@ SchemaT = TypeVar("SchemaT", bound=BaseModel)
 
 IS_CURATED = col(Place.is_curated) == true()
 IS_PUBLISHED = col(FeedItem.is_published) == true()
+# Plain columns are faster to load than ORM objects, and every search ends in this statement.
+SELECT_PLACES = sqlalchemy.select(
+    *(column for column in inspect(Place).columns if column.name in PlaceResponse.model_fields)
+).order_by(col(Place.position))
+
+
+def bind_text_array(values: Iterable[str]) -> ColumnElement[Any]:
+    """Binds one parameter, so the compiled statement is reused for any number of `values`."""
+    return literal(list(values), ARRAY(Text))
+
+
+def build_equality_filters(*pairs: tuple[object, str | None]) -> list[ColumnElement[bool]]:
+    """Returns `column = value` for each pair whose value is not None."""
+    return [col(column) == value for column, value in pairs if value is not None]
 
 
 async def get_row(session: AsyncSession, model: type[RowT], row_id: str) -> RowT:
@@ -58,13 +73,23 @@ async def find_feed_items(
 async def find_places(
     session: AsyncSession, *conditions: ColumnElement[bool]
 ) -> list[PlaceResponse]:
-    # Plain columns are faster to load than ORM objects, and every search ends in this query.
-    statement = (
-        sqlalchemy.select(*inspect(Place).columns, col(Destination.data).label("destination"))
-        .outerjoin_from(Place, Destination, col(Destination.id) == Place.destination_id)
-        .where(*conditions)
-        .order_by(col(Place.position))
-    )
     connection = await session.connection()
-    rows = await connection.execute(statement)
-    return [PlaceResponse.model_validate(row._asdict()) for row in rows]
+    rows = (await connection.execute(SELECT_PLACES.where(*conditions))).all()
+    destinations = await _find_destination_summaries(
+        session, {row.destination_id for row in rows if row.destination_id}
+    )
+    return [
+        PlaceResponse(**row._asdict(), destination=destinations.get(row.destination_id))
+        for row in rows
+    ]
+
+
+async def _find_destination_summaries(
+    session: AsyncSession, destination_ids: set[str]
+) -> dict[str, DestinationSummary]:
+    rows = await session.exec(
+        select(Destination.id, Destination.data).where(
+            Destination.id == any_(bind_text_array(destination_ids))
+        )
+    )
+    return {row_id: DestinationSummary.model_validate(data) for row_id, data in rows}

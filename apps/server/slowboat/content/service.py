@@ -1,6 +1,6 @@
 """Answers the public content requests."""
 
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,9 +12,7 @@ from slowboat.content.models import (
     Destination,
     FeedItem,
     Place,
-    ResponseRow,
 )
-from slowboat.content.repository import SchemaT
 from slowboat.content.schemas.classic_routes import ClassicRouteResponse
 from slowboat.content.schemas.common import Page
 from slowboat.content.schemas.destinations import DestinationResponse
@@ -22,8 +20,8 @@ from slowboat.content.schemas.details import DestinationDetail, FeedItemDetail, 
 from slowboat.content.schemas.feed import FeedItemResponse
 from slowboat.content.schemas.guides import CountryResponse, GuideContent, GuideResponse
 from slowboat.content.schemas.queries import CountryQuery, FeedQuery, ListQuery, PlaceQuery
-from slowboat.content.search.matching import TextMatch, build_exact_match, build_typo_match
 from slowboat.content.search.places import search_places
+from slowboat.content.search.rows import search_rows
 from slowboat.errors import NotFoundError
 
 NEARBY_RADIUS_METERS = 1000
@@ -31,7 +29,7 @@ NEARBY_SEARCH_LIMIT = 60
 
 
 async def list_countries(session: AsyncSession, query: ListQuery) -> Page[CountryResponse]:
-    guides = await _search_rows(session, Country, GuideContent, query)
+    guides = await search_rows(session, Country, GuideContent, query)
     pack_columns = select(
         CountryPack.id,
         CountryPack.version,
@@ -63,8 +61,8 @@ async def get_guide(session: AsyncSession, country_code: str) -> GuideResponse:
 async def list_destinations(
     session: AsyncSession, query: CountryQuery
 ) -> Page[DestinationResponse]:
-    filters = [col(Destination.country) == query.country] if query.country else []
-    return await _search_rows(session, Destination, DestinationResponse, query, *filters)
+    filters = repository.build_equality_filters((Destination.country, query.country))
+    return await search_rows(session, Destination, DestinationResponse, query, *filters)
 
 
 async def get_destination(session: AsyncSession, destination_id: str) -> DestinationDetail:
@@ -96,15 +94,14 @@ async def get_place(session: AsyncSession, place_id: str) -> PlaceDetail:
 
 
 async def list_feed_items(session: AsyncSession, query: FeedQuery) -> Page[FeedItemResponse]:
-    pairs = [
+    filters = repository.build_equality_filters(
         (FeedItem.country, query.country),
         (FeedItem.category, query.category),
         (FeedItem.kind, query.kind),
-    ]
-    filters = [col(column) == value for column, value in pairs if value is not None]
+    )
     if query.destination_id:
         filters.append(col(FeedItem.destination_ids).contains([query.destination_id]))
-    return await _search_rows(
+    return await search_rows(
         session, FeedItem, FeedItemResponse, query, repository.IS_PUBLISHED, *filters
     )
 
@@ -130,31 +127,9 @@ async def list_classic_routes(
     session: AsyncSession, query: CountryQuery
 ) -> Page[ClassicRouteResponse]:
     filters = [col(ClassicRoute.countries).contains([query.country])] if query.country else []
-    return await _search_rows(session, ClassicRoute, ClassicRouteResponse, query, *filters)
+    return await search_rows(session, ClassicRoute, ClassicRouteResponse, query, *filters)
 
 
 async def get_classic_route(session: AsyncSession, route_id: str) -> ClassicRouteResponse:
     row = await repository.get_row(session, ClassicRoute, route_id)
     return ClassicRouteResponse.model_validate(row.data)
-
-
-async def _search_rows(
-    session: AsyncSession,
-    model: type[ResponseRow],
-    schema: type[SchemaT],
-    query: ListQuery,
-    *filters: ColumnElement[bool],
-) -> Page[SchemaT]:
-    async def find_matches(match: TextMatch) -> list[SchemaT]:
-        statement = (
-            select(model)
-            .where(match.condition, *filters)
-            .order_by(*match.order, col(model.position))
-        )
-        rows = await session.exec(statement.offset(query.offset).limit(query.fetch_count))
-        return [schema.model_validate(row.data) for row in rows]
-
-    items = await find_matches(build_exact_match(model, query.query))
-    if not items:
-        items = await find_matches(await build_typo_match(session, model, query.query))
-    return query.build_page(items)

@@ -1,17 +1,24 @@
 import shutil
 from pathlib import Path
 
+import psycopg
 import pytest
+from sqlmodel import SQLModel
 
+from dev.database import create_temporary_database
 from slowboat.content.catalog import load_catalog
 from slowboat.content.place_import.parser import parse_places
 from slowboat.content.place_import.writer import import_places
 from slowboat.content.publishing import publish_catalog
+from slowboat.database import build_libpq_url, open_database
+from tests.clock import FixedClock
+
+FIXTURE_CATALOG_DIRECTORY = Path(__file__).parent / "fixtures" / "catalog"
 
 
 @pytest.fixture
 def catalog_directory(tmp_path):
-    return shutil.copytree(Path(__file__).parent / "fixtures" / "catalog", tmp_path / "catalog")
+    return shutil.copytree(FIXTURE_CATALOG_DIRECTORY, tmp_path / "catalog")
 
 
 @pytest.fixture
@@ -34,9 +41,28 @@ def publish_fixture(app, catalog_directory, clock):
     return publish_directory
 
 
+@pytest.fixture(scope="session")
+async def published_table_dumps():
+    """Each table's rows after publishing, because copying them is much faster than publishing."""
+    dumps = {}
+    with create_temporary_database() as database_url:
+        async with open_database(database_url) as session_factory, session_factory() as session:
+            await publish_catalog(
+                session, load_catalog(FIXTURE_CATALOG_DIRECTORY), now=FixedClock()()
+            )
+        with psycopg.connect(build_libpq_url(database_url)) as connection:
+            for table_name in SQLModel.metadata.tables:
+                with connection.cursor().copy(f'COPY "{table_name}" TO STDOUT') as copy:
+                    dumps[table_name] = b"".join(copy)
+    return {table_name: dump for table_name, dump in dumps.items() if dump}
+
+
 @pytest.fixture
-async def published_catalog(publish_fixture):
-    await publish_fixture()
+def published_catalog(database_url, published_table_dumps):
+    with psycopg.connect(build_libpq_url(database_url)) as connection:
+        for table_name, dump in published_table_dumps.items():
+            with connection.cursor().copy(f'COPY "{table_name}" FROM STDIN') as copy:
+                copy.write(dump)
 
 
 @pytest.fixture

@@ -27,7 +27,12 @@ async def test_import_keeps_a_curated_place(import_rows, get_json):
 
 @pytest.mark.parametrize(
     ("coordinates", "expected"),
-    [("22.4,103.85", "sa-pa"), ("22.49,103.95", "hekou"), ("21,100", None)],
+    [
+        ("22.4,103.85", "sa-pa"),
+        ("22.49,103.95", "hekou"),
+        ("20.95,106.05", "hanoi"),
+        ("21,100", None),
+    ],
 )
 async def test_imported_place_joins_the_nearest_destination_in_range(
     import_rows, get_json, coordinates, expected

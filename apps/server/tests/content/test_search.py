@@ -85,6 +85,46 @@ async def test_pages_continue_from_curated_to_imported_places(import_rows, list_
     ]
 
 
+async def test_pages_of_imported_places_follow_their_rank(import_rows, list_ids):
+    await import_rows(
+        "osm:inside,Bluelotus,stay,21.03,105.85",
+        "osm:word,The Red Lotus,stay,21.03,105.85",
+        "osm:prefix,Lotus Garden Residence,stay,21.03,105.85",
+        "osm:whole,Lotus,stay,21.03,105.85",
+    )
+
+    pages = [
+        await list_ids("/search/places", query="lotus", limit=1, cursor=cursor)
+        for cursor in range(5)
+    ]
+
+    assert pages == [["osm:whole"], ["osm:prefix"], ["osm:word"], ["osm:inside"], []]
+
+
+async def test_distance_outranks_a_name_prefix(import_rows, list_ids):
+    await import_rows("osm:far,Lotus,stay,21.1,105.85", "osm:near,Red Lotus,stay,21.03,105.85")
+
+    place_ids = await list_ids("/search/places", query="lotus", lat=21.03, lon=105.85)
+
+    assert place_ids == ["osm:near", "osm:far"]
+
+
+async def test_typo_ranks_a_name_with_the_same_first_letters_first(import_rows, list_ids):
+    await import_rows(
+        "osm:word,Red Lotus,stay,21.03,105.85",
+        "osm:prefix,Lotus Garden,stay,21.03,105.85",
+        "osm:unrelated,Longhouse,stay,21.03,105.85",
+    )
+
+    assert await list_ids("/search/places", query="louts") == ["osm:prefix", "osm:word"]
+
+
+async def test_imported_typo_does_not_hide_the_curated_correction(import_rows, list_ids):
+    await import_rows("osm:n9,Musuem Inn,stay,21.03,105.85")
+
+    assert await list_ids("/search/places", query="musuem") == ["osm:n9", "hanoi-museum"]
+
+
 @pytest.mark.parametrize(
     "parameters",
     [

@@ -1,14 +1,14 @@
 """Stores imported places."""
 
-import json
 from collections.abc import Callable
 
+import orjson
 from sqlalchemy import text
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from slowboat.content.geo import KM_PER_DEGREE, compute_distance_km
 from slowboat.content.models import Place
+from slowboat.content.place_import.destination_index import DestinationIndex
 from slowboat.content.publishing.lock import lock_content
 from slowboat.content.repository import IS_CURATED, find_destinations
 from slowboat.content.schemas.destinations import DestinationResponse
@@ -17,11 +17,10 @@ from slowboat.content.search.place_columns import build_place_search_columns
 from slowboat.content.search.spelling import rebuild_tokens
 
 BATCH_SIZE = 2000
-DESTINATION_RADIUS_KM = 30
 
 # A batch is one JSON parameter, so the driver binds one value instead of one per cell.
 UPSERT_STATEMENT = text(f"""
-    INSERT INTO place SELECT * FROM jsonb_populate_recordset(NULL::place, CAST(:rows AS jsonb))
+    INSERT INTO place SELECT * FROM json_populate_recordset(NULL::place, CAST(:rows AS json))
     ON CONFLICT (id) DO UPDATE
     SET {", ".join(f"{name} = excluded.{name}" for name in Place.model_fields)}
     WHERE place IS DISTINCT FROM excluded
@@ -36,32 +35,34 @@ async def import_places(
     A curated place is never overwritten. `report_progress` receives the size of each batch.
     """
     await lock_content(session)
-    destinations = await find_destinations(session)
+    destination_index = DestinationIndex(await find_destinations(session))
     curated_source_ids = set(await session.exec(select(Place.source_id).where(IS_CURATED)))
     connection = await session.connection()
+    # With the default of 4 MB, counting the tokens spills to disk.
+    await connection.execute(text("SET LOCAL work_mem = '64MB'"))
     written_count = 0
     for start in range(0, len(places), BATCH_SIZE):
         batch = places[start : start + BATCH_SIZE]
         rows = [
-            _build_row(place, destinations)
+            _build_row(place, destination_index.find_nearest(place))
             for place in batch
             if place.source_id not in curated_source_ids
         ]
-        result = await connection.execute(UPSERT_STATEMENT, {"rows": json.dumps(rows)})
+        result = await connection.execute(UPSERT_STATEMENT, {"rows": orjson.dumps(rows).decode()})
         written_count += result.rowcount
         report_progress(len(batch))
     await rebuild_tokens(session, is_curated=False)
     # Without these, searches are slow until autovacuum next visits the table.
+    await connection.execute(text("SELECT gin_clean_pending_list('ix_place_search_names')"))
     await connection.execute(text("SELECT gin_clean_pending_list('ix_place_search_text')"))
     await connection.execute(text("ANALYZE place, search_token"))
     await session.commit()
     return written_count
 
 
-def _build_row(place: PlaceFields, destinations: list[DestinationResponse]) -> dict[str, object]:
-    destination = _find_nearest_destination(place, destinations)
+def _build_row(place: PlaceFields, destination: DestinationResponse | None) -> dict[str, object]:
     return {
-        **place.model_dump(by_alias=False),
+        **vars(place),
         **build_place_search_columns(place, destination),
         # A source id contains a colon, so it never equals a curated place's id.
         "id": place.source_id,
@@ -71,18 +72,3 @@ def _build_row(place: PlaceFields, destinations: list[DestinationResponse]) -> d
         "destination_id": destination.id if destination else None,
         "country": destination.country if destination else None,
     }
-
-
-def _find_nearest_destination(
-    place: PlaceFields, destinations: list[DestinationResponse]
-) -> DestinationResponse | None:
-    lat_span = DESTINATION_RADIUS_KM / KM_PER_DEGREE
-    south, north = place.lat - lat_span, place.lat + lat_span
-    nearest = min(
-        (destination for destination in destinations if south <= destination.lat <= north),
-        key=lambda destination: compute_distance_km(place, destination),
-        default=None,
-    )
-    if nearest and compute_distance_km(place, nearest) <= DESTINATION_RADIUS_KM:
-        return nearest
-    return None

@@ -1,4 +1,4 @@
-"""SQL conditions and ranks for a text query.
+"""SQL conditions and ranks for a text query. The app's offline search has the same rules.
 
 Normalized text has only letters, marks and digits, so it needs no escaping in a pattern.
 """
@@ -6,22 +6,27 @@ Normalized text has only letters, marks and digits, so it needs no escaping in a
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, and_, case, false, or_, true
+from sqlalchemy import ColumnElement, and_, any_, case, true
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.content.models import SearchableRow
+from slowboat.content.repository import bind_text_array
 from slowboat.content.search.normalization import extract_terms, normalize_text
 from slowboat.content.search.spelling import find_corrections
 
 # A shorter substring has no trigram, so the index cannot serve it.
 MIN_SUBSTRING_LENGTH = 3
+# A typo is rarely in the first letters, so a name that shares them is the likeliest.
+TYPO_RANK_PREFIX_LENGTH = 2
 
 
 @dataclass(frozen=True)
 class TextMatch:
     condition: ColumnElement[bool]
     order: list[ColumnElement[Any]]
+    # Selects the matches that `order` puts before all others.
+    top_rank_condition: ColumnElement[bool] | None = None
 
 
 def build_exact_match(model: type[SearchableRow], query: str) -> TextMatch:
@@ -31,42 +36,53 @@ def build_exact_match(model: type[SearchableRow], query: str) -> TextMatch:
         return TextMatch(true(), [])
     is_indexable = len(phrase) >= MIN_SUBSTRING_LENGTH
     condition = (
-        col(model.search_text).like(f"%{phrase}%") if is_indexable else _has_prefix(model, phrase)
+        col(model.search_text).like(f"%{phrase}%")
+        if is_indexable
+        else _has_token_prefix(model, phrase)
     )
     if terms and terms != [phrase]:
-        condition |= and_(*(_has_prefix(model, term) for term in terms))
+        condition |= and_(*(_has_token_prefix(model, term) for term in terms))
+    has_name_prefix = _has_name_prefix(model, phrase)
     rank = case(
         (col(model.search_names).like(f"% {phrase} %"), 0),
-        (col(model.search_names).like(f"% {phrase}%"), 1),
-        (_has_prefix(model, phrase), 2),
+        (has_name_prefix, 1),
+        (_has_token_prefix(model, phrase), 2),
         (col(model.search_names).like(f"%{phrase}%"), 3),
         else_=4,
     )
-    return TextMatch(condition, [rank])
+    return TextMatch(condition, [rank], has_name_prefix)
 
 
 async def build_typo_match(
-    session: AsyncSession, model: type[SearchableRow], query: str
-) -> TextMatch:
-    """Matches a correction of the whole query, or each of its terms as typed or corrected."""
+    session: AsyncSession, model: type[SearchableRow], query: str, *, is_curated: bool
+) -> TextMatch | None:
+    """Matches a correction of the whole query, or each of its terms as typed or corrected.
+
+    Returns None if the vocabulary that `is_curated` selects has no correction.
+    """
     phrase, terms = normalize_text(query), extract_terms(query)
-    corrections = {
-        token: await find_corrections(session, token) for token in dict.fromkeys([phrase, *terms])
-    }
+    corrections = await find_corrections(session, [phrase, *terms], is_curated=is_curated)
+    if not any(corrections.values()):
+        return None
     condition = _has_any_token(model, corrections[phrase])
     if terms and terms != [phrase]:
         condition |= and_(
-            *(_has_prefix(model, term) | _has_any_token(model, corrections[term]) for term in terms)
+            *(
+                _has_token_prefix(model, term) | _has_any_token(model, corrections[term])
+                for term in terms
+            )
         )
-    best_corrections = [tokens[0] for tokens in corrections.values() if tokens]
-    return TextMatch(
-        condition, [col(model.search_names).not_like(f"%{token}%") for token in best_corrections]
-    )
+    has_name_prefix = _has_name_prefix(model, phrase[:TYPO_RANK_PREFIX_LENGTH])
+    return TextMatch(condition, [has_name_prefix.desc()], condition & has_name_prefix)
 
 
-def _has_prefix(model: type[SearchableRow], prefix: str) -> ColumnElement[bool]:
+def _has_name_prefix(model: type[SearchableRow], prefix: str) -> ColumnElement[bool]:
+    return col(model.search_names).like(f"% {prefix}%")
+
+
+def _has_token_prefix(model: type[SearchableRow], prefix: str) -> ColumnElement[bool]:
     return col(model.search_text).like(f"% {prefix}%")
 
 
 def _has_any_token(model: type[SearchableRow], tokens: list[str]) -> ColumnElement[bool]:
-    return or_(false(), *(col(model.search_text).like(f"% {token} %") for token in tokens))
+    return col(model.search_text).like(any_(bind_text_array(f"% {token} %" for token in tokens)))

@@ -2,8 +2,9 @@
 
 import re
 import unicodedata
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from functools import lru_cache
+from itertools import chain
 from typing import TypedDict
 
 # Latin diacritics and emoji variation selectors. Thai, Lao, Khmer and Burmese marks are vowels and
@@ -12,6 +13,8 @@ IGNORED_MARK_PATTERN = re.compile("[\u0300-\u036f\ufe00-\ufe0f]")
 STOP_WORDS = frozenset({"and", "at", "in", "near", "of", "the"})
 MAX_TERM_COUNT = 8
 MIN_PLURAL_LENGTH = 4
+# An import repeats the same kinds, categories and destination names on every row.
+CACHE_SIZE = 4096
 
 
 class SearchColumns(TypedDict):
@@ -19,18 +22,14 @@ class SearchColumns(TypedDict):
     search_text: str
 
 
-# An import repeats the same kinds, categories and destination names on every row.
-@lru_cache(maxsize=4096)
-def split_words(text: str) -> Sequence[str]:
+def split_words(text: str) -> list[str]:
     """Returns the runs of letters, marks and digits, in lower case and without diacritics."""
     # `lower`, unlike `casefold`, has an exact equivalent in JavaScript.
     lowered = unicodedata.normalize("NFKD", text).lower().replace("đ", "d")
-    return "".join(
-        character if unicodedata.category(character)[0] in "LMN" else " "
-        for character in IGNORED_MARK_PATTERN.sub("", lowered)
-    ).split()
+    return "".join(map(_fold_character, lowered)).split()
 
 
+@lru_cache(maxsize=CACHE_SIZE)
 def normalize_text(text: str) -> str:
     """Removes case, diacritics, spaces and punctuation: `Đà Lạt` becomes `dalat`."""
     return "".join(split_words(text))
@@ -53,14 +52,26 @@ def build_search_columns(
     `search_names` has one token per name. `search_text` has one per name and `context` value, and
     one per word of each.
     """
-    name_words = [split_words(name) for name in names if name]
-    all_words = name_words + [split_words(value) for value in context if value]
+    name_tokens = [_list_tokens(name) for name in names if name]
+    context_tokens = [_list_tokens(value) for value in context if value]
     return SearchColumns(
-        search_names=_join_tokens("".join(words) for words in name_words),
-        search_text=_join_tokens(
-            token for words in all_words for token in ("".join(words), *words)
-        ),
+        search_names=_join_tokens(tokens[0] for tokens in name_tokens),
+        search_text=_join_tokens(chain(*name_tokens, *context_tokens)),
     )
+
+
+@lru_cache(maxsize=CACHE_SIZE)
+def _fold_character(character: str) -> str:
+    if IGNORED_MARK_PATTERN.match(character):
+        return ""
+    return character if unicodedata.category(character)[0] in "LMN" else " "
+
+
+@lru_cache(maxsize=CACHE_SIZE)
+def _list_tokens(text: str) -> tuple[str, ...]:
+    """Returns the whole of `text` as one token, then each of its words."""
+    words = split_words(text)
+    return ("".join(words), *words)
 
 
 def _join_tokens(tokens: Iterable[str]) -> str:

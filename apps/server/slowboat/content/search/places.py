@@ -1,124 +1,110 @@
 """Place search. Exact matches precede typo matches; within each, curated places come first."""
 
-from math import cos, radians
-from typing import Any, NamedTuple
+from typing import Any
 
-from sqlalchemy import ColumnElement, func, null
+from sqlalchemy import ColumnElement, any_, null
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
-from slowboat.content.geo import EARTH_RADIUS_KM, KM_PER_DEGREE
 from slowboat.content.models import Place
-from slowboat.content.repository import IS_CURATED, find_places
+from slowboat.content.repository import (
+    IS_CURATED,
+    bind_text_array,
+    build_equality_filters,
+    find_places,
+)
 from slowboat.content.schemas.common import Page
 from slowboat.content.schemas.places import PlaceResult
 from slowboat.content.schemas.queries import PlaceQuery
+from slowboat.content.search.area import build_area_filters, build_distance_meters
 from slowboat.content.search.matching import TextMatch, build_exact_match, build_typo_match
 
 
-class Hit(NamedTuple):
-    place_id: str
-    distance_meters: int | None
+class HitCollector:
+    """Collects place ids and distances from the first page through the requested one.
+
+    Groups of places are appended in result order, and a group is not queried once the page is
+    full. A small leading group thereby saves sorting a large later one.
+    """
+
+    def __init__(self, session: AsyncSession, query: PlaceQuery) -> None:
+        self.hits: list[tuple[str, int | None]] = []
+        self._session = session
+        self._max_hit_count = query.offset + query.fetch_count
+        self._filters = build_area_filters(query) + build_equality_filters(
+            (Place.country, query.country),
+            (Place.category, query.category),
+            (Place.destination_id, query.destination_id),
+        )
+        self._distance: ColumnElement[Any] | None = None
+        if query.lat is not None and query.lon is not None:
+            self._distance = build_distance_meters(query.lat, query.lon)
+
+    @property
+    def is_full(self) -> bool:
+        return len(self.hits) == self._max_hit_count
+
+    async def append_curated(self, match: TextMatch) -> None:
+        await self._append_group(match, IS_CURATED, match.condition)
+
+    async def append_imported(self, match: TextMatch) -> None:
+        if self._distance is None and match.top_rank_condition is not None:
+            await self._append_group(match, ~IS_CURATED, match.top_rank_condition)
+            await self._append_group(match, ~IS_CURATED, match.condition, ~match.top_rank_condition)
+        else:
+            await self._append_group(match, ~IS_CURATED, match.condition)
+
+    async def _append_group(self, match: TextMatch, *conditions: ColumnElement[bool]) -> None:
+        if self.is_full:
+            return
+        statement = (
+            select(Place.id, null()).order_by(*match.order)
+            if self._distance is None
+            else select(Place.id, self._distance).order_by(self._distance)
+        )
+        self.hits += await self._session.exec(
+            statement.where(*conditions, *self._filters)
+            .order_by(col(Place.position), col(Place.id))
+            .limit(self._max_hit_count - len(self.hits))
+        )
 
 
 async def search_places(
     session: AsyncSession, query: PlaceQuery, *, include_imported: bool = True
 ) -> Page[PlaceResult]:
     hits = await _rank_hits(session, query, include_imported=include_imported)
-    distances = dict(hits[query.offset : query.offset + query.fetch_count])
-    places = await find_places(session, col(Place.id).in_(distances))
+    distances = dict(hits[query.offset :])
+    places = await find_places(session, col(Place.id) == any_(bind_text_array(distances)))
     places_by_id = {place.id: place for place in places}
     return query.build_page(
         [
             PlaceResult(**vars(places_by_id[place_id]), distance_meters=distance_meters)
             for place_id, distance_meters in distances.items()
+            # A concurrent publication can delete a place between the two queries.
+            if place_id in places_by_id
         ]
     )
 
 
 async def _rank_hits(
     session: AsyncSession, query: PlaceQuery, *, include_imported: bool
-) -> list[Hit]:
-    """Returns the hits from the first page through the requested one.
-
-    The few curated places often fill the page, which avoids sorting the many imported ones.
-    """
-    hit_count = query.offset + query.fetch_count
-    hits: list[Hit] = []
-
-    async def append_hits(match: TextMatch, source: ColumnElement[bool]) -> None:
-        if len(hits) < hit_count:
-            statement = _build_statement(query, match).where(source).limit(hit_count - len(hits))
-            hits.extend(Hit(*row) for row in await session.exec(statement))
-
+) -> list[tuple[str, int | None]]:
+    collector = HitCollector(session, query)
     exact_match = build_exact_match(Place, query.query)
-    await append_hits(exact_match, IS_CURATED)
-    has_curated_hit = bool(hits)
+    await collector.append_curated(exact_match)
+    has_curated_hit = bool(collector.hits)
     if include_imported:
-        await append_hits(exact_match, ~IS_CURATED)
-    if has_curated_hit:
-        return hits
+        await collector.append_imported(exact_match)
+    if has_curated_hit or collector.is_full:
+        return collector.hits
 
     # Imported names contain typos of their own, so an imported hit does not rule out a typo.
-    has_exact_hit = bool(hits)
-    typo_match = await build_typo_match(session, Place, query.query)
-    await append_hits(typo_match, IS_CURATED & ~exact_match.condition)
-    if include_imported and not has_exact_hit:
-        await append_hits(typo_match, ~IS_CURATED)
-    return hits
+    has_exact_hit = bool(collector.hits)
+    if typo_match := await build_typo_match(session, Place, query.query, is_curated=True):
+        await collector.append_curated(typo_match)
+    if has_exact_hit or collector.is_full or not include_imported:
+        return collector.hits
 
-
-def _build_statement(query: PlaceQuery, match: TextMatch) -> Select[str, Any]:
-    distance: ColumnElement[Any] = null()
-    order = match.order
-    if query.lat is not None and query.lon is not None:
-        distance = _build_distance_meters(query.lat, query.lon)
-        order = [distance]
-    return (
-        select(Place.id, distance)
-        .where(match.condition, *_build_attribute_filters(query), *_build_area_filters(query))
-        .order_by(*order, col(Place.position), col(Place.id))
-    )
-
-
-def _build_attribute_filters(query: PlaceQuery) -> list[ColumnElement[bool]]:
-    pairs = [
-        (Place.country, query.country),
-        (Place.category, query.category),
-        (Place.destination_id, query.destination_id),
-    ]
-    return [col(column) == value for column, value in pairs if value is not None]
-
-
-def _build_area_filters(query: PlaceQuery) -> list[ColumnElement[bool]]:
-    lat, lon = col(Place.lat), col(Place.lon)
-    filters: list[ColumnElement[bool]] = []
-    if query.west is not None and query.east is not None:
-        crosses_antimeridian = query.west > query.east
-        filters += [
-            lat.between(query.south, query.north),
-            ~lon.between(query.east, query.west)
-            if crosses_antimeridian
-            else lon.between(query.west, query.east),
-        ]
-    if query.lat is not None and query.lon is not None and query.radius_meters is not None:
-        # The enclosing box lets the coordinate index serve the radius.
-        lat_span = query.radius_meters / 1000 / KM_PER_DEGREE
-        lon_span = lat_span / cos(radians(query.lat))
-        filters += [
-            lat.between(query.lat - lat_span, query.lat + lat_span),
-            lon.between(query.lon - lon_span, query.lon + lon_span),
-            _build_distance_meters(query.lat, query.lon) <= query.radius_meters,
-        ]
-    return filters
-
-
-def _build_distance_meters(lat: float, lon: float) -> ColumnElement[Any]:
-    # The spherical law of cosines. The haversine form squares tiny differences, and PostgreSQL
-    # reports the resulting underflow as an error.
-    place_lat = col(Place.lat)
-    cosine = func.cosd(place_lat - lat) - cos(radians(lat)) * func.cosd(place_lat) * (
-        1 - func.cosd(col(Place.lon) - lon)
-    )
-    return func.round(EARTH_RADIUS_KM * 1000 * func.acos(func.greatest(-1, cosine)))
+    if typo_match := await build_typo_match(session, Place, query.query, is_curated=False):
+        await collector.append_imported(typo_match)
+    return collector.hits

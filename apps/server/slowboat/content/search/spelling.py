@@ -8,27 +8,24 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.content.models import ClassicRoute, Country, Destination, FeedItem, Place, SearchToken
 
-CORRECTABLE_LENGTHS = range(4, 21)
-MAX_CORRECTION_COUNT = 3
+CORRECTABLE_LENGTHS = range(4, 17)
+# A short word is one edit from dozens of imported tokens, and each costs an index scan.
+MAX_IMPORTED_CORRECTION_COUNT = 3
 
 
-async def find_corrections(session: AsyncSession, token: str) -> list[str]:
-    """Returns known tokens one edit from `token`: curated ones first, then the most frequent."""
-    if len(token) not in CORRECTABLE_LENGTHS:
-        return []
-    edits = func.string_to_array(" ".join(_generate_edits(token)), " ")
-    corrections = await session.exec(
-        select(SearchToken.token)
-        .where(SearchToken.token == any_(edits))
-        .group_by(SearchToken.token)
-        .order_by(
-            func.bool_or(SearchToken.is_curated).desc(),
-            func.sum(SearchToken.row_count).desc(),
-            SearchToken.token,
-        )
-        .limit(MAX_CORRECTION_COUNT)
+async def find_corrections(
+    session: AsyncSession, tokens: list[str], *, is_curated: bool
+) -> dict[str, list[str]]:
+    """Maps each of `tokens` to the known tokens one edit from it, most frequent first."""
+    edits_by_token = {token: _generate_edits(token) for token in set(tokens)}
+    known_tokens = await _find_known_tokens(
+        session, set().union(*edits_by_token.values()), is_curated=is_curated
     )
-    return list(corrections)
+    max_count = None if is_curated else MAX_IMPORTED_CORRECTION_COUNT
+    return {
+        token: [known_token for known_token in known_tokens if known_token in edits][:max_count]
+        for token, edits in edits_by_token.items()
+    }
 
 
 async def rebuild_tokens(session: AsyncSession, *, is_curated: bool) -> None:
@@ -46,8 +43,25 @@ async def rebuild_tokens(session: AsyncSession, *, is_curated: bool) -> None:
     )
 
 
+async def _find_known_tokens(
+    session: AsyncSession, candidates: set[str], *, is_curated: bool
+) -> list[str]:
+    if not candidates:
+        return []
+    # The driver binds one string much faster than an array of thousands of elements.
+    candidate_array = func.string_to_array(" ".join(candidates), " ")
+    statement = (
+        select(SearchToken.token)
+        .where(SearchToken.is_curated == is_curated, SearchToken.token == any_(candidate_array))
+        .order_by(col(SearchToken.row_count).desc(), SearchToken.token)
+    )
+    return list(await session.exec(statement))
+
+
 def _generate_edits(token: str) -> set[str]:
     """Returns the strings one insertion, deletion, substitution or transposition from `token`."""
+    if len(token) not in CORRECTABLE_LENGTHS:
+        return set()
     alphabet = set(ascii_lowercase + token)
     edits = set()
     for index in range(len(token) + 1):
