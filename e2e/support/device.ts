@@ -1,9 +1,11 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 import type { DevCommands } from "@dev/panel/commands";
 import type { SampleOptions } from "@dev/samples";
 
 import { saveScreenshotVariants } from "./screenshots";
+
+const HOLD_DURATION_MS = 700;
 
 /** One simulated phone: a browser context with its own database and storage. */
 export class Device {
@@ -74,6 +76,17 @@ export class Device {
     await this.pressTestId(testId);
     await this.getByTestId("picker-input").fill(value);
     await this.pressTestId("picker-done");
+  }
+
+  /** Holds the drag handle of the row with `title`, and drops it on the centre of `target`. */
+  async dragRow(title: string, target: Locator) {
+    const handle = this.page.getByRole("button", { name: `Move ${title}` });
+    await handle.hover();
+    const [start, end] = [await handle.boundingBox(), await target.boundingBox()];
+    await this.page.mouse.down();
+    await this.page.waitForTimeout(HOLD_DURATION_MS);
+    await this.page.mouse.move(start.x + start.width / 2, end.y + end.height / 2, { steps: 40 });
+    await this.page.mouse.up();
   }
 
   saveScreenshot(name: string) {

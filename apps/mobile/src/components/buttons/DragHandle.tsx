@@ -1,7 +1,6 @@
-import { useMemo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
-import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import { useReorderableDrag } from "react-native-reorderable-list";
 
 import { playHaptic } from "@/theme";
@@ -9,12 +8,6 @@ import { playHaptic } from "@/theme";
 import { Icon } from "../Icon";
 
 export const DRAG_DELAY_MS = 180;
-const DRAG_START_DISTANCE = 5;
-
-/** Returns a ReorderableList's `panGesture`. The default gesture also takes horizontal swipes, such as swipe back. */
-export function useReorderGesture(): PanGesture {
-  return useMemo(() => Gesture.Pan().activeOffsetY([-DRAG_START_DISTANCE, DRAG_START_DISTANCE]), []);
-}
 
 /** Holding starts a drag in the enclosing ReorderableList. `onPress` must offer Move up and Move down. */
 export function DragHandle({

@@ -12,7 +12,7 @@ import {
   ListRow,
   useKeyboardOverlap,
   useListBottomPadding,
-  useReorderGesture,
+  useRowDrag,
 } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
 import { moveChecklistItem, type Checklist, type ChecklistItem } from "@/data/repositories/checklists";
@@ -26,17 +26,19 @@ import { useExpandedList } from "./useExpandedList";
 /** Shows a move at once, until the stored order replaces `storedItems` or the write fails. */
 function useOrderedItems(
   storedItems: ChecklistItem[],
-): [ChecklistItem[], (from: number, to: number) => void] {
-  const [move, setMove] = useState<{ items: ChecklistItem[]; from: number; to: number } | null>(null);
+): [ChecklistItem[], (items: ChecklistItem[], from: number, to: number) => void] {
+  const [move, setMove] = useState<{ storedItems: ChecklistItem[]; movedItems: ChecklistItem[] } | null>(
+    null,
+  );
   const mutation = useLocalMutation(moveChecklistItem, { onError: () => setMove(null) });
-  const isMoving = move?.items === storedItems;
+  const isMoving = move?.storedItems === storedItems;
 
-  function moveItem(from: number, to: number): void {
+  function moveItem(items: ChecklistItem[], from: number, to: number): void {
     if (isMoving) return;
-    setMove({ items: storedItems, from, to });
-    mutation.mutate({ items: storedItems, from, to });
+    setMove({ storedItems, movedItems: reorderItems(items, from, to) });
+    mutation.mutate({ items, from, to });
   }
-  return [isMoving ? reorderItems(storedItems, move.from, move.to) : storedItems, moveItem];
+  return [isMoving ? move.movedItems : storedItems, moveItem];
 }
 
 /** One list is expanded at a time, so its items are the rows of a single virtualized list. */
@@ -51,7 +53,6 @@ export function ChecklistAccordion({
   const { trip, isReadOnly } = useCurrentTrip();
   const paddingBottom = useListBottomPadding();
   const keyboardOverlap = useKeyboardOverlap();
-  const panGesture = useReorderGesture();
   const listView = useRef<FlatList<ChecklistItem>>(null);
   const [expandedId] = useExpandedList(trip.id);
   const [composingListId, setComposingListId] = useState<string | null>(null);
@@ -64,7 +65,9 @@ export function ChecklistAccordion({
           lists.findIndex((list) => list.id === expandedId),
         );
   const expandedList = lists.at(expandedIndex);
-  const [items, moveItem] = useOrderedItems(expandedList?.items ?? []);
+  const [orderedItems, moveItem] = useOrderedItems(expandedList?.items ?? []);
+  const drag = useRowDrag(orderedItems, moveItem);
+  const items = drag.frozenRows ?? orderedItems;
   const isComposing = !isReadOnly && expandedList?.id === composingListId;
 
   const renderCollapsedList = (list: Checklist): ReactNode => (
@@ -88,11 +91,10 @@ export function ChecklistAccordion({
       <ReorderableList
         ref={listView}
         data={items}
-        panGesture={panGesture}
         keyExtractor={(item) => item.id}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom }}
-        onReorder={({ from, to }) => moveItem(from, to)}
+        {...drag.listProps}
         onContentSizeChange={revealLastItem}
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           listView.current?.scrollToOffset({ offset: index * averageItemLength })
@@ -102,7 +104,7 @@ export function ChecklistAccordion({
             item={item}
             isFirst={index === 0}
             isLast={index === items.length - 1}
-            onMove={(offset) => moveItem(index, index + offset)}
+            onMove={(offset) => moveItem(items, index, index + offset)}
           />
         )}
         ListHeaderComponent={

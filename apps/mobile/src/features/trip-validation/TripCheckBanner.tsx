@@ -1,26 +1,47 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
+import type { ComponentProps, ReactNode } from "react";
 import { View } from "react-native";
 
 import { Banner } from "@/components";
+import type { Finding } from "@/domain/trip-validation";
+import { getTripPhase } from "@/domain/trips";
 import { useCurrentTrip } from "@/features/trips";
+import { useToday } from "@/services";
 
 import { openTripCheck } from "./navigation";
 import { useTripCheck } from "./useTripCheck";
 
-/** Renders nothing while the current trip has no findings. `className` is for layout only. */
+type BannerContent = Pick<ComponentProps<typeof Banner>, "icon" | "tone" | "message">;
+
+function summarizeFindings(findings: Finding[] | undefined): BannerContent {
+  if (!findings?.length) {
+    return {
+      icon: "shield-checkmark-outline",
+      tone: "neutral",
+      message: t(findings ? "tripCheck.bannerClear" : "tripCheck.title"),
+    };
+  }
+  return {
+    icon: "alert-circle",
+    tone: findings[0].severity === "error" ? "danger" : "warning",
+    message: t("tripCheck.banner", { count: findings.length }),
+  };
+}
+
+/**
+ * Stays mounted while loading and without findings, so that the content below it does not shift.
+ * `className` is for layout only.
+ */
 export function TripCheckBanner({ className }: { className?: string }): ReactNode {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
-  const findings = useTripCheck(trip).data?.findings ?? [];
-  if (findings.length === 0) return null;
+  const today = useToday();
+  const findings = useTripCheck(trip).data?.findings;
+  if (getTripPhase(trip, today) === "past") return null;
   return (
     <View className={className}>
       <Banner
         testID="trip-check-banner"
-        icon="alert-circle"
-        tone={findings[0].severity === "error" ? "danger" : "warning"}
-        message={t("tripCheck.banner", { count: findings.length })}
+        {...summarizeFindings(findings)}
         onPress={() => openTripCheck(trip.id)}
       />
     </View>

@@ -5,6 +5,7 @@ export const tripCheck = {
   count_other: "{{count}} things to sort out",
   banner_one: "Trip check: {{count}} thing to sort out",
   banner_other: "Trip check: {{count}} things to sort out",
+  bannerClear: "Trip check: nothing to sort out",
   disclaimer: "Entry rules change. Confirm on the official site before you travel.",
   dismiss: "Dismiss",
   dismissLabel: "Dismiss: {{title}}",

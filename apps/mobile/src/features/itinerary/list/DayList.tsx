@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ReorderableList from "react-native-reorderable-list";
 
-import { useListBottomPadding, useReorderGesture } from "@/components";
+import { useListBottomPadding, useRowDrag, useStableCallback } from "@/components";
 import type { ItemMove, Schedule } from "@/domain/itinerary";
 import { useToday } from "@/services";
 
@@ -14,10 +14,8 @@ import type { Viewport } from "../useViewport";
 import { DayRow } from "./DayRow";
 import { ItemRow } from "./ItemRow";
 import { computeRowMetrics } from "./row-metrics";
-import { buildRows, type Row, type RowOptions } from "./rows";
+import { buildRows, resolveDrop, type Row, type RowOptions } from "./rows";
 import { useListScroll, type DayListHandle } from "./useListScroll";
-import { useRowDrag } from "./useRowDrag";
-import { useStableCallback } from "./useStableCallback";
 import { useVisibleDay } from "./useVisibleDay";
 
 /** In list heights: the visible one, and two on each side. */
@@ -52,7 +50,6 @@ export function DayList({
 }: DayListProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const panGesture = useReorderGesture();
   const bottomPadding = useListBottomPadding();
   const [initialDate] = useState(selectedDate);
   const { width, height, fontScale } = viewport;
@@ -62,7 +59,7 @@ export function DayList({
     () => buildRows(schedule, { metrics, documents, initialDate }),
     [schedule, metrics, documents, initialDate],
   );
-  const drag = useRowDrag(currentRows, onMove);
+  const drag = useRowDrag(currentRows, (dragRows, from, to) => onMove(resolveDrop(dragRows, from, to)));
   const rows = drag.frozenRows ?? currentRows;
   const selectedIndex = rows.findIndex((row) => row.id === selectedDate);
   const [initialRowCount] = useState(
@@ -113,10 +110,9 @@ export function DayList({
       initialNumToRender={initialRowCount}
       windowSize={WINDOW_SIZE}
       contentContainerStyle={{ paddingBottom: Math.max(bottomPadding, height - lastDayHeight) }}
-      panGesture={panGesture}
       shouldUpdateActiveItem
       onScroll={handleScroll}
-      {...drag.handlers}
+      {...drag.listProps}
     />
   );
 }

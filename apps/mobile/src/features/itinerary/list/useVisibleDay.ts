@@ -3,8 +3,9 @@ import type { FlatList } from "react-native";
 import { useAnimatedScrollHandler, type ScrollHandlerProcessed } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { useStableCallback } from "@/components";
+
 import { computeAnchorShift, findDayRow, type Row } from "./rows";
-import { useStableCallback } from "./useStableCallback";
 
 /** A day becomes the visible one when its heading is this near the top. */
 const HEADING_THRESHOLD = 40;

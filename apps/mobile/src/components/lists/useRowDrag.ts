@@ -1,23 +1,31 @@
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useMemo, useRef, useState } from "react";
+import { Gesture } from "react-native-gesture-handler";
 import type { ReorderableListProps, ReorderableListReorderEvent } from "react-native-reorderable-list";
 import { scheduleOnRN } from "react-native-worklets";
 
-import type { ItemMove } from "@/domain/itinerary";
+import { useStableCallback } from "../useStableCallback";
 
-import { resolveDrop, type Row } from "./rows";
-import { useStableCallback } from "./useStableCallback";
-
+const DRAG_START_DISTANCE = 5;
 const REORDER_TIMEOUT_MS = 1_000;
 
-interface RowDrag {
+interface RowDrag<Row> {
   /** The rows as they were when the drag began, so that a sync cannot change its indexes. Null between drags. */
   frozenRows: Row[] | null;
-  handlers: Pick<ReorderableListProps<Row>, "onDragStart" | "onDragEnd" | "onReorder">;
+  listProps: Pick<ReorderableListProps<Row>, "panGesture" | "onDragStart" | "onDragEnd" | "onReorder">;
 }
 
-export function useRowDrag(rows: Row[], onMove: (move: ItemMove | null) => void): RowDrag {
+/** Calls `onDrop` when a drag changes a row's index in a ReorderableList. */
+export function useRowDrag<Row>(
+  rows: Row[],
+  onDrop: (rows: Row[], from: number, to: number) => void,
+): RowDrag<Row> {
   const [frozenRows, setFrozenRows] = useState<Row[] | null>(null);
   const reorderTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
+  // The default gesture also takes horizontal swipes, such as swipe back.
+  const panGesture = useMemo(
+    () => Gesture.Pan().activeOffsetY([-DRAG_START_DISTANCE, DRAG_START_DISTANCE]),
+    [],
+  );
 
   const freezeRows = useStableCallback(() => {
     clearTimeout(reorderTimeout.current);
@@ -26,7 +34,7 @@ export function useRowDrag(rows: Row[], onMove: (move: ItemMove | null) => void)
   const completeDrag = useStableCallback(({ from, to }: ReorderableListReorderEvent) => {
     clearTimeout(reorderTimeout.current);
     setFrozenRows(null);
-    if (from !== to) onMove(resolveDrop(frozenRows ?? rows, from, to));
+    if (from !== to) onDrop(frozenRows ?? rows, from, to);
   });
   const releaseRow = useStableCallback((event: ReorderableListReorderEvent) => {
     if (event.from === event.to) return completeDrag(event);
@@ -46,5 +54,5 @@ export function useRowDrag(rows: Row[], onMove: (move: ItemMove | null) => void)
     [releaseRow],
   );
 
-  return { frozenRows, handlers: { onDragStart, onDragEnd, onReorder: completeDrag } };
+  return { frozenRows, listProps: { panGesture, onDragStart, onDragEnd, onReorder: completeDrag } };
 }
