@@ -14,6 +14,7 @@ export const TYPOGRAPHY = {
   body: { fontSize: 15, lineHeight: 23, fontWeight: 500, maxFontSizeMultiplier: 2 },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: 500, maxFontSizeMultiplier: 2 },
   badge: { fontSize: 12, lineHeight: 16, fontWeight: 700, maxFontSizeMultiplier: 1.5 },
+  tab: { fontSize: 11, lineHeight: 16, fontWeight: 600, letterSpacing: -0.2, maxFontSizeMultiplier: 1.5 },
   label: { fontSize: 11, lineHeight: 15, fontWeight: 700, letterSpacing: 0.6, maxFontSizeMultiplier: 1.6 },
 } as const;
 

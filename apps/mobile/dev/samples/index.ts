@@ -54,7 +54,7 @@ async function insertTrip(
     endDate: addDays(startDate, dayCount - 1),
     countries: ["VN"],
     baseCurrency: "USD",
-    budgetMinor: kind === "blank" ? null : 100_000,
+    budgetMinor: kind === "blank" ? null : 150_000,
     cover: "karst-bay",
     ownerName,
     ...options.trip,

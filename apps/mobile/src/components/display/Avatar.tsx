@@ -1,7 +1,9 @@
 import { AVATAR_COLORS } from "@slowboat/tokens";
+import { t } from "i18next";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { Icon } from "../Icon";
 import { Text } from "../Text";
 
 const MAX_STACKED_AVATARS = 4;
@@ -12,12 +14,13 @@ export interface Person {
   colorIndex: number;
 }
 
+/** A null `text` draws a person icon. */
 function AvatarCircle({
   text,
   colorIndex,
   size,
 }: {
-  text: string;
+  text: string | null;
   colorIndex: number;
   size: number;
 }): ReactNode {
@@ -27,21 +30,32 @@ function AvatarCircle({
       className="items-center justify-center rounded-pill"
       style={{ width: size, height: size, backgroundColor: AVATAR_COLORS[colorIndex % AVATAR_COLORS.length] }}
     >
-      <Text
-        color="onCover"
-        weight={700}
-        allowFontScaling={false}
-        style={{ fontSize: size * INITIAL_SIZE_RATIO, lineHeight: size * 0.6 }}
-      >
-        {text}
-      </Text>
+      {text === null ? (
+        <Icon name="person" size={size / 2} color="onCover" />
+      ) : (
+        <Text
+          color="onCover"
+          weight={700}
+          allowFontScaling={false}
+          style={{ fontSize: size * INITIAL_SIZE_RATIO, lineHeight: size * 0.6 }}
+        >
+          {text}
+        </Text>
+      )}
     </View>
   );
 }
 
 export function Avatar({ person, size = 32 }: { person: Person; size?: number }): ReactNode {
+  const isUnnamed = person.displayName === t("trips.ownerName");
   const [initial = ""] = person.displayName.normalize("NFC").trim();
-  return <AvatarCircle text={initial.toUpperCase()} colorIndex={person.colorIndex} size={size} />;
+  return (
+    <AvatarCircle
+      text={isUnnamed ? null : initial.toUpperCase()}
+      colorIndex={person.colorIndex}
+      size={size}
+    />
+  );
 }
 
 export function AvatarStack({ people, size = 26 }: { people: Person[]; size?: number }): ReactNode {

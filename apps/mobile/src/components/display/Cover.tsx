@@ -34,7 +34,7 @@ export function Cover({
       />
       {hasScrim && (
         <LinearGradient
-          colors={[`${scrim}40`, `${scrim}00`, `${scrim}4D`, `${scrim}D9`]}
+          colors={[`${scrim}40`, `${scrim}00`, `${scrim}66`, `${scrim}D9`]}
           locations={[0, 0.3, 0.58, 1]}
           style={StyleSheet.absoluteFill}
         />

@@ -9,8 +9,10 @@ const FLAG_SVGS: Partial<Record<string, string>> = flags;
 export function Flag({ country, width = 21 }: { country: string; width?: number }): ReactNode {
   const height = (width * 2) / 3;
   return (
-    <View aria-hidden className="overflow-hidden rounded-[3px] bg-inset" style={{ width, height }}>
+    <View aria-hidden className="overflow-hidden rounded-[2px] bg-inset" style={{ width, height }}>
       <SvgXml xml={FLAG_SVGS[country] ?? null} width={width} height={height} />
+      {/* The outline separates a white stripe from a white surface. */}
+      <View className="absolute inset-0 rounded-[2px] border border-scrim/10" />
     </View>
   );
 }

@@ -82,7 +82,7 @@ export function Sheet({ title, message, onClose, isFullHeight, footer, children 
             <View collapsable={false} className="pb-1 pl-gutter pr-2 pt-2">
               <View className="h-1 w-9 self-center rounded-pill bg-border-strong/50" />
               <View className="flex-row items-center gap-2 pt-1">
-                <Text role="heading" variant="heading" numberOfLines={3} className="flex-1">
+                <Text role="heading" variant="heading" numberOfLines={3} className="flex-1 py-2">
                   {title}
                 </Text>
                 <IconButton

@@ -44,7 +44,15 @@ export function CoverHeader({
         <BackButton variant="cover" />
         <View className="flex-1">
           {title !== undefined && (
-            <Text role="heading" variant="heading" color="onCover" numberOfLines={1} className="text-center">
+            <Text
+              role="heading"
+              variant="heading"
+              color="onCover"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.8}
+              className="text-center"
+            >
               {title}
             </Text>
           )}

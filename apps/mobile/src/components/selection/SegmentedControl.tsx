@@ -22,6 +22,8 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SelectionProps<Value>): ReactNode {
+  // A third of a 320 pt screen is narrower than a two-word label.
+  const widthClassName = options.length > 2 ? "shrink grow" : "flex-1";
   return (
     <View role="radiogroup" className="flex-row rounded-control bg-inset px-[3px]">
       {options.map((option) => {
@@ -37,7 +39,7 @@ export function SegmentedControl<Value extends string>({
               playHaptic("selection");
               onChange(option.value);
             }}
-            className="min-h-touch flex-1 py-[3px] active:opacity-70"
+            className={`min-h-touch py-[3px] active:opacity-70 ${widthClassName}`}
           >
             <View
               className={`grow items-center justify-center rounded-tile px-1 ${isSelected ? "bg-surface-raised" : "bg-inset"}`}

@@ -1,11 +1,12 @@
-import type { ReactNode } from "react";
-import { useEffect, useRef } from "react";
+import { SCREEN_GUTTER } from "@slowboat/tokens";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 
 import { playHaptic } from "@/theme";
 
 import { Text } from "../Text";
 import type { SelectionProps } from "./SegmentedControl";
+import { computeTabPadding } from "./tab-padding";
 
 /** Keeps the previous tab partly visible beside the selected one. */
 const LEADING_OFFSET = 130;
@@ -18,6 +19,17 @@ export function TabStrip<Value extends string>({
 }: SelectionProps<Value>): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const tabOffsets = useRef(new Map<Value, number>());
+  const [stripWidth, setStripWidth] = useState(0);
+  const [labelWidths, setLabelWidths] = useState<Partial<Record<Value, number>>>({});
+  const padding = computeTabPadding(
+    options.map((option) => labelWidths[option.value] ?? 0),
+    stripWidth,
+  );
+
+  /** Keeps the first width, so that a selected label's heavier weight cannot change the padding. */
+  function recordLabelWidth(tab: Value, width: number): void {
+    setLabelWidths((widths) => (widths[tab] ? widths : { ...widths, [tab]: width }));
+  }
 
   function scrollToTab(tab: Value, animated: boolean): void {
     scrollView.current?.scrollTo({
@@ -34,7 +46,11 @@ export function TabStrip<Value extends string>({
         role="tablist"
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="px-2"
+        contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER - padding }}
+        onLayout={({ nativeEvent }) => {
+          setStripWidth(nativeEvent.layout.width);
+          scrollToTab(value, false);
+        }}
       >
         {options.map((option) => {
           const isSelected = option.value === value;
@@ -52,17 +68,23 @@ export function TabStrip<Value extends string>({
                 playHaptic("selection");
                 onChange(option.value);
               }}
-              className="min-h-touch min-w-touch justify-end px-2 active:opacity-60"
+              className="min-h-touch min-w-touch justify-end active:opacity-60"
             >
-              <Text
-                variant="subheading"
-                weight={isSelected ? 700 : 600}
-                color={isSelected ? "primary" : "textSecondary"}
-                className="py-2.5"
+              <View
+                className="self-center"
+                style={{ marginHorizontal: padding }}
+                onLayout={({ nativeEvent }) => recordLabelWidth(option.value, nativeEvent.layout.width)}
               >
-                {option.label}
-              </Text>
-              <View className={`h-[3px] ${isSelected ? "bg-primary" : "bg-surface"}`} />
+                <Text
+                  variant="subheading"
+                  weight={isSelected ? 700 : 600}
+                  color={isSelected ? "primary" : "textSecondary"}
+                  className="py-2.5"
+                >
+                  {option.label}
+                </Text>
+                <View className={`h-[3px] ${isSelected ? "bg-primary" : "bg-surface"}`} />
+              </View>
             </Pressable>
           );
         })}

@@ -1,14 +1,15 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { ILLUSTRATIONS, type IllustrationName } from "@/theme";
 
 import { Button } from "../buttons/Button";
 import { Text } from "../Text";
 
-const ILLUSTRATION_HEIGHT_RATIO = 0.25;
+/** The illustration takes only the spare height, so that the actions stay visible on a small phone. */
+const ILLUSTRATION_STYLE = { flexGrow: 1, height: 110, maxHeight: 210 };
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -20,7 +21,6 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, testID, children }: EmptyStateProps): ReactNode {
-  const height = useWindowDimensions().height * ILLUSTRATION_HEIGHT_RATIO;
   return (
     <ScrollView
       testID={testID}
@@ -28,7 +28,7 @@ export function EmptyState({ illustration, title, message, testID, children }: E
       keyboardDismissMode="on-drag"
       contentContainerClassName="grow justify-center gap-2 px-9 pb-10 pt-4"
     >
-      <Image source={ILLUSTRATIONS[illustration]} alt="" contentFit="contain" style={{ height }} />
+      <Image source={ILLUSTRATIONS[illustration]} alt="" contentFit="contain" style={ILLUSTRATION_STYLE} />
       <Text role="heading" variant="title" className="text-center">
         {title}
       </Text>

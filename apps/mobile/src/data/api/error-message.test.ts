@@ -31,7 +31,5 @@ test.each([
 });
 
 test("reports a missing response as offline", () => {
-  expect(getApiErrorMessage(new ApiError("offline"))).toBe(
-    "You're offline. Try again when you have a signal.",
-  );
+  expect(getApiErrorMessage(new ApiError("offline"))).toBe("You're offline. Connect and try again.");
 });

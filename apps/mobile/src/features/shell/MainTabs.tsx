@@ -41,7 +41,7 @@ function MainTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
             <Text
-              variant="badge"
+              variant="tab"
               weight={isSelected ? 700 : 500}
               color={color}
               numberOfLines={1}

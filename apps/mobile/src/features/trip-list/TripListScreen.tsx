@@ -5,6 +5,7 @@ import { FlatList, View } from "react-native";
 
 import {
   Button,
+  Card,
   EmptyState,
   IconButton,
   QueryView,
@@ -71,8 +72,16 @@ function TripListSkeleton(): ReactNode {
     <Skeleton>
       <View className="gap-3 px-gutter">
         <SkeletonBlock className="h-56" />
-        <SkeletonBlock className="h-[100px]" />
-        <SkeletonBlock className="h-[100px]" />
+        <SkeletonBlock className="mt-2 h-5 w-1/3" />
+        {[0, 1].map((index) => (
+          <Card key={index} className="flex-row items-center gap-3 p-2">
+            <SkeletonBlock className="h-[84px] w-[84px]" />
+            <View className="flex-1 gap-2">
+              <SkeletonBlock className="h-3.5 w-3/5" />
+              <SkeletonBlock className="h-3 w-2/5" />
+            </View>
+          </Card>
+        ))}
       </View>
     </Skeleton>
   );

@@ -38,7 +38,7 @@ export const common = {
   errors: {
     saveFailed: "That didn't work, and nothing was changed. Try again.",
     storageFull: "Your phone is out of space, so nothing was saved.",
-    offline: "You're offline. Try again when you have a signal.",
+    offline: "You're offline. Connect and try again.",
     server: "Our server isn't answering. Try again in a moment.",
     loadFailedTitle: "This didn't load",
     loadFailedMessage: "Everything you saved is still on this phone.",
@@ -65,7 +65,7 @@ export const common = {
     hours: "{{hours}} h",
     hoursMinutes: "{{hours}} h {{minutes}}",
     meters: "{{value}} m",
-    kilometers: "{{value}} km",
+    kilometers: "{{value, number}} km",
     kilobytes: "{{value}} KB",
     megabytes: "{{value}} MB",
   },

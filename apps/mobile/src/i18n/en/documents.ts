@@ -22,7 +22,8 @@ export const documents = {
   },
   noMatches: {
     title: "Nothing under {{filter}}",
-    message: "Your other documents are under All.",
+    message: "This trip has no documents of that type.",
+    action: "Show all documents",
   },
   open: "Open",
   openDocument: "Open {{title}}",

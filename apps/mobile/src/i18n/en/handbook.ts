@@ -5,7 +5,7 @@ export const handbook = {
     savedResults: "You're offline — showing saved results",
     search: {
       title: "Connect to search",
-      message: "Next time you have a signal, save a country in the Handbook and this works without one.",
+      message: "Countries you save in the Handbook work without a signal.",
     },
     page: {
       title: "Not saved on this phone",
@@ -131,7 +131,7 @@ export const handbook = {
     ],
     resultCount_one: "{{count}} result",
     resultCount_other: "{{count}} results",
-    emptyTitle: "Nothing found",
+    emptyTitle: "No topics found",
     searchAll: "Search all countries",
   },
   converter: {
@@ -191,6 +191,6 @@ export const handbook = {
     contentNote:
       "Guides and articles were written by an AI model from public sources, and not checked on the ground. Rules, times and fares change, so confirm what matters before you book.",
     credits: "Data credits",
-    creditsUnavailable: "Connect to load the credits, then tap here.",
+    creditsUnavailable: "Credits didn't load. Tap to retry.",
   },
 } as const;

@@ -56,7 +56,7 @@ export const itinerary = {
   form: {
     newTitle: "New item",
     editTitle: "Edit item",
-    add: "Add to the plan",
+    add: "Add to itinerary",
     save: "Save changes",
     kind: "Type",
     title: "Title",

@@ -13,7 +13,7 @@ export const reminders = {
   denied: {
     title: "Notifications are off",
     message: "Allow notifications for Slowboat in your phone's settings, and your reminders will start.",
-    action: "Open settings",
+    action: "Open Settings",
   },
   departure: {
     timedTitle: "{{title}} leaves at {{time}}",

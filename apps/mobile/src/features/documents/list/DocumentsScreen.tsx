@@ -70,7 +70,14 @@ export function DocumentsScreen(): ReactNode {
             illustration="no-results"
             title={t("documents.noMatches.title", { filter: t(`documents.filters.${filter}`) })}
             message={t("documents.noMatches.message")}
-          />
+          >
+            <Button
+              testID="show-all-documents"
+              variant="secondary"
+              title={t("documents.noMatches.action")}
+              onPress={() => setFilter("all")}
+            />
+          </EmptyState>
         )}
         {!isReadOnly && (
           <FloatingButton testID="add-document" title={t("common.add")} onPress={addTripDocument} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
@@ -10,6 +10,9 @@ import { useTheme } from "@/theme";
 import { CATEGORY_VISUALS, getCategoryLabel } from "../labels";
 
 const DONUT_SIZE = 122;
+const COMPACT_DONUT_SIZE = 96;
+/** Below this width, the legend does not fit beside a donut of `DONUT_SIZE`. */
+const COMPACT_CHART_WIDTH = 285;
 const RING_WIDTH = 17;
 const SEGMENT_GAP = 2.5;
 const MIN_SEGMENT_LENGTH = 1;
@@ -24,7 +27,7 @@ const RING_PROPS = {
 };
 
 /** A category whose refunds exceed its spending has no segment. */
-function Donut({ totals }: { totals: CategoryTotal[] }): ReactNode {
+function Donut({ totals, size }: { totals: CategoryTotal[]; size: number }): ReactNode {
   const { colors } = useTheme();
   const segments = totals.filter(({ amountMinor }) => amountMinor > 0);
   const totalMinor = sumAmounts(segments.map(({ amountMinor }) => amountMinor));
@@ -34,7 +37,7 @@ function Donut({ totals }: { totals: CategoryTotal[] }): ReactNode {
   return (
     // An SVG circle's stroke starts at three o'clock.
     <View aria-hidden style={{ transform: [{ rotate: "-90deg" }] }}>
-      <Svg width={DONUT_SIZE} height={DONUT_SIZE}>
+      <Svg width={size} height={size} viewBox={`0 0 ${DONUT_SIZE} ${DONUT_SIZE}`}>
         {segments.length === 0 && <Circle {...RING_PROPS} stroke={colors.inset} />}
         {segments.map(({ category }, index) => (
           <Circle
@@ -59,15 +62,24 @@ interface CategoryChartProps {
 export function CategoryChart({ totals, currency, expenseCount }: CategoryChartProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const [isCompact, setIsCompact] = useState(false);
   return (
-    <View className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-3">
+    <View
+      className={`flex-row flex-wrap items-center justify-center gap-y-3 ${isCompact ? "gap-x-3" : "gap-x-5"}`}
+      onLayout={({ nativeEvent }) => setIsCompact(nativeEvent.layout.width < COMPACT_CHART_WIDTH)}
+    >
       <View>
-        <Donut totals={totals} />
+        <Donut totals={totals} size={isCompact ? COMPACT_DONUT_SIZE : DONUT_SIZE} />
         <View accessible className="absolute inset-0 items-center justify-center">
           <Text variant="heading" tabular maxFontSizeMultiplier={1.2}>
             {groupDigits(String(expenseCount))}
           </Text>
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+          <Text
+            variant={isCompact ? "badge" : "caption"}
+            weight={500}
+            color="textSecondary"
+            maxFontSizeMultiplier={1.2}
+          >
             {t("expenses.chart.unit", { count: expenseCount })}
           </Text>
         </View>

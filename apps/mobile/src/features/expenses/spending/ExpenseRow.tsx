@@ -13,6 +13,8 @@ import { CATEGORY_VISUALS, getExpenseTitle } from "../labels";
 import { useMemberLookup } from "../useMemberLookup";
 
 const SYNC_ERROR_VISUAL: Visual = { icon: "alert-circle", color: "danger" };
+/** A longer amount goes below the title, which it would otherwise truncate. */
+const MAX_INLINE_AMOUNT_LENGTH = 11;
 
 export function ExpenseRow({ expense }: { expense: StoredExpense }): ReactNode {
   const { t } = useTranslation();
@@ -34,24 +36,39 @@ export function ExpenseRow({ expense }: { expense: StoredExpense }): ReactNode {
     return `${payment} · ${isSelf ? t("expenses.row.forSelf") : t("expenses.row.forMember", { name: label })}`;
   }
 
+  const amount = formatAmount(isRefund ? -amountMinor : amountMinor, currency);
+  const isInline = amount.length <= MAX_INLINE_AMOUNT_LENGTH;
+  const amounts = (
+    <View className={`items-end ${isInline ? "max-w-[55%]" : "pt-1"}`}>
+      <Text variant="subheading" color={isRefund ? "success" : "text"} tabular>
+        {amount}
+      </Text>
+      {currency !== baseCurrency && (
+        <Text variant="caption" color="textSecondary" tabular>
+          {formatAmount(computeBaseAmounts(expense, baseCurrency).totalMinor, baseCurrency)}
+        </Text>
+      )}
+    </View>
+  );
+
   return (
     <ListRow
       testID="expense-row"
       title={getExpenseTitle(expense)}
-      subtitle={describeExpense()}
-      leading={<IconTile {...(expense.syncError ? SYNC_ERROR_VISUAL : CATEGORY_VISUALS[expense.category])} />}
-      trailing={
-        <View className="max-w-[55%] items-end">
-          <Text variant="subheading" color={isRefund ? "success" : "text"} tabular>
-            {formatAmount(isRefund ? -amountMinor : amountMinor, currency)}
-          </Text>
-          {currency !== baseCurrency && (
-            <Text variant="caption" color="textSecondary" tabular>
-              {formatAmount(computeBaseAmounts(expense, baseCurrency).totalMinor, baseCurrency)}
+      subtitle={
+        isInline ? (
+          describeExpense()
+        ) : (
+          <>
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+              {describeExpense()}
             </Text>
-          )}
-        </View>
+            {amounts}
+          </>
+        )
       }
+      leading={<IconTile {...(expense.syncError ? SYNC_ERROR_VISUAL : CATEGORY_VISUALS[expense.category])} />}
+      trailing={isInline && amounts}
       onPress={() => router.push(`/trips/${expense.tripId}/expense/${expense.id}/edit`)}
     />
   );

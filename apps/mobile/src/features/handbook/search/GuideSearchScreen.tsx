@@ -62,6 +62,7 @@ export function GuideSearchScreen({ initialCountry }: { initialCountry: string |
       {country !== null && (
         <Button
           testID="search-all-guides"
+          variant="secondary"
           title={t("handbook.search.searchAll")}
           onPress={() => setCountry(null)}
         />

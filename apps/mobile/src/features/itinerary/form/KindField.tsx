@@ -30,7 +30,12 @@ export function KindField({
           className="shrink grow items-center gap-1.5 active:opacity-70"
         >
           <IconTile {...ITEM_KIND_VISUALS[kind]} size={50} isFilled={kind === value} />
-          <Text variant="badge" color={kind === value ? "text" : "textSecondary"} numberOfLines={1}>
+          <Text
+            variant="badge"
+            weight={kind === value ? 700 : 500}
+            color={kind === value ? "text" : "textSecondary"}
+            numberOfLines={1}
+          >
             {t(`itinerary.kinds.${kind}`)}
           </Text>
         </Pressable>

@@ -27,7 +27,7 @@ const CARD_CLASS_NAME = "min-h-[110px]";
 export function SelectedPlaceCard({ place }: { place: PlaceResult }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { distanceMeters, priceHint, address } = place;
+  const { distanceMeters, priceHint, address, destination, summary } = place;
   const distance =
     distanceMeters === null
       ? undefined
@@ -48,7 +48,7 @@ export function SelectedPlaceCard({ place }: { place: PlaceResult }): ReactNode 
             {formatPlaceKind(place, distance)}
           </Text>
           <Text variant="caption" weight={priceHint ? 700 : 500} numberOfLines={1}>
-            {priceHint ?? address}
+            {priceHint ?? (address === destination?.name ? summary : address)}
           </Text>
         </View>
         <Icon name="chevron-forward" size={17} color="textSecondary" />
