@@ -1,4 +1,4 @@
-import { findFirstLocation, listStopDestinations, listTripStops } from "./trip-route";
+import { findCountryArrival, findFirstLocation, listStopDestinations, listTripStops } from "./trip-route";
 
 const formatDay = (day) => `2027-03-0${day}`;
 const buildDestination = (id) => ({ id, name: id, lat: 20, lon: 105 });
@@ -81,4 +81,18 @@ describe("findFirstLocation", () => {
   ])("falls back from an empty plan in %j to %s", (countries, expectedId) => {
     expect(findFirstLocation({ days: [], items: [] }, countries).id).toBe(expectedId);
   });
+});
+
+test.each([
+  [1, null],
+  [4, { country: "VN", date: "2027-03-02" }],
+  [5, { country: "LA", date: "2027-03-05" }],
+])("finds the last arrival in a country by day %i", (day, expected) => {
+  const stops = [
+    [2, "VN"],
+    [3, "VN"],
+    [5, "LA"],
+  ].map(([startDay, country]) => ({ startDate: formatDay(startDay), destination: { country } }));
+
+  expect(findCountryArrival(stops, formatDay(day))).toEqual(expected);
 });

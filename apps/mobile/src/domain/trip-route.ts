@@ -17,6 +17,11 @@ export interface TripStop {
   arrivalMode: TransportMode | null;
 }
 
+export interface CountryArrival {
+  country: string;
+  date: string;
+}
+
 export interface NamedLocation extends Coordinates {
   /** A catalog destination's id, or null for any other location. */
   id: string | null;
@@ -99,6 +104,15 @@ export function listTripStops({ days, items }: Itinerary): TripStop[] {
 /** Returns each destination once, in the order of its first visit. */
 export function listStopDestinations(stops: readonly TripStop[]): DestinationRef[] {
   return [...new Map(stops.map(({ destination }) => [destination.id, destination])).values()];
+}
+
+/** Returns the plan's last arrival in a country on or before `date`. */
+export function findCountryArrival(stops: readonly TripStop[], date: string): CountryArrival | null {
+  const stop = stops.findLast(
+    ({ destination, startDate }, index) =>
+      startDate <= date && destination.country !== stops[index - 1]?.destination.country,
+  );
+  return stop ? { country: stop.destination.country, date: stop.startDate } : null;
 }
 
 /** Sums the straight lines between consecutive stops. */

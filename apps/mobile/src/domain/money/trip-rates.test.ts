@@ -20,6 +20,18 @@ test("defaults to the base currency for the first expense", () => {
   expect(getDefaultCurrency(EMPTY_TRIP)).toBe("USD");
 });
 
+test("defaults to the local currency for the first expense in a country", () => {
+  const trip = { ...TRIP, expenses: [buildExpense({ currency: "VND", date: "2027-03-09" })] };
+
+  expect(getDefaultCurrency(trip, { country: "LA", date: "2027-03-10" })).toBe("LAK");
+});
+
+test("keeps a currency that was chosen since the arrival", () => {
+  const trip = { ...TRIP, expenses: [buildExpense({ currency: "USD", date: "2027-03-10" })] };
+
+  expect(getDefaultCurrency(trip, { country: "KH", date: "2027-03-10" })).toBe("USD");
+});
+
 test("defaults to the trip's last rate for the currency", () => {
   expect(getDefaultRate(TRIP, "VND", TABLE)).toBe("0.00004");
 });

@@ -1,4 +1,6 @@
+import type { CountryArrival } from "../trip-route";
 import { invertRate, type Conversion } from "./conversion";
+import { getRegionCurrency } from "./currencies";
 import type { ExpenseEntry } from "./ledger";
 import { getTableRate, type RateTable } from "./rate-table";
 
@@ -11,9 +13,17 @@ function findLatestExpense(expenses: readonly ExpenseEntry[]): ExpenseEntry | un
   );
 }
 
-/** Returns the currency of the most recently entered expense, else the base currency. */
-export function getDefaultCurrency({ baseCurrency, expenses }: TripExpenses): string {
-  return findLatestExpense(expenses)?.currency ?? baseCurrency;
+/**
+ * Returns the local currency for the first expense since `arrival`, and otherwise the currency of the most
+ * recently entered expense, else the base currency.
+ */
+export function getDefaultCurrency(
+  { baseCurrency, expenses }: TripExpenses,
+  arrival: CountryArrival | null = null,
+): string {
+  const isFirstSinceArrival = arrival !== null && expenses.every(({ date }) => date < arrival.date);
+  const localCurrency = isFirstSinceArrival ? getRegionCurrency(arrival.country) : null;
+  return localCurrency ?? findLatestExpense(expenses)?.currency ?? baseCurrency;
 }
 
 /** Returns the trip's last `rateToBase` for `currency`, else the rate in `table`, else null. */

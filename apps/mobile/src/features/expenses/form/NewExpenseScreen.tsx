@@ -6,6 +6,7 @@ import { z } from "zod";
 import { QueryScreen, useDialogs } from "@/components";
 import { useRateTable } from "@/data/content";
 import { createExpense, type ExpenseFields } from "@/data/repositories/expenses";
+import type { Itinerary } from "@/domain/itinerary";
 import {
   CURRENCIES,
   EXPENSE_CATEGORIES,
@@ -15,7 +16,8 @@ import {
   type ExpenseEntry,
 } from "@/domain/money";
 import { truncateText } from "@/domain/text";
-import { useCurrentTrip } from "@/features/trips";
+import { findCountryArrival, listTripStops } from "@/domain/trip-route";
+import { useCurrentTrip, useItinerary } from "@/features/trips";
 import { useToday } from "@/services";
 
 import { getExpenseTitle } from "../labels";
@@ -43,18 +45,21 @@ export function NewExpenseScreen({ searchParams }: { searchParams: Record<string
   const dialogs = useDialogs();
   const today = useToday();
   const rateTable = useRateTable();
-  const query = useExpenses(trip.id);
+  const expensesQuery = useExpenses(trip.id);
+  const itineraryQuery = useItinerary(trip.id);
 
   function showConfirmation(fields: ExpenseFields): void {
     const amount = formatAmount(fields.amountMinor, fields.currency);
     dialogs.showToast(t("expenses.form.added", { amount, title: getExpenseTitle(fields) }));
   }
 
-  function buildDraft(expenses: ExpenseEntry[]): ExpenseDraft {
+  function buildDraft(expenses: ExpenseEntry[], itinerary: Itinerary): ExpenseDraft {
     const { title, category, date } = detailParamsSchema.parse(searchParams);
     const price = priceParamsSchema.safeParse(searchParams).data;
     const history = { baseCurrency: trip.baseCurrency, expenses };
-    const currency = price?.currency ?? getDefaultCurrency(history);
+    const currency =
+      price?.currency ??
+      getDefaultCurrency(history, findCountryArrival(listTripStops(itinerary), date ?? today));
     return {
       title: truncateText(title, MAX_TITLE_LENGTH),
       amountMinor: price?.amountMinor ?? null,
@@ -73,16 +78,20 @@ export function NewExpenseScreen({ searchParams }: { searchParams: Record<string
 
   if (isReadOnly) return <Redirect href={`/trips/${trip.id}/expenses`} />;
   return (
-    <QueryScreen query={query}>
+    <QueryScreen query={expensesQuery}>
       {(expenses) => (
-        <ExpenseForm
-          title={t("expenses.add")}
-          draft={buildDraft(expenses)}
-          expenses={expenses}
-          isScopeEditable
-          write={(context, fields) => createExpense(context, trip, fields)}
-          onSaved={(_result, fields) => showConfirmation(fields)}
-        />
+        <QueryScreen query={itineraryQuery}>
+          {(itinerary) => (
+            <ExpenseForm
+              title={t("expenses.add")}
+              draft={buildDraft(expenses, itinerary)}
+              expenses={expenses}
+              isScopeEditable
+              write={(context, fields) => createExpense(context, trip, fields)}
+              onSaved={(_result, fields) => showConfirmation(fields)}
+            />
+          )}
+        </QueryScreen>
       )}
     </QueryScreen>
   );
