@@ -52,6 +52,7 @@ export interface Edge {
   to: Stop;
   /** Sorted local minutes of the day: the timetable's, or else assumed ones. */
   departureMinutes: number[];
+  /** The midpoint of the fare range. */
   fareUsd: number;
   isClosed: boolean;
 }
@@ -87,8 +88,9 @@ export function buildGraph(network: Network, { perUsd }: Pick<RateTable, "perUsd
     const from = stops.get(route.fromStopId);
     const to = stops.get(route.toStopId);
     if (!from || !to) return [];
+    const typicalFare = (route.fareMin + route.fareMax) / 2;
     // A fare without an exchange rate cannot be compared, so it never ranks as the cheapest.
-    const fareUsd = route.currency in perUsd ? route.fareMin / Number(perUsd[route.currency]) : Infinity;
+    const fareUsd = route.currency in perUsd ? typicalFare / Number(perUsd[route.currency]) : Infinity;
     return [
       {
         route,

@@ -134,6 +134,15 @@ describe("comparison", () => {
     ]);
   });
 
+  test("compares fare ranges by their midpoints", () => {
+    const routes = [
+      { id: "wide", fareMin: 30, fareMax: 55 },
+      { id: "narrow", fareMin: 31, fareMax: 35 },
+    ];
+
+    expect(compareRoutes(routes, {}).map(({ legs }) => getPathId(legs))).toEqual(["narrow", "wide"]);
+  });
+
   test("selects the night departure for the overnight filter", () => {
     expect(compareRoutes(ROUTES, { isOvernightOnly: true })).toMatchObject([
       { legs: [{ departure: { time: "22:00" } }] },

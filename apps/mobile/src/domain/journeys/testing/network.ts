@@ -14,7 +14,7 @@ export function buildTestGraph(routes, utcOffsets = {}) {
       durationMin: 60,
       departures: ["08:00"],
       fareMin: 10,
-      fareMax: 10,
+      fareMax: fields.fareMin ?? 10,
       currency: "USD",
       borderCrossingId: null,
       ...fields,
