@@ -2,7 +2,7 @@ import { findFeaturedTrip, sortTripsByPhase } from "./trips";
 
 const buildEntry = (month) => ({
   month,
-  trip: { startDate: `2027-0${month}-01`, endDate: `2027-0${month}-10` },
+  trip: { startDate: `2027-0${month}-01`, endDate: `2027-0${month}-10`, readOnlyReason: null },
 });
 
 test("orders the current trip, then upcoming trips, then past trips from the latest", () => {
@@ -17,4 +17,10 @@ test("features the next trip between two trips", () => {
 
 test("features no past trip", () => {
   expect(findFeaturedTrip([buildEntry(1)], "2027-03-11")).toBeNull();
+});
+
+test("features the next editable trip over a current trip that the traveller left", () => {
+  const leftEntry = { month: 3, trip: { ...buildEntry(3).trip, readOnlyReason: "left" } };
+
+  expect(findFeaturedTrip([leftEntry, buildEntry(4)], "2027-03-05").month).toBe(4);
 });

@@ -34,9 +34,13 @@ export function sortTripsByPhase<Entry extends { trip: DateRange }>(
   ];
 }
 
-export function findFeaturedTrip<Entry extends { trip: DateRange }>(
+/** Returns the current or next trip. A read-only copy is featured only if no editable trip qualifies. */
+export function findFeaturedTrip<Entry extends { trip: DateRange & { readOnlyReason: string | null } }>(
   entries: readonly Entry[],
   today: string,
 ): Entry | null {
-  return sortTripsByPhase(entries, today).find(({ trip }) => getTripPhase(trip, today) !== "past") ?? null;
+  const candidates = sortTripsByPhase(entries, today).filter(
+    ({ trip }) => getTripPhase(trip, today) !== "past",
+  );
+  return candidates.find(({ trip }) => trip.readOnlyReason === null) ?? candidates.at(0) ?? null;
 }
