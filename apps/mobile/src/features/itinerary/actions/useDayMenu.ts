@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useDialogs } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
+import { assignDestination } from "@/data/repositories/destinations";
 import { saveDay } from "@/data/repositories/itinerary";
 import { MAX_DAY_TITLE_LENGTH, type ItineraryDay, type ScheduleDay } from "@/domain/itinerary";
 import { useDestinationPicker } from "@/features/places";
@@ -17,6 +18,7 @@ export function useDayMenu(): (day: ScheduleDay) => Promise<void> {
   const dialogs = useDialogs();
   const pickDestination = useDestinationPicker();
   const createExtraNightAction = useExtraNightAction();
+  const assignment = useLocalMutation(assignDestination);
   const update = useLocalMutation((context, { id, ...values }: Partial<ItineraryDay> & { id: string }) =>
     saveDay(context, { tripId: trip.id, id }, values),
   );
@@ -35,7 +37,7 @@ export function useDayMenu(): (day: ScheduleDay) => Promise<void> {
 
   async function changeDestination({ id }: ScheduleDay): Promise<void> {
     const destination = await pickDestination({ countries: trip.countries });
-    if (destination) update.mutate({ id, destination });
+    if (destination) assignment.mutate({ trip, dates: [id], destination });
   }
 
   return (day) =>
