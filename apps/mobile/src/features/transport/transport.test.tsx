@@ -84,6 +84,15 @@ test("adds the ride after a confirmed booking", async () => {
   expect(await readItems()).toMatchObject([{ title: "Sleeper bus to Sa Pa" }]);
 });
 
+test("adds the ride together with a booking's expense", async () => {
+  const { readItems } = await openJourney("Sleeper bus");
+
+  for (const testID of ["book-journey", "confirm", "booked-expense"]) await pressTestId(testID);
+  await screen.findByTestId("expense-form-screen");
+
+  expect(await readItems()).toMatchObject([{ title: "Sleeper bus to Sa Pa" }]);
+});
+
 test("explains Book while offline", async () => {
   const { services } = await openJourney("Sleeper bus");
   await act(async () => services.setOnline(false));

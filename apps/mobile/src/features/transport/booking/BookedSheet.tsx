@@ -36,6 +36,8 @@ export function BookedSheet({
   }
 
   function addExpense(): void {
+    // The sheet closes, so the traveller cannot add the ride afterwards.
+    rideAddition.mutate();
     onClose();
     router.push({
       pathname: "/trips/[tripId]/expense/new",

@@ -22,9 +22,10 @@ import {
   Text,
 } from "@/components";
 import { useGuides, useRouteNetwork, type RouteNetwork } from "@/data/content";
+import { isDateInRange } from "@/domain/dates";
 import { listJourneys, MAX_PASSENGERS, resolvePath, type Edge } from "@/domain/journeys";
 import { findMajorHoliday } from "@/domain/major-holidays";
-import { filterActiveMembers, useTrip } from "@/features/trips";
+import { filterActiveMembers, useFeaturedTrip, useTrip } from "@/features/trips";
 import { formatDate } from "@/i18n";
 import { useServices } from "@/services";
 
@@ -57,8 +58,11 @@ function JourneyDetail({
     listJourneys(path, { date: params.date, now: getCurrentTime().getTime() }),
   );
   const [journey, setJourney] = useState(journeys[Number(params.departureIndex)] ?? journeys[0]);
+  const { data: featuredEntry } = useFeaturedTrip();
+  const group =
+    tripEntry ?? (featuredEntry && isDateInRange(params.date, featuredEntry.trip) ? featuredEntry : null);
   const [passengerCount, setPassengerCount] = useState(
-    tripEntry ? Math.min(filterActiveMembers(tripEntry.members).length, MAX_PASSENGERS) : 1,
+    group ? Math.min(filterActiveMembers(group.members).length, MAX_PASSENGERS) : 1,
   );
   const addJourney = useAddJourney(tripEntry?.trip);
   const bookJourney = useBooking(tripEntry?.trip);

@@ -20,6 +20,8 @@ export function useAddJourney(
   const { t } = useTranslation();
   const { showToast } = useDialogs();
   const { selectTrip, selectDay } = useTripPicker();
+  // A preset trip is already in the stack, below the search that it opened.
+  const openPath = presetTrip ? router.dismissTo : router.push;
   const addition = useLocalMutation(
     async (context, { trip, legs }: { trip: Trip; legs: JourneyLeg[] }) => {
       for (const leg of legs) await saveRide(context, trip.id, createRideItem(leg));
@@ -29,7 +31,7 @@ export function useAddJourney(
         playHaptic("success");
         showToast(t("places.add.added", { date: formatDate(departure.date) }), {
           label: t("places.add.view"),
-          onPress: () => router.push(`/trips/${trip.id}/itinerary?date=${departure.date}`),
+          onPress: () => openPath(`/trips/${trip.id}/itinerary?date=${departure.date}`),
         });
       },
     },
