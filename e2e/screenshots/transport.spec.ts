@@ -6,7 +6,7 @@ test("transport", async ({ device }) => {
   await device.saveScreenshot("transport-loading");
   await device.changeSettings({ hasApiDelay: false });
   await device.changePreferences({ passportCountry: "GB" });
-  const tripId = await device.loadSampleTrip({ kind: "showcase" });
+  await device.loadSampleTrip({ kind: "showcase" });
   await expect(device.getByTestId("next-move")).toBeVisible();
   await device.saveScreenshot("transport-suggestions");
 
@@ -18,7 +18,6 @@ test("transport", async ({ device }) => {
   await device.pressTestId("book-journey");
   await (await popup).close();
   await device.pressTestId("confirm");
-  await device.pressTestId(`option-${tripId}`);
   await device.pressTestId("booked-ride");
   await device.saveScreenshot("transport-booked");
   await device.pressTestId("booked-done");

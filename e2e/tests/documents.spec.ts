@@ -19,7 +19,7 @@ test(
 
     await device.pressTestId("vault-item-menu");
     await device.pressTestId("menu-attach");
-    await device.pressTestId(`option-${tripId}`);
+    await expect(device.getByTestId("toast")).toContainText("Vietnam north to south");
     await device.openPath(`/trips/${tripId}/documents`);
     await expect(device.getByTestId("document-row")).toContainText(/passport.*Only me/i);
 

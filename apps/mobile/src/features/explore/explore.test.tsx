@@ -80,8 +80,7 @@ test("names a destination on the chosen days", async () => {
   const trip = await loadSampleTrip(services);
   await renderApp("/destinations/hanoi", services);
 
-  for (const testID of ["add-to-trip", `option-${trip.id}`, "option-2027-03-04", "nights-submit"])
-    await pressTestId(testID);
+  for (const testID of ["add-to-trip", "option-2027-03-04", "nights-submit"]) await pressTestId(testID);
 
   expect(await getDatabase(services).read((db) => listDays(db, trip.id))).toMatchObject([
     { id: "2027-03-04", destination: { id: "hanoi" } },

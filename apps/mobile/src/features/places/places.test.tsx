@@ -78,8 +78,9 @@ test("shows the card of a pin that is pressed on the outline map", async () => {
   expect(screen.getByTestId("selected-place")).toHaveTextContent(/25 Hàng Cá/);
 });
 
-test("adds a stay with its nights to the chosen day", async () => {
+test("adds a stay with its nights to the chosen trip and day", async () => {
   const services = await createTestServices();
+  await loadSampleTrip(services);
   const trip = await loadSampleTrip(services);
   await renderApp(HOSTEL_URL, services);
 

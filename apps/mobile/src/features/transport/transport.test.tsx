@@ -11,7 +11,7 @@ const SEARCH_URL = "/journeys/search?from=hanoi&to=sa-pa";
 async function openJourney(modes, overrides = {}) {
   const services = await createTestServices(overrides);
   const trip = await loadSampleTrip(services, { memberNames: ["A", "B", "C"] });
-  await renderApp(`${SEARCH_URL}&tripId=${trip.id}`, services);
+  await renderApp(SEARCH_URL, services);
   const titles = await screen.findAllByTestId("journey-modes");
   fireEvent.press(titles.find((title) => title.props.children === modes));
   await screen.findByTestId("journey-screen");

@@ -43,6 +43,12 @@ export function useTripMenu(): () => Promise<void> {
           onPress: () => router.push(`/trips/${trip.id}/edit`),
         },
         {
+          id: "members",
+          label: t("trips.menu.members"),
+          icon: "people-outline",
+          onPress: () => router.navigate(`/trips/${trip.id}/members`),
+        },
+        {
           id: "overview",
           label: t("maps.overview.title"),
           icon: "map-outline",

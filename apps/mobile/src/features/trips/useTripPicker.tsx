@@ -6,7 +6,7 @@ import { getDatabase } from "@/data/database";
 import { listDays } from "@/data/repositories/itinerary";
 import { listTrips, type Trip } from "@/data/repositories/trips";
 import { listDates } from "@/domain/dates";
-import { sortTripsByPhase } from "@/domain/trips";
+import { getTripPhase, sortTripsByPhase } from "@/domain/trips";
 import { formatDate } from "@/i18n";
 import { useServices, useToday } from "@/services";
 
@@ -15,7 +15,7 @@ import { useAccountId } from "./queries";
 
 /** Each function resolves to undefined if the traveller dismisses its sheet. */
 interface TripPicker {
-  /** Lists the editable trips. With none, it offers to create one. */
+  /** Lists the editable trips. With none, it offers to create one; a sole unfinished trip needs no question. */
   selectTrip(): Promise<Trip | undefined>;
   selectDay(trip: Trip, options?: { title?: string; selectedValue?: string }): Promise<string | undefined>;
 }
@@ -43,6 +43,7 @@ export function useTripPicker(): TripPicker {
         .map(({ trip }) => trip)
         .filter((trip) => trip.readOnlyReason === null);
       if (trips.length === 0) return offerNewTrip();
+      if (trips.length === 1 && getTripPhase(trips[0], today) !== "past") return trips[0];
       const tripId = await dialogs.selectOption({
         title: t("trips.picker.tripTitle"),
         options: trips.map((trip) => ({

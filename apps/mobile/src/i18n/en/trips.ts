@@ -23,6 +23,7 @@ export const trips = {
   menu: {
     label: "Trip options",
     edit: "Edit trip",
+    members: "Members and invites",
     duplicate: "Duplicate trip",
     duplicateDescription: "Copies the plan, lists and notes",
     delete: "Delete trip",
