@@ -17,7 +17,7 @@ from slowboat.documents.storage import get_file_path, has_file, write_file
 from slowboat.errors import ApiError, NotFoundError
 from slowboat.sync.events import notify_users
 from slowboat.sync.record_data import DocumentData
-from slowboat.sync.repository import get_records
+from slowboat.sync.repository import get_records, store_records
 from slowboat.trips.access import TripAccess, authorize_member
 from slowboat.trips.models import Membership
 
@@ -120,6 +120,9 @@ async def store_upload(
             created_at=now,
         )
     )
+    # A new commit lets the uploader detect a restore from a backup that has only the record.
+    records = await get_records(session, target.trip_id, [target.document_id])
+    await store_records(session, access.trip, records.values())
     await notify_users(session, access.active_user_ids)
     await session.commit()
 

@@ -2,9 +2,9 @@ import asyncio
 
 from sqlmodel import text
 
-from tests.records import build_item, build_member, build_trip
+from tests.records import build_document, build_item, build_member, build_trip
 
-TRIP_TABLES = ("trip", "trip_commit", "trip_record", "membership", "invite")
+TRIP_TABLES = ("trip", "trip_commit", "trip_record", "membership", "invite", "upload")
 
 
 async def back_up_trips(session):
@@ -103,3 +103,13 @@ async def test_cursor_from_before_the_backup_survives_a_restore(owner, session):
     await restore_trips(session)
 
     assert (await owner.sync(cursor=cursor))["records"] == [build_item()]
+
+
+async def test_restore_is_detected_when_only_an_upload_follows_the_backup(owner, session):
+    await owner.sync(build_document())
+    await back_up_trips(session)
+    await owner.upload()
+    cursor = await owner.get_cursor()
+    await restore_trips(session)
+
+    assert (await owner.sync(cursor=cursor))["status"] == "reset"

@@ -1,4 +1,4 @@
-import { create, isAxiosError, isCancel, type AxiosResponse } from "axios";
+import { create, HttpStatusCode, isAxiosError, isCancel, type AxiosResponse } from "axios";
 
 import { memoizePerServices } from "@/services";
 
@@ -9,6 +9,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 
 function findResponseError({ status, data, headers }: AxiosResponse): ApiError | null {
   if (status === 204 || status === 304) return null;
+  if (status === HttpStatusCode.NetworkAuthenticationRequired) return new ApiError("offline", { status });
   if (status >= 500) return new ApiError("server", { status, code: data?.code });
   // axios leaves a body that is not JSON, such as a captive portal's page, as a string.
   if (typeof data !== "object" || data === null) return new ApiError("offline", { status });

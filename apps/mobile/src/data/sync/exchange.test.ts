@@ -1,36 +1,20 @@
 import { loadSampleTrip } from "@dev/samples";
 
-import { days, expenses, getDatabase, items, recreateRecord, settlements, updateRecord } from "../database";
-import { createExpense, updateExpense } from "../repositories/expenses";
-import { saveDay } from "../repositories/itinerary";
+import { getDatabase } from "../database";
 import { listMembers, removeLocalMember } from "../repositories/members";
-import { createSettlement, deleteSettlement } from "../repositories/settlements";
-import { deleteLocalTrip, updateTrip } from "../repositories/trips";
+import { deleteLocalTrip } from "../repositories/trips";
 import {
-  buildExpense,
   buildResponse,
+  convergeAndListTitles,
   createFakeServer,
   createGroup,
-  createNetworkError,
   createOwner,
   createSecondPhone,
   createSignedInDevice,
-  DAY_ID,
+  createTitles,
+  runDuringNextRequest,
   syncInOrder,
 } from "./testing/device";
-
-async function convergeAndListTitles(first, second) {
-  await syncInOrder(first, second, first);
-  return [await first.listTitles(), await second.listTitles()];
-}
-
-function runDuringNextRequest(device, task) {
-  device.interceptOnce(async (_config, send) => {
-    const response = await send();
-    await task();
-    return response;
-  });
-}
 
 function editNextResult(device, editResult) {
   device.interceptOnce(async (_config, send) => {
@@ -39,135 +23,6 @@ function editNextResult(device, editResult) {
     return { ...response, data: { ...body, trips: body.trips.map(editResult) } };
   });
 }
-
-function settleTransfer(device) {
-  const transfer = { tripId: device.tripId, fromId: "b", toId: "a", amountMinor: 500, date: DAY_ID };
-  return device.write((context) => createSettlement(context, transfer));
-}
-
-describe("concurrent edits", () => {
-  test("an edit beats the version it was made on, even from a clock that is an hour fast", async () => {
-    const { owner, member } = await createGroup(["P"]);
-    const item = await owner.getItem("P");
-    await owner.write((context) =>
-      updateRecord({ ...context, now: context.now + 3_600_000 }, items, item, { title: "Owner's title" }),
-    );
-    await syncInOrder(owner, member);
-
-    await member.renameItem("Owner's title", "Member's title");
-
-    expect(await convergeAndListTitles(owner, member)).toEqual([["Member's title"], ["Member's title"]]);
-  });
-
-  test("two offline moves both take effect", async () => {
-    const { owner, member } = await createGroup(["P", "Q", "R", "S"]);
-
-    await owner.moveItem("S", 0);
-    await member.moveItem("P", 3);
-
-    const expected = ["S", "Q", "R", "P"];
-    expect(await convergeAndListTitles(owner, member)).toEqual([expected, expected]);
-  });
-
-  test("a reorder during a push stays and is pushed next", async () => {
-    const { owner, member } = await createGroup(["P", "Q", "R"]);
-    await owner.moveItem("R", 0);
-    runDuringNextRequest(owner, () => owner.moveItem("R", 1));
-
-    await owner.sync();
-
-    const expected = ["P", "R", "Q"];
-    expect(await convergeAndListTitles(owner, member)).toEqual([expected, expected]);
-  });
-
-  test("the loser of a tie takes the winner's value", async () => {
-    const { owner, member } = await createGroup(["P"]);
-
-    await owner.renameItem("P", "First");
-    await member.renameItem("P", "Second");
-
-    expect(await convergeAndListTitles(owner, member)).toEqual([["First"], ["First"]]);
-  });
-
-  test("a delete wins over an edit", async () => {
-    const { owner, member } = await createGroup(["P"]);
-
-    await owner.deleteItem("P");
-    await member.renameItem("P", "Edited");
-
-    expect(await convergeAndListTitles(owner, member)).toEqual([[], []]);
-  });
-
-  test("undo restores an item whose delete has synced", async () => {
-    const { owner, member } = await createGroup(["P"]);
-    const item = await owner.getItem("P");
-    await owner.deleteItem("P");
-    await syncInOrder(owner, member);
-
-    await owner.write((context) => recreateRecord(context, items, item));
-
-    expect(await convergeAndListTitles(owner, member)).toEqual([["P"], ["P"]]);
-  });
-
-  test("an item survives when another member removes its day", async () => {
-    const { owner, member } = await createGroup();
-
-    await owner.write((context) => updateTrip(context, owner.tripId, { endDate: "2027-03-01" }));
-    await member.addItems("P");
-
-    expect(await convergeAndListTitles(owner, member)).toEqual([["P"], ["P"]]);
-  });
-
-  test("two members who title one day create one day", async () => {
-    const { owner, member } = await createGroup();
-    for (const device of [owner, member])
-      await device.write((context) =>
-        saveDay(context, { tripId: owner.tripId, id: DAY_ID }, { title: "Huế" }),
-      );
-
-    await syncInOrder(owner, member);
-
-    expect(await member.listRows(days)).toHaveLength(1);
-  });
-
-  test("a transfer that both parties mark settled is recorded once", async () => {
-    const { owner, member } = await createGroup();
-    await settleTransfer(owner);
-    await settleTransfer(member);
-
-    await syncInOrder(owner, member);
-
-    expect(await member.listRows(settlements)).toHaveLength(1);
-  });
-
-  test("a phone that only saw a settlement's tombstone can record the transfer again", async () => {
-    const { owner, member } = await createGroup();
-    await settleTransfer(owner);
-    const [settlement] = await owner.listRows(settlements);
-    await owner.write((context) => deleteSettlement(context, settlement));
-    await syncInOrder(owner, member);
-
-    await settleTransfer(member);
-    await syncInOrder(member, owner);
-
-    expect(await owner.listRows(settlements)).toHaveLength(1);
-  });
-
-  test("an expense that becomes personal leaves the other phones", async () => {
-    const { owner, member } = await createGroup();
-    const trip = await owner.getTrip();
-    await owner.write((context) => createExpense(context, trip, buildExpense(trip)));
-    await syncInOrder(owner, member);
-    const [expense] = await owner.listRows(expenses);
-
-    await owner.write((context) =>
-      updateExpense(context, expense, buildExpense(trip, { scope: "personal" })),
-    );
-    await syncInOrder(owner, member);
-
-    expect(await member.listRows(expenses)).toEqual([]);
-  });
-});
 
 describe("failures", () => {
   test("a retry after a lost response creates one record everywhere", async () => {
@@ -184,6 +39,7 @@ describe("failures", () => {
     ["a 503", 503, "", "server"],
     ["a captive portal's page", 200, "<html>Log in</html>", "offline"],
     ["a captive portal's JSON", 200, { login: true }, "offline"],
+    ["a captive portal's 511", 511, "<html>Log in</html>", "offline"],
     ["a captive portal's 401", 401, "<html>Log in</html>", "offline"],
   ])("after %s the change stays queued and the traveller signed in", async (_name, status, body, kind) => {
     const owner = await createOwner();
@@ -301,11 +157,19 @@ describe("requests", () => {
 
   test("one sync drains a queue that needs several requests", async () => {
     const owner = await createOwner();
-    await owner.addItems(...Array.from({ length: 1_200 }, (_, index) => `Item ${index}`));
+    await owner.addItems(...createTitles("Item", 700));
 
     await owner.sync();
 
     expect(await owner.getStatus()).toEqual({ state: "synced", pendingCount: 0 });
+  });
+
+  test("a request holds about 64 KB of a longer queue", async () => {
+    const owner = await createOwner();
+    await owner.addItems(...createTitles("Item", 400));
+
+    await owner.sync();
+
     expect(Math.max(...owner.requests.map(({ data }) => data.length))).toBeLessThan(66_000);
   });
 

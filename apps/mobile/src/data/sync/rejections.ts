@@ -1,8 +1,9 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { and, eq, isNotNull, type SQL } from "drizzle-orm";
 
-import { trips, type Connection, type WriteContext } from "../database";
+import type { Connection, WriteContext } from "../database";
 import { useLocalQuery } from "../queries";
+import { rewindCursor } from "./cursor";
 import { getSyncTable, SYNC_TABLES, type RecordType, type SyncRecord } from "./tables";
 
 export interface RejectedChange {
@@ -70,5 +71,5 @@ export async function discardRejectedChange({ db }: WriteContext, change: Reject
   if (change.type === "trip" || change.type === "member")
     await db.update(table).set({ syncError: null }).where(matchRejectedRow(change));
   else await db.delete(table).where(matchRejectedRow(change));
-  await db.update(trips).set({ cursor: null }).where(eq(trips.id, change.tripId));
+  await rewindCursor(db, change.tripId);
 }

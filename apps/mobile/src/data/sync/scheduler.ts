@@ -5,6 +5,7 @@ import type { Services, Unsubscribe } from "@/services";
 
 import { getAuthStore } from "../auth-store";
 import { getDatabase, type Connection } from "../database";
+import { isInitialCursor } from "./cursor";
 import { syncTrips } from "./engine";
 import { listSyncingTrips } from "./exchange";
 import { findSession, getAuthorizationHeaders, renewTokenIfDue, type Session } from "./session";
@@ -97,7 +98,7 @@ function watchConnectivity(session: Session, requestSync: () => void): Unsubscri
 async function needsSync(db: Connection, accountId: string, writtenTables: SyncTable[]): Promise<boolean> {
   const syncingTrips = await listSyncingTrips(db, accountId);
   if (syncingTrips.length === 0) return false;
-  if (syncingTrips.some(({ cursor }) => cursor === null)) return true;
+  if (syncingTrips.some(({ cursor }) => isInitialCursor(cursor))) return true;
   for (const { table, matchTrip } of writtenTables) {
     const isSyncing = or(...syncingTrips.map(({ id }) => matchTrip(id)));
     if ((await db.$count(table, and(isSyncing, eq(table.dirty, true)))) > 0) return true;

@@ -4,7 +4,7 @@ import { createStore, useStore } from "zustand";
 
 import { memoizePerServices, useServices, type Services } from "@/services";
 
-import { ApiError, getApiClient } from "../api";
+import { ApiError, getApiClient, type ApiSchemas } from "../api";
 import { documents, getDatabase, matchRecord, trips, type Connection, type RecordKey } from "../database";
 import { storeFiles } from "../documents/stored-files";
 import { matchUnsentFiles } from "./counts";
@@ -16,7 +16,7 @@ const MAX_RETRY_COUNT = 3;
 const FIRST_RETRY_DELAY_MS = 1_000;
 const FAILED_DOWNLOAD_PAUSE_MS = 10 * 60_000;
 
-/** `interrupted`: the device is offline or signed out, which consumes no retry. */
+/** `interrupted`: the server is unavailable or the device is signed out, which consumes no retry. */
 type TransferOutcome = "completed" | "failed" | "interrupted";
 
 const getTransferQueue = memoizePerServices((services) => ({
@@ -57,14 +57,19 @@ async function setFileColumns(
   );
 }
 
-/** A stalled transfer and a dead connection raise the same error, so a small request tells them apart. */
-async function isInterruption(session: Session, error: unknown): Promise<boolean> {
-  const isOfflineError = (cause: unknown): boolean => cause instanceof ApiError && cause.kind === "offline";
-  if (!isSessionCurrent(session)) return true;
-  if (!isOfflineError(error)) return false;
-  return getApiClient(session.services)
-    .get("/health")
-    .then(() => false, isOfflineError);
+/** A failed transfer and an unavailable server raise the same errors, so a small request tells them apart. */
+async function isServerAvailable(services: Services): Promise<boolean> {
+  try {
+    const { data } = await getApiClient(services).get<ApiSchemas["HealthResponse"]>("/health");
+    // Some captive portals answer with JSON of their own.
+    return data.status === "ok";
+  } catch (error) {
+    return isRefusal(error);
+  }
+}
+
+function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.kind === "rejected";
 }
 
 async function runWithRetries(session: Session, transfer: () => Promise<void>): Promise<TransferOutcome> {
@@ -74,9 +79,9 @@ async function runWithRetries(session: Session, transfer: () => Promise<void>): 
       numOfAttempts: 1 + MAX_RETRY_COUNT,
       startingDelay: FIRST_RETRY_DELAY_MS,
       async retry(error: unknown) {
-        isInterrupted = await isInterruption(session, error);
-        const isRefusal = error instanceof ApiError && error.kind === "rejected";
-        return !isInterrupted && !isRefusal;
+        isInterrupted =
+          !isSessionCurrent(session) || !(isRefusal(error) || (await isServerAvailable(session.services)));
+        return !isInterrupted && !isRefusal(error);
       },
     });
     return "completed";

@@ -8,7 +8,7 @@ import { createTestServices } from "@dev/testing/services";
 
 import { getApiClient } from "../../api";
 import { getAuthStore } from "../../auth-store";
-import { deleteRecords, getDatabase, items, matchLiveRecords, updateRecord } from "../../database";
+import { deleteRecords, documents, getDatabase, items, matchLiveRecords, updateRecord } from "../../database";
 import { importFile, prepareFile } from "../../documents/import-file";
 import { insertDocument } from "../../repositories/documents";
 import { appendItems, getItinerary } from "../../repositories/itinerary";
@@ -17,6 +17,7 @@ import { listTrips } from "../../repositories/trips";
 import { countUnsent } from "../counts";
 import { syncTrips } from "../engine";
 import { getTripSyncStatus } from "../status";
+import { transferFiles } from "../transfers";
 import { enableTripSync } from "../trip-accounts";
 
 export const DAY_ID = "2027-03-02";
@@ -83,6 +84,11 @@ export class Device {
   write = (task) => getDatabase(this.services).write(task);
   sync = () => syncTrips(this.services);
 
+  async syncWithFiles() {
+    await this.sync();
+    await transferFiles(this.services);
+  }
+
   interceptOnce(interceptor) {
     const previous = this.intercept;
     this.intercept = (config, send) => {
@@ -126,6 +132,14 @@ export class Device {
   listItems = async () => (await this.read((db) => getItinerary(db, this.tripId))).items;
   listTitles = async () => (await this.listItems()).map(({ title }) => title);
   getItem = async (title) => (await this.listItems()).find((item) => item.title === title);
+
+  /** Returns the bytes of each document, or null for one whose file is not on the device. */
+  async readFiles() {
+    const rows = await this.listRows(documents);
+    return Promise.all(
+      rows.map(({ localPath }) => localPath && this.services.fileStore.readBytes(localPath)),
+    );
+  }
 
   addItems(...titles) {
     const newItems = titles.map((title) => ({ kind: "text" as const, title, dayId: DAY_ID }));
@@ -192,4 +206,21 @@ export async function createGroup(titles = [], server = createFakeServer()) {
 
 export async function syncInOrder(...devices) {
   for (const device of devices) await device.sync();
+}
+
+export async function convergeAndListTitles(first, second) {
+  await syncInOrder(first, second, first);
+  return [await first.listTitles(), await second.listTitles()];
+}
+
+export function runDuringNextRequest(device, task) {
+  device.interceptOnce(async (_config, send) => {
+    const response = await send();
+    await task();
+    return response;
+  });
+}
+
+export function createTitles(prefix, count) {
+  return Array.from({ length: count }, (_, index) => `${prefix} ${index}`);
 }

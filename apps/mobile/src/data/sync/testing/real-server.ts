@@ -1,69 +1,77 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { request } from "node:http";
 import { join } from "node:path";
-import { buffer } from "node:stream/consumers";
+
+import { createNetworkError } from "./device";
+import { sendAxiosRequest, sendRequest } from "./http";
 
 const SERVER_DIRECTORY = join(__dirname, "../../../../../server");
+const WORKER_STARTUP_PATTERN = /Started server process \[(\d+)\].*?running on (http:\S+) /s;
 export const SERVER_STARTUP_TIMEOUT_MS = 120_000;
 
-/** jest-expo replaces `fetch` and selects axios's React Native build, so neither can open a socket. */
-async function sendRequest(url, options = {}, body = undefined) {
-  const [response] = await once(request(url, { ...options, agent: false }).end(body), "response");
-  return { status: response.statusCode, headers: response.headers, body: await buffer(response) };
-}
-
-async function encodeBody({ data, headers }) {
-  if (!(data instanceof FormData)) return { body: data, headers: headers.toJSON() };
-  const encoded = new Response(data);
-  return {
-    body: Buffer.from(await encoded.arrayBuffer()),
-    headers: { ...headers.toJSON(), "Content-Type": encoded.headers.get("Content-Type") },
-  };
-}
-
-function waitForUrl(server) {
+/** Returns the match of `pattern` in what `childProcess` writes to `stream` from now on. */
+function waitForOutput(childProcess, stream, pattern) {
   return new Promise((resolve, reject) => {
     let output = "";
-    server.on("error", reject);
-    server.on("exit", (code) => reject(new Error(`The server exited with code=${code}:\n${output}`)));
-    server.stderr.on("data", function handleOutput(chunk) {
+    const handleClose = (code) => reject(new Error(`The server exited with code=${code}:\n${output}`));
+    childProcess.on("error", reject).on("close", handleClose);
+    stream.on("data", function handleOutput(chunk) {
       output += chunk;
-      const url = /running on (http:\S+) /.exec(output)?.[1];
-      if (!url) return;
-      server.stderr.off("data", handleOutput).resume();
-      resolve(url);
+      const match = pattern.exec(output);
+      if (!match) return;
+      childProcess.off("error", reject).off("close", handleClose);
+      stream.off("data", handleOutput).resume();
+      resolve(match);
     });
   });
 }
 
-/** Starts the Python server on a free loopback port, with a temporary database. */
-export async function startRealServer() {
-  const server = spawn("poetry", ["run", "python", "-m", "dev", "--temporary", "--no-catalog"], {
+/** Starts the Python server on a free loopback port, with a temporary database and document directory. */
+export async function startRealServer(environment = {}) {
+  const supervisor = spawn("poetry", ["run", "python", "-m", "tests.restartable_server"], {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, HOST: "127.0.0.1", PORT: "0" },
-    stdio: ["ignore", "ignore", "pipe"],
+    env: { ...process.env, ...environment },
   });
-  const serverUrl = await waitForUrl(server);
+  let worker = null;
+
+  async function startWorker() {
+    supervisor.stdin.write("\n");
+    const [, pid, url] = await waitForOutput(supervisor, supervisor.stderr, WORKER_STARTUP_PATTERN);
+    worker = { pid: Number(pid), url };
+  }
+
+  function killWorker() {
+    process.kill(worker.pid, "SIGKILL");
+    worker = null;
+  }
+
+  await startWorker();
+  const [, locationsJson] = await waitForOutput(supervisor, supervisor.stdout, /^(\{.*\})\n/m);
 
   return {
+    ...JSON.parse(locationsJson),
+    startWorker,
+    killWorker,
     async httpAdapter(config) {
-      const { body, headers } = await encodeBody(config);
-      const url = `${serverUrl}${config.url}?${new URLSearchParams(config.params)}`;
-      const response = await sendRequest(url, { method: config.method, headers }, body);
-      const data =
-        config.responseType === "arraybuffer"
-          ? new Uint8Array(response.body).buffer
-          : response.body.toString();
-      return { status: response.status, statusText: "", headers: response.headers, data, config };
+      // Another process can take the port of a killed worker.
+      if (!worker) throw createNetworkError();
+      return sendAxiosRequest(worker.url, config);
+    },
+    /** Sends `config` and kills the worker at `killStage`, so that no response arrives. */
+    killDuringRequest(config, killStage) {
+      return sendAxiosRequest(worker.url, config, (stage) => {
+        if (stage !== killStage) return;
+        killWorker();
+        throw createNetworkError();
+      });
     },
     async getEmailCode(email) {
-      const { body } = await sendRequest(`${serverUrl}/dev/email-codes/${email}`);
+      const { body } = await sendRequest(`${worker.url}/dev/email-codes/${email}`);
       return JSON.parse(body.toString()).code;
     },
     async stop() {
-      server.kill();
-      await once(server, "exit");
+      supervisor.stdin.end();
+      await once(supervisor, "exit");
     },
   };
 }
