@@ -15,6 +15,8 @@ export interface AuthState {
   accessToken: string | null;
   /** The most recent account. It outlives a sign-out, so that its trips stay visible. */
   account: Account | null;
+  /** The earlier accounts of this device, whose trips are hidden. */
+  previousAccountIdsByEmail: Record<string, string>;
   /** The server refused the token, as opposed to a sign-out. */
   hasExpired: boolean;
   /** In milliseconds; 0 until the first renewal. */
@@ -25,6 +27,7 @@ export const getAuthStore = memoizePerServices(({ secureStorage }) =>
   createPersistedStore<AuthState>(secureStorage, "auth", {
     accessToken: null,
     account: null,
+    previousAccountIdsByEmail: {},
     hasExpired: false,
     tokenRenewedAt: 0,
   }),

@@ -32,13 +32,18 @@ export async function saveDisplayName(
 
 export async function startSession(services: Services, { accessToken, user }: Credentials): Promise<void> {
   const authStore = getAuthStore(services);
-  const previousAccount = authStore.getState().account;
+  const { account, previousAccountIdsByEmail } = authStore.getState();
+  const { [user.email]: previousId, ...otherIdsByEmail } = {
+    ...previousAccountIdsByEmail,
+    ...(account && { [account.email]: account.id }),
+  };
   // The address has a new id, so its account was deleted on another device. Nobody could open its trips again.
-  if (previousAccount?.email === user.email && previousAccount.id !== user.id)
-    await getDatabase(services).write((context) => detachAccountTrips(context, previousAccount.id));
+  if (previousId && previousId !== user.id)
+    await getDatabase(services).write((context) => detachAccountTrips(context, previousId));
   authStore.setState({
     accessToken,
     account: user,
+    previousAccountIdsByEmail: otherIdsByEmail,
     hasExpired: false,
     tokenRenewedAt: services.getCurrentTime().getTime(),
   });

@@ -91,3 +91,14 @@ test("a sign-in recovers the trips of the address's account that another device 
 
   expect(await readTrips(owner)).toMatchObject([{ trip: { accountId: null } }]);
 });
+
+test("a sign-in recovers a deleted account's trips after another account has used the device", async () => {
+  const { owner, friend: secondDevice } = await createInvitedTrip();
+  await signInAs(secondDevice, "Alex");
+  await deleteAccount(secondDevice, "user-1");
+  await signInAs(owner, "Linh");
+
+  await signInAs(owner, "Alex");
+
+  expect(await readTrips(owner)).toMatchObject([{ trip: { accountId: null } }]);
+});

@@ -199,6 +199,7 @@ describe("restore", () => {
     expect(await restoreArchive(services, archive)).toEqual({
       added: { tripCount: 1, vaultItemCount: 0 },
       skipped: { tripCount: 0, vaultItemCount: 1 },
+      privateDocumentCount: 0,
     });
   });
 

@@ -6,7 +6,7 @@ import { MAX_DOCUMENT_BYTES } from "@/domain/documents";
 import type { Bytes, Services } from "@/services";
 
 import { getAuthStore, type Account } from "../auth-store";
-import { documents, getDatabase, type Connection } from "../database";
+import { documents, getDatabase, settlements, type Connection } from "../database";
 import { listTrips } from "../repositories/trips";
 import { listVaultItems } from "../repositories/vault";
 import { BackupError } from "./errors";
@@ -14,13 +14,16 @@ import {
   FORMAT_VERSION,
   getSchemaVersion,
   getTripEntryName,
+  listDocumentRows,
   listFileSizes,
   MANIFEST_NAME,
   MAX_BACKUP_BYTES,
   TRIP_TABLES,
   type Manifest,
+  type Row,
   type Snapshot,
   type TripSnapshot,
+  type TripTable,
 } from "./format";
 import { processFiles, sumFileSizes, type ProgressListener } from "./progress";
 
@@ -51,13 +54,21 @@ export async function summarizeBackup(db: Connection, accountId: string | null):
   };
 }
 
-/** Includes tombstones and sync columns, so a restored trip resumes sync with its unsent changes. */
-export async function readSnapshot(db: Connection, account: Account | null): Promise<Snapshot> {
+/**
+ * A tombstone keeps its record's content, which another member can since have made private, so those that the
+ * server has are omitted. A settlement's tombstone stays, because the next settlement id counts it.
+ */
+async function readTripRows(db: Connection, table: TripTable, tripId: string): Promise<Row[]> {
+  const rows: Row[] = await db.select().from(table).where(eq(table.tripId, tripId));
+  return table === settlements ? rows : rows.filter((row) => !row.deleted || row.dirty || row.syncError);
+}
+
+/** Includes the sync columns, so a restored trip resumes sync with its unsent changes. */
+async function readSnapshot(db: Connection, account: Account | null): Promise<Snapshot> {
   const trips: TripSnapshot[] = [];
   for (const { trip } of await listTrips(db, account?.id ?? null)) {
     const tables: TripSnapshot["tables"] = {};
-    for (const table of TRIP_TABLES)
-      tables[getTableName(table)] = await db.select().from(table).where(eq(table.tripId, trip.id));
+    for (const table of TRIP_TABLES) tables[getTableName(table)] = await readTripRows(db, table, trip.id);
     trips.push({ trip, tables });
   }
   const hasSyncedTrip = trips.some(({ trip }) => trip.accountId !== null);
@@ -83,8 +94,9 @@ export async function shareBackup(services: Services, onProgress: ProgressListen
     schemaVersion: await getSchemaVersion(db),
     storedPaths: new Set(await fileStore.listPaths()),
   }));
+  const referencedSizes = listFileSizes(snapshot.trips.flatMap(listDocumentRows), snapshot.vaultItems);
   // One lost file must not prevent a backup of everything else.
-  const fileSizes = new Map([...listFileSizes(snapshot)].filter(([path]) => storedPaths.has(path)));
+  const fileSizes = new Map([...referencedSizes].filter(([path]) => storedPaths.has(path)));
   const sizeBytes = sumFileSizes(fileSizes);
   if (sizeBytes > MAX_BACKUP_BYTES)
     throw new BackupError(

@@ -22,8 +22,9 @@ export const MAX_BACKUP_BYTES = 4_000_000_000;
 const STORED_PATH_PATTERN = new RegExp(`^${FILE_DIRECTORY}/[\\w-]{1,64}\\.[a-z]{3,4}$`);
 const DATE_COLUMN_PATTERN = /^(date|dayId|\w+Date)$/;
 
-type TripTable = SQLiteTable & { tripId: SQLiteColumn };
-type Row = Record<string, unknown>;
+export type TripTable = SQLiteTable & { tripId: SQLiteColumn };
+export type Row = Record<string, unknown>;
+export type DocumentRow = typeof documents.$inferSelect;
 
 /** Every table with a `tripId` column, so a new table is backed up without a change here. */
 export const TRIP_TABLES = Object.values<SQLiteTable>(schema).filter(
@@ -34,8 +35,6 @@ export interface TripSnapshot {
   trip: Trip;
   /** Rows by SQL table name. */
   tables: Record<string, Row[]>;
-  /** Set during a restore, never in an archive. */
-  isLocalCopy?: boolean;
 }
 
 export interface Snapshot {
@@ -55,13 +54,14 @@ export async function getSchemaVersion(db: Connection): Promise<number> {
   return version;
 }
 
-/** Returns the size in bytes of each file that `snapshot` refers to, by path. */
-export function listFileSizes(snapshot: Snapshot): Map<string, number> {
-  const liveDocuments = snapshot.trips
-    .flatMap(({ tables }) => tables[getTableName(documents)] as (typeof documents.$inferSelect)[])
-    .filter((document) => !document.deleted);
+export function listDocumentRows({ tables }: TripSnapshot): DocumentRow[] {
+  return tables[getTableName(documents)] as DocumentRow[];
+}
+
+/** Returns the size in bytes of each file that a live document or a vault item refers to, by path. */
+export function listFileSizes(documentRows: DocumentRow[], items: VaultItem[]): Map<string, number> {
   return new Map(
-    [...liveDocuments, ...snapshot.vaultItems].flatMap(({ localPath, sizeBytes }) =>
+    [...documentRows.filter(({ deleted }) => !deleted), ...items].flatMap(({ localPath, sizeBytes }) =>
       localPath ? [[localPath, sizeBytes] as const] : [],
     ),
   );

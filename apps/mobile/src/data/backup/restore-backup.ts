@@ -3,12 +3,11 @@ import { getTableName } from "drizzle-orm";
 import type { Services, SourceFile } from "@/services";
 
 import { getAuthStore } from "../auth-store";
-import { getDatabase, insertRows, trips, vaultItems, type Connection } from "../database";
+import { documents, getDatabase, insertRows, trips, vaultItems, type Connection } from "../database";
 import { deleteUnreferencedFiles, runWithReservedPaths } from "../documents/stored-files";
-import { isTripVisible } from "../repositories/trips";
-import { listVaultItems } from "../repositories/vault";
 import { resetTripOwnership } from "../sync";
-import { getSchemaVersion, listFileSizes, TRIP_TABLES, type Snapshot, type TripSnapshot } from "./format";
+import { selectAdditions, type Additions } from "./additions";
+import { getSchemaVersion, listDocumentRows, listFileSizes, TRIP_TABLES } from "./format";
 import { openBackup } from "./open-backup";
 import { processFiles, type ProgressListener } from "./progress";
 
@@ -21,44 +20,14 @@ export interface RestoreResult {
   added: RecordCounts;
   /** The trips and vault items that were already on this device. */
   skipped: RecordCounts;
+  /** The private documents that were added to skipped trips. */
+  privateDocumentCount: number;
 }
 
-/**
- * Another account's synced trip is restored as a local trip. It needs an id that the server does not know and
- * that is the same at every restore; the traveller's member id is both.
- */
-function createLocalCopy({ trip, tables }: TripSnapshot): TripSnapshot {
-  return {
-    trip: { ...trip, id: trip.selfMemberId, accountId: null, readOnlyReason: null },
-    tables,
-    isLocalCopy: true,
-  };
-}
-
-/** Returns the part of `backup` that this device lacks, with every trip visible to `accountId`. */
-async function selectMissingRecords(
-  db: Connection,
-  backup: Snapshot,
-  accountId: string | null,
-): Promise<Snapshot> {
-  const existingTrips = await db.select().from(trips);
-  const existingItemIds = new Set((await listVaultItems(db)).map(({ id }) => id));
-  return {
-    account: backup.account,
-    trips: backup.trips
-      .filter(
-        ({ trip }) =>
-          !existingTrips.some((existing) => existing.id === trip.id && isTripVisible(existing, accountId)),
-      )
-      .map((snapshot) => (isTripVisible(snapshot.trip, accountId) ? snapshot : createLocalCopy(snapshot)))
-      .filter(({ trip }) => !existingTrips.some((existing) => existing.id === trip.id)),
-    vaultItems: backup.vaultItems.filter(({ id }) => !existingItemIds.has(id)),
-  };
-}
-
-async function insertSnapshot(db: Connection, snapshot: Snapshot): Promise<void> {
-  await insertRows(db, vaultItems, snapshot.vaultItems);
-  for (const { trip, tables, isLocalCopy } of snapshot.trips) {
+async function insertAdditions(db: Connection, additions: Additions): Promise<void> {
+  await insertRows(db, vaultItems, additions.vaultItems);
+  await insertRows(db, documents, additions.privateDocuments);
+  for (const { trip, tables, isLocalCopy } of additions.trips) {
     await db.insert(trips).values(trip);
     for (const table of TRIP_TABLES) {
       const rows = tables[getTableName(table)].map((row) => ({ ...row, tripId: trip.id }));
@@ -68,7 +37,7 @@ async function insertSnapshot(db: Connection, snapshot: Snapshot): Promise<void>
   }
 }
 
-/** Adds the trips and vault items of `archive` that are not on this device. A failure adds nothing. */
+/** Adds what `archive` has and this device lacks, and changes no existing row. A failure adds nothing. */
 export async function restoreBackup(
   services: Services,
   archive: SourceFile,
@@ -81,8 +50,11 @@ export async function restoreBackup(
   // A device that never signed in adopts the backup's account as its most recent one. The synced trips then
   // open as they do after a sign-out, and resume sync at the next sign-in.
   const account = authStore.getState().account ?? backup.account;
-  const additions = await database.read((db) => selectMissingRecords(db, backup, account?.id ?? null));
-  const fileSizes = listFileSizes(additions);
+  const additions = await database.read((db) => selectAdditions(db, backup, account?.id ?? null));
+  const fileSizes = listFileSizes(
+    [...additions.trips.flatMap(listDocumentRows), ...additions.privateDocuments],
+    additions.vaultItems,
+  );
 
   // An interrupted restore can leave a partial file, which must not count as present.
   await deleteUnreferencedFiles(services);
@@ -92,9 +64,12 @@ export async function restoreBackup(
       if (backup.filePaths.has(path) && !storedPaths.has(path))
         await fileStore.writeBytes(path, await backup.readEntry(path));
     });
-    await database.write(({ db }) => insertSnapshot(db, additions));
+    await database.write(async ({ db }) => {
+      await insertAdditions(db, additions);
+      // Precedes the commit, because an exit between the two would otherwise leave the synced trips hidden.
+      authStore.setState((state) => ({ account: state.account ?? account }));
+    });
   });
-  authStore.setState((state) => ({ account: state.account ?? account }));
 
   return {
     added: { tripCount: additions.trips.length, vaultItemCount: additions.vaultItems.length },
@@ -102,5 +77,6 @@ export async function restoreBackup(
       tripCount: backup.trips.length - additions.trips.length,
       vaultItemCount: backup.vaultItems.length - additions.vaultItems.length,
     },
+    privateDocumentCount: additions.privateDocuments.length,
   };
 }

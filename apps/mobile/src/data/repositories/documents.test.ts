@@ -60,6 +60,16 @@ describe("visibility", () => {
     },
   );
 
+  test("a document whose file is not downloaded stays shared", async () => {
+    const { services, database, tripId } = await createDevice("account");
+    const key = await addDocument(services, tripId);
+    await database.write(({ db }) => db.update(documents).set({ localPath: null }));
+
+    await database.write((context) => updateDocument(context, key, { isPrivate: true }));
+
+    expect(await readDocuments(services, tripId)).toMatchObject([{ id: key.id, isPrivate: false }]);
+  });
+
   test("item and receipt links follow the new id", async () => {
     const { services, database, tripId } = await createDevice("account");
     const key = await addDocument(services, tripId);

@@ -87,9 +87,11 @@ export async function updateDocument(
     .where(matchRecord(documents, key));
   if (!row || row.document.deleted) return key.id;
 
-  const { isPrivate = row.document.isPrivate } = fields;
+  // The tombstone would delete every copy of a file that this device has not downloaded.
+  const isPrivate =
+    row.document.localPath === null ? row.document.isPrivate : (fields.isPrivate ?? row.document.isPrivate);
   if (isPrivate === row.document.isPrivate || row.accountId === null) {
-    await updateRecord(context, documents, key, fields);
+    await updateRecord(context, documents, key, { ...fields, isPrivate });
     return key.id;
   }
   await deleteRecords(context, documents, key.tripId, [key.id]);

@@ -2,7 +2,7 @@ import { loadSampleTrip } from "@dev/samples";
 
 import { checklistItems, expenses, trips } from "../database";
 import { createChecklist } from "../repositories/checklists";
-import { createExpense } from "../repositories/expenses";
+import { createExpense, listExpenses } from "../repositories/expenses";
 import { deleteLocalTrip, listAllTrips } from "../repositories/trips";
 import { getSyncStatusStore } from "./status";
 import {
@@ -165,6 +165,34 @@ test.each([
     ]);
   },
 );
+
+test("a removed member's copy survives another member's sign-in on their phone", async () => {
+  const { owner, member: phone } = await createGroup();
+  const memberEmail = getEmail(phone);
+  const trip = await phone.getTrip();
+  await phone.write((context) => createExpense(context, trip, buildExpense(trip, { scope: "personal" })));
+  await phone.sync();
+  await owner.removeMember(phone);
+  await phone.sync();
+
+  for (const email of [getEmail(owner), memberEmail]) {
+    await phone.signIn(email);
+    await phone.sync();
+  }
+
+  const [{ trip: copy }] = await phone.listTrips();
+  expect(await phone.read((db) => listExpenses(db, copy.id))).toMatchObject([{ scope: "personal" }]);
+});
+
+test("a deleted account's read-only copy becomes an editable local trip", async () => {
+  const { owner, member } = await createGroup();
+  await owner.removeMember(member);
+  await member.sync();
+
+  await member.write((context) => detachAccountTrips(context, member.authStore.getState().account.id));
+
+  expect(await member.listTrips()).toMatchObject([{ trip: { accountId: null, readOnlyReason: null } }]);
+});
 
 test("deleting a blocked copy lets the new account pull its own", async () => {
   const { owner: phone, member } = await createGroup(["P"]);

@@ -7,6 +7,7 @@ import { countUnsent } from "./counts";
 import { postSyncRequest, type Session } from "./session";
 import { storeMemberships, storeRecords } from "./store-records";
 import type { SyncRecord } from "./tables";
+import { reassignTripId } from "./trip-accounts";
 
 /** A trip of the signed-in account whose copy on this device belongs to another account and has unsent data. */
 export interface BlockedTrip {
@@ -48,7 +49,10 @@ async function storePulledTrip(context: WriteContext, accountId: string, pulled:
   // The owner's first push can still be under way; a later sync finds the trip again.
   if (!tripRecord || !self) return;
 
-  await deleteLocalTrip(context, tripId);
+  const [previousCopy] = await context.db.select().from(trips).where(eq(trips.id, tripId));
+  // Another account cannot pull its read-only copy again.
+  if (previousCopy?.readOnlyReason) await reassignTripId(context, previousCopy);
+  else await deleteLocalTrip(context, tripId);
   await context.db.insert(trips).values({
     ...tripRecord.data,
     id: tripId,

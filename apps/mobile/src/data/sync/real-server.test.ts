@@ -1,5 +1,6 @@
 import { createFileBytes, createSourceFile } from "@dev/testing/documents/files";
 
+import { restoreBackup, shareBackup } from "../backup";
 import { checklistItems, days, documents, expenses, items, notes, settlements } from "../database";
 import { createChecklist } from "../repositories/checklists";
 import { createExpense, updateExpense } from "../repositories/expenses";
@@ -7,9 +8,15 @@ import { insertMember, listMembers } from "../repositories/members";
 import { saveNote } from "../repositories/notes";
 import { updateTrip } from "../repositories/trips";
 import { discardRejectedChange, listRejectedChanges, retryRejectedChange } from "./rejections";
-import { buildExpense, createGroup, createOwner, createSecondPhone, syncInOrder } from "./testing/device";
+import {
+  buildExpense,
+  createGroup,
+  createOwner,
+  createSecondPhone,
+  createSignedInDevice,
+  syncInOrder,
+} from "./testing/device";
 import { SERVER_STARTUP_TIMEOUT_MS, startRealServer } from "./testing/real-server";
-import { transferFiles } from "./transfers";
 
 const OVERLONG_TITLE = "x".repeat(201);
 
@@ -79,10 +86,15 @@ test("a rejected change does not block the others", async () => {
   expect(await member.listTitles()).toEqual(["P", "Q"]);
 });
 
-test("a rejected change is listed, and its trip shows a conflict", async () => {
-  const { owner, change } = await createRejection();
+test("a rejected change is listed with its label and cause", async () => {
+  const { change } = await createRejection();
 
   expect(change).toMatchObject({ type: "item", label: OVERLONG_TITLE, code: "invalid" });
+});
+
+test("a trip with a rejected change shows a conflict", async () => {
+  const { owner } = await createRejection();
+
   expect(await owner.getStatus()).toEqual({ state: "conflict", pendingCount: 0 });
 });
 
@@ -170,12 +182,23 @@ test("a file keeps its bytes and its Vietnamese name through upload and download
   const bytes = createFileBytes("pdf", "\x00\xff\r\n--");
   await owner.addDocument(createSourceFile("Vé tàu Huế.pdf", bytes));
 
-  for (const device of [owner, member]) {
-    await device.sync();
-    await transferFiles(device.services);
-  }
+  await owner.syncWithFiles();
+  await member.syncWithFiles();
 
   const [document] = await member.listRows(documents);
   expect(document.fileName).toBe("Vé tàu Huế.pdf");
   expect(await member.services.fileStore.readBytes(document.localPath)).toEqual(bytes);
+});
+
+test("each account that restores another account's backup can share its copy", async () => {
+  const owner = await createOwner(server);
+  await shareBackup(owner.services, () => {});
+  const archive = createSourceFile("backup.zip", owner.services.sharedFiles[0].bytes);
+
+  for (const device of [await createSignedInDevice(server), await createSignedInDevice(server)]) {
+    await restoreBackup(device.services, archive, () => {});
+    await device.shareTrip((await device.listTrips())[0].trip.id);
+
+    expect(await device.getStatus()).toEqual({ state: "synced", pendingCount: 0 });
+  }
 });

@@ -26,15 +26,22 @@ export async function resetTripOwnership(db: Connection, trip: Trip): Promise<vo
   await requeueTrip(db, trip);
 }
 
-/** The server reserves a trip's id for good, so a copy needs a new one to be shared again. */
-async function convertToLocalTrip(context: WriteContext, trip: Trip): Promise<void> {
+/** Moves the trip and its rows to a new id, which no server knows. */
+export async function reassignTripId(context: WriteContext, trip: Trip): Promise<Trip> {
   const { db } = context;
-  const tripId = context.createId();
-  await db.insert(trips).values({ ...trip, id: tripId, accountId: null });
+  const movedTrip = { ...trip, id: context.createId() };
+  await db.insert(trips).values(movedTrip);
   for (const table of Object.values(schema))
-    if ("tripId" in table) await db.update(table).set({ tripId }).where(eq(table.tripId, trip.id));
+    if ("tripId" in table)
+      await db.update(table).set({ tripId: movedTrip.id }).where(eq(table.tripId, trip.id));
   await deleteLocalTrip(context, trip.id);
-  await resetTripOwnership(db, { ...trip, id: tripId });
+  return movedTrip;
+}
+
+/** The server reserves a trip's id permanently, so a copy needs a new one to be shared again. */
+async function convertToLocalTrip(context: WriteContext, trip: Trip): Promise<void> {
+  const localTrip = await reassignTripId(context, { ...trip, accountId: null, readOnlyReason: null });
+  await resetTripOwnership(context.db, localTrip);
 }
 
 /** Turns the trips of a deleted account into local trips, under new ids. */

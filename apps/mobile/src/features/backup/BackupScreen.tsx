@@ -80,13 +80,20 @@ function RestoreCard(): ReactNode {
     });
   }
 
-  async function reportResult({ added, skipped }: RestoreResult): Promise<void> {
+  async function reportResult({ added, skipped, privateDocumentCount }: RestoreResult): Promise<void> {
+    const lines: string[] = [
+      t("backup.restore.result", { added: formatCounts(added), skipped: formatCounts(skipped) }),
+    ];
+    if (privateDocumentCount > 0)
+      lines.push(t("backup.restore.privateDocuments", { count: privateDocumentCount }));
     playHaptic("success");
     const isConfirmed = await dialogs.confirmAction({
       title: t(
-        added.tripCount + added.vaultItemCount > 0 ? "backup.restore.done" : "backup.restore.nothingNew",
+        added.tripCount + added.vaultItemCount + privateDocumentCount > 0
+          ? "backup.restore.done"
+          : "backup.restore.nothingNew",
       ),
-      message: t("backup.restore.result", { added: formatCounts(added), skipped: formatCounts(skipped) }),
+      message: lines.join("\n"),
       confirmLabel: t("backup.restore.viewTrips"),
       cancelLabel: t("common.done"),
     });

@@ -20,12 +20,14 @@ export const backup = {
   restore: {
     title: "Restore",
     message:
-      "Adds the trips and vault documents that aren't on this phone. Nothing here is changed or removed.",
+      "Adds the trips, vault and “Only me” documents that aren't on this phone. Nothing here is changed or removed.",
     action: "Choose a backup file",
     progress: "Restoring",
     done: "Backup restored",
     nothingNew: "Nothing new to add",
     result: "Added: {{added}}.\nAlready here: {{skipped}}.",
+    privateDocuments_one: "{{count}} “Only me” document is back in its trip.",
+    privateDocuments_other: "{{count}} “Only me” documents are back in their trips.",
     viewTrips: "Go to my trips",
   },
   errors: {
