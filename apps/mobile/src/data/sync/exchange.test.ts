@@ -8,6 +8,7 @@ import {
   convergeAndListTitles,
   createFakeServer,
   createGroup,
+  createNetworkError,
   createOwner,
   createSecondPhone,
   createSignedInDevice,
