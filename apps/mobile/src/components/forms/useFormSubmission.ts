@@ -1,11 +1,11 @@
-import { useMutation } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 
 import { playHaptic } from "@/theme";
 
 import { navigateBack } from "../screens/Screen";
 import { useDiscardGuard } from "./useDiscardGuard";
+import { useExclusiveMutation } from "./useExclusiveMutation";
 
 export interface FormSubmission {
   submit(): void;
@@ -26,10 +26,11 @@ export function useFormSubmission<Input extends FieldValues, Output, Result>({
   save,
   onSaved = navigateBack,
 }: FormSubmissionOptions<Input, Output, Result>): FormSubmission {
-  const mutation = useMutation({ mutationFn: (values: Output) => save(values) });
+  const mutation = useExclusiveMutation({
+    mutationFn: (values: Output) => save(values),
+    isFinal: (result) => result !== null,
+  });
   const isSaved = mutation.isSuccess && mutation.data !== null;
-  // A second tap can arrive before the render that disables the button.
-  const isLocked = useRef(false);
 
   useDiscardGuard(form.formState.isDirty && !isSaved);
 
@@ -42,18 +43,8 @@ export function useFormSubmission<Input extends FieldValues, Output, Result>({
     if (isSaved) completeSubmission();
   }, [isSaved]);
 
-  function saveOnce(values: Output): void {
-    if (isLocked.current) return;
-    isLocked.current = true;
-    mutation.mutate(values, {
-      onSettled(result, error) {
-        isLocked.current = !error && result !== null;
-      },
-    });
-  }
-
   return {
-    submit: () => void form.handleSubmit(saveOnce, () => playHaptic("warning"))(),
+    submit: () => void form.handleSubmit(mutation.mutate, () => playHaptic("warning"))(),
     isSaving: mutation.isPending || isSaved,
   };
 }

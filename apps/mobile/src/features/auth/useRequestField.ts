@@ -1,10 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useMutation } from "@tanstack/react-query";
-import { useRef } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
 
-import type { FormSubmission } from "@/components";
+import { useExclusiveMutation, type FormSubmission } from "@/components";
 import { ApiError } from "@/data/api";
 import { getApiErrorMessage } from "@/data/api/error-message";
 import { playHaptic } from "@/theme";
@@ -36,27 +34,19 @@ export function useRequestField({
     defaultValues: { value: initialValue },
   });
   const value = useWatch({ control: form.control, name: "value" });
-  // A code works once, and a second submit can arrive before the render that disables the button.
-  const isLocked = useRef(false);
-
-  const request = useMutation({
+  const request = useExclusiveMutation({
     mutationFn: (validValue: string) =>
       sendRequest(validValue).catch((error: unknown) => {
         if (!(error instanceof ApiError)) throw error;
         playHaptic("warning");
         form.setError("value", { message: getApiErrorMessage(error) });
       }),
-    onSettled() {
-      isLocked.current = false;
-    },
   });
-
-  function sendOnce(values: { value: string }): void {
-    if (isLocked.current) return;
-    isLocked.current = true;
-    request.mutate(values.value);
-  }
-  const submit = (): void => void form.handleSubmit(sendOnce, () => playHaptic("warning"))();
+  const submit = (): void =>
+    void form.handleSubmit(
+      (values) => request.mutate(values.value),
+      () => playHaptic("warning"),
+    )();
 
   return {
     inputProps: {

@@ -1,6 +1,6 @@
-import { useMutation } from "@tanstack/react-query";
-import { useRef, useState } from "react";
+import { useState } from "react";
 
+import { useExclusiveMutation } from "@/components";
 import { BackupError, type BackupErrorCode, type ProgressListener } from "@/data/backup";
 import { playHaptic } from "@/theme";
 
@@ -15,9 +15,7 @@ export interface BackupTask {
 /** A `BackupError` becomes `errorCode`. The app shell shows a toast for any other failure, such as a full disk. */
 export function useBackupTask(runTask: (onProgress: ProgressListener) => Promise<void>): BackupTask {
   const [progress, setProgress] = useState<number | null>(null);
-  // A second tap can arrive before the render that disables the button.
-  const isLocked = useRef(false);
-  const mutation = useMutation({
+  const mutation = useExclusiveMutation({
     async mutationFn(): Promise<BackupErrorCode | undefined> {
       try {
         await runTask(setProgress);
@@ -26,17 +24,10 @@ export function useBackupTask(runTask: (onProgress: ProgressListener) => Promise
         playHaptic("warning");
         return error.code;
       } finally {
-        isLocked.current = false;
         setProgress(null);
       }
     },
   });
 
-  function startOnce(): void {
-    if (isLocked.current) return;
-    isLocked.current = true;
-    mutation.mutate();
-  }
-
-  return { start: startOnce, isRunning: mutation.isPending, progress, errorCode: mutation.data };
+  return { start: mutation.mutate, isRunning: mutation.isPending, progress, errorCode: mutation.data };
 }

@@ -1,4 +1,3 @@
-import { RADII } from "@slowboat/tokens";
 import { router } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -102,8 +101,7 @@ function RoutePreview({ route }: { route: ClassicRoute }): ReactNode {
 
   return (
     <View testID="classic-route-screen" className="flex-1 bg-screen">
-      <RouteMap stops={stops} />
-      <View className="flex-1 overflow-hidden rounded-t-sheet bg-screen" style={{ marginTop: -RADII.sheet }}>
+      <RouteMap stops={stops}>
         <FlatList
           data={route.days}
           initialNumToRender={3}
@@ -120,7 +118,7 @@ function RoutePreview({ route }: { route: ClassicRoute }): ReactNode {
             </Text>
           }
         />
-      </View>
+      </RouteMap>
       <BottomBar>
         <Button
           testID="start-classic-route"

@@ -1,10 +1,9 @@
-import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
-import { Button, Card, EmptyState, IconTile, ListRow, SkeletonRows } from "@/components";
+import { Button, Card, EmptyState, IconTile, ListRow, SkeletonRows, usePullToRefresh } from "@/components";
 import type { FeedItem, PagedContentQuery } from "@/data/content";
 import type { PlaceCategory } from "@/domain/itinerary";
 import { PLACE_CATEGORY_VISUALS } from "@/theme";
@@ -56,7 +55,7 @@ function ClassicRoutesRow(): ReactNode {
 
 export function FeedList({ category, articles, stories, onClearCategory }: FeedListProps): ReactNode {
   const { t } = useTranslation();
-  const refresh = useMutation({ mutationFn: () => Promise.all([articles.refetch(), stories.refetch()]) });
+  const refreshProps = usePullToRefresh(() => Promise.all([articles.refetch(), stories.refetch()]));
 
   return (
     <FlatList
@@ -65,8 +64,7 @@ export function FeedList({ category, articles, stories, onClearCategory }: FeedL
       initialNumToRender={3}
       windowSize={5}
       contentContainerClassName="gap-3 pb-6 pt-1"
-      refreshing={refresh.isPending}
-      onRefresh={() => refresh.mutate()}
+      {...refreshProps}
       onEndReached={articles.loadMore}
       ListHeaderComponent={
         <View className="gap-3">

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
@@ -13,6 +13,7 @@ import {
   SkeletonBlock,
   TabScreen,
   Text,
+  usePullToRefresh,
 } from "@/components";
 import { useCountries, useCountryOptions, usePacks } from "@/data/content";
 
@@ -49,21 +50,14 @@ function CountryGrid(): ReactNode {
   const { t } = useTranslation();
   const { status, refetch } = useCountries();
   const countries = useCountryOptions();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshCountries(): Promise<void> {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }
+  const refreshProps = usePullToRefresh(refetch);
 
   return (
     <FlatList
       data={countries}
       keyExtractor={({ code }) => code}
       numColumns={2}
-      refreshing={isRefreshing}
-      onRefresh={refreshCountries}
+      {...refreshProps}
       contentContainerClassName="px-2.5 pb-3"
       ListHeaderComponent={
         <View className="gap-3 px-1.5 pb-1.5">

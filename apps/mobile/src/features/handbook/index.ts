@@ -2,6 +2,7 @@ export * from "./about/AboutScreen";
 export * from "./format";
 export * from "./guide/GuideScreen";
 export * from "./HandbookScreen";
+export * from "./navigation";
 export { PackButton } from "./packs/PackButton";
 export * from "./packs/usePackControl";
 export * from "./passport/EntryRuleCard";

@@ -5,13 +5,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Card, Chip, EmptyState, IconButton, IconTile, ListRow } from "@/components";
 import type { ItemPlace, ItineraryItem, ScheduleDay } from "@/domain/itinerary";
-import { useCurrentTrip } from "@/features/trips";
+import { openItem, useCurrentTrip } from "@/features/trips";
 import { useServices, useToday, type MapPin } from "@/services";
 import { getItemVisual } from "@/theme";
 
 import { DayHeading } from "./DayHeading";
 import { formatDayDate, formatDayTitle, joinParts, listItemFacts } from "./format";
-import { openItem } from "./navigation";
 
 const MIN_BOTTOM_PADDING = 12;
 

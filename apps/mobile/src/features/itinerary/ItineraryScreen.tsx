@@ -7,14 +7,13 @@ import { getDayOffset } from "@/domain/dates";
 import type { Itinerary } from "@/domain/itinerary";
 import { useTripDocuments } from "@/features/documents";
 import { TripCheckBanner } from "@/features/trip-validation";
-import { useCurrentTrip, useItinerary } from "@/features/trips";
+import { openNewItem, useCurrentTrip, useItinerary } from "@/features/trips";
 
 import { DayMap } from "./DayMap";
 import { DayStrip } from "./DayStrip";
 import { ItinerarySkeleton } from "./ItinerarySkeleton";
 import { DayList } from "./list/DayList";
 import type { RowOptions } from "./list/rows";
-import { openNewItem } from "./navigation";
 import { useMovableSchedule } from "./useMovableSchedule";
 import { useSelectedDay, type SelectedDay } from "./useSelectedDay";
 import { useViewport, type Viewport } from "./useViewport";

@@ -1,4 +1,4 @@
-import { RADII, SCREEN_GUTTER } from "@slowboat/tokens";
+import { SCREEN_GUTTER } from "@slowboat/tokens";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -22,7 +22,8 @@ import { useCurrentTrip, useTripStops } from "@/features/trips";
 import { formatDistance } from "@/i18n";
 import { useServices } from "@/services";
 
-import { openDestination, RouteMap } from "./RouteMap";
+import { openDestination } from "./navigation";
+import { RouteMap } from "./RouteMap";
 import { TripMapsButton } from "./TripMapsButton";
 import { TripStopRow } from "./TripStopRow";
 
@@ -70,11 +71,7 @@ function TripOverview({ stops }: { stops: TripStop[] }): ReactNode {
   }
   return (
     <View testID="trip-overview-screen" className="flex-1 bg-screen">
-      <RouteMap stops={stops} />
-      <View
-        className="flex-1 overflow-hidden rounded-t-sheet border-t border-border bg-screen"
-        style={{ marginTop: -RADII.sheet }}
-      >
+      <RouteMap stops={stops}>
         <FlatList
           data={stops}
           contentContainerStyle={{ padding: SCREEN_GUTTER, paddingBottom: SCREEN_GUTTER + bottom }}
@@ -89,7 +86,7 @@ function TripOverview({ stops }: { stops: TripStop[] }): ReactNode {
             </GroupedRow>
           )}
         />
-      </View>
+      </RouteMap>
       {offlineMaps && (
         <BottomBar>
           <TripMapsButton destinations={listStopDestinations(stops)} />

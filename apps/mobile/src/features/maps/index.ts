@@ -1,6 +1,7 @@
 export * from "./map-area-hooks";
 export * from "./MapAreaList";
 export * from "./MapAreaRow";
+export * from "./navigation";
 export * from "./RouteMap";
 export * from "./TripOverviewScreen";
 export * from "./useFirstLocation";

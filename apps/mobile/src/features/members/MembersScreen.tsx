@@ -1,9 +1,9 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, View } from "react-native";
 
-import { Banner, ScrollBody } from "@/components";
+import { Banner, ScrollBody, usePullToRefresh } from "@/components";
 import { useAuthState } from "@/data/auth-store";
 import { syncTrips } from "@/data/sync";
 import { useCurrentTrip } from "@/features/trips";
@@ -30,23 +30,16 @@ export function MembersScreen(): ReactNode {
   const { colors } = useTheme();
   const { trip, isReadOnly } = useCurrentTrip();
   const isSignedIn = useAuthState(({ accessToken }) => accessToken !== null);
-  const refresh = useMutation({
-    async mutationFn() {
-      if (isSignedIn && trip.accountId !== null) await syncTrips(services);
-      await queryClient.invalidateQueries({ queryKey: getInviteQueryKey(trip.id) });
-    },
+  const refreshProps = usePullToRefresh(async () => {
+    if (isSignedIn && trip.accountId !== null) await syncTrips(services);
+    await queryClient.invalidateQueries({ queryKey: getInviteQueryKey(trip.id) });
   });
 
   return (
     <ScrollBody
       testID="members-screen"
       refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPending}
-          onRefresh={() => refresh.mutate()}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-        />
+        <RefreshControl {...refreshProps} tintColor={colors.primary} colors={[colors.primary]} />
       }
     >
       <View className="gap-3 pt-2">

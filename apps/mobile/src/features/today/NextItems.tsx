@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { t } from "i18next";
 import { useMemo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
@@ -10,7 +9,7 @@ import { getDayOffset } from "@/domain/dates";
 import { clipItinerary } from "@/domain/itinerary";
 import { listUpcomingItems, type UpcomingItem } from "@/domain/today";
 import { openDocument, useTripDocuments } from "@/features/documents";
-import { useItinerary } from "@/features/trips";
+import { openItinerary, openNewItem, useItinerary } from "@/features/trips";
 import { formatDate } from "@/i18n";
 import { useClockTime, useToday } from "@/services";
 import { getItemVisual } from "@/theme";
@@ -49,7 +48,7 @@ function ItemRow({ tripId, entry, position }: ItemRowProps): ReactNode {
       <Pressable
         testID={`today-${position}`}
         role="button"
-        onPress={() => router.push(`/trips/${tripId}/itinerary?date=${item.dayId}`)}
+        onPress={() => openItinerary(tripId, item.dayId)}
         className="flex-1 flex-row items-center gap-3 py-3 pl-3.5 active:opacity-60"
       >
         <IconTile {...getItemVisual(item)} />
@@ -95,7 +94,7 @@ function EmptyPlanRow({ trip }: { trip: Trip }): ReactNode {
             title={t("today.addItem")}
             accessibilityLabel={t("today.addItemLabel")}
             className="mr-1.5"
-            onPress={() => router.push(`/trips/${trip.id}/item/new?date=${today}`)}
+            onPress={() => openNewItem(trip.id, today)}
           />
         )
       }

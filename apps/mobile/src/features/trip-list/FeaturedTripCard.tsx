@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -8,7 +7,7 @@ import type { TripWithMembers } from "@/data/repositories/trips";
 import { countDays, getDayOffset } from "@/domain/dates";
 import { ReminderPrompt } from "@/features/reminders";
 import { TodayPanel } from "@/features/today";
-import { filterActiveMembers, SyncBadge } from "@/features/trips";
+import { filterActiveMembers, openItinerary, SyncBadge } from "@/features/trips";
 import { formatDateRange } from "@/i18n";
 import { useToday } from "@/services";
 
@@ -30,7 +29,7 @@ export function FeaturedTripCard({ trip, members }: TripWithMembers): ReactNode 
         <Pressable
           testID="trip-card"
           role="button"
-          onPress={() => router.push(`/trips/${trip.id}/itinerary`)}
+          onPress={() => openItinerary(trip.id)}
           className="active:opacity-90"
         >
           <Cover name={trip.cover} hasScrim position="bottom" className="min-h-56 justify-between gap-6 p-3">

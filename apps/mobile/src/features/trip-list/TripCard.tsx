@@ -1,10 +1,9 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { AvatarStack, Cover, PressableCard, Text } from "@/components";
 import type { TripWithMembers } from "@/data/repositories/trips";
-import { filterActiveMembers, formatTripDates, SyncBadge } from "@/features/trips";
+import { filterActiveMembers, formatTripDates, openItinerary, SyncBadge } from "@/features/trips";
 import { useToday } from "@/services";
 
 import { CountryFlags } from "./CountryFlags";
@@ -14,7 +13,7 @@ export function TripCard({ trip, members }: TripWithMembers): ReactNode {
   return (
     <PressableCard
       testID="trip-card"
-      onPress={() => router.push(`/trips/${trip.id}/itinerary`)}
+      onPress={() => openItinerary(trip.id)}
       className="flex-row gap-3 p-2 pr-3"
     >
       <Cover name={trip.cover} className="min-h-[84px] w-[84px] rounded-tile" />

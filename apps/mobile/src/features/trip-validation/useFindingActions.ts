@@ -3,12 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { useDialogs, useOpenLink } from "@/components";
 import type { Finding } from "@/domain/trip-validation";
-import { useSelectPassport } from "@/features/handbook";
-import { useCurrentTrip } from "@/features/trips";
+import { openVisaGuide, useSelectPassport } from "@/features/handbook";
+import { openItem, useCurrentTrip } from "@/features/trips";
 import { getCountryName } from "@/i18n";
 import type { MapArea } from "@/services";
 
-import { openVisaGuide } from "./navigation";
 import { useDownloadAll } from "./useDownloadAll";
 
 export interface FindingAction {
@@ -35,10 +34,6 @@ export function useFindingActions(missingMapAreas: MapArea[]): (finding: Finding
       title: t("tripCheck.actions.visaRules", { country: getCountryName(country) }),
       onPress: () => openVisaGuide(country),
     };
-  }
-
-  function openItemForm(itemId: string): void {
-    router.push(`/trips/${trip.id}/item/${itemId}/edit`);
   }
 
   function openJourneySearch({ date, from, to }: Finding<"border" | "missingTransport">): void {
@@ -95,9 +90,9 @@ export function useFindingActions(missingMapAreas: MapArea[]): (finding: Finding
       case "missingTransport":
         return createEditAction(t("tripCheck.actions.seeRoutes"), () => openJourneySearch(finding));
       case "legOverlap":
-        return createEditAction(t("tripCheck.actions.editTimes"), () => openItemForm(finding.item.id));
+        return createEditAction(t("tripCheck.actions.editTimes"), () => openItem(trip.id, finding.item.id));
       case "holidayTravel":
-        return createEditAction(t("tripCheck.actions.editDay"), () => openItemForm(finding.item.id));
+        return createEditAction(t("tripCheck.actions.editDay"), () => openItem(trip.id, finding.item.id));
       case "missingLodging":
         return createEditAction(t("tripCheck.actions.addStay"), () => addStay(finding));
       case "missingDownloads":

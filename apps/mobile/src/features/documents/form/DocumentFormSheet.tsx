@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useMutation } from "@tanstack/react-query";
-import { useRef, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -16,6 +15,7 @@ import {
   Sheet,
   SwitchRow,
   useDialogs,
+  useExclusiveMutation,
 } from "@/components";
 import { DOCUMENT_TYPES, isPrivateByDefault, type DocumentType } from "@/domain/documents";
 import { formatDate } from "@/i18n";
@@ -58,24 +58,14 @@ export function DocumentFormSheet({
   });
   const { isDirty, touchedFields } = formState;
   const [type, isPrivate, expiryDate] = useWatch({ control, name: ["type", "isPrivate", "expiryDate"] });
-  // A second tap can arrive before the render that disables the button.
-  const isLocked = useRef(false);
-  const mutation = useMutation({
+  const mutation = useExclusiveMutation({
     mutationFn: (values: DocumentFormValues) => save(values),
     onSuccess(id) {
       playHaptic("success");
       onClose(id);
     },
-    onError() {
-      isLocked.current = false;
-    },
+    isFinal: () => true,
   });
-
-  function saveOnce(values: DocumentFormValues): void {
-    if (isLocked.current) return;
-    isLocked.current = true;
-    mutation.mutate(values);
-  }
 
   function changeType(newType: DocumentType): void {
     setValue("type", newType, AS_USER_EDIT);
@@ -90,7 +80,7 @@ export function DocumentFormSheet({
   }
 
   async function requestClose(): Promise<void> {
-    if (isLocked.current) return;
+    if (mutation.isLocked()) return;
     if (!isDirty || (await confirmDiscard(dialogs))) onClose();
   }
 
@@ -103,7 +93,7 @@ export function DocumentFormSheet({
           testID="document-save"
           title={t("common.save")}
           isLoading={mutation.isPending}
-          onPress={() => handleSubmit(saveOnce)()}
+          onPress={() => handleSubmit(mutation.mutate)()}
         />
       }
     >

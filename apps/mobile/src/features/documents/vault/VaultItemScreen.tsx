@@ -15,6 +15,7 @@ import {
   SectionHeader,
   Text,
   useDialogs,
+  useOpenRecord,
 } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
 import { deleteDocument } from "@/data/repositories/documents";
@@ -24,7 +25,6 @@ import { useToday } from "@/services";
 import { getVaultCaption } from "../format";
 import { useVaultItems } from "../queries";
 import { FileViewer, ShareButton } from "../viewer/FileViewer";
-import { useOpenRecord } from "../viewer/useOpenRecord";
 import { useVaultActions } from "./useVaultActions";
 
 function TripLinkRow({ link: { trip, documentId, isPrivate } }: { link: VaultLink }): ReactNode {

@@ -14,6 +14,7 @@ import {
   QueryScreen,
   Screen,
   Text,
+  useOpenRecord,
 } from "@/components";
 import { useAuthState } from "@/data/auth-store";
 import type { TripDocument } from "@/data/repositories/documents";
@@ -25,7 +26,6 @@ import { useTripDocuments } from "../queries";
 import { useTransfer } from "../useTransfer";
 import { FileViewer, ShareButton } from "./FileViewer";
 import { useDocumentMenu } from "./useDocumentMenu";
-import { useOpenRecord } from "./useOpenRecord";
 
 function DownloadState({ document }: { document: TripDocument }): ReactNode {
   const { t } = useTranslation();

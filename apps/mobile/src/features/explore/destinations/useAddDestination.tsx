@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useDialogs } from "@/components";
@@ -9,7 +8,7 @@ import { assignDestination } from "@/data/repositories/destinations";
 import { listDays } from "@/data/repositories/itinerary";
 import { addDays, countDays, listDates } from "@/domain/dates";
 import { NightsSheet } from "@/features/places";
-import { useTripPicker } from "@/features/trips";
+import { useAddedToast, useTripPicker } from "@/features/trips";
 import { formatDate } from "@/i18n";
 import { useServices } from "@/services";
 
@@ -18,14 +17,16 @@ export function useAddDestination(destination: Destination): () => Promise<void>
   const { t } = useTranslation();
   const database = getDatabase(useServices());
   const dialogs = useDialogs();
+  const showAddedToast = useAddedToast();
   const { selectTrip, selectDay } = useTripPicker();
   const { name } = destination;
   const assignment = useLocalMutation(assignDestination, {
     onSuccess: (_result, { trip, dates: [firstDate] }) =>
-      dialogs.showToast(t("explore.destination.added", { name, date: formatDate(firstDate) }), {
-        label: t("places.add.view"),
-        onPress: () => router.push(`/trips/${trip.id}/itinerary?date=${firstDate}`),
-      }),
+      showAddedToast(
+        trip.id,
+        firstDate,
+        t("explore.destination.added", { name, date: formatDate(firstDate) }),
+      ),
   });
 
   async function confirmReplacement(tripId: string, dates: string[]): Promise<boolean> {
@@ -51,7 +52,7 @@ export function useAddDestination(destination: Destination): () => Promise<void>
     const nightCount = await dialogs.openOverlay<number>((close) => (
       <NightsSheet
         checkInDate={startDate}
-        initialNightCount={Math.min(destination.suggestedNights || 1, maxNightCount)}
+        initialNightCount={destination.suggestedNights || 1}
         maxNightCount={maxNightCount}
         onClose={close}
       />

@@ -6,10 +6,9 @@ import { assignDestination } from "@/data/repositories/destinations";
 import { saveDay } from "@/data/repositories/itinerary";
 import { MAX_DAY_TITLE_LENGTH, type ItineraryDay, type ScheduleDay } from "@/domain/itinerary";
 import { useDestinationPicker } from "@/features/places";
-import { useCurrentTrip } from "@/features/trips";
+import { openNewItem, useCurrentTrip } from "@/features/trips";
 
 import { formatDayTitle } from "../format";
-import { openNewItem } from "../navigation";
 import { useExtraNightAction } from "./useExtraNightAction";
 
 export function useDayMenu(): (day: ScheduleDay) => Promise<void> {

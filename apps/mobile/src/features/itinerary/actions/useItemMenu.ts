@@ -5,11 +5,10 @@ import { useLocalMutation } from "@/data/mutations";
 import { moveItemToDay } from "@/data/repositories/itinerary-items";
 import { addDays, clampDate, isDateInRange } from "@/domain/dates";
 import { getCheckOutDate, type ItemMove, type ItineraryItem } from "@/domain/itinerary";
-import { useCurrentTrip, useTripPicker } from "@/features/trips";
+import { openItem, useCurrentTrip, useTripPicker } from "@/features/trips";
 import { formatDate } from "@/i18n";
 
 import { resolveDrop, type Row } from "../list/rows";
-import { openItem } from "../navigation";
 import { useDeleteItem } from "./useDeleteItem";
 import { useExtraNightAction } from "./useExtraNightAction";
 

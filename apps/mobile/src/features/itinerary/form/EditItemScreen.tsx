@@ -1,8 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
-import { QueryScreen } from "@/components";
-import type { ItineraryItem } from "@/domain/itinerary";
+import { QueryScreen, useOpenRecord } from "@/components";
 import { useCurrentTrip, useItinerary } from "@/features/trips";
 
 import { ItemDetails } from "./ItemDetails";
@@ -12,14 +11,11 @@ export function EditItemScreen(): ReactNode {
   const { trip, isReadOnly } = useCurrentTrip();
   const { itemId } = useLocalSearchParams<{ itemId: string }>();
   const { data, isError, refetch } = useItinerary(trip.id);
-  const storedItem = data && (data.items.find((item) => item.id === itemId) ?? null);
-
   // The form outlives a deletion by another member, so that what was typed can still be saved.
-  const [lastItem, setLastItem] = useState<ItineraryItem>();
-  if (storedItem && storedItem !== lastItem) setLastItem(storedItem);
+  const { query } = useOpenRecord({ data: data?.items, isError, refetch }, itemId);
 
   return (
-    <QueryScreen<ItineraryItem> query={{ data: lastItem ?? storedItem, isError, refetch }}>
+    <QueryScreen query={query}>
       {(item) => (isReadOnly ? <ItemDetails item={item} /> : <ItemForm item={item} />)}
     </QueryScreen>
   );

@@ -12,7 +12,7 @@ import { useCurrentTrip } from "@/features/trips";
 import { useServices } from "@/services";
 
 import { useDeleteItem } from "../actions/useDeleteItem";
-import { getSavedItemStore } from "../navigation";
+import { getSavedItemStore } from "../saved-item-store";
 import {
   createFormValues,
   hasPlaceField,

@@ -5,12 +5,11 @@ import { Pressable, View } from "react-native";
 
 import { Chip, Icon, IconButton, Text } from "@/components";
 import type { ScheduleDay } from "@/domain/itinerary";
-import { useCurrentTrip } from "@/features/trips";
+import { openNewItem, useCurrentTrip } from "@/features/trips";
 import { getItemVisual, ILLUSTRATIONS } from "@/theme";
 
 import { DayHeading } from "../DayHeading";
 import { formatContinuation, formatDayDate, formatDayTitle, getDayCaption } from "../format";
-import { openNewItem } from "../navigation";
 import { Annotation } from "./Annotation";
 import type { RowMetrics } from "./row-metrics";
 import type { DayRowData } from "./rows";

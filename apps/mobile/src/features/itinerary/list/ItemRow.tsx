@@ -7,12 +7,11 @@ import { Badge, DragHandle, IconTile, Text } from "@/components";
 import { estimateWalkingMinutes } from "@/domain/geo";
 import { isOvernightLeg, type ItineraryItem } from "@/domain/itinerary";
 import { DOCUMENT_TYPE_VISUALS, openDocument } from "@/features/documents";
-import { useCurrentTrip } from "@/features/trips";
+import { openItem, useCurrentTrip } from "@/features/trips";
 import { formatDate, formatDistance, formatDuration } from "@/i18n";
 import { getItemVisual } from "@/theme";
 
 import { joinParts, listItemFacts } from "../format";
-import { openItem } from "../navigation";
 import { Annotation, TimeLabel } from "./Annotation";
 import { CARD_PADDING, CARD_TEXT_INSET, ICON_TILE_SIZE, type RowMetrics } from "./row-metrics";
 import type { ItemRowData } from "./rows";

@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 
 import { useServices } from "@/services";
 
-import { getSavedItemStore } from "../navigation";
+import { getSavedItemStore } from "../saved-item-store";
 import type { Row } from "./rows";
 
 export interface DayListHandle {

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useDialogs } from "@/components";
@@ -7,9 +6,7 @@ import { useLocalMutation } from "@/data/mutations";
 import { appendItems } from "@/data/repositories/itinerary";
 import { countDays } from "@/domain/dates";
 import type { ItemKind, NewItem, PlaceCategory } from "@/domain/itinerary";
-import { useTripPicker } from "@/features/trips";
-import { formatDate } from "@/i18n";
-import { playHaptic } from "@/theme";
+import { useAddedToast, useTripPicker } from "@/features/trips";
 
 import { NightsSheet } from "../NightsSheet";
 
@@ -24,18 +21,13 @@ const ITEM_KIND_BY_CATEGORY: Record<PlaceCategory, ItemKind> = {
 /** The returned function asks for the trip, the day and, for a stay, the nights. */
 export function useAddToItinerary(): (place: Place) => Promise<void> {
   const { t } = useTranslation();
-  const { openOverlay, showToast } = useDialogs();
+  const { openOverlay } = useDialogs();
+  const showAddedToast = useAddedToast();
   const { selectTrip, selectDay } = useTripPicker();
   const addItem = useLocalMutation(
     (context, { tripId, item }: { tripId: string; item: NewItem }) => appendItems(context, tripId, [item]),
     {
-      onSuccess(_, { tripId, item }) {
-        playHaptic("success");
-        showToast(t("places.add.added", { date: formatDate(item.dayId) }), {
-          label: t("places.add.view"),
-          onPress: () => router.push(`/trips/${tripId}/itinerary?date=${item.dayId}`),
-        });
-      },
+      onSuccess: (_result, { tripId, item }) => showAddedToast(tripId, item.dayId),
     },
   );
 

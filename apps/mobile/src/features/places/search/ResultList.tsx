@@ -1,5 +1,5 @@
 import { SCREEN_GUTTER } from "@slowboat/tokens";
-import { memo, useState, type ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
@@ -15,6 +15,7 @@ import {
   SkeletonRows,
   Text,
   useListBottomPadding,
+  usePullToRefresh,
 } from "@/components";
 import type { PlaceResult } from "@/data/content";
 import { formatDistance } from "@/i18n";
@@ -62,14 +63,8 @@ const ResultCard = memo(function ResultCard({ place }: { place: PlaceResult }): 
 function Results({ search, places }: { search: CategorySearch; places: PlaceResult[] }): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useListBottomPadding();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const { results } = search;
-
-  async function refreshResults(): Promise<void> {
-    setIsRefreshing(true);
-    await results.refetch();
-    setIsRefreshing(false);
-  }
+  const refreshProps = usePullToRefresh(results.refetch);
 
   if (places.length === 0) {
     const { message, button } = getEmptyAction(search);
@@ -97,8 +92,7 @@ function Results({ search, places }: { search: CategorySearch; places: PlaceResu
         paddingHorizontal: SCREEN_GUTTER,
         paddingBottom,
       }}
-      refreshing={isRefreshing}
-      onRefresh={() => void refreshResults()}
+      {...refreshProps}
       onEndReached={results.loadMore}
       ListFooterComponent={results.isLoadingMore ? <SkeletonRows rowCount={1} /> : null}
     />

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,7 +6,7 @@ import type { BorderCrossing, Guide } from "@/data/content";
 import { usePreference } from "@/data/preferences";
 import { findBorderProblem } from "@/domain/borders";
 import { findEntryRule } from "@/domain/entry-rules";
-import { formatEntryRule, formatProvenance, useSelectPassport } from "@/features/handbook";
+import { formatEntryRule, formatProvenance, openVisaGuide, useSelectPassport } from "@/features/handbook";
 import { getCountryName } from "@/i18n";
 
 /** Says what the traveller's passport needs to enter `country` at `crossing`. */
@@ -46,7 +45,7 @@ export function BorderNotice({
           id: "guide",
           label: t("transport.detail.guide", names),
           icon: "book-outline",
-          onPress: () => router.push(`/guides/${country}?section=visa`),
+          onPress: () => openVisaGuide(country),
         },
         {
           id: "passport",

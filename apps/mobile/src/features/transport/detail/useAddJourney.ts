@@ -1,15 +1,12 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { useDialogs } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
 import { saveRide } from "@/data/repositories/journeys";
 import type { Trip } from "@/data/repositories/trips";
 import { isDateInRange } from "@/domain/dates";
 import { listJourneys, type Journey, type JourneyLeg } from "@/domain/journeys";
-import { useTripPicker } from "@/features/trips";
+import { useAddedToast, useTripPicker } from "@/features/trips";
 import { formatDate } from "@/i18n";
-import { playHaptic } from "@/theme";
 
 import { createRideItem } from "../format";
 
@@ -18,22 +15,15 @@ export function useAddJourney(
   presetTrip: Trip | undefined,
 ): (journey: Journey, departureIndex: number) => Promise<void> {
   const { t } = useTranslation();
-  const { showToast } = useDialogs();
   const { selectTrip, selectDay } = useTripPicker();
   // A preset trip is already in the stack, below the search that it opened.
-  const openPath = presetTrip ? router.dismissTo : router.push;
+  const showAddedToast = useAddedToast({ isTripInStack: presetTrip !== undefined });
   const addition = useLocalMutation(
     async (context, { trip, legs }: { trip: Trip; legs: JourneyLeg[] }) => {
       for (const leg of legs) await saveRide(context, trip.id, createRideItem(leg));
     },
     {
-      onSuccess(_result, { trip, legs: [{ departure }] }) {
-        playHaptic("success");
-        showToast(t("places.add.added", { date: formatDate(departure.date) }), {
-          label: t("places.add.view"),
-          onPress: () => openPath(`/trips/${trip.id}/itinerary?date=${departure.date}`),
-        });
-      },
+      onSuccess: (_result, { trip, legs }) => showAddedToast(trip.id, legs[0].departure.date),
     },
   );
 

@@ -7,12 +7,10 @@ import { useLocalMutation } from "@/data/mutations";
 import { saveStampDate } from "@/data/repositories/trip-validation";
 import type { DateRange } from "@/domain/dates";
 import type { VisaStay } from "@/domain/trip-validation";
-import { EntryRuleCard, PassportRow } from "@/features/handbook";
+import { EntryRuleCard, openVisaGuide, PassportRow } from "@/features/handbook";
 import { useCurrentTrip } from "@/features/trips";
 import { formatDate, formatDateRange, getCountryName } from "@/i18n";
 import { useToday } from "@/services";
-
-import { openVisaGuide } from "../navigation";
 
 type StayCommand = "enterStamp" | "removeStamp" | "openGuide";
 

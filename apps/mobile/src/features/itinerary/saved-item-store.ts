@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { createStore } from "zustand";
 
 import { memoizePerServices } from "@/services";
@@ -7,11 +6,3 @@ import { memoizePerServices } from "@/services";
 export const getSavedItemStore = memoizePerServices(() =>
   createStore<{ itemId: string | null }>(() => ({ itemId: null })),
 );
-
-export function openNewItem(tripId: string, date: string): void {
-  router.push(`/trips/${tripId}/item/new?date=${date}`);
-}
-
-export function openItem(tripId: string, itemId: string): void {
-  router.push(`/trips/${tripId}/item/${itemId}/edit`);
-}

@@ -1,14 +1,13 @@
-import type { UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 
-import type { QueryViewProps } from "@/components";
+import type { QueryViewProps } from "./QueryView";
 
 /**
- * Selects the record `id` from a list query, and keeps its last value once it leaves the list. An open file
- * thus stays on screen while its id changes, or while the screen closes after a delete.
+ * Selects the record `id` from a list query, and keeps its last value once it leaves the list. The record
+ * thus stays on screen while its id changes, and after it is deleted.
  */
 export function useOpenRecord<Row extends { id: string }>(
-  listQuery: UseQueryResult<Row[]>,
+  listQuery: QueryViewProps<Row[]>["query"],
   id: string,
 ): { query: QueryViewProps<Row | null>["query"]; isRemoved: boolean } {
   const { data: rows, isError, refetch } = listQuery;

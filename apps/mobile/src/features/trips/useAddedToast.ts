@@ -1,0 +1,26 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { useDialogs } from "@/components";
+import { formatDate } from "@/i18n";
+import { playHaptic } from "@/theme";
+
+import { getItineraryPath } from "./navigation";
+
+/** Returns a function that confirms an addition to the itinerary, with a link to its `date`. */
+export function useAddedToast({ isTripInStack = false } = {}): (
+  tripId: string,
+  date: string,
+  message?: string,
+) => void {
+  const { t } = useTranslation();
+  const { showToast } = useDialogs();
+  return (tripId, date, message = t("places.add.added", { date: formatDate(date) })) => {
+    playHaptic("success");
+    const openPath = isTripInStack ? router.dismissTo : router.push;
+    showToast(message, {
+      label: t("places.add.view"),
+      onPress: () => openPath(getItineraryPath(tripId, date)),
+    });
+  };
+}
