@@ -5,6 +5,7 @@ import { parseISO } from "date-fns/parseISO";
 // Date arithmetic runs in UTC, where every day has the same length.
 
 const MS_PER_DAY = 86_400_000;
+export const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1_440;
 
@@ -15,6 +16,11 @@ export interface DateRange {
 
 export function parseLocalDateTime(date: string, time = "12:00"): Date {
   return parseISO(`${date}T${time}`);
+}
+
+/** Returns the milliseconds since the epoch of a wall-clock time at `utcOffsetMinutes`. */
+export function parseZonedDateTime(date: string, time: string, utcOffsetMinutes: number): number {
+  return Date.parse(`${date}T${time}:00Z`) - utcOffsetMinutes * MS_PER_MINUTE;
 }
 
 /** Returns the local calendar date of `instant`. */

@@ -1,7 +1,7 @@
 import { filetypemime } from "magic-bytes.js";
 
-import { addDays, getDayOffset } from "./dates";
-import type { ItineraryItem } from "./itinerary";
+import { getDayOffset } from "./dates";
+import { getArrivalDate, type ItineraryItem } from "./itinerary";
 import { truncateText } from "./text";
 
 export const MAX_DOCUMENT_BYTES = 20 * 1_024 * 1_024;
@@ -84,9 +84,6 @@ export function getExpiryStatus(type: DocumentType, expiryDate: string, today: s
 }
 
 /** The ticket of an overnight leg is needed until the day of arrival. */
-export function isDocumentNeededOn(
-  { dayId, leg }: Pick<ItineraryItem, "dayId" | "leg">,
-  date: string,
-): boolean {
-  return dayId <= date && date <= addDays(dayId, leg?.arrivalDayOffset ?? 0);
+export function isDocumentNeededOn(item: Pick<ItineraryItem, "dayId" | "leg">, date: string): boolean {
+  return item.dayId <= date && date <= getArrivalDate(item);
 }

@@ -1,10 +1,11 @@
-import { getDayOffset, type DateRange } from "./dates";
+import { getDayOffset, isDateInRange, type DateRange } from "./dates";
 
 const UPCOMING_DAY_COUNT = 365;
 
 interface HolidayDay {
   date: string;
   name: string;
+  isMajor: boolean;
   festival: string | null;
   note: string | null;
 }
@@ -34,4 +35,34 @@ export function listUpcomingHolidays(days: readonly HolidayDay[], today: string)
   return periods.filter(
     ({ startDate, endDate }) => endDate >= today && getDayOffset(today, startDate) < UPCOMING_DAY_COUNT,
   );
+}
+
+/** The fields of a country guide that the holiday rule reads. */
+export interface HolidayCalendar {
+  country: string;
+  holidays: HolidayDay[];
+}
+
+export interface MajorHoliday {
+  country: string;
+  date: string;
+  name: string;
+  /** The effect on travel. */
+  note: string | null;
+}
+
+/** Returns the first major holiday that one of `countries` has within `range`. */
+export function findMajorHoliday(
+  calendars: readonly HolidayCalendar[],
+  countries: readonly string[],
+  range: DateRange,
+): MajorHoliday | null {
+  for (const country of new Set(countries)) {
+    const holiday = calendars
+      .find((calendar) => calendar.country === country)
+      ?.holidays.find(({ date, isMajor }) => isMajor && isDateInRange(date, range));
+    if (holiday)
+      return { country, date: holiday.date, name: holiday.festival ?? holiday.name, note: holiday.note };
+  }
+  return null;
 }

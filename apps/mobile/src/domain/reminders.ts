@@ -1,8 +1,7 @@
-import { addDays, isDateInRange, parseLocalDateTime } from "./dates";
+import { addDays, isDateInRange, MS_PER_MINUTE, parseLocalDateTime, parseZonedDateTime } from "./dates";
 import { resolveItemZones, type ItineraryItem, type ScheduleDay, type TimeZone } from "./itinerary";
 import type { VisaStay } from "./trip-validation";
 
-const MS_PER_MINUTE = 60_000;
 const DEPARTURE_LEAD_MINUTES = 90;
 const FLIGHT_LEAD_MINUTES = 180;
 const EVENING_REMINDER_TIME = "19:00";
@@ -22,7 +21,7 @@ export type Reminder = {
 /** A null `zone` stands for the device's time zone. */
 function computeTimestamp(date: string, time: string, zone: TimeZone | null): number {
   if (!zone) return parseLocalDateTime(date, time).getTime();
-  return Date.parse(`${date}T${time}:00Z`) - zone.utcOffsetMinutes * MS_PER_MINUTE;
+  return parseZonedDateTime(date, time, zone.utcOffsetMinutes);
 }
 
 /** A day whose first leg has no departure time gets one reminder on the evening before. */

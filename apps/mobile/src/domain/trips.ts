@@ -44,3 +44,9 @@ export function findFeaturedTrip<Entry extends { trip: DateRange & { readOnlyRea
   );
   return candidates.find(({ trip }) => trip.readOnlyReason === null) ?? candidates.at(0) ?? null;
 }
+
+export function filterActiveMembers<Member extends { removedAt: number | null }>(
+  members: readonly Member[],
+): Member[] {
+  return members.filter((member) => member.removedAt === null);
+}

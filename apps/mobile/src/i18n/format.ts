@@ -54,3 +54,8 @@ export function formatFileSize(sizeBytes: number): string {
 export function getCountryName(country: string): string {
   return country in countries ? t(`countries.${country as keyof typeof countries}`) : country;
 }
+
+/** Joins the parts of a caption, and omits the empty ones. */
+export function joinParts(parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}

@@ -19,3 +19,4 @@ void i18next.use(initReactI18next).init({
 });
 
 export * from "./format";
+export * from "./validation";

@@ -1,14 +1,13 @@
 import type { AxiosRequestConfig } from "axios";
-import { eq } from "drizzle-orm";
 import { t } from "i18next";
 
 import type { Services } from "@/services";
 
 import { ApiError, getApiClient, getApiErrorCode, type ApiSchemas } from "../api";
 import { getAuthStore } from "../auth-store";
-import { getDatabase, trips } from "../database";
+import { getDatabase } from "../database";
 import { listMembers, renameMember } from "../repositories/members";
-import { deleteLocalTrip, type Trip } from "../repositories/trips";
+import { deleteLocalTrip, markTripAsLeft, type Trip } from "../repositories/trips";
 import { enableTripSync, syncTrips } from "../sync";
 
 /** Links a local trip to the account, and replaces the guest's placeholder name with the account's. */
@@ -47,9 +46,7 @@ export function transferOwnership(services: Services, tripId: string, memberId: 
 export async function leaveTrip(services: Services, tripId: string): Promise<void> {
   await sendMembershipRequest(services, { method: "post", url: `/trips/${tripId}/leave` });
   // Sync reports leaving and being removed with the same status.
-  await getDatabase(services).write(({ db }) =>
-    db.update(trips).set({ readOnlyReason: "left" }).where(eq(trips.id, tripId)),
-  );
+  await getDatabase(services).write((context) => markTripAsLeft(context, tripId));
 }
 
 /** The owner deletes the trip for everyone, and any other member leaves it. The device then drops its copy. */

@@ -20,8 +20,9 @@ import type {
   SavedContent,
 } from "./types";
 
-const MAX_PAGE_SIZE = 500;
-const NEARBY_RADIUS_METERS = 1_000;
+/** The server's largest page. */
+export const MAX_PAGE_SIZE = 500;
+export const NEARBY_RADIUS_METERS = 1_000;
 
 export interface Endpoint<Body> {
   /** The OpenAPI path, with at most one parameter. */

@@ -1,5 +1,6 @@
 export type { PackSummary } from "../repositories/country-packs";
 export type { ContentQuery, ContentStatus } from "./content-state";
+export { MAX_PAGE_SIZE, NEARBY_RADIUS_METERS } from "./endpoints";
 export * from "./hooks";
 export { createItemPlace } from "./item-place";
 export { getPackDownloads } from "./pack-downloads";

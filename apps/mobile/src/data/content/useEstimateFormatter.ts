@@ -1,4 +1,4 @@
-import { convertAtTableRate, formatAmountRange, getMinorUnitFactor } from "@/domain/money";
+import { convertAtTableRate, convertToMinorUnits, formatAmountRange } from "@/domain/money";
 
 import { useDefaultCurrency } from "../preferences";
 import { useRateTable } from "./rates";
@@ -13,7 +13,7 @@ export function useEstimateFormatter(): (rangeUsd: { min: number; max: number })
   const currency = defaultCurrency in rateTable.perUsd ? defaultCurrency : ESTIMATE_CURRENCY;
 
   function convertEstimate(dollars: number): number {
-    const cents = Math.round(dollars * getMinorUnitFactor(ESTIMATE_CURRENCY));
+    const cents = convertToMinorUnits(dollars, ESTIMATE_CURRENCY);
     const amountMinor = convertAtTableRate(cents, ESTIMATE_CURRENCY, currency, rateTable) ?? cents;
     return Number(amountMinor.toPrecision(SIGNIFICANT_DIGITS));
   }

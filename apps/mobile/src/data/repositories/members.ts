@@ -1,6 +1,6 @@
 import { and, eq } from "drizzle-orm";
 
-import { MAX_ACTIVE_MEMBERS } from "@/domain/trips";
+import { filterActiveMembers, MAX_ACTIVE_MEMBERS } from "@/domain/trips";
 
 import {
   insertRecords,
@@ -62,7 +62,7 @@ export async function addCompanion(
   displayName: string,
 ): Promise<boolean> {
   const tripMembers = await listMembers(context.db, tripId);
-  if (tripMembers.filter((member) => member.removedAt === null).length >= MAX_ACTIVE_MEMBERS) return false;
+  if (filterActiveMembers(tripMembers).length >= MAX_ACTIVE_MEMBERS) return false;
   await insertMember(context, { tripId, id: context.createId(), displayName, role: "member" });
   return true;
 }

@@ -67,6 +67,10 @@ export async function updateTrip(
     .where(eq(trips.id, tripId));
 }
 
+export async function markTripAsLeft({ db }: WriteContext, tripId: string): Promise<void> {
+  await db.update(trips).set({ readOnlyReason: "left" }).where(eq(trips.id, tripId));
+}
+
 /** Removes the trip and, by cascade, its records from this device. */
 export async function deleteLocalTrip({ db }: WriteContext, tripId: string): Promise<void> {
   await db.delete(trips).where(eq(trips.id, tripId));

@@ -1,5 +1,5 @@
 import type { TransportMode } from "../itinerary";
-import { convertAtTableRate, getMinorUnitFactor, type RateTable } from "../money";
+import { convertAtTableRate, convertToMinorUnits, type RateTable } from "../money";
 import type { Edge } from "./graph";
 import { listJourneys, type Journey, type TravelDate } from "./schedule";
 
@@ -85,7 +85,7 @@ export function sumFares(
   let totalMinor = 0;
   for (const { route } of path) {
     const fareMinor = convertAtTableRate(
-      Math.round(route[bound] * getMinorUnitFactor(route.currency)),
+      convertToMinorUnits(route[bound], route.currency),
       route.currency,
       currency,
       rateTable,

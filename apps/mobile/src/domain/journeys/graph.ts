@@ -73,6 +73,16 @@ function listDepartureMinutes({ departures, mode, durationMin }: NetworkRoute): 
   );
 }
 
+export function isRouteClosed(
+  { borderCrossingId }: NetworkRoute,
+  crossings: Network["borderCrossings"],
+): boolean {
+  return (
+    borderCrossingId !== null &&
+    crossings.some(({ id, status }) => id === borderCrossingId && status === "closed")
+  );
+}
+
 export function buildGraph(network: Network, { perUsd }: Pick<RateTable, "perUsd">): Graph {
   const destinations = new Map(network.destinations.map((destination) => [destination.id, destination]));
   const stops = new Map<string, Stop>();
@@ -80,9 +90,6 @@ export function buildGraph(network: Network, { perUsd }: Pick<RateTable, "perUsd
     const destination = destinations.get(stop.destinationId);
     if (destination) stops.set(stop.id, { ...stop, destination });
   }
-  const closedIds = new Set<string | null>(
-    network.borderCrossings.filter(({ status }) => status === "closed").map(({ id }) => id),
-  );
 
   const edges = network.routes.flatMap((route): Edge[] => {
     const from = stops.get(route.fromStopId);
@@ -98,7 +105,7 @@ export function buildGraph(network: Network, { perUsd }: Pick<RateTable, "perUsd
         to,
         fareUsd,
         departureMinutes: listDepartureMinutes(route),
-        isClosed: closedIds.has(route.borderCrossingId),
+        isClosed: isRouteClosed(route, network.borderCrossings),
       },
     ];
   });

@@ -1,9 +1,8 @@
-import { addDays, getDayOffset, MINUTES_PER_DAY, MINUTES_PER_HOUR } from "../dates";
+import { addDays, getDayOffset, MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from "../dates";
 import { createDestinationRef, type ItemLeg } from "../itinerary";
 import type { Edge, Stop } from "./graph";
 import { findConnectingDeparture, getMinuteOfDay, listDepartureInstants } from "./timing";
 
-const MS_PER_MINUTE = 60_000;
 /** A ride that crosses midnight replaces a bed only if it lasts until this hour. */
 const NIGHT_END_MINUTE = 4 * MINUTES_PER_HOUR;
 

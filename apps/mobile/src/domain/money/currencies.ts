@@ -96,6 +96,10 @@ export function getMinorUnitFactor(currency: string): number {
   return 10 ** getCurrency(currency).minorDigits;
 }
 
+export function convertToMinorUnits(amountMajor: number, currency: string): number {
+  return Math.round(amountMajor * getMinorUnitFactor(currency));
+}
+
 /** Returns the inclusive upper limit of one expense, in minor units of `currency`. */
 export function getMaxAmountMinor(currency: string): number {
   return MAX_AMOUNT * (isQuotedInThousands(currency) ? 1000 : getMinorUnitFactor(currency));

@@ -2,6 +2,7 @@ export { buildMemberStatement, computeBalances, type MemberStatement, type State
 export { computeDailyAverage, summarizeBudget, type BudgetStatus, type BudgetSummary } from "./budget";
 export { convertAmount, invertRate, type Conversion } from "./conversion";
 export {
+  convertToMinorUnits,
   CURRENCIES,
   getCurrency,
   getMaxAmountMinor,

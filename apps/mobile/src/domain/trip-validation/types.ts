@@ -1,7 +1,7 @@
 import type { BorderProblem, CrossingRules, EntryKind } from "../borders";
 import type { DateRange } from "../dates";
 import type { DestinationRef, ItemLeg, Itinerary, ItineraryItem } from "../itinerary";
-import type { HolidayCalendar, MajorHoliday } from "../major-holidays";
+import type { HolidayCalendar, MajorHoliday } from "../holidays";
 
 export interface TripOutline extends DateRange {
   countries: string[];

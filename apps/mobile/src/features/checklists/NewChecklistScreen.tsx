@@ -22,6 +22,7 @@ import { useLocalMutation } from "@/data/mutations";
 import { createChecklist, MAX_CHECKLIST_TITLE_LENGTH } from "@/data/repositories/checklists";
 import { useCurrentTrip } from "@/features/trips";
 
+import { joinParts } from "@/i18n";
 import { listTemplates, useOtherTripLists, type ChecklistSource } from "./sources";
 import { useExpandedList } from "./useExpandedList";
 
@@ -70,9 +71,7 @@ export function NewChecklistScreen(): ReactNode {
       key={option.id}
       testID={`source-${option.id}`}
       title={option.title}
-      subtitle={[t("checklists.itemCount", { count: option.itemTexts.length }), option.tripName]
-        .filter(Boolean)
-        .join(" · ")}
+      subtitle={joinParts([t("checklists.itemCount", { count: option.itemTexts.length }), option.tripName])}
       leading={<IconTile {...option.visual} />}
       isChecked={option.id === source?.id}
       trailing={<CheckMark isChecked={option.id === source?.id} />}

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { Person } from "@/components";
-import { useCurrentTrip } from "@/features/trips";
+import { getMemberLabel, useCurrentTrip } from "@/features/trips";
 
 export interface LedgerMember extends Person {
   /** "You" for the traveller, otherwise `displayName`. */
@@ -18,12 +18,11 @@ export function useMemberLookup(): (memberId: string) => LedgerMember {
   return (memberId) => {
     const member = members.find(({ id }) => id === memberId);
     const displayName = member?.displayName ?? t("expenses.unknownMember");
-    const isSelf = memberId === trip.selfMemberId;
     return {
       displayName,
       colorIndex: member?.colorIndex ?? members.length,
-      label: isSelf ? t("common.you") : displayName,
-      isSelf,
+      label: getMemberLabel({ id: memberId, displayName }, trip),
+      isSelf: memberId === trip.selfMemberId,
       isFormer: member !== undefined && member.removedAt !== null,
     };
   };

@@ -6,11 +6,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Card, Chip, EmptyState, IconButton, IconTile, ListRow } from "@/components";
 import type { ItemPlace, ItineraryItem, ScheduleDay } from "@/domain/itinerary";
 import { openItem, useCurrentTrip } from "@/features/trips";
+import { joinParts } from "@/i18n";
 import { useServices, useToday, type MapPin } from "@/services";
 import { getItemVisual } from "@/theme";
 
 import { DayHeading } from "./DayHeading";
-import { formatDayDate, formatDayTitle, joinParts, listItemFacts } from "./format";
+import { formatDayDate, formatDayTitle, listItemFacts } from "./format";
 
 const MIN_BOTTOM_PADDING = 12;
 

@@ -9,13 +9,9 @@ import {
   type ItineraryItem,
   type ScheduleDay,
 } from "@/domain/itinerary";
-import { formatDate, formatDuration } from "@/i18n";
+import { formatDate, formatDuration, joinParts } from "@/i18n";
 
 const MAX_HEADING_TITLE_LENGTH = 14;
-
-export function joinParts(parts: (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ");
-}
 
 /** Returns the day's title unless the heading shows it, which it does for a short title and no destination. */
 export function getDayCaption({ title, destination }: ScheduleDay): string | null {

@@ -17,7 +17,7 @@ import {
 } from "@/components";
 import type { Note } from "@/data/repositories/notes";
 import { formatIsoDate } from "@/domain/dates";
-import { useCurrentTrip } from "@/features/trips";
+import { getMemberLabel, useCurrentTrip } from "@/features/trips";
 import { formatDate } from "@/i18n";
 
 import { splitNoteText } from "./note-text";
@@ -28,7 +28,7 @@ function NoteCard({ note }: { note: Note }): ReactNode {
   const { trip, members } = useCurrentTrip();
   const { title, body } = splitNoteText(note.text);
   const editor = members.find((member) => member.id === note.editedBy);
-  const name = note.editedBy === trip.selfMemberId ? t("common.you") : editor?.displayName;
+  const name = editor && getMemberLabel(editor, trip);
   const date = formatDate(formatIsoDate(note.updatedAt));
 
   return (

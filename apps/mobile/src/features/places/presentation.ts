@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { t } from "i18next";
 
 import type { Place } from "@/data/content";
+import { joinParts } from "@/i18n";
 import type { MapPin } from "@/services";
 import { PLACE_CATEGORY_VISUALS, type CoverName } from "@/theme";
 
@@ -27,7 +28,7 @@ export function formatPlaceKind(
   place: Place,
   detail: string | null | undefined = place.destination?.name,
 ): string {
-  return [place.kind ?? t(`places.kinds.${place.category}`), detail].filter(Boolean).join(" · ");
+  return joinParts([place.kind ?? t(`places.kinds.${place.category}`), detail]);
 }
 
 export function createPlacePin({ id, name, lat, lon, category }: Place): MapPin {

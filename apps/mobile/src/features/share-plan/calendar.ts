@@ -1,7 +1,7 @@
 import ICAL from "ical.js";
 
 import type { Trip } from "@/data/repositories/trips";
-import { addDays } from "@/domain/dates";
+import { addDays, parseZonedDateTime } from "@/domain/dates";
 import {
   buildSchedule,
   getArrivalDate,
@@ -17,7 +17,6 @@ import { listItemFacts } from "@/features/itinerary";
 type Property = [name: string, parameters: Record<string, string>, type: string, value: unknown];
 type Component = [name: string, properties: Property[], components: Component[]];
 
-const MS_PER_MINUTE = 60_000;
 const SECONDS_PER_MINUTE = 60;
 const DEFAULT_DURATION: Property = ["duration", {}, "duration", "PT1H"];
 
@@ -30,17 +29,14 @@ function createDateTime(name: string, date: string, time: string, zone: TimeZone
   return [name, zone ? { tzid: zone.timeZone } : {}, "date-time", `${date}T${time}:00`];
 }
 
-function computeInstant(date: string, time: string, zone: TimeZone | null): number {
-  return Date.parse(`${date}T${time}:00Z`) - (zone?.utcOffsetMinutes ?? 0) * MS_PER_MINUTE;
-}
-
 function createEnd({ item, startZone, endZone }: ZonedItem, startTime: string): Property {
   const arrivalTime = item.leg?.arrivalTime;
   // An event must end after it starts, and either both of its times have a zone or neither has.
   if (!arrivalTime || (startZone === null) !== (endZone === null)) return DEFAULT_DURATION;
   const arrivalDate = getArrivalDate(item);
   const isAfterStart =
-    computeInstant(arrivalDate, arrivalTime, endZone) > computeInstant(item.dayId, startTime, startZone);
+    parseZonedDateTime(arrivalDate, arrivalTime, endZone?.utcOffsetMinutes ?? 0) >
+    parseZonedDateTime(item.dayId, startTime, startZone?.utcOffsetMinutes ?? 0);
   return isAfterStart ? createDateTime("dtend", arrivalDate, arrivalTime, endZone) : DEFAULT_DURATION;
 }
 

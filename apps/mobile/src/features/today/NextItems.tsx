@@ -10,7 +10,7 @@ import { clipItinerary } from "@/domain/itinerary";
 import { listUpcomingItems, type UpcomingItem } from "@/domain/today";
 import { openDocument, useTripDocuments } from "@/features/documents";
 import { openItinerary, openNewItem, useItinerary } from "@/features/trips";
-import { formatDate } from "@/i18n";
+import { formatDate, joinParts } from "@/i18n";
 import { useClockTime, useToday } from "@/services";
 import { getItemVisual } from "@/theme";
 
@@ -37,7 +37,7 @@ function formatTiming(
         dayOffset > 1 && formatDate(dayId, "dayMonth"),
         time,
       ];
-  return parts.filter(Boolean).join(" · ");
+  return joinParts(parts);
 }
 
 function ItemRow({ tripId, entry, position }: ItemRowProps): ReactNode {

@@ -5,6 +5,7 @@ import type { TripFields } from "@/data/repositories/trips";
 import { countDays } from "@/domain/dates";
 import { formatAmount, getMaxAmountMinor, parseAmount } from "@/domain/money";
 import { MAX_TRIP_DAYS, MAX_TRIP_NAME_LENGTH } from "@/domain/trips";
+import { addFieldErrors, findLengthError } from "@/i18n";
 
 const tripValuesSchema = z.object({
   name: z.string().trim(),
@@ -20,7 +21,7 @@ export type TripFormValues = z.infer<typeof tripValuesSchema>;
 
 function findNameError({ name }: TripFormValues): string | undefined {
   if (name === "") return t("tripForm.errors.nameRequired");
-  if ([...name].length > MAX_TRIP_NAME_LENGTH) return t("common.tooLong", { max: MAX_TRIP_NAME_LENGTH });
+  return findLengthError(name, MAX_TRIP_NAME_LENGTH);
 }
 
 function findEndDateError(values: TripFormValues): string | undefined {
@@ -45,9 +46,7 @@ export const tripSchema = tripValuesSchema
       endDate: findEndDateError(values),
       budget: findBudgetError(values),
     };
-    for (const [field, message] of Object.entries(errors)) {
-      if (message) context.addIssue({ code: "custom", path: [field], message });
-    }
+    addFieldErrors(context, errors);
   })
   .transform(({ budget, ...fields }): TripFields => ({
     ...fields,

@@ -5,9 +5,10 @@ import { Pressable, View } from "react-native";
 import { AvatarStack, Badge, Card, Cover, Text } from "@/components";
 import type { TripWithMembers } from "@/data/repositories/trips";
 import { countDays, getDayOffset } from "@/domain/dates";
+import { filterActiveMembers } from "@/domain/trips";
 import { ReminderPrompt } from "@/features/reminders";
 import { TodayPanel } from "@/features/today";
-import { filterActiveMembers, openItinerary, SyncBadge } from "@/features/trips";
+import { openItinerary, SyncBadge } from "@/features/trips";
 import { formatDateRange } from "@/i18n";
 import { useToday } from "@/services";
 

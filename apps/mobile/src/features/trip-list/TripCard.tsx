@@ -3,7 +3,8 @@ import { View } from "react-native";
 
 import { AvatarStack, Cover, PressableCard, Text } from "@/components";
 import type { TripWithMembers } from "@/data/repositories/trips";
-import { filterActiveMembers, formatTripDates, openItinerary, SyncBadge } from "@/features/trips";
+import { filterActiveMembers } from "@/domain/trips";
+import { formatTripDates, openItinerary, SyncBadge } from "@/features/trips";
 import { useToday } from "@/services";
 
 import { CountryFlags } from "./CountryFlags";

@@ -4,6 +4,7 @@ import { QueryScreen } from "@/components";
 import type { Member } from "@/data/repositories/members";
 import type { TripWithMembers } from "@/data/repositories/trips";
 
+import { filterActiveMembers } from "@/domain/trips";
 import { useTrip } from "./queries";
 
 export interface CurrentTrip extends TripWithMembers {
@@ -13,10 +14,6 @@ export interface CurrentTrip extends TripWithMembers {
 }
 
 const CurrentTripContext = createContext<CurrentTrip | null>(null);
-
-export function filterActiveMembers(members: Member[]): Member[] {
-  return members.filter((member) => member.removedAt === null);
-}
 
 /** Returns the trip of the enclosing `/trips/[tripId]` route. */
 export function useCurrentTrip(): CurrentTrip {

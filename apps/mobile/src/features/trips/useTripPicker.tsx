@@ -7,7 +7,7 @@ import { listDays } from "@/data/repositories/itinerary";
 import { listTrips, type Trip } from "@/data/repositories/trips";
 import { listDates } from "@/domain/dates";
 import { getTripPhase, sortTripsByPhase } from "@/domain/trips";
-import { formatDate } from "@/i18n";
+import { formatDate, joinParts } from "@/i18n";
 import { useServices, useToday } from "@/services";
 
 import { formatTripDates } from "./format";
@@ -63,7 +63,7 @@ export function useTripPicker(): TripPicker {
         title: t("trips.picker.dayTitle"),
         options: listDates(trip).map((date, index) => ({
           value: date,
-          label: [t("trips.dayNumber", { day: index + 1 }), dayNames.get(date)].filter(Boolean).join(" · "),
+          label: joinParts([t("trips.dayNumber", { day: index + 1 }), dayNames.get(date)]),
           description: formatDate(date),
         })),
         ...options,

@@ -1,6 +1,6 @@
 import { isDateInRange } from "../../dates";
 import { getArrivalDate } from "../../itinerary";
-import { findMajorHoliday } from "../../major-holidays";
+import { findMajorHoliday } from "../../holidays";
 import type { RuleContext } from "../context";
 import type { Plan } from "../plan";
 import type { Finding, LegItem } from "../types";

@@ -6,6 +6,7 @@ import { Line, Svg } from "react-native-svg";
 import { Banner, Icon, Text } from "@/components";
 import type { TripDocument } from "@/data/repositories/documents";
 import type { ItineraryItem } from "@/domain/itinerary";
+import { joinParts } from "@/i18n";
 import { getItemVisual, useTheme } from "@/theme";
 
 import { formatFileSummary, formatPercentage } from "../format";
@@ -58,7 +59,7 @@ export function TodayCard({ document, item }: { document: TripDocument; item: It
         <View className="flex-row items-center gap-3 px-4 pb-2 pt-4">
           <View className="flex-1">
             <Text variant="label" color="onPrimary" tabular>
-              {[t(`documents.types.${document.type}`), item.time].filter(Boolean).join(" · ")}
+              {joinParts([t(`documents.types.${document.type}`), item.time])}
             </Text>
             <Text variant="title" color="onPrimary" numberOfLines={2}>
               {document.title}

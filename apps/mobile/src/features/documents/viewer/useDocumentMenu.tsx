@@ -13,7 +13,7 @@ import {
 import { isPrivateByDefault } from "@/domain/documents";
 import type { ItineraryItem } from "@/domain/itinerary";
 import { useCurrentTrip, useItinerary } from "@/features/trips";
-import { formatDate } from "@/i18n";
+import { formatDate, joinParts } from "@/i18n";
 import { getItemVisual } from "@/theme";
 
 import { DocumentFormSheet } from "../form/DocumentFormSheet";
@@ -62,13 +62,11 @@ export function useDocumentMenu(document: TripDocument): () => Promise<void> {
       options: items.map((item) => ({
         value: item.id,
         label: item.title,
-        description: [
+        description: joinParts([
           formatDate(item.dayId),
           item.time,
           item.documentId && item.documentId !== document.id && t("documents.menu.replacesLink"),
-        ]
-          .filter(Boolean)
-          .join(" · "),
+        ]),
         leading: <IconTile {...getItemVisual(item)} />,
       })),
     });

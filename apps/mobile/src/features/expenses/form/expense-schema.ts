@@ -5,6 +5,7 @@ import type { ExpenseFields } from "@/data/repositories/expenses";
 import type { Trip } from "@/data/repositories/trips";
 import { formatAmount, getMaxAmountMinor, parseAmount } from "@/domain/money";
 
+import { addFieldErrors, findLengthError } from "@/i18n";
 import { findPositiveAmountError } from "../amount-errors";
 import { expenseValuesSchema, type ExpenseValues } from "./expense-values";
 import { parseRate } from "./parse-rate";
@@ -33,12 +34,10 @@ export function createExpenseSchema({
     const errors = {
       amount: findAmountError(values),
       quote: rateError,
-      title: [...title].length > MAX_TITLE_LENGTH && t("common.tooLong", { max: MAX_TITLE_LENGTH }),
+      title: findLengthError(title, MAX_TITLE_LENGTH),
       splitMode: scope === "trip" && split.error?.message,
     };
-    for (const [field, message] of Object.entries(errors)) {
-      if (message) context.addIssue({ code: "custom", path: [field], message });
-    }
+    addFieldErrors(context, errors);
     if (amountMinor === null || rateToBase === null) return z.NEVER;
 
     const fields = {

@@ -1,4 +1,5 @@
 import type { Destination, Route, RouteNetwork } from "@/data/content";
+import { isRouteClosed } from "@/domain/journeys";
 
 export interface DestinationSuggestion {
   destination: Destination;
@@ -12,10 +13,11 @@ export function listDirectDestinations(
   originId: string,
 ): DestinationSuggestion[] {
   const destinationIdsByStop = new Map(stops.map((stop) => [stop.id, stop.destinationId]));
-  const isBorderClosed = (route: Route): boolean =>
-    borderCrossings.some(({ id, status }) => id === route.borderCrossingId && status === "closed");
   const departingRoutes = routes
-    .filter((route) => destinationIdsByStop.get(route.fromStopId) === originId && !isBorderClosed(route))
+    .filter(
+      (route) =>
+        destinationIdsByStop.get(route.fromStopId) === originId && !isRouteClosed(route, borderCrossings),
+    )
     .sort((first, second) => first.durationMin - second.durationMin);
 
   const suggestions = new Map<string, DestinationSuggestion>();

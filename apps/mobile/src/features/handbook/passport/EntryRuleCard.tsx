@@ -6,7 +6,7 @@ import { Button, Flag, Icon, Text } from "@/components";
 import type { EntryRule, Guide } from "@/data/content";
 import { usePreference } from "@/data/preferences";
 import { findEntryRule } from "@/domain/entry-rules";
-import { formatAmount, getMinorUnitFactor } from "@/domain/money";
+import { convertToMinorUnits, formatAmount } from "@/domain/money";
 import { getCountryName } from "@/i18n";
 
 import { formatEntryRule, formatProvenance } from "../format";
@@ -35,7 +35,7 @@ function RuleDetails({ rule }: { rule: EntryRule }): ReactNode {
       {rule.feeUsd !== null && rule.feeUsd > 0 && (
         <Text variant="subheading">
           {t("handbook.entryRule.fee", {
-            amount: formatAmount(Math.round(rule.feeUsd * getMinorUnitFactor("USD")), "USD"),
+            amount: formatAmount(convertToMinorUnits(rule.feeUsd, "USD"), "USD"),
           })}
         </Text>
       )}

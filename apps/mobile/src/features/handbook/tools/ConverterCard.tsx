@@ -8,6 +8,7 @@ import {
   convertAmount,
   formatAmount,
   formatAmountInput,
+  formatTypedAmount,
   getCurrency,
   getMaxAmountMinor,
   groupTypedAmount,
@@ -97,7 +98,7 @@ export function ConverterCard({
 
   function swapCurrencies(): void {
     onPairChange({ fromCurrency: toCurrency, toCurrency: fromCurrency });
-    if (resultMinor) onTextChange(formatAmountInput(resultMinor, toCurrency).replaceAll(",", ""));
+    if (resultMinor) onTextChange(formatTypedAmount(resultMinor, toCurrency));
   }
 
   return (

@@ -4,10 +4,10 @@ import { View } from "react-native";
 
 import { IconTile, RowGroup, Screen, ScrollBody, Text } from "@/components";
 import type { ItineraryItem } from "@/domain/itinerary";
-import { formatDate } from "@/i18n";
+import { formatDate, joinParts } from "@/i18n";
 import { getItemVisual } from "@/theme";
 
-import { joinParts, listItemFacts } from "../format";
+import { listItemFacts } from "../format";
 
 /** Replaces the form in a read-only trip. */
 export function ItemDetails({ item }: { item: ItineraryItem }): ReactNode {

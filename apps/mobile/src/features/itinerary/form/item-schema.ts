@@ -15,6 +15,7 @@ import {
   type LegEndpoint,
   type NewItem,
 } from "@/domain/itinerary";
+import { addFieldErrors, findLengthError } from "@/i18n";
 
 const endpointSchema = z.custom<LegEndpoint>().nullable();
 
@@ -93,10 +94,6 @@ function convertToItem(values: ItemFormValues): Required<NewItem> {
   };
 }
 
-function findLengthError(text: string | null | undefined, max: number): string | undefined {
-  if ([...(text ?? "")].length > max) return t("common.tooLong", { max });
-}
-
 /** Without both time zones, an earlier arrival time can be correct. */
 function findArrivalError({ time, leg }: Required<NewItem>): string | undefined {
   if (!leg?.from?.destination || !leg.to?.destination) return undefined;
@@ -115,7 +112,5 @@ export const itemSchema = itemValuesSchema.transform(convertToItem).superRefine(
     "leg.to": findLengthError(item.leg?.to?.name, MAX_ENDPOINT_NAME_LENGTH),
     "leg.arrivalDayOffset": findArrivalError(item),
   };
-  for (const [field, message] of Object.entries(errors)) {
-    if (message) context.addIssue({ code: "custom", path: field.split("."), message });
-  }
+  addFieldErrors(context, errors);
 });

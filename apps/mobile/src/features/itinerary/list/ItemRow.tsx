@@ -8,10 +8,10 @@ import { estimateWalkingMinutes } from "@/domain/geo";
 import { isOvernightLeg, type ItineraryItem } from "@/domain/itinerary";
 import { DOCUMENT_TYPE_VISUALS, openDocument } from "@/features/documents";
 import { openItem, useCurrentTrip } from "@/features/trips";
-import { formatDate, formatDistance, formatDuration } from "@/i18n";
+import { formatDate, formatDistance, formatDuration, joinParts } from "@/i18n";
 import { getItemVisual } from "@/theme";
 
-import { joinParts, listItemFacts } from "../format";
+import { listItemFacts } from "../format";
 import { Annotation, TimeLabel } from "./Annotation";
 import { CARD_PADDING, CARD_TEXT_INSET, ICON_TILE_SIZE, type RowMetrics } from "./row-metrics";
 import type { ItemRowData } from "./rows";

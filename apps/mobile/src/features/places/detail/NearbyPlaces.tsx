@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Card, Divider, SectionHeader, Text } from "@/components";
-import type { Place, PlaceDetail } from "@/data/content";
+import { NEARBY_RADIUS_METERS, type Place, type PlaceDetail } from "@/data/content";
 import { computeDistanceMeters, estimateWalkingMinutes } from "@/domain/geo";
 import { formatDistance, formatDuration } from "@/i18n";
 import { useServices } from "@/services";
@@ -11,7 +11,6 @@ import { useServices } from "@/services";
 import { PlaceRow } from "../PlaceRow";
 import { createPlacePin, formatPlaceKind, openPlace } from "../presentation";
 
-const NEARBY_RADIUS_METERS = 1_000;
 const COLLAPSED_ROW_COUNT = 5;
 
 function NearbyRow({ place, distanceMeters }: { place: Place; distanceMeters: number }): ReactNode {

@@ -2,14 +2,11 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState, SearchField, Sheet } from "@/components";
-import { searchDestinations, useDestinationSearch, type Destination } from "@/data/content";
+import { MAX_PAGE_SIZE, searchDestinations, useDestinationSearch, type Destination } from "@/data/content";
 import { createDestinationRef, type DestinationRef } from "@/domain/itinerary";
 
 import { DestinationRow } from "../DestinationRow";
 import { PickerList } from "./PickerList";
-
-/** The server's largest page. One request lists every destination, so typing filters at once. */
-const PAGE_SIZE = 500;
 
 export interface DestinationPickerOptions {
   title?: string;
@@ -30,7 +27,8 @@ export function DestinationSheet({
 }: DestinationSheetProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState("");
-  const query = useDestinationSearch({ limit: PAGE_SIZE });
+  // One request lists every destination, so typing filters at once.
+  const query = useDestinationSearch({ limit: MAX_PAGE_SIZE });
 
   const getPriority = ({ country }: Destination): number =>
     Number(text.trim() === "" && countries.includes(country));

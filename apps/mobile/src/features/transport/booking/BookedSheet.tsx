@@ -8,7 +8,7 @@ import { saveRide } from "@/data/repositories/journeys";
 import type { Trip } from "@/data/repositories/trips";
 import type { JourneyLeg } from "@/domain/journeys";
 import { DOCUMENT_TYPE_VISUALS, useAddDocument } from "@/features/documents";
-import { formatDate } from "@/i18n";
+import { formatDate, joinParts } from "@/i18n";
 import { TRANSPORT_MODE_ICONS } from "@/theme";
 
 import { createRideItem } from "../format";
@@ -55,7 +55,7 @@ export function BookedSheet({
         <ListRow
           testID="booked-ride"
           title={t("transport.booking.addLeg")}
-          subtitle={[formatDate(ride.dayId), ride.time, ride.title].filter(Boolean).join(" · ")}
+          subtitle={joinParts([formatDate(ride.dayId), ride.time, ride.title])}
           leading={<IconTile icon={TRANSPORT_MODE_ICONS[leg.route.mode]} color="transport" />}
           trailing={<CheckMark isChecked={rideAddition.isSuccess || ticketLink.isSuccess} />}
           onPress={rideAddition.mutate}

@@ -23,9 +23,10 @@ import {
 } from "@/components";
 import { useGuides, useRouteNetwork, type RouteNetwork } from "@/data/content";
 import { isDateInRange } from "@/domain/dates";
+import { findMajorHoliday } from "@/domain/holidays";
 import { listJourneys, MAX_PASSENGERS, resolvePath, type Edge } from "@/domain/journeys";
-import { findMajorHoliday } from "@/domain/major-holidays";
-import { filterActiveMembers, useFeaturedTrip, useTrip } from "@/features/trips";
+import { filterActiveMembers } from "@/domain/trips";
+import { useFeaturedTrip, useTrip } from "@/features/trips";
 import { formatDate } from "@/i18n";
 import { useServices } from "@/services";
 
