@@ -11,10 +11,6 @@ export function compareStrings(first: string, second: string): number {
   return first < second ? -1 : 1;
 }
 
-export function compareByOrder(first: Ordered, second: Ordered): number {
-  return compareStrings(first.orderKey, second.orderKey) || compareStrings(first.id, second.id);
-}
-
 export function createKeysAfter(lastKey: string | null, keyCount: number): string[] {
   return generateNKeysBetween(lastKey, null, keyCount);
 }

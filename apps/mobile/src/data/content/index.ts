@@ -1,5 +1,4 @@
 export type { PackSummary } from "../repositories/country-packs";
-export type { ContentQuery, ContentStatus } from "./content-state";
 export { MAX_PAGE_SIZE, NEARBY_RADIUS_METERS } from "./endpoints";
 export * from "./hooks";
 export { createItemPlace } from "./item-place";
@@ -12,7 +11,7 @@ export {
   useTransferringCountries,
   type PackStatus,
 } from "./pack-hooks";
-export { getRateTable, useRateTable } from "./rates";
+export { useRateTable } from "./rates";
 export { useContentRefresh } from "./refresh";
 export { loadSavedContent, useSavedContent } from "./saved-content";
 export { searchDestinations } from "./search";

@@ -16,10 +16,6 @@ const getRateStore = memoizePerServices(({ cacheStorage }) =>
 );
 
 /** Returns the newest of the downloaded table and the bundled one. */
-export function getRateTable(services: Services): RateTable {
-  return selectRateTable(getRateStore(services).getState().table);
-}
-
 export function useRateTable(): RateTable {
   return useStore(getRateStore(useServices()), ({ table }) => selectRateTable(table));
 }

@@ -1,5 +1,5 @@
 import { buildExpense, buildLedger, buildShares } from "./testing/builders";
-import { buildMemberStatement, computeBalances } from "./balances";
+import { computeBalances } from "./balances";
 
 test("credits the payer with the other participants' shares", () => {
   const ledger = buildLedger({ expenses: [buildExpense({ amountMinor: 100_000 })] });
@@ -50,28 +50,4 @@ test("includes a participant whose member record has not synced yet", () => {
   const ledger = buildLedger({ memberIds: ["a"], expenses: [buildExpense()] });
 
   expect(computeBalances(ledger)).toEqual({ a: 60_000, b: -30_000, c: -30_000 });
-});
-
-test("itemizes only the expenses and settlements that involve the member", () => {
-  const ledger = buildLedger({
-    expenses: [
-      buildExpense(),
-      buildExpense({ amountMinor: 30_000, payerId: "b" }),
-      buildExpense({ shares: buildShares({ c: 1 }) }),
-    ],
-    settlements: [
-      { fromId: "b", toId: "a", amountMinor: 4000 },
-      { fromId: "c", toId: "a", amountMinor: 7000 },
-    ],
-  });
-
-  expect(buildMemberStatement(ledger, "b")).toMatchObject({
-    lines: [
-      { paidMinor: 0, shareMinor: 30_000 },
-      { paidMinor: 30_000, shareMinor: 10_000 },
-    ],
-    sentMinor: 4000,
-    receivedMinor: 0,
-    balanceMinor: -6000,
-  });
 });

@@ -1,6 +1,6 @@
-export { buildMemberStatement, computeBalances, type MemberStatement, type StatementLine } from "./balances";
-export { computeDailyAverage, summarizeBudget, type BudgetStatus, type BudgetSummary } from "./budget";
-export { convertAmount, invertRate, type Conversion } from "./conversion";
+export { computeBalances } from "./balances";
+export { computeDailyAverage, summarizeBudget } from "./budget";
+export { convertAmount, type Conversion } from "./conversion";
 export {
   convertToMinorUnits,
   CURRENCIES,
@@ -32,7 +32,6 @@ export {
   type ExpenseShare,
   type Ledger,
   type MemberAmounts,
-  type Settlement,
   type SplitMode,
   type Transfer,
 } from "./ledger";
@@ -63,6 +62,7 @@ export {
   type Split,
 } from "./shares";
 export { computeSpending, type CategoryTotal, type Spending } from "./spending";
+export { buildMemberStatement, type StatementLine } from "./statement";
 export { getSettledAmount, suggestTransfers, summarizeLedger, type LedgerSummary } from "./transfers";
 export { getDefaultCurrency, getDefaultRate, getLocalConversion } from "./trip-rates";
 export { applyAmountEdit, formatTypedAmount, groupTypedAmount } from "./typed-amount";

@@ -1,18 +1,17 @@
 import fc from "fast-check";
 
 import {
-  buildMemberStatement,
+  BUNDLED_RATE_TABLE,
   computeBalances,
   computeBaseAmounts,
   computeShares,
   CURRENCIES,
-  BUNDLED_RATE_TABLE,
+  EXPENSE_SCOPES,
   formatAmount,
   formatAmountInput,
   getMaxAmountMinor,
   getTableRate,
   parseAmount,
-  EXPENSE_SCOPES,
   SPLIT_MODES,
   suggestTransfers,
   sumAmounts,
@@ -20,6 +19,7 @@ import {
   type Ledger,
   type Transfer,
 } from ".";
+import { buildMemberStatement } from "./statement";
 
 fc.configureGlobal({ seed: 20270301, numRuns: 200 });
 

@@ -1,3 +1,4 @@
+export * from "./about/AboutRow";
 export * from "./about/AboutScreen";
 export * from "./format";
 export * from "./guide/GuideScreen";

@@ -24,7 +24,8 @@ import { useToday } from "@/services";
 
 import { getVaultCaption } from "../format";
 import { useVaultItems } from "../queries";
-import { FileViewer, ShareButton } from "../viewer/FileViewer";
+import { FileViewer } from "../viewer/FileViewer";
+import { ShareButton } from "../viewer/ShareButton";
 import { useVaultActions } from "./useVaultActions";
 
 function TripLinkRow({ link: { trip, documentId, isPrivate } }: { link: VaultLink }): ReactNode {

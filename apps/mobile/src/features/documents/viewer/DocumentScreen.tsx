@@ -24,7 +24,8 @@ import { useIsOnline } from "@/services";
 import { formatFileSummary } from "../format";
 import { useTripDocuments } from "../queries";
 import { useTransfer } from "../useTransfer";
-import { FileViewer, ShareButton } from "./FileViewer";
+import { FileViewer } from "./FileViewer";
+import { ShareButton } from "./ShareButton";
 import { useDocumentMenu } from "./useDocumentMenu";
 
 function DownloadState({ document }: { document: TripDocument }): ReactNode {

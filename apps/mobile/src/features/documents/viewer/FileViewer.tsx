@@ -1,16 +1,15 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
-import { Button, QueryView, Skeleton, SkeletonBlock } from "@/components";
-import { createFileName, type DocumentMimeType } from "@/domain/documents";
+import { QueryView, Skeleton, SkeletonBlock } from "@/components";
+import type { DocumentMimeType } from "@/domain/documents";
 import { useServices } from "@/services";
 
 import { FileProblem } from "./FileProblem";
 import { ImageViewer } from "./ImageViewer";
 import { PdfViewer } from "./PdfViewer";
 
-interface LocalFile {
+export interface LocalFile {
   title: string;
   mimeType: DocumentMimeType;
   localPath: string;
@@ -41,28 +40,5 @@ export function FileViewer({ file: { title, mimeType, localPath } }: { file: Loc
     >
       {renderFile}
     </QueryView>
-  );
-}
-
-export function ShareButton({ file: { title, mimeType, localPath } }: { file: LocalFile }): ReactNode {
-  const { t } = useTranslation();
-  const { fileStore, shareFile } = useServices();
-  const sharing = useMutation({
-    mutationFn: () =>
-      shareFile({
-        fileName: createFileName(title, mimeType),
-        mimeType,
-        writeContent: async (appendBytes) => appendBytes(await fileStore.readBytes(localPath)),
-      }),
-  });
-  return (
-    <Button
-      testID="share-document"
-      title={t("common.share")}
-      icon="share-outline"
-      variant="secondary"
-      isLoading={sharing.isPending}
-      onPress={sharing.mutate}
-    />
   );
 }

@@ -1,7 +1,6 @@
 import { RADII } from "@slowboat/tokens";
 import Constants from "expo-constants";
 import { Image } from "expo-image";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,8 +8,6 @@ import { View } from "react-native";
 import {
   Banner,
   Card,
-  Icon,
-  ListRow,
   RowGroup,
   Screen,
   ScrollBody,
@@ -84,19 +81,5 @@ export function AboutScreen(): ReactNode {
         <CreditList />
       </ScrollBody>
     </Screen>
-  );
-}
-
-export function AboutRow(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <ListRow
-      testID="about"
-      isPlain
-      hasChevron
-      title={t("handbook.about.title")}
-      leading={<Icon name="information-circle-outline" color="textSecondary" />}
-      onPress={() => router.push("/about")}
-    />
   );
 }

@@ -10,8 +10,7 @@ import type { JourneyLeg } from "@/domain/journeys";
 import { DOCUMENT_TYPE_VISUALS, useAddDocument } from "@/features/documents";
 import { formatDate, joinParts } from "@/i18n";
 import { TRANSPORT_MODE_ICONS } from "@/theme";
-
-import { createRideItem } from "../format";
+import { createRideItem } from "../ride-item";
 
 export function BookedSheet({
   trip,

@@ -31,7 +31,8 @@ import { formatDate } from "@/i18n";
 import { useServices } from "@/services";
 
 import { useBooking } from "../booking/useBooking";
-import { formatJourneyDuration, formatPair, useFareLabels } from "../format";
+import { formatJourneyDuration, formatPair } from "../format";
+import { useFareLabels } from "../useFareLabels";
 import { useGraph } from "../useGraph";
 import { LegNotes } from "./LegNotes";
 import { Timeline } from "./Timeline";

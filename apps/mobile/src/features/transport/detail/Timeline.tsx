@@ -8,7 +8,7 @@ import type { JourneyLeg, Stop, StopTime } from "@/domain/journeys";
 import { formatDate, formatDuration } from "@/i18n";
 import { TRANSPORT_MODE_ICONS, type Visual } from "@/theme";
 
-import { useFareLabels } from "../format";
+import { useFareLabels } from "../useFareLabels";
 import { BorderNotice } from "./BorderNotice";
 
 const TIME_COLUMN_WIDTH = 46;

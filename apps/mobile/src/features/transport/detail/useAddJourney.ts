@@ -7,8 +7,7 @@ import { isDateInRange } from "@/domain/dates";
 import { listJourneys, type Journey, type JourneyLeg } from "@/domain/journeys";
 import { useAddedToast, useTripPicker } from "@/features/trips";
 import { formatDate } from "@/i18n";
-
-import { createRideItem } from "../format";
+import { createRideItem } from "../ride-item";
 
 /** The returned function asks for the trip unless there is a `presetTrip`, and for the day if the date is outside it. */
 export function useAddJourney(

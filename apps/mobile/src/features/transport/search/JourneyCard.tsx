@@ -8,7 +8,8 @@ import type { Journey, JourneyOption } from "@/domain/journeys";
 import { formatDate } from "@/i18n";
 import { TRANSPORT_MODE_ICONS } from "@/theme";
 
-import { formatJourneyDuration, useFareLabels } from "../format";
+import { formatJourneyDuration } from "../format";
+import { useFareLabels } from "../useFareLabels";
 
 function ClockTime({ time, dayOffset = 0 }: { time: string | null; dayOffset?: number }): ReactNode {
   if (time === null) return <View className="h-2.5 w-2.5 rounded-pill border-2 border-border-strong" />;
