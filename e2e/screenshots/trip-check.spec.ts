@@ -1,5 +1,6 @@
 import type { ItemLeg, NewItem } from "@/domain/itinerary";
 
+import { buildLeg } from "@/domain/itinerary/testing/builders";
 import { fetchDestination } from "../support/catalog";
 import { expect, test } from "../support/fixtures";
 
@@ -11,16 +12,7 @@ async function buildRide(
 ): Promise<NewItem> {
   const destinations = await Promise.all(destinationIds.map(fetchDestination));
   const [from, to] = destinations.map((destination) => ({ name: destination.name, destination }));
-  const leg: ItemLeg = {
-    mode: "bus",
-    from,
-    to,
-    arrivalTime: null,
-    arrivalDayOffset: 0,
-    routeId: null,
-    borderCrossingId: null,
-    ...fields,
-  };
+  const leg = buildLeg({ mode: "bus", from, to, arrivalTime: null, ...fields });
   return { dayId, time, kind: "transport", title: `Bus to ${to.name}`, leg };
 }
 

@@ -42,7 +42,7 @@ export const test = baseTest.extend<Fixtures>({
           ["warning", "error"].includes(message.type()) && !EXPECTED_CONSOLE_PATTERN.test(message.text());
         if (isProblem) consoleProblems.push(message.text());
       });
-      // Links to other sites get an empty page, so that no test sends a request beyond this machine.
+      // Links to other sites get an empty page, so that no test sends an external request.
       await context.route(/^https:/, (route) => route.fulfill({ contentType: "text/html", body: "" }));
       const session = await context.newCDPSession(page);
       await session.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS });

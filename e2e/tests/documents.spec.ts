@@ -56,16 +56,25 @@ test("both pages of a PDF open offline after a restart", async ({ device }) => {
   await expect(device.getByTestId("pdf-page").last()).toHaveAccessibleName(/Conditions/);
 });
 
-test("a damaged PDF is explained and is still shared under its title", async ({ device }) => {
+test("a damaged PDF shows an error state", async ({ device }) => {
+  await device.openSampleTrip("documents");
+  await addFile(device, DAMAGED_PDF);
+
+  await device.pressTestId("document-row");
+
+  await expect(device.getByText("This PDF can't be shown")).toBeVisible();
+});
+
+test("a damaged PDF is shared under its title", async ({ device }) => {
   await device.openSampleTrip("documents");
   await addFile(device, DAMAGED_PDF);
   await device.pressTestId("document-row");
+
   await device.pressTestId("document-menu");
   await device.pressTestId("menu-edit");
   await device.getByTestId("document-title").fill("Night train");
   await device.pressTestId("document-save");
 
-  await expect(device.getByText("This PDF can't be shown")).toBeVisible();
   await expect(device.getByText("Night train")).toBeVisible();
   expect(await receiveSharedFile(device, "share-document")).toEqual({
     ...DAMAGED_PDF,

@@ -1,6 +1,5 @@
-import { readFile } from "node:fs/promises";
-
 import type { Device } from "../support/device";
+import { receiveSharedFile } from "../support/documents";
 import { expect, test } from "../support/fixtures";
 
 const TEAL = "rgb(11, 107, 102)";
@@ -77,10 +76,7 @@ test("an expense added at 05:30 in Vietnam is exported under that local date", a
   await device.openSampleTrip("expenses");
   await addExpense(device, "1.250,75");
 
-  const download = device.page.waitForEvent("download");
-  await device.pressTestId("export-expenses");
-
-  const csv = await readFile(await (await download).path(), "utf8");
+  const csv = (await receiveSharedFile(device, "export-expenses")).buffer.toString();
   expect(csv.split("\r\n")).toEqual([
     "\uFEFFDate,Title,Category,Type,Paid by,Amount,Currency,Rate to USD,Amount (USD),Alex: share (USD)",
     "2027-03-01,,Food,Trip,Alex,1250.75,USD,1,1250.75,1250.75",

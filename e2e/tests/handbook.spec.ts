@@ -7,7 +7,7 @@ async function downloadVietnam(device: Device) {
   await expect(device.getByTestId("guide-VN")).toContainText("Saved offline");
 }
 
-test("10. a downloaded guide opens offline after a restart", { tag: "@acceptance" }, async ({ device }) => {
+test("a downloaded guide opens offline after a restart", { tag: "@acceptance" }, async ({ device }) => {
   await downloadVietnam(device);
   await device.goOffline();
   await device.restartApp();
@@ -36,7 +36,7 @@ test("an offline guide search opens the matching topic", async ({ device }) => {
   await expect(device.getByTestId("guide-screen").getByText("Overstaying", { exact: true })).toBeInViewport();
 });
 
-test("a trip's pack downloads by itself, unless the traveller deleted it", async ({ device }) => {
+test("automatic downloads skip a pack that the traveller deleted", async ({ device }) => {
   await device.loadSampleTrip({ trip: { countries: ["VN"] } });
   await device.pressTestId("tab-profile");
   await device.pressTestId("offline-downloads");

@@ -1,15 +1,8 @@
+import { getSampleDestination } from "@dev/samples/itinerary-catalog";
 import type { Device } from "../support/device";
 import { expect, test } from "../support/fixtures";
 
-const HUE = {
-  id: "hue",
-  name: "Hue",
-  country: "VN",
-  lat: 16.4684,
-  lon: 107.5949,
-  timeZone: "Asia/Ho_Chi_Minh",
-  utcOffsetMinutes: 420,
-};
+const HUE = getSampleDestination("hue");
 
 /** Presses "Search this area" and returns the centre of the requested bounding box. */
 async function searchVisibleArea(device: Device) {
@@ -20,7 +13,7 @@ async function searchVisibleArea(device: Device) {
 }
 
 test(
-  "12. with location denied, the stay map has no Near me and centres on the first destination",
+  "with location denied, the stay map has no Near me and centres on the first destination",
   { tag: "@acceptance" },
   async ({ device }) => {
     // Chromium denies every permission that a grant omits.

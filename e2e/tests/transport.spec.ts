@@ -10,7 +10,7 @@ async function chooseEndpoint(device: Device, side: string, query: string, desti
   await device.pressTestId(`destination-${destinationId}`);
 }
 
-test("9. compares Hanoi to Sapa and opens the booking page", { tag: "@acceptance" }, async ({ device }) => {
+test("compares Hanoi to Sapa and opens the booking page", { tag: "@acceptance" }, async ({ device }) => {
   await device.pressTestId("tab-transport");
   await chooseEndpoint(device, "from", "Hanoi", "hanoi");
   await chooseEndpoint(device, "to", "Sapa", "sa-pa");

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { ClassicRouteScreen } from "@/features/classic-routes";
 
-export default function ClassicRoutePage(): ReactNode {
+export default function ClassicRouteDetailRoute(): ReactNode {
   const { routeId } = useLocalSearchParams<{ routeId: string }>();
   return <ClassicRouteScreen routeId={routeId} />;
 }

@@ -34,7 +34,7 @@ export function useFormSubmission<Input extends FieldValues, Output, Result>({
 
   useDiscardGuard(form.formState.isDirty && !isSaved);
 
-  // Navigation waits for the render that lifts the discard guard.
+  // Navigation waits for the render that disables the discard guard.
   const completeSubmission = useEffectEvent(() => {
     playHaptic("success");
     onSaved(mutation.data as Result);

@@ -23,7 +23,7 @@ const MAX_ZOOM_DRIFT = 0.35;
 
 /**
  * Pans and pinches `children`, which are drawn for `camera`. A gesture only transforms them, and asks for
- * a redraw when it ends or outruns the overscan.
+ * a redraw when it ends or exceeds `OVERSCAN`.
  */
 export function GestureLayer({
   camera,

@@ -27,7 +27,7 @@ export function matchLiveRecords(table: RecordTable, tripId: string): SQL | unde
   return and(eq(table.tripId, tripId), eq(table.deleted, false));
 }
 
-/** `updatedAt` always increases, so an edit beats the version it was made on even if this clock is slow. */
+/** `updatedAt` always increases, so an edit supersedes the version it was made on even if this clock is slow. */
 export function createChangeFields(
   table: { updatedAt: SQLiteColumn },
   now: number,

@@ -56,7 +56,7 @@ export async function appendItems(
   return records.map((record) => record.id);
 }
 
-/** A day's id is its date, so its record is cleared and never deleted: a tombstone would block that date for good. */
+/** A day's id is its date, so its record is cleared and never deleted: a tombstone would block that date permanently. */
 export async function saveDay(
   context: WriteContext,
   key: RecordKey,

@@ -62,7 +62,7 @@ export function computeExtraNightChanges(items: ItineraryItem[], date: string): 
     (item) => item.kind === "stay" && item.dayId <= date && !postponedItems.includes(item),
   );
   const currentStays = stays.filter((stay) => getCheckOutDate(stay) > date);
-  // The stay that ends on `date` is extended only if the traveller has neither another bed nor left town.
+  // The stay that ends on `date` is extended only if `date` has no other stay and no departing leg.
   const hasDeparted = dayItems.some((item) => item.leg !== null && !postponedItems.includes(item));
   if (currentStays.length > 0 || hasDeparted) return { postponedItems, extendedStays: currentStays };
   return { postponedItems, extendedStays: stays.filter((stay) => getCheckOutDate(stay) === date) };

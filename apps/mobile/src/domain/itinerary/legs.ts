@@ -23,7 +23,7 @@ export function reconcileLeg(previous: TimedLeg, edited: TimedLeg): ItemLeg {
   const hasSameEndpoints = (["from", "to"] as const).every(
     (end) => leg[end]?.destination?.id === previous.leg[end]?.destination?.id,
   );
-  // An arrival day that the traveller chose differs from the inferred one, and is left alone.
+  // An arrival day that the traveller chose differs from the inferred one, and is preserved.
   const isArrivalDayInferred = [leg, previous.leg].every(
     ({ arrivalDayOffset }) => arrivalDayOffset === inferArrivalDayOffset(previous.time, previous.leg),
   );

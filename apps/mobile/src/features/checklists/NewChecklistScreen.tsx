@@ -58,8 +58,8 @@ export function NewChecklistScreen(): ReactNode {
   });
 
   function selectSource(nextSource: ChecklistSource | null): void {
-    const hasOwnTitle = !["", source?.title].includes(form.getValues("title"));
-    if (!hasOwnTitle)
+    const hasCustomTitle = !["", source?.title].includes(form.getValues("title"));
+    if (!hasCustomTitle)
       form.setValue("title", nextSource?.title ?? "", { shouldValidate: nextSource !== null });
     if (nextSource) form.setValue("kind", nextSource.kind);
     if (nextSource?.isPrivate) form.setValue("isPrivate", true);

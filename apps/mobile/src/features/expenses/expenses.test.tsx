@@ -132,10 +132,16 @@ describe("balances", () => {
     expect(screen.getByText("Only ฿300 is owed. Enter that or less.")).toBeOnTheScreen();
   });
 
+  test("labels a former member who has a balance", async () => {
+    await renderSharedExpense({ isMiaRemoved: true });
+
+    await pressTestId("expenses-view-balances");
+
+    expect(screen.getByText("Mia · Former member")).toBeOnTheScreen();
+  });
+
   test("settles the debt of a former member", async () => {
     await renderSharedExpense({ isMiaRemoved: true });
-    await pressTestId("expenses-view-balances");
-    expect(screen.getByText("Mia · Former member")).toBeOnTheScreen();
 
     await settleDebt();
 

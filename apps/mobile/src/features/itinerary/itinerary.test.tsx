@@ -28,9 +28,14 @@ test("Undo restores a deleted item", async () => {
   expect(await readItems()).toMatchObject([{ title: "Pho", dayId: TODAY }]);
 });
 
+test("an item outside the trip's dates has its own section", async () => {
+  await renderPlan("itinerary", { items: [buildItem("Pho", "2027-03-09")] });
+
+  expect(await screen.findByText("Outside trip dates")).toBeOnTheScreen();
+});
+
 test("an item outside the trip's dates can be moved to a day", async () => {
   const { readItems } = await renderPlan("itinerary", { items: [buildItem("Pho", "2027-03-09")] });
-  expect(await screen.findByText("Outside trip dates")).toBeOnTheScreen();
 
   await pressTestId("item-handle");
   await pressTestId("menu-move-to-day");

@@ -18,10 +18,17 @@ async function enterQuery(text) {
   await flushUpdates();
 }
 
-test("asks for location only when Near me is tapped", async () => {
+test("opens the map without requesting location permission", async () => {
   const { location } = await renderApp(FOOD_SEARCH_URL);
+
   await pressTestId("show-map");
+
   expect(location.requestPermission).not.toHaveBeenCalled();
+});
+
+test("shows the distance from the traveller after Near me is tapped", async () => {
+  await renderApp(FOOD_SEARCH_URL);
+  await pressTestId("show-map");
 
   await pressTestId("near-me");
 

@@ -89,7 +89,7 @@ test("cancels every reminder when reminders are turned off", async () => {
   expect(listTitles(services)).toEqual([]);
 });
 
-test("leaves the system's schedule alone after an unrelated change", async () => {
+test("does not reschedule after an unrelated change", async () => {
   const { services, trip, writeAndWait } = await startScheduler();
 
   await writeAndWait((context) =>

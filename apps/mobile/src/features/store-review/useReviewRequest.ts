@@ -6,7 +6,7 @@ import { getTripPhase } from "@/domain/trips";
 import { useTrips } from "@/features/trips";
 import { memoizePerServices, useServices, useToday, type Services } from "@/services";
 
-/** Lets the traveller see the screen that earned the request. */
+/** Lets the traveller see the screen that triggered the request. */
 const REQUEST_DELAY_MS = 2_000;
 
 interface ReviewState {

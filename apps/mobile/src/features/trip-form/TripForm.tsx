@@ -56,7 +56,7 @@ export function TripForm<Result>({
 
   function changeStartDate(date: string): void {
     setValue("startDate", date, AS_USER_EDIT);
-    // A start after the end moves the end along, which keeps the trip's length.
+    // A start after the end also shifts the end, which keeps the trip's length.
     setValue("endDate", date > endDate ? addDays(date, Math.max(0, dayCount - 1)) : endDate, AS_USER_EDIT);
   }
 

@@ -5,7 +5,7 @@ import { changeTripDates, type DateChange } from "@/data/repositories/trip-dates
 import { updateTrip, type TripFields } from "@/data/repositories/trips";
 import { useCurrentTrip } from "@/features/trips";
 
-import { useDateChangeQuestions } from "./useDateChangeQuestions";
+import { useDateChangePrompt } from "./useDateChangePrompt";
 
 function pickChangedFields(fields: Partial<TripFields>, initialFields: TripFields): Partial<TripFields> {
   return Object.fromEntries(
@@ -19,7 +19,7 @@ function pickChangedFields(fields: Partial<TripFields>, initialFields: TripField
 export function useSaveTrip(): (fields: TripFields) => Promise<void | null> {
   const { trip } = useCurrentTrip();
   const [initialTrip] = useState(trip);
-  const askDateChangeQuestions = useDateChangeQuestions();
+  const promptDateChange = useDateChangePrompt();
   const update = useLocalMutation(
     async (context, { dateChange, ...fields }: Partial<TripFields> & { dateChange?: DateChange }) => {
       if (dateChange) await changeTripDates(context, trip.id, dateChange);
@@ -32,7 +32,7 @@ export function useSaveTrip(): (fields: TripFields) => Promise<void | null> {
     const fields = pickChangedFields(otherFields, initialTrip);
     if (startDate === initialTrip.startDate && endDate === initialTrip.endDate)
       return update.mutateAsync(fields);
-    const dateChange = await askDateChangeQuestions({ startDate, endDate });
+    const dateChange = await promptDateChange({ startDate, endDate });
     return dateChange && update.mutateAsync({ ...fields, dateChange });
   };
 }

@@ -23,7 +23,7 @@ function FindingList({ check }: { check: TripCheck }): ReactNode {
   const { showToast } = useDialogs();
   const { bottom } = useSafeAreaInsets();
   const getAction = useFindingActions(check.missingMapAreas);
-  const [showsDismissed, setShowsDismissed] = useState(false);
+  const [areDismissedShown, setAreDismissedShown] = useState(false);
   const { findings, dismissedFindings, visaStays } = check;
 
   const restoration = useLocalMutation((context, findingId: string) =>
@@ -42,7 +42,7 @@ function FindingList({ check }: { check: TripCheck }): ReactNode {
 
   return (
     <FlatList
-      data={showsDismissed ? [...findings, ...dismissedFindings] : findings}
+      data={areDismissedShown ? [...findings, ...dismissedFindings] : findings}
       keyExtractor={({ id }) => id}
       initialNumToRender={INITIAL_ROW_COUNT}
       contentContainerClassName="gap-3 px-gutter pt-1"
@@ -75,11 +75,11 @@ function FindingList({ check }: { check: TripCheck }): ReactNode {
               variant="ghost"
               size="small"
               title={
-                showsDismissed
+                areDismissedShown
                   ? t("tripCheck.hideDismissed")
                   : t("tripCheck.showDismissed", { count: dismissedFindings.length })
               }
-              onPress={() => setShowsDismissed(!showsDismissed)}
+              onPress={() => setAreDismissedShown(!areDismissedShown)}
             />
           )}
           <Card>

@@ -17,7 +17,7 @@ import {
 
 const MAX_TEXT_LENGTH = 16;
 const EXAMPLE_AMOUNT_MINOR = 1_250;
-/** A longer amount needs the smaller type to fit a 320 pt screen. */
+/** A longer amount needs the smaller font size to fit a 320 pt screen. */
 const MAX_DISPLAY_LENGTH = 12;
 
 export interface CurrencyPair {

@@ -15,7 +15,7 @@ import { useSyncBeforeShift } from "./useSyncBeforeShift";
 const MAX_LISTED_DAYS = 5;
 
 /** Returns a function that asks what new dates do to the plan. It resolves to null if a question is dismissed. */
-export function useDateChangeQuestions(): (range: DateRange) => Promise<DateChange | null> {
+export function useDateChangePrompt(): (range: DateRange) => Promise<DateChange | null> {
   const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const database = getDatabase(useServices());
@@ -26,7 +26,7 @@ export function useDateChangeQuestions(): (range: DateRange) => Promise<DateChan
     return database.read(async (db) => [await getItinerary(db, trip.id), await getTripRange(db, trip.id)]);
   }
 
-  function askAboutShift({ startDate }: DateRange): Promise<"shift" | "keep" | undefined> {
+  function promptShiftChoice({ startDate }: DateRange): Promise<"shift" | "keep" | undefined> {
     return dialogs.selectOption({
       title: t("tripForm.shift.title"),
       message: t("tripForm.shift.message", { date: formatDate(startDate) }),
@@ -58,7 +58,7 @@ export function useDateChangeQuestions(): (range: DateRange) => Promise<DateChan
     });
   }
 
-  async function askAboutDisplacedItems(change: DateChange): Promise<DateChange | null> {
+  async function promptDisplacedItemAction(change: DateChange): Promise<DateChange | null> {
     // A sync may have changed the plan since the previous question.
     const [{ items }, oldRange] = await readPlan();
     const dayOffset = change.shouldShiftPlan ? getDayOffset(oldRange.startDate, change.range.startDate) : 0;
@@ -91,8 +91,8 @@ export function useDateChangeQuestions(): (range: DateRange) => Promise<DateChan
 
   return async (range) => {
     const [itinerary, oldRange] = await readPlan();
-    const answer = canShiftPlan(itinerary, oldRange, range) ? await askAboutShift(range) : "keep";
+    const answer = canShiftPlan(itinerary, oldRange, range) ? await promptShiftChoice(range) : "keep";
     if (answer === undefined || (answer === "shift" && !(await syncBeforeShift()))) return null;
-    return askAboutDisplacedItems({ range, shouldShiftPlan: answer === "shift" });
+    return promptDisplacedItemAction({ range, shouldShiftPlan: answer === "shift" });
   };
 }
