@@ -5,7 +5,7 @@ from typing import Any, TypeVar
 
 import sqlalchemy
 from pydantic import BaseModel
-from sqlalchemy import ARRAY, ColumnElement, Text, any_, inspect, literal, true
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, cast, inspect, literal, true
 from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -27,6 +27,11 @@ SELECT_PLACES = sqlalchemy.select(
 ).order_by(col(Place.position))
 
 
+class RowNotFoundError(NotFoundError):
+    def __init__(self, model: type[SQLModel], row_id: str) -> None:
+        super().__init__(f"{model.__name__} with id={row_id!r} does not exist")
+
+
 def bind_text_array(values: Iterable[str]) -> ColumnElement[Any]:
     """Binds one parameter, so the compiled statement is reused for any number of `values`."""
     return literal(list(values), ARRAY(Text))
@@ -40,14 +45,21 @@ def build_equality_filters(*pairs: tuple[object, str | None]) -> list[ColumnElem
 async def get_row(session: AsyncSession, model: type[RowT], row_id: str) -> RowT:
     row = await session.get(model, row_id)
     if row is None:
-        raise NotFoundError(f"{model.__name__} with id={row_id!r} does not exist")
+        raise RowNotFoundError(model, row_id)
     return row
+
+
+async def get_dataset_json(session: AsyncSession, dataset_id: DatasetId) -> str:
+    rows = await session.exec(select(cast(col(Dataset.data), Text)).where(Dataset.id == dataset_id))
+    if (dataset_json := rows.first()) is None:
+        raise RowNotFoundError(Dataset, dataset_id)
+    return dataset_json
 
 
 async def get_dataset(
     session: AsyncSession, dataset_id: DatasetId, schema: type[SchemaT]
 ) -> SchemaT:
-    return schema.model_validate((await get_row(session, Dataset, dataset_id)).data)
+    return schema.model_validate_json(await get_dataset_json(session, dataset_id))
 
 
 async def find_rows(

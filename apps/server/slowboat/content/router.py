@@ -95,9 +95,10 @@ async def search_places(
     return await place_search.search_places(session, query)
 
 
-@router.get("/content/routes")
-async def get_network(session: DatabaseSession) -> NetworkResponse:
-    return await repository.get_dataset(session, "network", NetworkResponse)
+@router.get("/content/routes", response_model=NetworkResponse)
+async def get_network(session: DatabaseSession) -> Response:
+    network_json = await repository.get_dataset_json(session, "network")
+    return Response(network_json, media_type="application/json")
 
 
 @router.get("/content/classic-routes")

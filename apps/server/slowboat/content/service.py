@@ -22,7 +22,6 @@ from slowboat.content.schemas.guides import CountryResponse, GuideContent, Guide
 from slowboat.content.schemas.queries import CountryQuery, FeedQuery, ListQuery, PlaceQuery
 from slowboat.content.search.places import search_places
 from slowboat.content.search.rows import search_rows
-from slowboat.errors import NotFoundError
 
 NEARBY_RADIUS_METERS = 1000
 NEARBY_SEARCH_LIMIT = 60
@@ -81,7 +80,7 @@ async def get_destination(session: AsyncSession, destination_id: str) -> Destina
 async def get_place(session: AsyncSession, place_id: str) -> PlaceDetail:
     places = await repository.find_places(session, col(Place.id) == place_id)
     if not places:
-        raise NotFoundError(f"Place with id={place_id!r} does not exist")
+        raise repository.RowNotFoundError(Place, place_id)
     [place] = places
     query = PlaceQuery(
         lat=place.lat, lon=place.lon, radius_meters=NEARBY_RADIUS_METERS, limit=NEARBY_SEARCH_LIMIT
@@ -109,7 +108,7 @@ async def list_feed_items(session: AsyncSession, query: FeedQuery) -> Page[FeedI
 async def get_feed_item(session: AsyncSession, item_id: str) -> FeedItemDetail:
     items = await repository.find_feed_items(session, col(FeedItem.id) == item_id)
     if not items:
-        raise NotFoundError(f"FeedItem with id={item_id!r} does not exist")
+        raise repository.RowNotFoundError(FeedItem, item_id)
     [item] = items
     places = await repository.find_places(
         session, repository.IS_CURATED, col(Place.id).in_(item.place_ids)
