@@ -10,7 +10,7 @@ from slowboat.content.catalog.checks.explore import (
 )
 from slowboat.content.catalog.checks.guides import check_guides
 from slowboat.content.catalog.checks.network import check_network
-from slowboat.content.catalog.entries import Catalog
+from slowboat.content.catalog.collection import Catalog
 from slowboat.content.catalog.faults import CatalogError
 from slowboat.content.catalog.loader import read_catalog
 

@@ -1,7 +1,8 @@
 from collections.abc import Container, Iterator
 from dataclasses import dataclass
 
-from slowboat.content.catalog.entries import Catalog, Entry
+from slowboat.content.catalog.collection import Catalog
+from slowboat.content.catalog.entries import Entry
 
 
 @dataclass(frozen=True)

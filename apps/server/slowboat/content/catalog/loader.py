@@ -4,11 +4,11 @@ from collections.abc import Iterable
 from pathlib import Path
 from typing import Protocol, TypeVar
 
+from slowboat.content.catalog.classic_route_entries import ClassicRouteEntry
+from slowboat.content.catalog.collection import Catalog
 from slowboat.content.catalog.entries import (
     ArticleEntry,
     BorderCrossingEntry,
-    Catalog,
-    ClassicRouteEntry,
     CountryEntry,
     DestinationEntry,
     PlaceEntry,

@@ -1,7 +1,8 @@
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
-from slowboat.content.catalog.entries import Catalog, RouteEntry
+from slowboat.content.catalog.collection import Catalog
+from slowboat.content.catalog.entries import RouteEntry
 
 
 def compute_leg_times(

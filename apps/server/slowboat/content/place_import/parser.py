@@ -94,11 +94,13 @@ def _find_header(text: str) -> tuple[str, int, list[str]]:
         candidates, key=lambda candidate: len(_list_fields(candidate[2])), default=(",", 1, [])
     )
     fields = _list_fields(headers)
-    if missing := [field for field in REQUIRED_FIELDS if field not in fields]:
-        raise PlaceFileError(f"row {row_number}: the header lacks the columns {', '.join(missing)}")
-    if repeated := sorted({field for field in fields if fields.count(field) > 1}):
+    if missing_fields := [field for field in REQUIRED_FIELDS if field not in fields]:
         raise PlaceFileError(
-            f"row {row_number}: the header repeats the columns {', '.join(repeated)}"
+            f"row {row_number}: the header lacks the columns {', '.join(missing_fields)}"
+        )
+    if repeated_fields := sorted({field for field in fields if fields.count(field) > 1}):
+        raise PlaceFileError(
+            f"row {row_number}: the header repeats the columns {', '.join(repeated_fields)}"
         )
     return delimiter, row_number, headers
 

@@ -1,7 +1,6 @@
 """Resolves a classic route into days and items that the app copies into a new trip."""
 
-from slowboat.content.catalog.entries import (
-    Catalog,
+from slowboat.content.catalog.classic_route_entries import (
     ClassicRouteEntry,
     DayItem,
     DayPlan,
@@ -10,6 +9,7 @@ from slowboat.content.catalog.entries import (
     TextItem,
     TransferItem,
 )
+from slowboat.content.catalog.collection import Catalog
 from slowboat.content.catalog.timetable import compute_leg_times
 from slowboat.content.publishing.resolver import CatalogResolver
 from slowboat.content.schemas.classic_routes import (

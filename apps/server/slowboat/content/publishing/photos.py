@@ -1,6 +1,7 @@
 import hashlib
 
-from slowboat.content.catalog.entries import Catalog, PhotoReference
+from slowboat.content.catalog.collection import Catalog
+from slowboat.content.catalog.entries import PhotoReference
 from slowboat.content.models import Photo
 from slowboat.content.schemas.common import PhotoResponse
 

@@ -4,7 +4,8 @@ from datetime import datetime, timedelta
 from math import ceil
 from zoneinfo import ZoneInfo
 
-from slowboat.content.catalog.entries import ArticleEntry, Catalog, RouteEntry, StoryEntry
+from slowboat.content.catalog.collection import Catalog
+from slowboat.content.catalog.entries import ArticleEntry, RouteEntry, StoryEntry
 from slowboat.content.catalog.holiday_calendar import list_holidays
 from slowboat.content.publishing.photos import resolve_photos
 from slowboat.content.schemas.destinations import DestinationResponse

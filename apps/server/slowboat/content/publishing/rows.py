@@ -7,7 +7,7 @@ from typing import TypeVar
 
 from sqlmodel import SQLModel
 
-from slowboat.content.catalog.entries import Catalog
+from slowboat.content.catalog.collection import Catalog
 from slowboat.content.models import (
     ClassicRoute,
     Country,

@@ -3,13 +3,13 @@
 from collections.abc import Iterator
 from datetime import date, datetime, timedelta
 
-from slowboat.content.catalog.entries import (
-    Catalog,
+from slowboat.content.catalog.classic_route_entries import (
     ClassicRouteEntry,
     PlaceItem,
     RouteItem,
     TransferItem,
 )
+from slowboat.content.catalog.collection import Catalog
 from slowboat.content.catalog.faults import Fault, check_reference, create_fault
 from slowboat.content.catalog.timetable import compute_leg_times
 

@@ -1,13 +1,7 @@
 from collections.abc import Iterator
 
-from slowboat.content.catalog.entries import (
-    ArticleEntry,
-    Catalog,
-    Entry,
-    PlaceEntry,
-    StopEntry,
-    StoryEntry,
-)
+from slowboat.content.catalog.collection import Catalog
+from slowboat.content.catalog.entries import ArticleEntry, Entry, PlaceEntry, StopEntry, StoryEntry
 from slowboat.content.catalog.faults import Fault, check_reference, create_fault
 from slowboat.content.geo import compute_distance_km
 from slowboat.content.schemas.common import Sourced

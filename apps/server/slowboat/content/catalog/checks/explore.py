@@ -3,7 +3,8 @@
 from collections.abc import Iterator
 
 from slowboat.content.catalog.checks.common import check_images, check_location
-from slowboat.content.catalog.entries import ArticleEntry, Catalog, PlaceEntry, StoryEntry
+from slowboat.content.catalog.collection import Catalog
+from slowboat.content.catalog.entries import ArticleEntry, PlaceEntry, StoryEntry
 from slowboat.content.catalog.faults import Fault, check_reference, create_fault
 
 

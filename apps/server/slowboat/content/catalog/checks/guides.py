@@ -3,7 +3,8 @@ from collections.abc import Iterator
 import holidays
 
 from slowboat.content.catalog.checks.common import check_source
-from slowboat.content.catalog.entries import Catalog, CountryEntry, RequirementsEntry
+from slowboat.content.catalog.collection import Catalog
+from slowboat.content.catalog.entries import CountryEntry, RequirementsEntry
 from slowboat.content.catalog.faults import Fault, check_reference, create_fault
 from slowboat.content.catalog.holiday_calendar import list_holidays
 

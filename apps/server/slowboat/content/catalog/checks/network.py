@@ -3,7 +3,8 @@
 from collections.abc import Iterator
 
 from slowboat.content.catalog.checks.common import check_location, check_source
-from slowboat.content.catalog.entries import BorderCrossingEntry, Catalog, RouteEntry
+from slowboat.content.catalog.collection import Catalog
+from slowboat.content.catalog.entries import BorderCrossingEntry, RouteEntry
 from slowboat.content.catalog.faults import Fault, check_reference, create_fault
 from slowboat.content.geo import compute_distance_km
 from slowboat.content.schemas.network import RouteMode
