@@ -22,6 +22,11 @@ const SHARED_IMPORT_PATTERNS = [
   { group: ["@/features/*/*"], message: "Import another feature through its index.ts." },
 ];
 
+const FEATURE_IMPORT_PATTERN = {
+  group: ["@/components/*", "@/data/content/*"],
+  message: "Import this directory through its index.ts.",
+};
+
 const DOMAIN_IMPORT_PATTERN = {
   regex: "^(react|expo|axios|drizzle)",
   message: "domain/ has no React or I/O.",
@@ -113,6 +118,7 @@ module.exports = defineConfig([
         {
           patterns: [
             ...SHARED_IMPORT_PATTERNS,
+            ...(layer === "features" ? [FEATURE_IMPORT_PATTERN] : []),
             ...(layer === "domain" ? [DOMAIN_IMPORT_PATTERN] : []),
             {
               regex: `^@/(${forbiddenLayers.join("|")})(/|$)`,

@@ -7,7 +7,7 @@ import { createPdf } from "@dev/samples/pdf";
 
 import type { Device } from "./device";
 
-export interface TestFile {
+interface TestFile {
   name: string;
   buffer: Buffer;
 }

@@ -1,6 +1,6 @@
 import { useStore } from "zustand";
 
-import { memoizePerServices, useServices } from "@/services";
+import { memoizePerServices, useServices, type Services } from "@/services";
 
 import { createPersistedStore } from "./persisted-store";
 
@@ -10,7 +10,7 @@ export interface Account {
   displayName: string | null;
 }
 
-export interface AuthState {
+interface AuthState {
   /** Null while signed out. */
   accessToken: string | null;
   /** The most recent account. It outlives a sign-out, so that its trips stay visible. */
@@ -35,4 +35,13 @@ export const getAuthStore = memoizePerServices(({ secureStorage }) =>
 
 export function useAuthState<Value>(selectValue: (state: AuthState) => Value): Value {
   return useStore(getAuthStore(useServices()), selectValue);
+}
+
+export function useIsSignedIn(): boolean {
+  return useAuthState(({ accessToken }) => accessToken !== null);
+}
+
+/** Returns the id of the account whose trips are visible, or null for a guest. */
+export function getAccountId(services: Services): string | null {
+  return getAuthStore(services).getState().account?.id ?? null;
 }

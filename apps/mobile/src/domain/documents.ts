@@ -6,7 +6,7 @@ import { truncateText } from "./text";
 
 export const MAX_DOCUMENT_BYTES = 20 * 1_024 * 1_024;
 export const MAX_DOCUMENT_TITLE_LENGTH = 120;
-export const MAX_FILE_NAME_LENGTH = 255;
+const MAX_FILE_NAME_LENGTH = 255;
 /** The number of leading bytes that `detectMimeType` needs. */
 export const FILE_SIGNATURE_BYTES = 1_024;
 /** The subdirectory of the app's document directory that holds every stored file. */
@@ -27,7 +27,7 @@ export const FILE_FORMATS = {
 };
 export type DocumentMimeType = keyof typeof FILE_FORMATS;
 
-export type ExpiryStatus = "valid" | "expiring" | "expired";
+type ExpiryStatus = "valid" | "expiring" | "expired";
 
 function isDocumentMimeType(mimeType: string): mimeType is DocumentMimeType {
   return mimeType in FILE_FORMATS;

@@ -67,7 +67,7 @@ export function searchTopics(topics: readonly GuideTopic[], query: string): Guid
   return parseQuery(query).phrase === "" ? [] : findMatches(topics, query, ({ tokens }) => tokens);
 }
 
-export interface ExcerptWord {
+interface ExcerptWord {
   text: string;
   isMatch: boolean;
 }

@@ -1,6 +1,6 @@
 import { generateNKeysBetween } from "fractional-indexing";
 
-export interface Ordered {
+interface Ordered {
   id: string;
   orderKey: string;
 }

@@ -10,7 +10,7 @@ export const MAX_MEMBER_NAME_LENGTH = 40;
 export const REGION_COUNTRIES = ["VN", "TH", "LA", "KH", "MY", "SG", "ID", "PH", "MM", "BN", "TL"] as const;
 export type RegionCountry = (typeof REGION_COUNTRIES)[number];
 
-export type TripPhase = "current" | "upcoming" | "past";
+type TripPhase = "current" | "upcoming" | "past";
 
 export function getTripPhase(trip: DateRange, today: string): TripPhase {
   if (today < trip.startDate) return "upcoming";

@@ -73,7 +73,7 @@ export interface OfflineMaps {
   deleteArea(areaId: string): Promise<void>;
 }
 
-export type LocationPermission = "granted" | "denied" | "undetermined";
+type LocationPermission = "granted" | "denied" | "undetermined";
 
 export interface DeviceLocation {
   /** Never shows the system prompt. */

@@ -12,7 +12,7 @@ import { useColorScheme, View } from "react-native";
 
 import { useServices, type Appearance } from "@/services";
 
-export interface Theme {
+interface Theme {
   scheme: ColorScheme;
   colors: Colors;
 }

@@ -7,7 +7,7 @@ import { playHaptic } from "@/theme";
 
 import { Icon } from "../Icon";
 
-export const DRAG_DELAY_MS = 180;
+const DRAG_DELAY_MS = 180;
 
 /** Holding starts a drag in the enclosing ReorderableList. `onPress` must offer Move up and Move down. */
 export function DragHandle({

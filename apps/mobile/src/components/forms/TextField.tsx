@@ -6,7 +6,7 @@ import { Text } from "../Text";
 import { Field, getControlClassName, type FieldProps } from "./Field";
 import { TextInput, type TextInputProps } from "./TextInput";
 
-export interface TextFieldProps extends FieldProps, TextInputProps {
+interface TextFieldProps extends FieldProps, TextInputProps {
   prefix?: string;
   suffix?: string;
 }

@@ -60,7 +60,7 @@ export function OfflineState({
   );
 }
 
-export interface ContentViewProps<Data> {
+interface ContentViewProps<Data> {
   query: ContentState<Data>;
   skeleton?: ReactNode;
   /** Replaces the default offline state. */

@@ -2,7 +2,7 @@
  * `offline`: no answer from our server, which includes a timeout and a captive portal's page.
  * `server`: a 5xx status. `rejected`: our own 4xx answer, whose `code` names the cause.
  */
-export type ApiErrorKind = "offline" | "server" | "rejected";
+type ApiErrorKind = "offline" | "server" | "rejected";
 
 interface ApiErrorDetails {
   status?: number;

@@ -12,7 +12,7 @@ export const CONTENT_STALE_TIME_MS = 60_000;
  * `ready` has data from the server, or from the phone while the request is pending.
  * `saved` has data from the phone, because the request failed. The other statuses have no data.
  */
-export type ContentStatus = "loading" | "ready" | "saved" | "offline" | "error" | "notFound";
+type ContentStatus = "loading" | "ready" | "saved" | "offline" | "error" | "notFound";
 
 export interface ContentQuery<Data> {
   data: Data | undefined;
@@ -21,7 +21,7 @@ export interface ContentQuery<Data> {
   refetch(): Promise<void>;
 }
 
-export type RequestFailure = "offline" | "error" | "notFound";
+type RequestFailure = "offline" | "error" | "notFound";
 
 export function getRequestFailure(isOnline: boolean, error: Error | null): RequestFailure | null {
   if (!isOnline) return "offline";

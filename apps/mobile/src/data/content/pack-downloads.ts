@@ -9,13 +9,13 @@ import { deletePackRow, savePack } from "../repositories/country-packs";
 import { extractBody } from "./requests";
 import type { Pack } from "./types";
 
-export interface PackTransfer {
+interface PackTransfer {
   state: "downloading" | "failed";
   /** Bytes of JSON, after decompression. */
   loadedBytes: number;
 }
 
-export interface PackDownloads {
+interface PackDownloads {
   /** The running or failed transfer of each country. */
   transferStore: StoreApi<Partial<Record<string, PackTransfer>>>;
   /** Joins the country's running download, if it has one. A cancelled download resolves. */

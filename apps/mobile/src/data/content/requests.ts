@@ -10,7 +10,7 @@ import { SAVED_CONTENT_KEY } from "./saved-content";
 
 export const NOT_MODIFIED_STATUS = 304;
 
-export interface ContentRequest {
+interface ContentRequest {
   /** The value of the path's parameter. */
   id?: string;
   params?: object;

@@ -2,9 +2,9 @@ import { memoizePerServices, type Services } from "@/services";
 
 import { LIST_ENDPOINTS } from "./endpoints";
 
-export const MAX_CACHE_ENTRIES = 150;
+const MAX_CACHE_ENTRIES = 150;
 /** In characters of JSON. */
-export const MAX_CACHE_LENGTH = 3_000_000;
+const MAX_CACHE_LENGTH = 3_000_000;
 
 const INDEX_KEY = "response-index";
 /** Typing and panning produce many of these responses, which must not evict a guide or the route network. */

@@ -10,7 +10,7 @@ import type { WriteContext } from "./database";
 const ROWS_PER_STATEMENT = 200;
 
 type SyncColumnName = "updatedAt" | "deleted" | "dirty" | "syncError";
-export type RecordTable = SQLiteTable & Record<"tripId" | "id" | SyncColumnName, SQLiteColumn>;
+type RecordTable = SQLiteTable & Record<"tripId" | "id" | SyncColumnName, SQLiteColumn>;
 export type NewRecord<Table extends RecordTable> = Omit<Table["$inferInsert"], SyncColumnName>;
 
 export interface RecordKey {

@@ -21,7 +21,7 @@ export type ChecklistItem = typeof checklistItems.$inferSelect;
 export type Checklist = typeof checklists.$inferSelect & { items: ChecklistItem[] };
 type ItemFields = Pick<ChecklistItem, "text" | "isDone">;
 
-export interface NewChecklist extends Pick<Checklist, "tripId" | "kind" | "title" | "isPrivate"> {
+interface NewChecklist extends Pick<Checklist, "tripId" | "kind" | "title" | "isPrivate"> {
   /** Defaults to the end of the trip's lists. */
   orderKey?: string;
   items: ItemFields[];

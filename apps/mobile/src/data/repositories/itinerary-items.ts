@@ -21,7 +21,7 @@ function listSiblings(db: Connection, { tripId, id }: RecordKey, dayId: string):
     .orderBy(items.orderKey, items.id);
 }
 
-export async function findItem(db: Connection, { tripId, id }: RecordKey): Promise<ItineraryItem | null> {
+async function findItem(db: Connection, { tripId, id }: RecordKey): Promise<ItineraryItem | null> {
   const rows = await db
     .select()
     .from(items)

@@ -18,7 +18,7 @@ const SIDE_DIRECTIONS = [
   { side: "above", x: 0, y: -1 },
 ] as const;
 
-export interface LabelRequest extends Size {
+interface LabelRequest extends Size {
   marker: Rectangle;
 }
 

@@ -46,7 +46,7 @@ export function computeShiftedDays(
     .filter((day) => hasDayContent(day) || hasDayContent(daysById.get(day.id)));
 }
 
-export interface ExtraNightChanges {
+interface ExtraNightChanges {
   /** The overnight leg of the date and the items after it, which move to the inserted day. */
   postponedItems: ItineraryItem[];
   extendedStays: ItineraryItem[];

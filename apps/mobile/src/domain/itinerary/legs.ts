@@ -2,7 +2,7 @@ import { matchesSearchQuery } from "../text";
 import { inferArrivalDayOffset } from "./timing";
 import type { ItemLeg, LegEndpoint } from "./types";
 
-export interface TimedLeg {
+interface TimedLeg {
   time: string | null;
   leg: ItemLeg;
 }

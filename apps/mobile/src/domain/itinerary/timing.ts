@@ -1,7 +1,7 @@
 import { addDays, MINUTES_PER_DAY, parseMinuteOfDay } from "../dates";
 import type { ItemLeg, ItineraryItem } from "./types";
 
-export type LegTiming = Pick<ItemLeg, "from" | "to" | "arrivalTime" | "arrivalDayOffset">;
+type LegTiming = Pick<ItemLeg, "from" | "to" | "arrivalTime" | "arrivalDayOffset">;
 
 export function getCheckOutDate({ dayId, nightCount }: Pick<ItineraryItem, "dayId" | "nightCount">): string {
   return addDays(dayId, nightCount ?? 1);

@@ -9,13 +9,13 @@ const LONG_RIDE_MINUTES = 5 * MINUTES_PER_HOUR;
 /** The first and last hour at which a route without a timetable is assumed to leave. They are never displayed. */
 const ASSUMED_HOURS = { short: [6, 18], long: [7, 10], sleeper: [19, 22] };
 
-export interface NetworkStop extends Coordinates {
+interface NetworkStop extends Coordinates {
   id: string;
   name: string;
   destinationId: string;
 }
 
-export interface NetworkRoute {
+interface NetworkRoute {
   id: string;
   fromStopId: string;
   toStopId: string;

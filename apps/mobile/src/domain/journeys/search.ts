@@ -5,7 +5,7 @@ import { findShortestPath } from "./shortest-path";
 const MAX_DETOUR_RATIO = 1.5;
 const DETOUR_MARGIN_MINUTES = 240;
 
-export interface PathSearchResult {
+interface PathSearchResult {
   paths: Edge[][];
   /** The closed route that would make the journey possible, or faster. */
   closedEdge: Edge | null;

@@ -40,7 +40,7 @@ const CRITERIA = {
   },
 } satisfies Record<string, Criterion>;
 
-export interface PathQuery {
+interface PathQuery {
   fromId: string;
   toId: string;
   criterion: keyof typeof CRITERIA;
@@ -49,7 +49,7 @@ export interface PathQuery {
   allowsClosedBorders?: boolean;
 }
 
-export interface ShortestPath {
+interface ShortestPath {
   edges: Edge[];
   durationMinutes: number;
 }

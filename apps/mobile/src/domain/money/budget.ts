@@ -2,11 +2,11 @@ import { clampDate, countDays, isDateInRange, type DateRange } from "../dates";
 import { sumAmounts } from "./ledger";
 import type { Spending } from "./spending";
 
-export type BudgetStatus = "ok" | "warning" | "exceeded";
+type BudgetStatus = "ok" | "warning" | "exceeded";
 
 type BudgetPeriod = DateRange & { today: string };
 
-export type BudgetSummary = {
+type BudgetSummary = {
   status: BudgetStatus;
   /** Rounded down, so that it reads 80 only once `status` is "warning". */
   usedPercent: number;

@@ -18,7 +18,7 @@ const CSV_COLUMNS = [
 
 type CsvColumn = (typeof CSV_COLUMNS)[number];
 
-export type CsvLabels = {
+type CsvLabels = {
   getColumnLabel: (column: CsvColumn) => string;
   getShareLabel: (memberName: string) => string;
   getCategoryLabel: (category: ExpenseCategory) => string;

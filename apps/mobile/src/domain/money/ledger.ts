@@ -37,7 +37,7 @@ export type ExpenseEntry = Expense & {
 export type Transfer = { fromId: string; toId: string; amountMinor: number };
 
 /** A transfer that has been paid. */
-export type Settlement = Transfer;
+type Settlement = Transfer;
 
 export type Ledger = {
   baseCurrency: string;

@@ -1,6 +1,6 @@
 import Big from "big.js";
 
-export type ParsedNumber = {
+type ParsedNumber = {
   value: Big;
   /** Null if the text has no digit groups. */
   groupSeparator: string | null;

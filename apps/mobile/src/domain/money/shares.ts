@@ -97,7 +97,7 @@ export function computeShares(split: Split): MemberAmounts {
   return Object.fromEntries(allocations.map(({ memberId, amountMinor }) => [memberId, amountMinor]));
 }
 
-export type BaseAmounts = { totalMinor: number; shares: Allocation[] };
+type BaseAmounts = { totalMinor: number; shares: Allocation[] };
 
 /** Converts the total once and then allocates it, so `shares` sum to `totalMinor`. A refund is negative. */
 export function computeBaseAmounts(expense: Expense, baseCurrency: string): BaseAmounts {

@@ -4,7 +4,7 @@ import { computeBaseAmounts, findShareAmount } from "./shares";
 export type StatementLine<TExpense> = { expense: TExpense; paidMinor: number; shareMinor: number };
 
 /** `balanceMinor` = `paidMinor` - `shareMinor` + `sentMinor` - `receivedMinor`. */
-export type MemberStatement<TExpense> = {
+type MemberStatement<TExpense> = {
   lines: StatementLine<TExpense>[];
   paidMinor: number;
   shareMinor: number;

@@ -18,7 +18,7 @@ export interface VisaRule {
   isEstimate: boolean;
 }
 
-export interface ArrivalCard {
+interface ArrivalCard {
   name: string;
   url: string;
   opensDaysBefore: number | null;

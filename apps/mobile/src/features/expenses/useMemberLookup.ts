@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { Person } from "@/components";
 import { getMemberLabel, useCurrentTrip } from "@/features/trips";
 
-export interface LedgerMember extends Person {
+interface LedgerMember extends Person {
   /** "You" for the traveller, otherwise `displayName`. */
   label: string;
   isSelf: boolean;

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { RefreshControl, View } from "react-native";
 
 import { Banner, ScrollBody, usePullToRefresh } from "@/components";
-import { useAuthState } from "@/data/auth-store";
+import { useIsSignedIn } from "@/data/auth-store";
 import { syncTrips } from "@/data/sync";
 import { useCurrentTrip } from "@/features/trips";
 import { useServices } from "@/services";
@@ -29,7 +29,7 @@ export function MembersScreen(): ReactNode {
   const queryClient = useQueryClient();
   const { colors } = useTheme();
   const { trip, isReadOnly } = useCurrentTrip();
-  const isSignedIn = useAuthState(({ accessToken }) => accessToken !== null);
+  const isSignedIn = useIsSignedIn();
   const refreshProps = usePullToRefresh(async () => {
     if (isSignedIn && trip.accountId !== null) await syncTrips(services);
     await queryClient.invalidateQueries({ queryKey: getInviteQueryKey(trip.id) });

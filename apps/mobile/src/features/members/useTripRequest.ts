@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { getAuthStore } from "@/data/auth-store";
+import { getAccountId } from "@/data/auth-store";
 import { isTripVisible } from "@/data/repositories/trips";
 import { useRequireSignIn, type SignInReason } from "@/features/auth";
 import { useCurrentTrip } from "@/features/trips";
@@ -18,7 +18,7 @@ export function useTripRequest<Variables = void>(
   signInReason?: SignInReason,
 ): TripRequest<Variables> {
   const { trip } = useCurrentTrip();
-  const authStore = getAuthStore(useServices());
+  const services = useServices();
   const requireSignIn = useRequireSignIn();
   const { mutate, isPending } = useMutation({
     mutationFn: sendRequest,
@@ -30,7 +30,7 @@ export function useTripRequest<Variables = void>(
     async send(variables) {
       if (!(await requireSignIn(signInReason))) return;
       // The traveller can sign in to an account other than the trip's.
-      if (isTripVisible(trip, authStore.getState().account?.id ?? null)) mutate(variables);
+      if (isTripVisible(trip, getAccountId(services))) mutate(variables);
     },
   };
 }

@@ -14,7 +14,7 @@ interface NoteDraftState {
   status: "idle" | "saving" | "saved" | "failed" | "tooLong";
 }
 
-export interface NoteDraft {
+interface NoteDraft {
   store: StoreApi<NoteDraftState>;
   changeText(text: string): void;
   /** Saves at once, and resolves when the attempt has ended. */

@@ -2,7 +2,7 @@ import { getTableName } from "drizzle-orm";
 import debounce from "lodash.debounce";
 import { AppState } from "react-native";
 
-import { getAuthStore } from "@/data/auth-store";
+import { getAccountId, getAuthStore } from "@/data/auth-store";
 import { loadSavedContent } from "@/data/content";
 import {
   countryPacks,
@@ -55,7 +55,7 @@ async function listPendingNotifications(services: Services): Promise<LocalNotifi
 
   const { guides } = await loadSavedContent(services);
   const { passportCountry } = getPreferencesStore(services).getState();
-  const accountId = getAuthStore(services).getState().account?.id ?? null;
+  const accountId = getAccountId(services);
   const today = formatIsoDate(services.getCurrentTime());
   const notificationsByTrip = await getDatabase(services).read(async (db) => {
     const entries = await listTrips(db, accountId);

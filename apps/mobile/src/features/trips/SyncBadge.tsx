@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge, type BadgeProps } from "@/components";
-import { useAuthState } from "@/data/auth-store";
+import { useIsSignedIn } from "@/data/auth-store";
 import type { Trip } from "@/data/repositories/trips";
 import { useTripSyncStatus, type TripSyncStatus } from "@/data/sync";
 
@@ -25,7 +25,7 @@ function getBadgeState(trip: Trip, { state }: TripSyncStatus, isSignedIn: boolea
 export function SyncBadge({ trip, isOnCover }: { trip: Trip; isOnCover?: boolean }): ReactNode {
   const { t } = useTranslation();
   const status = useTripSyncStatus(trip);
-  const isSignedIn = useAuthState(({ accessToken }) => accessToken !== null);
+  const isSignedIn = useIsSignedIn();
   if (!status) return null;
 
   const state = getBadgeState(trip, status, isSignedIn);

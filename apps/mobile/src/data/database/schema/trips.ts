@@ -1,7 +1,7 @@
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 /** `dirty` rows are the sync queue, and `deleted` rows are tombstones. */
-export const syncColumns = {
+const syncColumns = {
   updatedAt: integer().notNull(),
   deleted: integer({ mode: "boolean" }).notNull().default(false),
   dirty: integer({ mode: "boolean" }).notNull().default(true),

@@ -21,7 +21,7 @@ export function buildDestination(id) {
 }
 
 /** `destinationIds` maps a date to a destination id. */
-export function buildDays(destinationIds) {
+function buildDays(destinationIds) {
   return Object.entries(destinationIds).map(([id, destinationId]) => ({
     id,
     title: null,

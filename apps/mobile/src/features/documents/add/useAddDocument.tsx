@@ -12,7 +12,7 @@ import { useFileImport, type DocumentDefaults } from "./useFileImport";
 
 const MIN_SEARCHABLE_COUNT = 10;
 
-export interface AddDocumentOptions extends DocumentDefaults {
+interface AddDocumentOptions extends DocumentDefaults {
   tripId: string;
   /** Also offers the documents that the trip already has. */
   canChooseExisting?: boolean;

@@ -18,7 +18,7 @@ import { CameraScreen } from "./CameraScreen";
 /** The smallest size that `formatFileSize` does not round to the limit. */
 const MIN_REPORTED_OVERSIZE_BYTES = MAX_DOCUMENT_BYTES + 100 * 1_024;
 
-export type FileSource = "file" | "photo" | "camera";
+type FileSource = "file" | "photo" | "camera";
 type StoredSource = "trip" | "vault";
 
 const SOURCE_VISUALS: Record<FileSource | StoredSource, Visual> = {

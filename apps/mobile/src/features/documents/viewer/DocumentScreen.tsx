@@ -16,7 +16,7 @@ import {
   Text,
   useOpenRecord,
 } from "@/components";
-import { useAuthState } from "@/data/auth-store";
+import { useIsSignedIn } from "@/data/auth-store";
 import type { TripDocument } from "@/data/repositories/documents";
 import { useCurrentTrip } from "@/features/trips";
 import { useIsOnline } from "@/services";
@@ -34,7 +34,7 @@ function DownloadState({ document }: { document: TripDocument }): ReactNode {
   const { status, progress, retry } = useTransfer(document);
   const download = useMutation({ mutationFn: retry });
   const isOnline = useIsOnline();
-  const isSignedIn = useAuthState(({ accessToken }) => accessToken !== null);
+  const isSignedIn = useIsSignedIn();
 
   function getReason(): "readOnly" | "signedOut" | "offline" | "online" {
     if (isReadOnly || trip.accountId === null) return "readOnly";

@@ -6,7 +6,6 @@ import { z } from "zod";
 import { QueryScreen, useDialogs } from "@/components";
 import { useRateTable } from "@/data/content";
 import { createExpense, type ExpenseFields } from "@/data/repositories/expenses";
-import type { Itinerary } from "@/domain/itinerary";
 import {
   CURRENCIES,
   EXPENSE_CATEGORIES,
@@ -16,8 +15,8 @@ import {
   type ExpenseEntry,
 } from "@/domain/money";
 import { truncateText } from "@/domain/text";
-import { findCountryArrival, listTripStops } from "@/domain/trip-route";
-import { useCurrentTrip, useItinerary } from "@/features/trips";
+import { findCountryArrival, type TripStop } from "@/domain/trip-route";
+import { useCurrentTrip, useTripStops } from "@/features/trips";
 import { useToday } from "@/services";
 
 import { getExpenseTitle } from "../labels";
@@ -46,20 +45,18 @@ export function NewExpenseScreen({ searchParams }: { searchParams: Record<string
   const today = useToday();
   const rateTable = useRateTable();
   const expensesQuery = useExpenses(trip.id);
-  const itineraryQuery = useItinerary(trip.id);
+  const stopsQuery = useTripStops(trip);
 
   function showConfirmation(fields: ExpenseFields): void {
     const amount = formatAmount(fields.amountMinor, fields.currency);
     dialogs.showToast(t("expenses.form.added", { amount, title: getExpenseTitle(fields) }));
   }
 
-  function buildDraft(expenses: ExpenseEntry[], itinerary: Itinerary): ExpenseDraft {
+  function buildDraft(expenses: ExpenseEntry[], stops: TripStop[]): ExpenseDraft {
     const { title, category, date } = detailParamsSchema.parse(searchParams);
     const price = priceParamsSchema.safeParse(searchParams).data;
     const history = { baseCurrency: trip.baseCurrency, expenses };
-    const currency =
-      price?.currency ??
-      getDefaultCurrency(history, findCountryArrival(listTripStops(itinerary), date ?? today));
+    const currency = price?.currency ?? getDefaultCurrency(history, findCountryArrival(stops, date ?? today));
     return {
       title: truncateText(title, MAX_TITLE_LENGTH),
       amountMinor: price?.amountMinor ?? null,
@@ -80,11 +77,11 @@ export function NewExpenseScreen({ searchParams }: { searchParams: Record<string
   return (
     <QueryScreen query={expensesQuery}>
       {(expenses) => (
-        <QueryScreen query={itineraryQuery}>
-          {(itinerary) => (
+        <QueryScreen query={stopsQuery}>
+          {(stops) => (
             <ExpenseForm
               title={t("expenses.add")}
-              draft={buildDraft(expenses, itinerary)}
+              draft={buildDraft(expenses, stops)}
               expenses={expenses}
               isScopeEditable
               write={(context, fields) => createExpense(context, trip, fields)}

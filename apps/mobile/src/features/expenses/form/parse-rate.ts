@@ -14,7 +14,7 @@ import {
 import type { ExpenseValues } from "./expense-values";
 
 /** `rateToBase` is null exactly when there is an `error`. */
-export interface ParsedRate {
+interface ParsedRate {
   quote: RateQuote;
   rateToBase: string | null;
   error?: string;

@@ -13,13 +13,13 @@ import {
 import { describeUnreadableAmount } from "../amount-errors";
 import type { ExpenseValues, Participant } from "./expense-values";
 
-export interface SplitError {
+interface SplitError {
   message: string;
   /** The participant whose input shows the message; undefined if there is no participant. */
   memberId?: string;
 }
 
-export interface ParsedSplit {
+interface ParsedSplit {
   /** The valid, positive shares. */
   shares: ExpenseShare[];
   error?: SplitError;

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useDialogs } from "@/components";
 import { createInvite, fetchCurrentInvite, revokeInvite, type Invite } from "@/data/accounts/invites";
 import { getApiErrorCode } from "@/data/api";
-import { useAuthState } from "@/data/auth-store";
+import { useIsSignedIn } from "@/data/auth-store";
 import { useCurrentTrip } from "@/features/trips";
 import { useIsOnline, useServices } from "@/services";
 
@@ -27,7 +27,7 @@ export function useInvite(): InviteState {
   const queryClient = useQueryClient();
   const { trip } = useCurrentTrip();
   const isOnline = useIsOnline();
-  const isSignedIn = useAuthState(({ accessToken }) => accessToken !== null);
+  const isSignedIn = useIsSignedIn();
   const queryKey = getInviteQueryKey(trip.id);
   const isOnServer = trip.cursor !== null;
 

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { z } from "zod";
 
 import { Banner, FormScreen, TextField } from "@/components";
-import { useAuthState } from "@/data/auth-store";
+import { useIsSignedIn } from "@/data/auth-store";
 import { formatInviteCode, parseInviteCode } from "@/domain/codes";
 import { PasteButton, StepIntro, useRequestField } from "@/features/auth";
 import { useIsOnline } from "@/services";
@@ -19,7 +19,7 @@ interface InviteCodeStepProps {
 export function InviteCodeStep({ linkedCode, submitCode }: InviteCodeStepProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isSignedIn = useAuthState(({ accessToken }) => accessToken !== null);
+  const isSignedIn = useIsSignedIn();
   const { inputProps, submission } = useRequestField({
     schema: z
       .string()

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 
 import { joinTrip, previewInvite, type InvitePreview } from "@/data/accounts/invites";
 import { getApiErrorCode } from "@/data/api";
-import { getAuthStore } from "@/data/auth-store";
+import { getAccountId } from "@/data/auth-store";
 import { getDatabase } from "@/data/database";
 import { listTrips } from "@/data/repositories/trips";
 import { useRequireSignIn } from "@/features/auth";
@@ -19,7 +19,7 @@ const STALE_PREVIEW_CODES: unknown[] = ["memberUnavailable", "tripFull"];
 type FoundInvite = InvitePreview & { code: string };
 
 async function openJoinedTrip(services: Services, tripId: string): Promise<void> {
-  const accountId = getAuthStore(services).getState().account?.id ?? null;
+  const accountId = getAccountId(services);
   const entries = await getDatabase(services).read((db) => listTrips(db, accountId));
   const isPulled = entries.some(({ trip }) => trip.id === tripId && trip.accountId === accountId);
   // If another account's copy blocks the pull, the trip list asks whether to replace that copy.

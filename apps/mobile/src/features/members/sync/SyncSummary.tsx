@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Banner, Button, Card, ListRow } from "@/components";
 import { linkTripToAccount } from "@/data/accounts/membership";
-import { useAuthState } from "@/data/auth-store";
+import { useIsSignedIn } from "@/data/auth-store";
 import { syncTrips, useSyncStatus, useTripSyncStatus } from "@/data/sync";
 import { useRequireSignIn } from "@/features/auth";
 import { useCurrentTrip } from "@/features/trips";
@@ -44,7 +44,7 @@ export function SyncSummary(): ReactNode {
   const services = useServices();
   const status = useTripSyncStatus(useCurrentTrip().trip);
   const hasFailed = useSyncStatus(({ error }) => error !== null);
-  const isSignedIn = useAuthState(({ accessToken }) => accessToken !== null);
+  const isSignedIn = useIsSignedIn();
   const isOnline = useIsOnline();
   const requireSignIn = useRequireSignIn();
   const retry = useMutation({ mutationFn: () => syncTrips(services) });
