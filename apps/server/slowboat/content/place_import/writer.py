@@ -1,6 +1,7 @@
 """Stores imported places."""
 
 from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 
 import orjson
 from sqlalchemy import text
@@ -37,20 +38,26 @@ async def import_places(
     await lock_content(session)
     destination_index = DestinationIndex(await find_destinations(session))
     curated_source_ids = set(await session.exec(select(Place.source_id).where(IS_CURATED)))
-    connection = await session.connection()
-    # With the default of 4 MB, counting the tokens spills to disk.
-    await connection.execute(text("SET LOCAL work_mem = '64MB'"))
-    written_count = 0
-    for start in range(0, len(places), BATCH_SIZE):
-        batch = places[start : start + BATCH_SIZE]
+
+    def encode_batch(batch: list[PlaceFields]) -> str:
         rows = [
             _build_row(place, destination_index.find_nearest(place))
             for place in batch
             if place.source_id not in curated_source_ids
         ]
-        result = await connection.execute(UPSERT_STATEMENT, {"rows": orjson.dumps(rows).decode()})
-        written_count += result.rowcount
-        report_progress(len(batch))
+        return orjson.dumps(rows).decode()
+
+    connection = await session.connection()
+    # With the default of 4 MB, counting the tokens spills to disk.
+    await connection.execute(text("SET LOCAL work_mem = '64MB'"))
+    written_count = 0
+    batches = [places[start : start + BATCH_SIZE] for start in range(0, len(places), BATCH_SIZE)]
+    # The thread encodes later batches while PostgreSQL indexes the current one.
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        for batch, rows_json in zip(batches, executor.map(encode_batch, batches), strict=True):
+            result = await connection.execute(UPSERT_STATEMENT, {"rows": rows_json})
+            written_count += result.rowcount
+            report_progress(len(batch))
     await rebuild_tokens(session, is_curated=False)
     # Without these, searches are slow until autovacuum next visits the table.
     await connection.execute(text("SELECT gin_clean_pending_list('ix_place_search_names')"))
