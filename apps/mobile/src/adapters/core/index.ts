@@ -17,7 +17,7 @@ import { createMmkvStorage, secureStorage } from "./storage";
 
 const DEVELOPMENT_API_PORT = 8000;
 
-/** app.config.ts requires the variable in a release build; a development build defaults to Metro's host. */
+/** `assertApiUrl` requires the variable in a release build; a development build defaults to Metro's host. */
 function getApiUrl(): string {
   const metroHost = Constants.expoConfig?.hostUri?.split(":")[0] ?? "localhost";
   return process.env.EXPO_PUBLIC_API_URL ?? `http://${metroHost}:${DEVELOPMENT_API_PORT}`;
