@@ -73,17 +73,22 @@ function RestoreCard(): ReactNode {
   const services = useServices();
   const dialogs = useDialogs();
 
-  function formatCounts({ tripCount, vaultItemCount }: RecordCounts): string {
-    return t("backup.counts", {
-      trips: t("backup.trips", { count: tripCount }),
-      vaultItems: t("backup.vaultItems", { count: vaultItemCount }),
-    });
+  /** Omits each count of zero, and returns no line if both are zero. */
+  function formatCountLines(
+    outcome: "added" | "skipped",
+    { tripCount, vaultItemCount }: RecordCounts,
+  ): string[] {
+    const counts = [
+      tripCount > 0 && t("backup.trips", { count: tripCount }),
+      vaultItemCount > 0 && t("backup.vaultItems", { count: vaultItemCount }),
+    ].filter(Boolean);
+    return counts.length > 0
+      ? [t(`backup.restore.${outcome}`, { counts: counts.join(t("backup.countSeparator")) })]
+      : [];
   }
 
   async function reportResult({ added, skipped, privateDocumentCount }: RestoreResult): Promise<void> {
-    const lines: string[] = [
-      t("backup.restore.result", { added: formatCounts(added), skipped: formatCounts(skipped) }),
-    ];
+    const lines = [...formatCountLines("added", added), ...formatCountLines("skipped", skipped)];
     if (privateDocumentCount > 0)
       lines.push(t("backup.restore.privateDocuments", { count: privateDocumentCount }));
     playHaptic("success");

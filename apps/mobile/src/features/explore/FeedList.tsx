@@ -63,7 +63,7 @@ export function FeedList({ category, articles, stories, onClearCategory }: FeedL
       data={articles.data}
       initialNumToRender={3}
       windowSize={5}
-      contentContainerClassName="gap-3 pb-6 pt-1"
+      contentContainerClassName="grow gap-3 pb-6 pt-1"
       {...refreshProps}
       onEndReached={articles.loadMore}
       ListHeaderComponent={
@@ -85,7 +85,12 @@ export function FeedList({ category, articles, stories, onClearCategory }: FeedL
           message={t("explore.empty.message")}
         >
           {category && (
-            <Button testID="clear-category" title={t("explore.empty.action")} onPress={onClearCategory} />
+            <Button
+              testID="clear-category"
+              variant="secondary"
+              title={t("explore.empty.action")}
+              onPress={onClearCategory}
+            />
           )}
         </EmptyState>
       }

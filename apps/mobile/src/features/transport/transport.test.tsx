@@ -66,6 +66,18 @@ test("adds each leg once, on its own day", async () => {
   ]);
 });
 
+test("shares one line for each leg", async () => {
+  const { services } = await openJourney("Train + van");
+
+  await pressTestId("share-journey");
+
+  expect(services.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(
+      /^Hanoi → Sa Pa · .+\n• Thu\s4\sMar · 22:00 · Train: .+\n• Fri\s5\sMar · Van: .+\nTypical/,
+    ),
+  );
+});
+
 test("books for the trip's members", async () => {
   const { services } = await openJourney("Sleeper bus");
 

@@ -5,7 +5,7 @@ export const backup = {
   trips_other: "{{count}} trips",
   vaultItems_one: "{{count}} vault document",
   vaultItems_other: "{{count}} vault documents",
-  counts: "{{trips}} and {{vaultItems}}",
+  countSeparator: " and ",
   create: {
     title: "Back up",
     message: "All your trips, your vault and their documents in one file. Keep it somewhere off this phone.",
@@ -25,7 +25,8 @@ export const backup = {
     progress: "Restoring",
     done: "Backup restored",
     nothingNew: "Nothing new to add",
-    result: "Added: {{added}}.\nAlready here: {{skipped}}.",
+    added: "Added: {{counts}}.",
+    skipped: "Already here: {{counts}}.",
     privateDocuments_one: "{{count}} “Only me” document is back in its trip.",
     privateDocuments_other: "{{count}} “Only me” documents are back in their trips.",
     viewTrips: "Go to my trips",

@@ -1,4 +1,5 @@
 import { RADII } from "@slowboat/tokens";
+import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -31,14 +32,16 @@ import { formatDate } from "@/i18n";
 import { useServices } from "@/services";
 
 import { useBooking } from "../booking/useBooking";
-import { formatJourneyDuration, formatPair } from "../format";
+import { formatJourneyDuration, formatJourneyText, formatPair } from "../format";
 import { useFareLabels } from "../useFareLabels";
 import { useGraph } from "../useGraph";
 import { LegNotes } from "./LegNotes";
 import { Timeline } from "./Timeline";
 import { useAddJourney } from "./useAddJourney";
 
-const MAP_HEIGHT = 235;
+const MAP_HEIGHT = 260;
+/** Keeps the pins below the toolbar's buttons. */
+const MAP_TOP_PADDING = 36;
 
 /** `routeIds` is a path id, and `departureIndex` an index into the path's journeys on `date`. */
 export type JourneyParams = { routeIds: string; date: string; departureIndex?: string; tripId?: string };
@@ -53,7 +56,7 @@ function JourneyDetail({
   params: JourneyParams;
 }): ReactNode {
   const { t } = useTranslation();
-  const { getCurrentTime } = useServices();
+  const { getCurrentTime, shareText } = useServices();
   const { top } = useSafeAreaInsets();
   const { data: tripEntry } = useTrip(params.tripId ?? "");
   const [journeys] = useState(() =>
@@ -81,10 +84,24 @@ function JourneyDetail({
   });
   const fare = useFareLabels(path).at(-1);
   const isBookable = legs.some((leg) => leg.route.bookable);
+  const share = useMutation({ mutationFn: () => shareText(formatJourneyText(journey, fare)) });
+  // `journeys` is in time order, and a departure that has passed today falls on the next date.
+  const sortedJourneys = [...journeys].sort((first, second) =>
+    first.legs[0].departure.date.localeCompare(second.legs[0].departure.date),
+  );
 
   return (
     <View testID="journey-screen" className="flex-1 bg-screen">
-      <HeroScrollView title={title} heroKind="map">
+      <HeroScrollView
+        title={title}
+        heroKind="map"
+        action={{
+          testID: "share-journey",
+          icon: "share-outline",
+          label: t("common.share"),
+          onPress: share.mutate,
+        }}
+      >
         <View style={{ height: top + MAP_HEIGHT }}>
           <OutlineMap
             testID="journey-map"
@@ -92,7 +109,7 @@ function JourneyDetail({
             label={t("transport.detail.map")}
             pins={destinations.map(({ id, name, lat, lon }) => ({ id, label: name, lat, lon }))}
             lines={[{ coordinates: destinations }]}
-            padding={{ top, bottom: RADII.sheet }}
+            padding={{ top: top + MAP_TOP_PADDING, bottom: RADII.sheet }}
           />
         </View>
         <View className="gap-3 rounded-t-sheet bg-screen p-gutter" style={{ marginTop: -RADII.sheet }}>
@@ -122,7 +139,7 @@ function JourneyDetail({
           {legs[0].departure.time !== null && (
             <Field label={t("transport.detail.departures")}>
               <ChipGroup>
-                {journeys.map((option, index) => {
+                {sortedJourneys.map((option, index) => {
                   const { date, time } = option.legs[0].departure;
                   return (
                     <Chip
