@@ -19,6 +19,7 @@ function createProject(platform, testMatch) {
 module.exports = {
   // Screen tests (.tsx) run under both presets; other tests do not depend on the platform.
   projects: [createProject("ios", ["**/*.test.{ts,tsx}"]), createProject("android", ["**/*.test.tsx"])],
-  testTimeout: 60_000,
+  // With an empty cache, the first screen test transforms most of the app.
+  testTimeout: 300_000,
   workerIdleMemoryLimit: "1500MB",
 };
