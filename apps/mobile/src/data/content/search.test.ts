@@ -19,6 +19,10 @@ test("finds a place by its kind and its destination", () => {
   expect(findPlaceNames({ query: "hostels in bangkok" })).toEqual(["Sloth Hostel Khaosan"]);
 });
 
+test("does not match a place by a later word of its destination's alias", () => {
+  expect(findPlaceNames({ query: "quarter" })).toEqual(["Old Quarter View Hanoi Hostel"]);
+});
+
 test("filters places by category and destination", () => {
   expect(findPlaceNames({ category: "stay", destinationId: "sa-pa" })).toEqual(["Venus Sapa Hostel"]);
 });

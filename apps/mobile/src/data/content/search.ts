@@ -1,6 +1,6 @@
 import { computeDistanceMeters } from "@/domain/geo";
 import { compareStrings } from "@/domain/ordering";
-import { buildSearchTokens, findMatches, type SearchTokens } from "@/domain/search";
+import { buildSearchTokens, findMatches, splitWords, type SearchTokens } from "@/domain/search";
 
 import type {
   ClassicRoute,
@@ -51,8 +51,12 @@ const getDestinationTokens = memoizeByEntry((destination: Destination) =>
   buildSearchTokens(listNames(destination), [destination.region, destination.countryName]),
 );
 
+/** An alias is one token, or the alias "Old Quarter" would make "qu" match every place in Hanoi. */
 const getDestinationNameTokens = memoizeByEntry((destination: Destination) =>
-  buildSearchTokens(listNames(destination), []),
+  buildSearchTokens(
+    [destination.name, ...listNames(destination).map((name) => name && splitWords(name).join(""))],
+    [],
+  ),
 );
 
 const getPlaceTokens = memoizeByEntry((place: Place, destinations: Destination[]) => {
