@@ -1,4 +1,4 @@
-const ES_MODULE_PACKAGES = ["@shopify/flash-list", "fractional-indexing", "tinyqueue"];
+const ES_MODULE_PACKAGES = ["fractional-indexing", "tinyqueue"];
 
 function createProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);

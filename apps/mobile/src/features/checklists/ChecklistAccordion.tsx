@@ -14,6 +14,7 @@ import {
   useListBottomPadding,
   useRowDrag,
 } from "@/components";
+import { useDeferredRows } from "@/components/lists/useDeferredRows";
 import { useLocalMutation } from "@/data/mutations";
 import { moveChecklistItem, type Checklist, type ChecklistItem } from "@/data/repositories/checklists";
 import { useCurrentTrip } from "@/features/trips";
@@ -22,6 +23,8 @@ import { ChecklistHeader } from "./ChecklistHeader";
 import { ChecklistItemRow } from "./ChecklistItemRow";
 import { ItemComposer } from "./ItemComposer";
 import { useExpandedList } from "./useExpandedList";
+
+const INITIAL_FOLLOWING_LIST_COUNT = 3;
 
 /** Shows a move at once, until the stored order replaces `storedItems` or the write fails. */
 function useOrderedItems(
@@ -68,6 +71,7 @@ export function ChecklistAccordion({
   const [orderedItems, moveItem] = useOrderedItems(expandedList?.items ?? []);
   const drag = useRowDrag(orderedItems, moveItem);
   const items = drag.frozenRows ?? orderedItems;
+  const followingLists = useDeferredRows(lists.slice(expandedIndex + 1), INITIAL_FOLLOWING_LIST_COUNT);
   const isComposing = !isReadOnly && expandedList?.id === composingListId;
 
   const renderCollapsedList = (list: Checklist): ReactNode => (
@@ -131,7 +135,7 @@ export function ChecklistAccordion({
                   />
                 )}
               </View>
-              {lists.slice(expandedIndex + 1).map(renderCollapsedList)}
+              {followingLists.map(renderCollapsedList)}
             </View>
           )
         }

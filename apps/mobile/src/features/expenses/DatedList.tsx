@@ -1,71 +1,92 @@
 import { SCREEN_GUTTER } from "@slowboat/tokens";
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { FlatList, View } from "react-native";
 
-import { GroupedRow, SectionHeader, Text, useListBottomPadding } from "@/components";
+import { SectionHeader, Text, useListBottomPadding } from "@/components";
 import { useToday } from "@/services";
 
 import { formatExpenseDate } from "./labels";
 
-/** Every mounted row renders again after a save, so the window is smaller than the default of 21. */
-const RENDERED_VIEWPORT_COUNT = 5;
+/** In list heights: the visible one, and two on each side. */
+const WINDOW_SIZE = 5;
+
+const DateHeading = memo(function DateHeading({
+  date,
+  summary,
+}: {
+  date: string;
+  summary?: string;
+}): ReactNode {
+  const today = useToday();
+  return (
+    <View className="px-0.5 pb-1.5 pt-3.5">
+      <SectionHeader
+        variant="label"
+        title={formatExpenseDate(date, today)}
+        trailing={
+          summary !== undefined && (
+            <Text variant="label" color="textSecondary" tabular className="shrink text-right">
+              {summary}
+            </Text>
+          )
+        }
+      />
+    </View>
+  );
+});
+
+/** A row's position among the rows of its date. */
+export interface GroupPosition {
+  isFirst: boolean;
+  isLast: boolean;
+}
 
 interface DatedListProps<Item> {
   testID: string;
   /** Items with the same date are adjacent. */
   items: readonly Item[];
   header: ReactElement;
-  renderRow(item: Item): ReactNode;
+  /** The number of rows that fill a tall phone's screen below `header`. */
+  initialRowCount: number;
+  /** Returns a memoized `GroupedRow`, because the list calls it for every mounted row on each render. */
+  renderRow(item: Item, position: GroupPosition): ReactNode;
   getDateSummary?(date: string): string;
 }
 
-/**
- * A virtualized list with a heading and a card for each date. It changes while a form covers it, and FlashList
- * keeps mounting rows while a hidden screen measures them as zero height.
- */
+/** A virtualized list with a heading and a card for each date. */
 export function DatedList<Item extends { id: string; date: string }>({
   testID,
   items,
   header,
+  initialRowCount,
   renderRow,
   getDateSummary,
 }: DatedListProps<Item>): ReactNode {
-  const today = useToday();
   const paddingBottom = useListBottomPadding();
-  const isFirstOfDate = (item: Item, index: number): boolean => items[index - 1]?.date !== item.date;
+
+  function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
+    const isFirst = items[index - 1]?.date !== item.date;
+    const isLast = items[index + 1]?.date !== item.date;
+    return (
+      <>
+        {isFirst && <DateHeading date={item.date} summary={getDateSummary?.(item.date)} />}
+        {renderRow(item, { isFirst, isLast })}
+      </>
+    );
+  }
 
   return (
     <FlatList
       testID={testID}
       data={items}
       keyExtractor={(item) => item.id}
-      windowSize={RENDERED_VIEWPORT_COUNT}
+      initialNumToRender={initialRowCount}
+      windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom }}
       ListHeaderComponent={header}
-      renderItem={({ item, index }) => (
-        <>
-          {isFirstOfDate(item, index) && (
-            <View className="px-0.5 pb-1.5 pt-3.5">
-              <SectionHeader
-                variant="label"
-                title={formatExpenseDate(item.date, today)}
-                trailing={
-                  getDateSummary && (
-                    <Text variant="label" color="textSecondary" tabular className="shrink text-right">
-                      {getDateSummary(item.date)}
-                    </Text>
-                  )
-                }
-              />
-            </View>
-          )}
-          <GroupedRow isFirst={isFirstOfDate(item, index)} isLast={items[index + 1]?.date !== item.date}>
-            {renderRow(item)}
-          </GroupedRow>
-        </>
-      )}
+      renderItem={renderItem}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { SCREEN_GUTTER, TYPOGRAPHY } from "@slowboat/tokens";
-import { useEffect, useMemo, useRef, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
+import { memo, useEffect, useMemo, useRef, type ReactNode } from "react";
 import { FlatList, Pressable, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
@@ -26,8 +26,14 @@ interface DayTabProps {
   onSelect(date: string): void;
 }
 
-function DayTab({ date, dayNumber, width, isSelected, today, onSelect }: DayTabProps): ReactNode {
-  const { t } = useTranslation();
+const DayTab = memo(function DayTab({
+  date,
+  dayNumber,
+  width,
+  isSelected,
+  today,
+  onSelect,
+}: DayTabProps): ReactNode {
   const idleClassName = date === today ? "border-primary bg-primary-subtle" : "border-border bg-surface";
   return (
     <Pressable
@@ -50,16 +56,19 @@ function DayTab({ date, dayNumber, width, isSelected, today, onSelect }: DayTabP
       </Text>
     </Pressable>
   );
-}
+});
 
-interface DayStripProps {
+interface DayStripProps extends Pick<Viewport, "width" | "fontScale"> {
   selectedDate: string;
-  viewport: Viewport;
   onSelect(date: string): void;
 }
 
-export function DayStrip({ selectedDate, viewport, onSelect }: DayStripProps): ReactNode {
-  const { t } = useTranslation();
+export const DayStrip = memo(function DayStrip({
+  selectedDate,
+  width,
+  fontScale,
+  onSelect,
+}: DayStripProps): ReactNode {
   const { startDate, endDate } = useCurrentTrip().trip;
   const today = useToday();
   const isMotionReduced = useReducedMotion();
@@ -67,10 +76,10 @@ export function DayStrip({ selectedDate, viewport, onSelect }: DayStripProps): R
   const dates = useMemo(() => listDates({ startDate, endDate }), [startDate, endDate]);
 
   const tabWidth = Math.ceil(
-    TAB_WIDTH * Math.min(Math.max(1, viewport.fontScale), TYPOGRAPHY.label.maxFontSizeMultiplier),
+    TAB_WIDTH * Math.min(Math.max(1, fontScale), TYPOGRAPHY.label.maxFontSizeMultiplier),
   );
   const tabStride = tabWidth + TAB_GAP;
-  const visibleCount = Math.floor((viewport.width - SCREEN_GUTTER) / tabStride);
+  const visibleCount = Math.floor((width - SCREEN_GUTTER) / tabStride);
   const centredIndex = dates.indexOf(selectedDate) - Math.floor(visibleCount / 2);
   const firstIndex = Math.max(0, Math.min(centredIndex, dates.length - visibleCount));
   const previousFirstIndex = useRef(firstIndex);
@@ -94,7 +103,7 @@ export function DayStrip({ selectedDate, viewport, onSelect }: DayStripProps): R
         getItemLayout={(_, index) => ({ index, offset: index * tabStride, length: tabStride })}
         initialScrollIndex={firstIndex}
         initialNumToRender={visibleCount + 1}
-        windowSize={3}
+        windowSize={2}
         contentContainerStyle={{ paddingLeft: SCREEN_GUTTER, paddingRight: SCREEN_GUTTER - TAB_GAP }}
         renderItem={({ item: date, index }) => (
           <DayTab
@@ -109,4 +118,4 @@ export function DayStrip({ selectedDate, viewport, onSelect }: DayStripProps): R
       />
     </View>
   );
-}
+});

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { FloatingButton, QueryView } from "@/components";
+import { FloatingButton, QueryView, useStableCallback } from "@/components";
 import { getDayOffset } from "@/domain/dates";
 import type { Itinerary } from "@/domain/itinerary";
 import { useTripDocuments } from "@/features/documents";
@@ -73,13 +73,19 @@ function Plan({
 export function ItineraryScreen(): ReactNode {
   const { trip } = useCurrentTrip();
   const selectedDay = useSelectedDay();
+  const showDate = useStableCallback(selectedDay.showDate);
   const [viewport, handleLayout] = useViewport();
   const itineraryQuery = useItinerary(trip.id);
   // A linked document makes its row taller, so the list waits for the documents too.
   const documentsQuery = useTripDocuments(trip.id);
   return (
     <View testID="itinerary-screen" className="flex-1">
-      <DayStrip selectedDate={selectedDay.date} viewport={viewport} onSelect={selectedDay.showDate} />
+      <DayStrip
+        selectedDate={selectedDay.date}
+        width={viewport.width}
+        fontScale={viewport.fontScale}
+        onSelect={showDate}
+      />
       <TripCheckBanner className="px-gutter pt-2.5" />
       <View className="mt-1 flex-1" onLayout={handleLayout}>
         <QueryView query={itineraryQuery} skeleton={<ItinerarySkeleton />}>

@@ -10,11 +10,14 @@ export interface Viewport {
 /** Returns the size of the view that takes the layout handler, which is the window's until that view lays out. */
 export function useViewport(): [Viewport, (event: LayoutChangeEvent) => void] {
   const window = useWindowDimensions();
-  const [size, setSize] = useState({ width: window.width, height: window.height });
+  const [width, setWidth] = useState(window.width);
+  const [height, setHeight] = useState(window.height);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A navigator collapses a screen that another one covers.
-    if (layout.width > 0 && layout.height > 0) setSize(layout);
+    if (layout.width === 0 || layout.height === 0) return;
+    setWidth(layout.width);
+    setHeight(layout.height);
   }
-  return [{ width: Math.round(size.width), height: size.height, fontScale: window.fontScale }, handleLayout];
+  return [{ width: Math.round(width), height, fontScale: window.fontScale }, handleLayout];
 }

@@ -1,5 +1,5 @@
 import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -12,16 +12,21 @@ import { TripHeader } from "./TripHeader";
 
 const SECTIONS = ["itinerary", "expenses", "documents", "checklists", "notes", "members"] as const;
 
-function SectionBar({ state, navigation }: BottomTabBarProps): ReactNode {
+interface SectionBarProps {
+  selectedSection: string;
+  navigation: BottomTabBarProps["navigation"];
+}
+
+/** Memoized, because the navigator renders three times for each change of section. */
+const SectionBar = memo(function SectionBar({ selectedSection, navigation }: SectionBarProps): ReactNode {
   const { t } = useTranslation();
   const { trip } = useCurrentTrip();
-  const selectedSection = state.routes[state.index].name;
   return (
     <View>
       <TripHeader isExpanded={selectedSection === "itinerary"} />
       <TabStrip<string>
         testID="section"
-        options={SECTIONS.filter((section) => state.routeNames.includes(section)).map((section) => ({
+        options={SECTIONS.map((section) => ({
           value: section,
           label: t(`trips.sections.${section}`),
         }))}
@@ -31,14 +36,16 @@ function SectionBar({ state, navigation }: BottomTabBarProps): ReactNode {
       <TripStatusBanner />
     </View>
   );
-}
+});
 
 export function TripSections(): ReactNode {
   const { colors } = useTheme();
   return (
     <Tabs
       backBehavior="none"
-      tabBar={(props) => <SectionBar {...props} />}
+      tabBar={({ state, navigation }) => (
+        <SectionBar selectedSection={state.routes[state.index].name} navigation={navigation} />
+      )}
       screenOptions={{
         headerShown: false,
         tabBarPosition: "top",

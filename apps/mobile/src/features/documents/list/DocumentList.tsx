@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { GroupedRow, SectionHeader, useListBottomPadding } from "@/components";
 import type { TripDocument } from "@/data/repositories/documents";
@@ -11,6 +10,9 @@ import { useToday } from "@/services";
 import { DocumentRow } from "./DocumentRow";
 import { buildListEntries, type ListEntry } from "./list-entries";
 import { TodayCard } from "./TodayCard";
+
+/** In list heights: the visible one, and two on each side. */
+const WINDOW_SIZE = 5;
 
 export function DocumentList({
   documents,
@@ -40,11 +42,10 @@ export function DocumentList({
   }
 
   return (
-    <FlashList
+    <FlatList
       data={entries}
       keyExtractor={(entry) => entry.key}
-      getItemType={(entry) => entry.kind}
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={WINDOW_SIZE}
       contentContainerStyle={{ paddingBottom }}
       renderItem={({ item, index }) => <View className="px-gutter">{renderEntry(item, index)}</View>}
     />

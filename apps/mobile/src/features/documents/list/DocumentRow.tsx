@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Badge, Button, Icon, IconTile, ListRow, ProgressBar, Text } from "@/components";
+import { memoizeRow } from "@/components/lists/memoize-row";
 import type { TripDocument } from "@/data/repositories/documents";
 import type { ItineraryItem } from "@/domain/itinerary";
 import { useCurrentTrip } from "@/features/trips";
@@ -25,7 +26,11 @@ interface DocumentRowProps {
   today: string;
 }
 
-export function DocumentRow({ document, item, today }: DocumentRowProps): ReactNode {
+export const DocumentRow = memoizeRow(function DocumentRow({
+  document,
+  item,
+  today,
+}: DocumentRowProps): ReactNode {
   const { t } = useTranslation();
   const { trip, members } = useCurrentTrip();
   const { status, progress, retry } = useTransfer(document);
@@ -95,4 +100,4 @@ export function DocumentRow({ document, item, today }: DocumentRowProps): ReactN
       onPress={() => openDocument(document)}
     />
   );
-}
+});

@@ -3,11 +3,12 @@ import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Card, Divider, IconTile, ListRow, QueryView, Screen, Text } from "@/components";
+import { Card, Divider, GroupedRow, IconTile, ListRow, QueryView, Screen, Text } from "@/components";
+import { memoizeRow } from "@/components/lists/memoize-row";
 import type { StoredExpense } from "@/data/repositories/expenses";
 import { buildMemberStatement, formatAmount, formatSignedAmount, type StatementLine } from "@/domain/money";
 
-import { DatedList } from "../DatedList";
+import { DatedList, type GroupPosition } from "../DatedList";
 import { CATEGORY_VISUALS, getExpenseTitle } from "../labels";
 import { useLedger, type StoredLedger } from "../queries";
 import { BalanceHeadline } from "./BalanceHeadline";
@@ -20,10 +21,11 @@ const BALANCE_TERMS = [
   { key: "receivedMinor", sign: -1 },
 ] as const;
 
-function StatementRow({
+const StatementRow = memoizeRow(function StatementRow({
   line,
   currency,
-}: {
+  ...position
+}: GroupPosition & {
   line: StatementLine<StoredExpense>;
   currency: string;
 }): ReactNode {
@@ -31,25 +33,30 @@ function StatementRow({
   const { expense, paidMinor, shareMinor } = line;
   const amounts = { paid: formatAmount(paidMinor, currency), share: formatAmount(shareMinor, currency) };
   return (
-    <ListRow
-      testID="statement-row"
-      title={getExpenseTitle(expense)}
-      subtitle={t(paidMinor === 0 ? "expenses.statement.share" : "expenses.statement.paidAndShare", amounts)}
-      leading={<IconTile {...CATEGORY_VISUALS[expense.category]} />}
-      trailing={
-        <Text
-          variant="subheading"
-          color={getBalanceColor(paidMinor - shareMinor)}
-          tabular
-          className="max-w-[55%]"
-        >
-          {formatSignedAmount(paidMinor - shareMinor, currency)}
-        </Text>
-      }
-      onPress={() => router.push(`/trips/${expense.tripId}/expense/${expense.id}/edit`)}
-    />
+    <GroupedRow {...position}>
+      <ListRow
+        testID="statement-row"
+        title={getExpenseTitle(expense)}
+        subtitle={t(
+          paidMinor === 0 ? "expenses.statement.share" : "expenses.statement.paidAndShare",
+          amounts,
+        )}
+        leading={<IconTile {...CATEGORY_VISUALS[expense.category]} />}
+        trailing={
+          <Text
+            variant="subheading"
+            color={getBalanceColor(paidMinor - shareMinor)}
+            tabular
+            className="max-w-[55%]"
+          >
+            {formatSignedAmount(paidMinor - shareMinor, currency)}
+          </Text>
+        }
+        onPress={() => router.push(`/trips/${expense.tripId}/expense/${expense.id}/edit`)}
+      />
+    </GroupedRow>
   );
-}
+});
 
 function Statement({ ledger, memberId }: { ledger: StoredLedger; memberId: string }): ReactNode {
   const { t } = useTranslation();
@@ -58,7 +65,10 @@ function Statement({ ledger, memberId }: { ledger: StoredLedger; memberId: strin
     <DatedList
       testID="statement-list"
       items={statement.lines.map((line) => ({ id: line.expense.id, date: line.expense.date, line }))}
-      renderRow={({ line }) => <StatementRow line={line} currency={ledger.baseCurrency} />}
+      initialRowCount={7}
+      renderRow={({ line }, position) => (
+        <StatementRow line={line} currency={ledger.baseCurrency} {...position} />
+      )}
       header={
         <Card className="mt-1 gap-2.5 p-4">
           <BalanceHeadline memberId={memberId} balanceMinor={statement.balanceMinor} />

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, RowGroup, SectionHeader } from "@/components";
+import { useDeferredRows } from "@/components/lists/useDeferredRows";
 import { useLocalMutation } from "@/data/mutations";
 import { createSettlement } from "@/data/repositories/settlements";
 import {
@@ -20,6 +21,8 @@ import { playHaptic } from "@/theme";
 import { useMemberLookup } from "../useMemberLookup";
 import { TransferRow } from "./TransferRow";
 
+const INITIAL_TRANSFER_COUNT = 3;
+
 interface SuggestedTransfersProps {
   summary: LedgerSummary;
   localConversion: Conversion | null;
@@ -34,6 +37,7 @@ export function SuggestedTransfers({
   const { trip } = useCurrentTrip();
   const today = useToday();
   const getMember = useMemberLookup();
+  const renderedTransfers = useDeferredRows(transfers, INITIAL_TRANSFER_COUNT);
   const title = t("expenses.balances.transfers", { count: transfers.length });
   const settlement = useLocalMutation(
     (context, payment: Transfer) => createSettlement(context, { ...payment, tripId: trip.id, date: today }),
@@ -77,7 +81,7 @@ export function SuggestedTransfers({
         }
       />
       <RowGroup>
-        {transfers.map((transfer) => (
+        {renderedTransfers.map((transfer) => (
           <TransferRow
             key={`${transfer.fromId}:${transfer.toId}`}
             transfer={transfer}

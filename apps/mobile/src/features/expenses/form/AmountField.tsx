@@ -16,7 +16,7 @@ const CHARACTER_WIDTH_RATIO = 0.64;
 
 export function AmountField({ onFocus }: { onFocus(): void }): ReactNode {
   const { t } = useTranslation();
-  const { control, values, isSubmitted } = useExpenseForm();
+  const { control, values, hasFailedValidation } = useExpenseForm();
   const {
     field: { ref, value, onChange },
   } = useController({ control, name: "amount" });
@@ -44,7 +44,7 @@ export function AmountField({ onFocus }: { onFocus(): void }): ReactNode {
         className="h-16 w-full p-0"
         style={{ fontSize, textAlign: "center", fontVariant: ["tabular-nums"] }}
       />
-      <FieldError message={isSubmitted ? findAmountError(values) : undefined} />
+      <FieldError message={hasFailedValidation ? findAmountError(values) : undefined} />
     </View>
   );
 }

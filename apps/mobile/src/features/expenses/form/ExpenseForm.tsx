@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState, type ReactNode } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { useMemo, useState, type ReactNode } from "react";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormScreen, useFormSubmission } from "@/components";
@@ -15,6 +15,7 @@ import { buildExpenseValues, type ExpenseDraft } from "./expense-values";
 import { ExpenseFormFields, type ExpenseFormFieldsProps } from "./ExpenseFormFields";
 import { ReceiptField } from "./ReceiptField";
 import { ThousandKey } from "./ThousandKey";
+import { ExpenseFormContext } from "./useExpenseForm";
 
 interface ExpenseFormProps<Result> extends Omit<ExpenseFormFieldsProps, "onFocusAmount"> {
   title: string;
@@ -42,6 +43,12 @@ export function ExpenseForm<Result>({
       activeMembers.map((member) => member.id),
     ),
   });
+  const { control, setValue, formState } = form;
+  const hasFailedValidation = formState.isSubmitted && !formState.isSubmitSuccessful;
+  const formHandle = useMemo(
+    () => ({ control, setValue, hasFailedValidation }),
+    [control, setValue, hasFailedValidation],
+  );
 
   const [focusedMemberId, setFocusedMemberId] = useState<string | null>(null);
   const [importedReceiptId, setImportedReceiptId] = useState<string>();
@@ -59,7 +66,7 @@ export function ExpenseForm<Result>({
   const submission = useFormSubmission({ form, save: mutation.mutateAsync });
 
   return (
-    <FormProvider {...form}>
+    <ExpenseFormContext value={formHandle}>
       <FormScreen
         testID="expense-form-screen"
         title={title}
@@ -71,6 +78,6 @@ export function ExpenseForm<Result>({
         <ExpenseFormFields {...fieldsProps} onFocusAmount={setFocusedMemberId} />
         <ReceiptField importedId={importedReceiptId} onImport={setImportedReceiptId} />
       </FormScreen>
-    </FormProvider>
+    </ExpenseFormContext>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -23,7 +23,7 @@ export interface ExpenseFormFieldsProps {
   onFocusAmount(memberId: string | null): void;
 }
 
-export function ExpenseFormFields({
+export const ExpenseFormFields = memo(function ExpenseFormFields({
   expenses,
   isScopeEditable,
   onFocusAmount,
@@ -79,4 +79,4 @@ export function ExpenseFormFields({
       </Card>
     </>
   );
-}
+});

@@ -23,7 +23,7 @@ import { useExpenseForm } from "./useExpenseForm";
 export function RateField({ rateTable }: { rateTable: RateTable }): ReactNode {
   const { t } = useTranslation();
   const { baseCurrency } = useCurrentTrip().trip;
-  const { control, values, isSubmitted, updateValues } = useExpenseForm();
+  const { control, values, hasFailedValidation, updateValues } = useExpenseForm();
   const { currency, initialRate } = values;
   const [isEditing, setIsEditing] = useState(initialRate === null);
   const { quote, rateToBase, error } = parseRate(values, baseCurrency);
@@ -65,7 +65,7 @@ export function RateField({ rateTable }: { rateTable: RateTable }): ReactNode {
           value={groupTypedAmount(values.quote)}
           onChangeText={(editedText) => updateValues({ quote: applyAmountEdit(values.quote, editedText) })}
           hint={describeInitialRate()}
-          error={isSubmitted ? error : undefined}
+          error={hasFailedValidation ? error : undefined}
         />
       </>
     );

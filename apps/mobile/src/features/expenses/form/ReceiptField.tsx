@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -14,7 +14,10 @@ interface ReceiptFieldProps {
   onImport(documentId: string): void;
 }
 
-export function ReceiptField({ importedId, onImport }: ReceiptFieldProps): ReactNode {
+export const ReceiptField = memo(function ReceiptField({
+  importedId,
+  onImport,
+}: ReceiptFieldProps): ReactNode {
   const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const { values, updateValues } = useExpenseForm();
@@ -42,4 +45,4 @@ export function ReceiptField({ importedId, onImport }: ReceiptFieldProps): React
       )}
     </View>
   );
-}
+});

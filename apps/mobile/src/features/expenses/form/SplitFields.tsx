@@ -3,6 +3,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Banner, FieldError, RowGroup, SegmentedControl } from "@/components";
+import { useDeferredRows } from "@/components/lists/useDeferredRows";
 import {
   computeShares,
   formatAmount,
@@ -17,6 +18,8 @@ import {
 import { parseSplit } from "./parse-split";
 import { ParticipantRow } from "./ParticipantRow";
 import { useExpenseForm } from "./useExpenseForm";
+
+const INITIAL_PARTICIPANT_COUNT = 4;
 
 function SplitStatus({ split: { amountMinor, currency, splitMode, shares } }: { split: Split }): ReactNode {
   const { t } = useTranslation();
@@ -38,9 +41,10 @@ function SplitStatus({ split: { amountMinor, currency, splitMode, shares } }: { 
 
 export function SplitFields({ onFocusAmount }: { onFocusAmount(memberId: string): void }): ReactNode {
   const { t } = useTranslation();
-  const { control, values, isSubmitted, updateValues, updateParticipant } = useExpenseForm();
+  const { control, values, hasFailedValidation, updateValues, updateParticipant } = useExpenseForm();
   const { ref } = useController({ control, name: "splitMode" }).field;
   const { currency, payerId, splitMode, participants } = values;
+  const renderedParticipants = useDeferredRows(participants, INITIAL_PARTICIPANT_COUNT);
   const { shares, error } = parseSplit(values);
   const split = {
     amountMinor: parseAmount(values.amount, currency) ?? 0,
@@ -62,7 +66,7 @@ export function SplitFields({ onFocusAmount }: { onFocusAmount(memberId: string)
       {error && !error.memberId && <FieldError message={error.message} />}
       {splitMode !== "equal" && split.amountMinor > 0 && <SplitStatus split={split} />}
       <RowGroup>
-        {participants.map((participant) => {
+        {renderedParticipants.map((participant) => {
           const { memberId } = participant;
           const hasError = error?.memberId === memberId;
           return (
@@ -72,7 +76,7 @@ export function SplitFields({ onFocusAmount }: { onFocusAmount(memberId: string)
               splitMode={splitMode}
               currency={currency}
               shareMinor={shareAmounts[memberId] ?? 0}
-              error={hasError && isSubmitted ? error.message : undefined}
+              error={hasError && hasFailedValidation ? error.message : undefined}
               // A failed submission focuses this input, which scrolls its message into view.
               inputRef={hasError ? ref : undefined}
               onChange={(changes) => updateParticipant(memberId, changes)}

@@ -1,23 +1,34 @@
-import { useFormContext, useFormState, useWatch, type Control } from "react-hook-form";
+import { createContext, useContext } from "react";
+import { useWatch, type Control, type UseFormSetValue } from "react-hook-form";
+
+import type { ExpenseFields } from "@/data/repositories/expenses";
 
 import type { ExpenseValues, Participant } from "./expense-values";
 
-interface ExpenseFormState {
-  control: Control<ExpenseValues>;
-  values: ExpenseValues;
+interface ExpenseFormHandle {
+  control: Control<ExpenseValues, unknown, ExpenseFields>;
+  setValue: UseFormSetValue<ExpenseValues>;
   /**
    * Errors show once this is true. Fields derive them from `values`, because most depend on several fields
    * and react-hook-form revalidates only the one that changed.
    */
-  isSubmitted: boolean;
+  hasFailedValidation: boolean;
+}
+
+/** Replaces `FormProvider`, whose value changes with every step of a submission and renders all fields again. */
+export const ExpenseFormContext = createContext<ExpenseFormHandle | null>(null);
+
+interface ExpenseFormState extends Omit<ExpenseFormHandle, "setValue"> {
+  values: ExpenseValues;
   updateValues(changes: Partial<ExpenseValues>): void;
   updateParticipant(memberId: string, changes: Partial<Participant>): void;
 }
 
 /** Returns the state of the enclosing `ExpenseForm`. */
 export function useExpenseForm(): ExpenseFormState {
-  const { control, setValue } = useFormContext<ExpenseValues>();
-  const { isSubmitted } = useFormState({ control });
+  const handle = useContext(ExpenseFormContext);
+  if (!handle) throw new Error("useExpenseForm requires an ExpenseFormContext");
+  const { control, setValue, hasFailedValidation } = handle;
   // Every field has a default value, so none is undefined.
   const values = useWatch({ control }) as ExpenseValues;
 
@@ -33,5 +44,5 @@ export function useExpenseForm(): ExpenseFormState {
     updateValues({ participants });
   }
 
-  return { control, values, isSubmitted, updateValues, updateParticipant };
+  return { control, values, hasFailedValidation, updateValues, updateParticipant };
 }

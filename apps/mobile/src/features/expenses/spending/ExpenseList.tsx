@@ -13,17 +13,18 @@ interface ExpenseListProps {
   /** The traveller's part of `expenses`. */
   spending: Spending;
   header: ReactElement;
+  initialRowCount: number;
 }
 
-export function ExpenseList({ expenses, spending, header }: ExpenseListProps): ReactNode {
+export function ExpenseList({ expenses, spending, ...listProps }: ExpenseListProps): ReactNode {
   const { t } = useTranslation();
   const { baseCurrency } = useCurrentTrip().trip;
   return (
     <DatedList
       testID="expense-list"
       items={expenses}
-      header={header}
-      renderRow={(expense) => <ExpenseRow expense={expense} />}
+      {...listProps}
+      renderRow={(expense, position) => <ExpenseRow expense={expense} {...position} />}
       getDateSummary={(date) =>
         t("expenses.yourShare", { amount: formatAmount(spending.totalByDate.get(date) ?? 0, baseCurrency) })
       }

@@ -1,14 +1,16 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { IconTile, ListRow, Text } from "@/components";
+import { GroupedRow, IconTile, ListRow, Text } from "@/components";
+import { memoizeRow } from "@/components/lists/memoize-row";
 import type { StoredExpense } from "@/data/repositories/expenses";
 import { computeBaseAmounts, formatAmount } from "@/domain/money";
 import { useCurrentTrip } from "@/features/trips";
 import type { Visual } from "@/theme";
 
+import type { GroupPosition } from "../DatedList";
 import { CATEGORY_VISUALS, getExpenseTitle } from "../labels";
 import { useMemberLookup } from "../useMemberLookup";
 
@@ -16,8 +18,10 @@ const SYNC_ERROR_VISUAL: Visual = { icon: "alert-circle", color: "danger" };
 /** A longer amount goes below the title, which it would otherwise truncate. */
 const MAX_INLINE_AMOUNT_LENGTH = 11;
 
-export function ExpenseRow({ expense }: { expense: StoredExpense }): ReactNode {
-  const { t } = useTranslation();
+export const ExpenseRow = memoizeRow(function ExpenseRow({
+  expense,
+  ...position
+}: GroupPosition & { expense: StoredExpense }): ReactNode {
   const { baseCurrency } = useCurrentTrip().trip;
   const getMember = useMemberLookup();
   const { amountMinor, currency, isRefund, payerId, shares } = expense;
@@ -52,24 +56,28 @@ export function ExpenseRow({ expense }: { expense: StoredExpense }): ReactNode {
   );
 
   return (
-    <ListRow
-      testID="expense-row"
-      title={getExpenseTitle(expense)}
-      subtitle={
-        isInline ? (
-          describeExpense()
-        ) : (
-          <>
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {describeExpense()}
-            </Text>
-            {amounts}
-          </>
-        )
-      }
-      leading={<IconTile {...(expense.syncError ? SYNC_ERROR_VISUAL : CATEGORY_VISUALS[expense.category])} />}
-      trailing={isInline && amounts}
-      onPress={() => router.push(`/trips/${expense.tripId}/expense/${expense.id}/edit`)}
-    />
+    <GroupedRow {...position}>
+      <ListRow
+        testID="expense-row"
+        title={getExpenseTitle(expense)}
+        subtitle={
+          isInline ? (
+            describeExpense()
+          ) : (
+            <>
+              <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                {describeExpense()}
+              </Text>
+              {amounts}
+            </>
+          )
+        }
+        leading={
+          <IconTile {...(expense.syncError ? SYNC_ERROR_VISUAL : CATEGORY_VISUALS[expense.category])} />
+        }
+        trailing={isInline && amounts}
+        onPress={() => router.push(`/trips/${expense.tripId}/expense/${expense.id}/edit`)}
+      />
+    </GroupedRow>
   );
-}
+});

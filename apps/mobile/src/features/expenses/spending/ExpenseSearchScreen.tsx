@@ -60,6 +60,7 @@ function SearchResults({ expenses, filter, onClear }: SearchResultsProps): React
     <ExpenseList
       expenses={matches}
       spending={spending}
+      initialRowCount={9}
       header={
         <Text testID="search-summary" aria-live="polite" variant="subheading" className="px-0.5 pt-2">
           {t("expenses.search.summary", {

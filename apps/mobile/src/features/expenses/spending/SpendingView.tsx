@@ -38,6 +38,7 @@ export function SpendingView({ expenses }: { expenses: StoredExpense[] }): React
       <ExpenseList
         expenses={expenses}
         spending={spending}
+        initialRowCount={4}
         header={
           <Card className="gap-3.5 p-4">
             <BudgetOverview spending={spending} />

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ReorderableList from "react-native-reorderable-list";
@@ -18,8 +18,8 @@ import { buildRows, resolveDrop, type Row, type RowOptions } from "./rows";
 import { useListScroll, type DayListHandle } from "./useListScroll";
 import { useVisibleDay } from "./useVisibleDay";
 
-/** In list heights: the visible one, and two on each side. */
-const WINDOW_SIZE = 5;
+/** In list heights: the visible one, and one on each side. */
+const WINDOW_SIZE = 3;
 
 /** The list records a row's index and offset for dragging when the row lays out, so a moved row mounts again. */
 function getRowKey({ id, offset }: Row, index: number): string {
@@ -77,26 +77,36 @@ export function DayList({
   const showDayMenu = useStableCallback(useDayMenu());
   const showItemMenu = useStableCallback(useItemMenu(rows, onMove));
 
-  function renderRow({ item: row }: { item: Row }): ReactElement {
-    if (row.type === "item") return <ItemRow row={row} metrics={metrics} onShowMenu={showItemMenu} />;
-    if (row.type === "day")
+  // The list renders every cell again when one of its props changes.
+  const renderRow = useCallback(
+    ({ item: row }: { item: Row }): ReactElement => {
+      if (row.type === "item") return <ItemRow row={row} metrics={metrics} onShowMenu={showItemMenu} />;
+      if (row.type === "day")
+        return (
+          <DayRow row={row} metrics={metrics} today={today} onShowMap={showMap} onShowMenu={showDayMenu} />
+        );
       return (
-        <DayRow row={row} metrics={metrics} today={today} onShowMap={showMap} onShowMenu={showDayMenu} />
+        <View className="px-gutter">
+          <DayHeading
+            title={t("itinerary.outside.title")}
+            subtitle={t("itinerary.outside.message")}
+            height={row.length}
+          />
+        </View>
       );
-    return (
-      <View className="px-gutter">
-        <DayHeading
-          title={t("itinerary.outside.title")}
-          subtitle={t("itinerary.outside.message")}
-          height={row.length}
-        />
-      </View>
-    );
-  }
+    },
+    [metrics, today, showMap, showDayMenu, showItemMenu, t],
+  );
+  const getRowLayout = useCallback(
+    (_: unknown, index: number) => ({ index, offset: rows[index].offset, length: rows[index].length }),
+    [rows],
+  );
 
   // The padding lets the last day scroll to the top, where it becomes the selected day.
   const lastDayRows = rows.slice(rows.findLastIndex((row) => row.type === "day"));
   const lastDayHeight = lastDayRows.reduce((total, row) => total + row.length, 0);
+  const paddingBottom = Math.max(bottomPadding, height - lastDayHeight);
+  const contentStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);
 
   return (
     <ReorderableList
@@ -105,11 +115,11 @@ export function DayList({
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}
-      getItemLayout={(_, index) => ({ index, offset: rows[index].offset, length: rows[index].length })}
+      getItemLayout={getRowLayout}
       initialScrollIndex={selectedIndex}
       initialNumToRender={initialRowCount}
       windowSize={WINDOW_SIZE}
-      contentContainerStyle={{ paddingBottom: Math.max(bottomPadding, height - lastDayHeight) }}
+      contentContainerStyle={contentStyle}
       shouldUpdateActiveItem
       onScroll={handleScroll}
       {...drag.listProps}

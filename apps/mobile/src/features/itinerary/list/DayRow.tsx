@@ -1,9 +1,10 @@
 import { Image } from "expo-image";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Chip, Icon, IconButton, Text } from "@/components";
+import { memoizeRow } from "@/components/lists/memoize-row";
 import type { ScheduleDay } from "@/domain/itinerary";
 import { openNewItem, useCurrentTrip } from "@/features/trips";
 import { getItemVisual, ILLUSTRATIONS } from "@/theme";
@@ -68,7 +69,7 @@ interface DayRowProps {
   onShowMenu(day: ScheduleDay): void;
 }
 
-export const DayRow = memo(function DayRow({
+export const DayRow = memoizeRow(function DayRow({
   row: { day, length, isIntroduction, captionLineCount },
   metrics,
   today,

@@ -1,9 +1,10 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { useIsActive } from "react-native-reorderable-list";
 
 import { Badge, DragHandle, IconTile, Text } from "@/components";
+import { memoizeRow } from "@/components/lists/memoize-row";
 import { estimateWalkingMinutes } from "@/domain/geo";
 import { isOvernightLeg, type ItineraryItem } from "@/domain/itinerary";
 import { DOCUMENT_TYPE_VISUALS, openDocument } from "@/features/documents";
@@ -69,7 +70,7 @@ interface ItemRowProps {
   onShowMenu(item: ItineraryItem): void;
 }
 
-export const ItemRow = memo(function ItemRow({ row, metrics, onShowMenu }: ItemRowProps): ReactNode {
+export const ItemRow = memoizeRow(function ItemRow({ row, metrics, onShowMenu }: ItemRowProps): ReactNode {
   const { trip, isReadOnly } = useCurrentTrip();
   const isDragged = useIsActive();
   const { item, distanceMeters, hasBadges } = row;
