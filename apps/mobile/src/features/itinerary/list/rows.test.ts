@@ -24,6 +24,12 @@ test("each heading precedes its items, and outside items come last", () => {
   ]);
 });
 
+test("an item whose document is not on the device has no link", () => {
+  const rows = createRows([{ ...buildItem("A"), documentId: "deleted" }]);
+
+  expect(rows[1]).toMatchObject({ id: "A", document: undefined, hasBadges: false });
+});
+
 test.each([
   ["within its day", 1, 2, { itemId: "A", dayId: "2027-03-01", index: 1 }],
   ["below the next heading", 1, 3, { itemId: "A", dayId: "2027-03-02", index: 0 }],
