@@ -11,12 +11,12 @@ from sqlmodel import SQLModel
 from dev.database import DatabaseSetupError, create_temporary_database
 from dev.mailer import ConsoleMailer
 from slowboat.api import create_api
-from slowboat.database import build_libpq_url
-from slowboat.main import open_resources
+from slowboat.database import build_libpq_url, open_database
 from slowboat.settings import Settings
+from slowboat.sync.events import run_event_broker
 from tests.clock import FixedClock
 from tests.records import build_member, build_trip
-from tests.user_client import UserClient
+from tests.user_client import LOOPBACK_CLIENT_OPTIONS, UserClient
 
 
 @pytest.fixture(scope="session")
@@ -33,12 +33,17 @@ def migrated_database_url():
         pytest.exit(str(error), returncode=1)
 
 
+@pytest.fixture(scope="session")
+def cleanup_connection(migrated_database_url):
+    with psycopg.connect(build_libpq_url(migrated_database_url), autocommit=True) as connection:
+        yield connection
+
+
 @pytest.fixture
-def database_url(migrated_database_url):
+def database_url(migrated_database_url, cleanup_connection):
     """The URL of a migrated database whose tables are empty."""
-    with psycopg.connect(build_libpq_url(migrated_database_url)) as connection:
-        for table in reversed(SQLModel.metadata.sorted_tables):
-            connection.execute(f'DELETE FROM "{table.name}"')
+    tables = reversed(SQLModel.metadata.sorted_tables)
+    cleanup_connection.execute(";".join(f'DELETE FROM "{table.name}"' for table in tables))
     return migrated_database_url
 
 
@@ -67,10 +72,21 @@ def api():
     return create_api()
 
 
+@pytest.fixture(scope="session")
+async def session_factory(migrated_database_url):
+    """Shared, because a new engine opens its connections and compiles every statement again."""
+    async with open_database(migrated_database_url) as session_factory:
+        yield session_factory
+
+
 @pytest.fixture
-async def app(api, settings, mailer, clock):
-    async with open_resources(api, settings, mailer, clock):
-        yield api
+def app(api, settings, mailer, clock, session_factory):
+    settings.document_directory.mkdir()
+    api.state.settings = settings
+    api.state.mailer = mailer
+    api.state.clock = clock
+    api.state.session_factory = session_factory
+    return api
 
 
 @pytest.fixture
@@ -127,16 +143,19 @@ async def non_member(sign_in):
 
 
 @pytest.fixture
-async def connect(app):
+async def connect(app, database_url):
     """A function that connects a client's user over loopback, since ASGITransport cannot stream."""
     server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
     with socket.create_server(("127.0.0.1", 0)) as listener:
         server_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         task = asyncio.create_task(server.serve([listener]))
-        async with AsyncExitStack() as stack:
+        async with run_event_broker(database_url) as event_broker, AsyncExitStack() as stack:
+            app.state.event_broker = event_broker
 
             async def connect(client):
-                socket_client = UserClient(base_url=server_url, headers=client.headers, timeout=30)
+                socket_client = UserClient(
+                    base_url=server_url, headers=client.headers, **LOOPBACK_CLIENT_OPTIONS
+                )
                 return await stack.enter_async_context(socket_client)
 
             yield connect

@@ -9,6 +9,7 @@ from contextlib import contextmanager
 import httpx
 
 from benchmarks.server import find_free_port
+from tests.user_client import LOOPBACK_CLIENT_OPTIONS
 
 STARTUP_TIMEOUT_SECONDS = 120
 
@@ -17,7 +18,7 @@ def wait_until_healthy(url, process):
     deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
     while process.poll() is None and time.monotonic() < deadline:
         try:
-            httpx.get(f"{url}/health", timeout=30).raise_for_status()
+            httpx.get(f"{url}/health", **LOOPBACK_CLIENT_OPTIONS).raise_for_status()
             return
         except httpx.ConnectError:
             time.sleep(0.2)

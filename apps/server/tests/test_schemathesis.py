@@ -5,12 +5,14 @@ from uuid import uuid4
 import httpx
 import hypothesis
 import pytest
+import requests
 import schemathesis
 from schemathesis.checks import not_a_server_error
 
 from slowboat.openapi import OPENAPI_PATH
 from tests.dev_server import run_dev_server
 from tests.records import build_document, build_member, build_trip
+from tests.user_client import LOOPBACK_CLIENT_OPTIONS
 
 # /events has no input and never ends.
 schema = schemathesis.openapi.from_path(OPENAPI_PATH).exclude(path="/events")
@@ -20,6 +22,14 @@ schema = schemathesis.openapi.from_path(OPENAPI_PATH).exclude(path="/events")
 def server_url():
     with run_dev_server() as url:
         yield url
+
+
+@pytest.fixture(scope="module")
+def http_session():
+    """Saves each of thousands of requests a new connection and a scan of the proxy variables."""
+    with requests.Session() as session:
+        session.trust_env = False
+        yield session
 
 
 @pytest.fixture
@@ -32,7 +42,7 @@ def owner_headers(server_url, trip_id):
     email = f"{trip_id}@example.com"
     changes = [build_trip(trip_id), build_member("owner"), build_document()]
     trip = {"tripId": trip_id, "cursor": None, "changes": changes, "ownerMemberId": "owner"}
-    with httpx.Client(base_url=server_url, timeout=30) as client:
+    with httpx.Client(base_url=server_url, **LOOPBACK_CLIENT_OPTIONS) as client:
         client.post("/auth/email-code", json={"email": email})
         code = client.get(f"/dev/email-codes/{email}").json()
         token = client.post("/auth/verify", json={"email": email} | code).json()["accessToken"]
@@ -58,8 +68,13 @@ def use_existing_ids(case, trip_id):
     deadline=None,
     suppress_health_check=list(hypothesis.HealthCheck),
 )
-def test_no_request_gets_a_server_error(case, server_url, trip_id, owner_headers):
+def test_no_request_gets_a_server_error(case, server_url, http_session, trip_id, owner_headers):
     if case.meta.generation.mode.is_positive:
         use_existing_ids(case, trip_id)
 
-    case.call_and_validate(base_url=server_url, headers=owner_headers, checks=[not_a_server_error])
+    case.call_and_validate(
+        base_url=server_url,
+        session=http_session,
+        headers=owner_headers,
+        checks=[not_a_server_error],
+    )

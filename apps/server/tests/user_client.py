@@ -5,6 +5,8 @@ import httpx
 from slowboat.sync.schemas import SyncResponse
 from tests.records import TRIP_ID
 
+# These clients speak plain HTTP, and httpx loads the CA bundle for each one unless told not to.
+LOOPBACK_CLIENT_OPTIONS = {"timeout": 30, "verify": False}
 PDF_BYTES = b"%PDF-1.7\n1 0 obj\n<<>>\nendobj\n%%EOF\n"
 
 
