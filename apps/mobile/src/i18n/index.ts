@@ -9,7 +9,6 @@ declare module "i18next" {
   }
 }
 
-// eslint-disable-next-line import/no-named-as-default-member -- the named export would be mistaken for React's use().
 void i18next.use(initReactI18next).init({
   lng: "en",
   resources: { en: { translation: { ...en } } },

@@ -1,5 +1,5 @@
 import { SCREEN_GUTTER } from "@slowboat/tokens";
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 
 import { playHaptic } from "@/theme";
@@ -37,7 +37,8 @@ export function TabStrip<Value extends string>({
       animated,
     });
   }
-  useEffect(() => scrollToTab(value, true), [value]);
+  const scrollToSelection = useEffectEvent((tab: Value) => scrollToTab(tab, true));
+  useEffect(() => scrollToSelection(value), [value]);
 
   return (
     <View className="border-b border-border bg-surface">
