@@ -6,7 +6,12 @@ import {
   type TypographyRole,
 } from "@slowboat/tokens";
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from "react-native";
 
 import { useTheme } from "@/theme";
 
@@ -29,6 +34,14 @@ export function getTextStyle(variant: TypographyRole, weight?: FontWeight): Text
   };
 }
 
+// A screen has hundreds of texts, which share these objects instead of building their own on each render.
+const VARIANT_STYLES = StyleSheet.create(
+  Object.fromEntries((Object.keys(TYPOGRAPHY) as TypographyRole[]).map((role) => [role, getTextStyle(role)])),
+);
+const WEIGHT_STYLES = StyleSheet.create(
+  Object.fromEntries(Object.entries(FONT_FAMILIES).map(([weight, fontFamily]) => [weight, { fontFamily }])),
+);
+
 export function Text({
   variant = "body",
   color = "text",
@@ -42,7 +55,8 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={TYPOGRAPHY[variant].maxFontSizeMultiplier}
       style={[
-        getTextStyle(variant, weight),
+        VARIANT_STYLES[variant],
+        weight !== undefined && WEIGHT_STYLES[weight],
         { color: colors[color] },
         tabular && { fontVariant: ["tabular-nums"] },
         style,

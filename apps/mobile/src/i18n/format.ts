@@ -2,6 +2,7 @@ import { format } from "date-fns/format";
 import { t } from "i18next";
 
 import { MINUTES_PER_HOUR, parseLocalDateTime, type DateRange } from "@/domain/dates";
+import { groupDigits } from "@/domain/money";
 
 import { countries } from "./en/countries";
 
@@ -42,7 +43,8 @@ export function formatDistance(meters: number): string {
   const roundedMeters = Math.round(meters / 10) * 10;
   if (roundedMeters < METERS_PER_KILOMETER) return t("common.units.meters", { value: roundedMeters });
   const kilometers = meters / METERS_PER_KILOMETER;
-  return t("common.units.kilometers", { value: Number(kilometers.toFixed(kilometers < 10 ? 1 : 0)) });
+  const roundedKilometers = Number(kilometers.toFixed(kilometers < 10 ? 1 : 0));
+  return t("common.units.kilometers", { value: groupDigits(String(roundedKilometers)) });
 }
 
 export function formatFileSize(sizeBytes: number): string {

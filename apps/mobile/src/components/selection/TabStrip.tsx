@@ -28,7 +28,7 @@ export function TabStrip<Value extends string>({
 
   /** Keeps the first width, so that a selected label's heavier weight cannot change the padding. */
   function recordLabelWidth(tab: Value, width: number): void {
-    setLabelWidths((widths) => (widths[tab] ? widths : { ...widths, [tab]: width }));
+    if (!labelWidths[tab]) setLabelWidths((widths) => ({ ...widths, [tab]: width }));
   }
 
   function scrollToTab(tab: Value, animated: boolean): void {
@@ -49,6 +49,8 @@ export function TabStrip<Value extends string>({
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER - padding }}
         onLayout={({ nativeEvent }) => {
+          // A navigator collapses a screen that another one covers.
+          if (nativeEvent.layout.width === 0) return;
           setStripWidth(nativeEvent.layout.width);
           scrollToTab(value, false);
         }}

@@ -1,5 +1,5 @@
 import { SCREEN_GUTTER } from "@slowboat/tokens";
-import { memo, type ReactElement, type ReactNode } from "react";
+import { memo, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, View } from "react-native";
 
 import { SectionHeader, Text, useListBottomPadding } from "@/components";
@@ -7,8 +7,10 @@ import { useToday } from "@/services";
 
 import { formatExpenseDate } from "./labels";
 
-/** In list heights: the visible one, and two on each side. */
-const WINDOW_SIZE = 5;
+/** In list heights: the visible one, and one on each side. */
+const WINDOW_SIZE = 3;
+/** FlatList mounts every remaining row while an insertion has left its cached offsets stale, so it gets pages. */
+const PAGE_SIZE = 30;
 
 const DateHeading = memo(function DateHeading({
   date,
@@ -62,6 +64,7 @@ export function DatedList<Item extends { id: string; date: string }>({
   renderRow,
   getDateSummary,
 }: DatedListProps<Item>): ReactNode {
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const paddingBottom = useListBottomPadding();
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
@@ -78,7 +81,7 @@ export function DatedList<Item extends { id: string; date: string }>({
   return (
     <FlatList
       testID={testID}
-      data={items}
+      data={items.slice(0, rowCount)}
       keyExtractor={(item) => item.id}
       initialNumToRender={initialRowCount}
       windowSize={WINDOW_SIZE}
@@ -87,6 +90,10 @@ export function DatedList<Item extends { id: string; date: string }>({
       contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom }}
       ListHeaderComponent={header}
       renderItem={renderItem}
+      onEndReached={() => {
+        if (rowCount < items.length) setRowCount(rowCount + PAGE_SIZE);
+      }}
+      onEndReachedThreshold={WINDOW_SIZE / 2}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 
 import type { QueryViewProps } from "@/components";
 import { useSavedContent, type Guide } from "@/data/content";
@@ -58,8 +58,10 @@ export function useTripCheck(trip: Trip): QueryViewProps<TripCheck>["query"] {
     }),
     useSavedContent(),
   ] as const;
-  const [{ data: itinerary }, { data: documents }, { data: vaultItems }, { data: state }, { data: content }] =
+  const [itineraryQuery, { data: documents }, { data: vaultItems }, { data: state }, { data: content }] =
     queries;
+  // The rules run in a background render, after the screen has drawn a changed itinerary.
+  const itinerary = useDeferredValue(itineraryQuery.data);
 
   const data = useMemo(() => {
     if (!itinerary || !documents || !vaultItems || !state || !content) return undefined;

@@ -65,7 +65,7 @@ export const common = {
     hours: "{{hours}} h",
     hoursMinutes: "{{hours}} h {{minutes}}",
     meters: "{{value}} m",
-    kilometers: "{{value, number}} km",
+    kilometers: "{{value}} km",
     kilobytes: "{{value}} KB",
     megabytes: "{{value}} MB",
   },

@@ -35,8 +35,9 @@ export function ExpenseForm<Result>({
 }: ExpenseFormProps<Result>): ReactNode {
   const { t } = useTranslation();
   const { trip, activeMembers } = useCurrentTrip();
+  const resolver = useMemo(() => zodResolver(createExpenseSchema(trip)), [trip]);
   const form = useForm({
-    resolver: zodResolver(createExpenseSchema(trip)),
+    resolver,
     defaultValues: buildExpenseValues(
       draft,
       trip.baseCurrency,

@@ -66,7 +66,9 @@ export function CategoryChart({ totals, currency, expenseCount }: CategoryChartP
   return (
     <View
       className={`flex-row flex-wrap items-center justify-center gap-y-3 ${isCompact ? "gap-x-3" : "gap-x-5"}`}
-      onLayout={({ nativeEvent }) => setIsCompact(nativeEvent.layout.width < COMPACT_CHART_WIDTH)}
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.width > 0) setIsCompact(layout.width < COMPACT_CHART_WIDTH);
+      }}
     >
       <View>
         <Donut totals={totals} size={isCompact ? COMPACT_DONUT_SIZE : DONUT_SIZE} />

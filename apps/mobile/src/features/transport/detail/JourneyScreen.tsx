@@ -26,6 +26,7 @@ import { useGuides, useRouteNetwork, type RouteNetwork } from "@/data/content";
 import { isDateInRange } from "@/domain/dates";
 import { findMajorHoliday } from "@/domain/holidays";
 import { listJourneys, MAX_PASSENGERS, resolvePath, type Edge } from "@/domain/journeys";
+import { compareStrings } from "@/domain/ordering";
 import { filterActiveMembers } from "@/domain/trips";
 import { useFeaturedTrip, useTrip } from "@/features/trips";
 import { formatDate } from "@/i18n";
@@ -87,7 +88,7 @@ function JourneyDetail({
   const share = useMutation({ mutationFn: () => shareText(formatJourneyText(journey, fare)) });
   // `journeys` is in time order, and a departure that has passed today falls on the next date.
   const sortedJourneys = [...journeys].sort((first, second) =>
-    first.legs[0].departure.date.localeCompare(second.legs[0].departure.date),
+    compareStrings(first.legs[0].departure.date, second.legs[0].departure.date),
   );
 
   return (
