@@ -10,11 +10,11 @@ import {
   FloatingButton,
   Icon,
   ListRow,
+  useDeferredRows,
   useKeyboardOverlap,
   useListBottomPadding,
   useRowDrag,
 } from "@/components";
-import { useDeferredRows } from "@/components/lists/useDeferredRows";
 import { useLocalMutation } from "@/data/mutations";
 import { moveChecklistItem, type Checklist, type ChecklistItem } from "@/data/repositories/checklists";
 import { useCurrentTrip } from "@/features/trips";

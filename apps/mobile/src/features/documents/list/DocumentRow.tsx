@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Badge, Button, Icon, IconTile, ListRow, ProgressBar, Text } from "@/components";
-import { memoizeRow } from "@/components/lists/memoize-row";
+import { Badge, Button, Icon, IconTile, ListRow, memoizeRow, ProgressBar, Text } from "@/components";
 import type { TripDocument } from "@/data/repositories/documents";
 import type { ItineraryItem } from "@/domain/itinerary";
 import { useCurrentTrip } from "@/features/trips";

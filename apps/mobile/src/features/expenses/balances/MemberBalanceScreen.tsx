@@ -3,8 +3,17 @@ import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Card, Divider, GroupedRow, IconTile, ListRow, QueryView, Screen, Text } from "@/components";
-import { memoizeRow } from "@/components/lists/memoize-row";
+import {
+  Card,
+  Divider,
+  GroupedRow,
+  IconTile,
+  ListRow,
+  memoizeRow,
+  QueryView,
+  Screen,
+  Text,
+} from "@/components";
 import type { StoredExpense } from "@/data/repositories/expenses";
 import { buildMemberStatement, formatAmount, formatSignedAmount, type StatementLine } from "@/domain/money";
 

@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, RowGroup, SectionHeader } from "@/components";
-import { useDeferredRows } from "@/components/lists/useDeferredRows";
+import { Button, RowGroup, SectionHeader, useDeferredRows } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
 import { createSettlement } from "@/data/repositories/settlements";
 import {

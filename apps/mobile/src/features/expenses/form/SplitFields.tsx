@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Banner, FieldError, RowGroup, SegmentedControl } from "@/components";
-import { useDeferredRows } from "@/components/lists/useDeferredRows";
+import { Banner, FieldError, RowGroup, SegmentedControl, useDeferredRows } from "@/components";
 import {
   computeShares,
   formatAmount,

@@ -3,8 +3,7 @@ import { t } from "i18next";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { GroupedRow, IconTile, ListRow, Text } from "@/components";
-import { memoizeRow } from "@/components/lists/memoize-row";
+import { GroupedRow, IconTile, ListRow, memoizeRow, Text } from "@/components";
 import type { StoredExpense } from "@/data/repositories/expenses";
 import { computeBaseAmounts, formatAmount } from "@/domain/money";
 import { useCurrentTrip } from "@/features/trips";

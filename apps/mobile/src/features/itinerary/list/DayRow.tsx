@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { Chip, Icon, IconButton, Text } from "@/components";
-import { memoizeRow } from "@/components/lists/memoize-row";
+import { Chip, Icon, IconButton, memoizeRow, Text } from "@/components";
 import type { ScheduleDay } from "@/domain/itinerary";
 import { openNewItem, useCurrentTrip } from "@/features/trips";
 import { getItemVisual, ILLUSTRATIONS } from "@/theme";

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { useIsActive } from "react-native-reorderable-list";
 
-import { Badge, DragHandle, IconTile, Text } from "@/components";
-import { memoizeRow } from "@/components/lists/memoize-row";
+import { Badge, DragHandle, IconTile, memoizeRow, Text } from "@/components";
 import { estimateWalkingMinutes } from "@/domain/geo";
 import { isOvernightLeg, type ItineraryItem } from "@/domain/itinerary";
 import { DOCUMENT_TYPE_VISUALS, openDocument } from "@/features/documents";
