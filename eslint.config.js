@@ -47,7 +47,7 @@ const PHONE_RESTRICTIONS = [
     "A conditional shadow-* or scale-* class remounts the children.",
   ],
   [
-    "JSXOpeningElement:matches([name.object.name='Animated'], [name.name=/^(Image|FlashList|ReorderableList|LinearGradient|Keyboard.*View)$/]) > JSXAttribute[name.name=/[cC]lassName$/]",
+    "JSXOpeningElement:matches([name.object.name='Animated'], [name.name=/^(Image|ReorderableList|LinearGradient|Keyboard.*View)$/]) > JSXAttribute[name.name=/[cC]lassName$/]",
     "This component drops className. Use style, or an inner View.",
   ],
   [

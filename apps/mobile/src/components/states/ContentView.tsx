@@ -6,6 +6,7 @@ import { Button } from "../buttons/Button";
 import { Banner } from "../display/Banner";
 import { NotFoundScreen } from "../screens/NotFoundScreen";
 import { Screen } from "../screens/Screen";
+import { DelayedSkeleton } from "./DelayedSkeleton";
 import { EmptyState, ErrorState } from "./EmptyState";
 import { SkeletonRows } from "./Skeleton";
 
@@ -77,7 +78,7 @@ export function ContentView<Data>({
 }: ContentViewProps<Data>): ReactNode {
   const { t } = useTranslation();
   if (query.data !== undefined) return children(query.data);
-  if (query.status === "loading") return skeleton;
+  if (query.status === "loading") return <DelayedSkeleton>{skeleton}</DelayedSkeleton>;
   if (query.status === "offline") return offline;
   return <ErrorState message={t("common.errors.server")} onRetry={query.refetch} />;
 }

@@ -1,20 +1,9 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useEffect, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
+import { DelayedSkeleton } from "./DelayedSkeleton";
 import { ErrorState } from "./EmptyState";
 import { SkeletonRows } from "./Skeleton";
-
-/** Most database reads finish sooner, and a skeleton would only flicker and delay their result. */
-const SKELETON_DELAY_MS = 250;
-
-function DelayedSkeleton({ children }: { children: ReactNode }): ReactNode {
-  const [isShown, setIsShown] = useState(false);
-  useEffect(() => {
-    const timeout = setTimeout(() => setIsShown(true), SKELETON_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
-  return isShown ? children : null;
-}
 
 export interface QueryViewProps<Data> {
   query: Pick<UseQueryResult<Data>, "data" | "isError"> & { refetch(): unknown };

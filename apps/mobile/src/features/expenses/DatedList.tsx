@@ -3,12 +3,11 @@ import { memo, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, View } from "react-native";
 
 import { SectionHeader, Text, useListBottomPadding } from "@/components";
+import { LIST_WINDOWING_PROPS } from "@/components/lists/windowing";
 import { useToday } from "@/services";
 
 import { formatExpenseDate } from "./labels";
 
-/** In list heights: the visible one, and one on each side. */
-const WINDOW_SIZE = 3;
 /** FlatList mounts every remaining row while an insertion has left its cached offsets stale, so it gets pages. */
 const PAGE_SIZE = 30;
 
@@ -84,7 +83,7 @@ export function DatedList<Item extends { id: string; date: string }>({
       data={items.slice(0, rowCount)}
       keyExtractor={(item) => item.id}
       initialNumToRender={initialRowCount}
-      windowSize={WINDOW_SIZE}
+      {...LIST_WINDOWING_PROPS}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom }}
@@ -93,7 +92,7 @@ export function DatedList<Item extends { id: string; date: string }>({
       onEndReached={() => {
         if (rowCount < items.length) setRowCount(rowCount + PAGE_SIZE);
       }}
-      onEndReachedThreshold={WINDOW_SIZE / 2}
+      onEndReachedThreshold={1}
     />
   );
 }

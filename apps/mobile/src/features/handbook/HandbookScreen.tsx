@@ -57,6 +57,7 @@ function CountryGrid(): ReactNode {
       data={countries}
       keyExtractor={({ code }) => code}
       numColumns={2}
+      initialNumToRender={4}
       {...refreshProps}
       contentContainerClassName="px-2.5 pb-3"
       ListHeaderComponent={

@@ -1,5 +1,5 @@
 import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
@@ -16,16 +16,27 @@ const TABS = [
   { name: "profile", icon: "person-circle" },
 ] as const;
 
-function MainTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface MainTabBarProps {
+  selectedName: string;
+  bottomInset: number;
+  navigation: BottomTabBarProps["navigation"];
+}
+
+/** Memoized, because the navigator renders three times for each change of tab. */
+const MainTabBar = memo(function MainTabBar({
+  selectedName,
+  bottomInset,
+  navigation,
+}: MainTabBarProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View
       role="tablist"
       className="flex-row border-t border-border bg-surface"
-      style={{ paddingBottom: insets.bottom }}
+      style={{ paddingBottom: bottomInset }}
     >
-      {TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, icon }) => {
-        const isSelected = state.routes[state.index].name === name;
+      {TABS.map(({ name, icon }) => {
+        const isSelected = selectedName === name;
         const color = isSelected ? "primary" : "textSecondary";
         return (
           <Pressable
@@ -55,13 +66,19 @@ function MainTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode
       })}
     </View>
   );
-}
+});
 
 export function MainTabs(): ReactNode {
   const { colors } = useTheme();
   return (
     <Tabs
-      tabBar={(props) => <MainTabBar {...props} />}
+      tabBar={({ state, insets, navigation }) => (
+        <MainTabBar
+          selectedName={state.routes[state.index].name}
+          bottomInset={insets.bottom}
+          navigation={navigation}
+        />
+      )}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.screen } }}
     />
   );

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
 import { GroupedRow, SectionHeader, useListBottomPadding } from "@/components";
+import { LIST_WINDOWING_PROPS } from "@/components/lists/windowing";
 import type { TripDocument } from "@/data/repositories/documents";
 import type { ItineraryItem } from "@/domain/itinerary";
 import { useToday } from "@/services";
@@ -10,9 +11,6 @@ import { useToday } from "@/services";
 import { DocumentRow } from "./DocumentRow";
 import { buildListEntries, type ListEntry } from "./list-entries";
 import { TodayCard } from "./TodayCard";
-
-/** In list heights: the visible one, and two on each side. */
-const WINDOW_SIZE = 5;
 
 export function DocumentList({
   documents,
@@ -45,7 +43,7 @@ export function DocumentList({
     <FlatList
       data={entries}
       keyExtractor={(entry) => entry.key}
-      windowSize={WINDOW_SIZE}
+      {...LIST_WINDOWING_PROPS}
       contentContainerStyle={{ paddingBottom }}
       renderItem={({ item, index }) => <View className="px-gutter">{renderEntry(item, index)}</View>}
     />

@@ -12,6 +12,7 @@ import {
   SkeletonBlock,
   useDialogs,
 } from "@/components";
+import { useDeferredRows } from "@/components/lists/useDeferredRows";
 import { useGuide, type Guide } from "@/data/content";
 import { GUIDE_SECTIONS, splitTopics, type GuideSection } from "@/domain/guides";
 import { getCountryName } from "@/i18n";
@@ -44,6 +45,11 @@ function GuideReader({
   });
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [topicOffset, setTopicOffset] = useState<number>();
+  // The section's facts fill most of the screen.
+  const topics = useDeferredRows(
+    splitTopics(guide.sections[section]),
+    topicIndex === undefined ? 1 : Infinity,
+  );
   const nextSection = GUIDE_SECTIONS.at(GUIDE_SECTIONS.indexOf(section) + 1);
 
   useEffect(() => {
@@ -70,7 +76,7 @@ function GuideReader({
         </View>
         <View key={section} className="gap-3 px-gutter py-3" style={{ marginBottom: bottom }}>
           <SectionFacts guide={guide} section={section} />
-          {splitTopics(guide.sections[section]).map((markdown, index) => (
+          {topics.map((markdown, index) => (
             <View
               key={index}
               onLayout={

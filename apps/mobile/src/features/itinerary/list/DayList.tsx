@@ -4,6 +4,7 @@ import { View } from "react-native";
 import ReorderableList from "react-native-reorderable-list";
 
 import { useListBottomPadding, useRowDrag, useStableCallback } from "@/components";
+import { LIST_WINDOWING_PROPS } from "@/components/lists/windowing";
 import type { ItemMove, Schedule } from "@/domain/itinerary";
 import { useToday } from "@/services";
 
@@ -17,9 +18,6 @@ import { computeRowMetrics } from "./row-metrics";
 import { buildRows, resolveDrop, type Row, type RowOptions } from "./rows";
 import { useListScroll, type DayListHandle } from "./useListScroll";
 import { useVisibleDay } from "./useVisibleDay";
-
-/** In list heights: the visible one, and one on each side. */
-const WINDOW_SIZE = 3;
 
 /** The list records a row's index and offset for dragging when the row lays out, so a moved row mounts again. */
 function getRowKey({ id, offset }: Row, index: number): string {
@@ -118,7 +116,7 @@ export function DayList({
       getItemLayout={getRowLayout}
       initialScrollIndex={selectedIndex}
       initialNumToRender={initialRowCount}
-      windowSize={WINDOW_SIZE}
+      {...LIST_WINDOWING_PROPS}
       contentContainerStyle={contentStyle}
       shouldUpdateActiveItem
       onScroll={handleScroll}
