@@ -82,3 +82,13 @@ test("an expense added at 05:30 in Vietnam is exported under that local date", a
     "2027-03-01,,Food,Trip,Alex,1250.75,USD,1,1250.75,1250.75",
   ]);
 });
+
+test("scrolling a list of 200 expenses reaches the trip's first day", async ({ device }) => {
+  await device.openSampleTrip("expenses", { kind: "usual" });
+  const list = device.getByTestId("expense-list");
+
+  await expect(async () => {
+    await list.evaluate((element) => (element.scrollTop = element.scrollHeight));
+    expect(await list.textContent()).toContain("Mon 1 Mar");
+  }).toPass({ intervals: [100] });
+});

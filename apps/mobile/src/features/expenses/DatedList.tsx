@@ -2,8 +2,7 @@ import { SCREEN_GUTTER } from "@slowboat/tokens";
 import { memo, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, View } from "react-native";
 
-import { SectionHeader, Text, useListBottomPadding } from "@/components";
-import { LIST_WINDOWING_PROPS } from "@/components/lists/windowing";
+import { SectionHeader, Text, useListBottomPadding, LIST_WINDOWING_PROPS } from "@/components";
 import { useToday } from "@/services";
 
 import { formatExpenseDate } from "./labels";

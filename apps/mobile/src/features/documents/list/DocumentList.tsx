@@ -2,8 +2,7 @@ import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
-import { GroupedRow, SectionHeader, useListBottomPadding } from "@/components";
-import { LIST_WINDOWING_PROPS } from "@/components/lists/windowing";
+import { GroupedRow, SectionHeader, useListBottomPadding, LIST_WINDOWING_PROPS } from "@/components";
 import type { TripDocument } from "@/data/repositories/documents";
 import type { ItineraryItem } from "@/domain/itinerary";
 import { useToday } from "@/services";

@@ -11,8 +11,8 @@ import {
   Skeleton,
   SkeletonBlock,
   useDialogs,
+  useDeferredRows,
 } from "@/components";
-import { useDeferredRows } from "@/components/lists/useDeferredRows";
 import { useGuide, type Guide } from "@/data/content";
 import { GUIDE_SECTIONS, splitTopics, type GuideSection } from "@/domain/guides";
 import { getCountryName } from "@/i18n";

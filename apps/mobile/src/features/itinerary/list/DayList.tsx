@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ReorderableList from "react-native-reorderable-list";
 
-import { useListBottomPadding, useRowDrag, useStableCallback } from "@/components";
-import { LIST_WINDOWING_PROPS } from "@/components/lists/windowing";
+import { useListBottomPadding, useRowDrag, useStableCallback, LIST_WINDOWING_PROPS } from "@/components";
 import type { ItemMove, Schedule } from "@/domain/itinerary";
 import { useToday } from "@/services";
 
