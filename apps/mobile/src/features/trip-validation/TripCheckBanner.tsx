@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import type { ComponentProps, ReactNode } from "react";
+import { memo, type ComponentProps, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Banner } from "@/components";
@@ -32,7 +32,11 @@ function summarizeFindings(findings: Finding[] | undefined): BannerContent {
  * Stays mounted while loading and without findings, so that the content below it does not shift.
  * `className` is for layout only.
  */
-export function TripCheckBanner({ className }: { className?: string }): ReactNode {
+export const TripCheckBanner = memo(function TripCheckBanner({
+  className,
+}: {
+  className?: string;
+}): ReactNode {
   const { trip } = useCurrentTrip();
   const today = useToday();
   const findings = useTripCheck(trip).data?.findings;
@@ -46,4 +50,4 @@ export function TripCheckBanner({ className }: { className?: string }): ReactNod
       />
     </View>
   );
-}
+});

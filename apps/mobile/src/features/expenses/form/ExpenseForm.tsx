@@ -36,14 +36,14 @@ export function ExpenseForm<Result>({
   const { t } = useTranslation();
   const { trip, activeMembers } = useCurrentTrip();
   const resolver = useMemo(() => zodResolver(createExpenseSchema(trip)), [trip]);
-  const form = useForm({
-    resolver,
-    defaultValues: buildExpenseValues(
+  const [defaultValues] = useState(() =>
+    buildExpenseValues(
       draft,
       trip.baseCurrency,
       activeMembers.map((member) => member.id),
     ),
-  });
+  );
+  const form = useForm({ resolver, defaultValues });
   const { control, setValue, formState } = form;
   const hasFailedValidation = formState.isSubmitted && !formState.isSubmitSuccessful;
   const formHandle = useMemo(
