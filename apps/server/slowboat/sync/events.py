@@ -8,7 +8,7 @@ from contextlib import asynccontextmanager
 from uuid import UUID
 
 import psycopg
-from sqlmodel import func, select
+from sqlmodel import bindparam, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sse_starlette import ServerSentEvent
 
@@ -17,6 +17,7 @@ from slowboat.database import build_libpq_url
 logger = logging.getLogger(__name__)
 
 CHANNEL = "trip_changed"
+NOTIFY_USERS = select(func.pg_notify(CHANNEL, bindparam("user_ids")))
 RECONNECT_DELAY_SECONDS = 1
 KEEPALIVE_IDLE_SECONDS = 30
 # react-native-sse splits events on "\n\n" and drops an event that has no data.
@@ -26,7 +27,8 @@ CHANGED_EVENT = ServerSentEvent(event="changed", data="{}", sep=LINE_SEPARATOR)
 
 async def notify_users(session: AsyncSession, user_ids: Collection[UUID]) -> None:
     """Wake the streams of `user_ids` when the session's transaction commits."""
-    await session.exec(select(func.pg_notify(CHANNEL, ",".join(map(str, user_ids)))))
+    connection = await session.connection()
+    await connection.execute(NOTIFY_USERS, {"user_ids": ",".join(map(str, user_ids))})
 
 
 class EventBroker:

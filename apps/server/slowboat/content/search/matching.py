@@ -19,6 +19,8 @@ from slowboat.content.search.spelling import find_corrections
 MIN_SUBSTRING_LENGTH = 3
 # A typo is rarely in the first letters, so a name that shares them is the likeliest.
 TYPO_RANK_PREFIX_LENGTH = 2
+# More terms match few rows, so selecting the top rank separately would only repeat the index scan.
+MAX_BROAD_TERM_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -50,7 +52,8 @@ def build_exact_match(model: type[SearchableRow], query: str) -> TextMatch:
         (col(model.search_names).like(f"%{phrase}%"), 3),
         else_=4,
     )
-    return TextMatch(condition, [rank], has_name_prefix)
+    is_broad = len(terms) <= MAX_BROAD_TERM_COUNT
+    return TextMatch(condition, [rank], has_name_prefix if is_broad else None)
 
 
 async def build_typo_match(
@@ -73,7 +76,8 @@ async def build_typo_match(
             )
         )
     has_name_prefix = _has_name_prefix(model, phrase[:TYPO_RANK_PREFIX_LENGTH])
-    return TextMatch(condition, [has_name_prefix.desc()], condition & has_name_prefix)
+    top_rank_condition = condition & has_name_prefix if len(terms) <= MAX_BROAD_TERM_COUNT else None
+    return TextMatch(condition, [has_name_prefix.desc()], top_rank_condition)
 
 
 def _has_name_prefix(model: type[SearchableRow], prefix: str) -> ColumnElement[bool]:
