@@ -7,6 +7,7 @@ import {
   expenses,
   insertRecords,
   matchLiveRecords,
+  readRows,
   recreateRecord,
   updateRecord,
   type Connection,
@@ -23,11 +24,12 @@ export type ExpenseFields = Pick<
 
 /** Returns the trip's expenses from the latest to the earliest. */
 export function listExpenses(db: Connection, tripId: string): Promise<StoredExpense[]> {
-  return db
+  const query = db
     .select()
     .from(expenses)
     .where(matchLiveRecords(expenses, tripId))
     .orderBy(desc(expenses.date), desc(expenses.createdAt));
+  return readRows(expenses, query);
 }
 
 export function createExpense(context: WriteContext, trip: Trip, fields: ExpenseFields): Promise<void> {

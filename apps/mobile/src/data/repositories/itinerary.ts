@@ -9,6 +9,7 @@ import {
   insertRecords,
   items,
   matchLiveRecords,
+  readRows,
   updateRecord,
   type Connection,
   type RecordKey,
@@ -20,14 +21,12 @@ export function listDays(db: Connection, tripId: string): Promise<ItineraryDay[]
 }
 
 export async function getItinerary(db: Connection, tripId: string): Promise<Itinerary> {
-  return {
-    days: await listDays(db, tripId),
-    items: await db
-      .select()
-      .from(items)
-      .where(matchLiveRecords(items, tripId))
-      .orderBy(items.dayId, items.orderKey, items.id),
-  };
+  const itemsQuery = db
+    .select()
+    .from(items)
+    .where(matchLiveRecords(items, tripId))
+    .orderBy(items.dayId, items.orderKey, items.id);
+  return { days: await listDays(db, tripId), items: await readRows(items, itemsQuery) };
 }
 
 async function findLastOrderKey(db: Connection, tripId: string, dayId: string): Promise<string | null> {

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -11,6 +11,7 @@ import {
   Skeleton,
   SkeletonBlock,
   SkeletonRows,
+  useStableCallback,
 } from "@/components";
 import { useCurrentTrip } from "@/features/trips";
 
@@ -20,6 +21,7 @@ import { SpendingView } from "./spending/SpendingView";
 import { useCsvExport } from "./useCsvExport";
 
 const VIEWS = ["spending", "balances"] as const;
+type ExpensesView = (typeof VIEWS)[number];
 
 function ExpensesSkeleton(): ReactNode {
   return (
@@ -37,40 +39,64 @@ function ExpensesSkeleton(): ReactNode {
   );
 }
 
-export function ExpensesScreen(): ReactNode {
+interface ToolbarProps {
+  view: ExpensesView;
+  hasExpenses: boolean;
+  onViewChange(view: ExpensesView): void;
+  onExport(): void;
+}
+
+const Toolbar = memo(function Toolbar({
+  view,
+  hasExpenses,
+  onViewChange,
+  onExport,
+}: ToolbarProps): ReactNode {
   const { t } = useTranslation();
   const { trip } = useCurrentTrip();
-  const [view, setView] = useState<(typeof VIEWS)[number]>("spending");
+  return (
+    <View className="flex-row items-center gap-0.5 py-3 pl-gutter pr-3.5">
+      <View className="flex-1 pr-1">
+        <SegmentedControl
+          testID="expenses-view"
+          options={VIEWS.map((value) => ({ value, label: t(`expenses.views.${value}`) }))}
+          value={view}
+          onChange={onViewChange}
+        />
+      </View>
+      <IconButton
+        testID="search-expenses"
+        icon="search"
+        label={t("expenses.search.title")}
+        isDisabled={!hasExpenses}
+        onPress={() => router.push(`/trips/${trip.id}/expense/search`)}
+      />
+      <IconButton
+        testID="export-expenses"
+        icon="share-outline"
+        label={t("expenses.csv.export")}
+        isDisabled={!hasExpenses}
+        onPress={onExport}
+      />
+    </View>
+  );
+});
+
+export function ExpensesScreen(): ReactNode {
+  const [view, setView] = useState<ExpensesView>("spending");
   const query = useLedger();
   const exportCsv = useCsvExport();
   const expenses = query.data?.expenses ?? [];
+  const exportExpenses = useStableCallback(() => exportCsv(expenses));
 
   return (
     <View testID="expenses-screen" className="flex-1">
-      <View className="flex-row items-center gap-0.5 py-3 pl-gutter pr-3.5">
-        <View className="flex-1 pr-1">
-          <SegmentedControl
-            testID="expenses-view"
-            options={VIEWS.map((value) => ({ value, label: t(`expenses.views.${value}`) }))}
-            value={view}
-            onChange={(value) => setView(value)}
-          />
-        </View>
-        <IconButton
-          testID="search-expenses"
-          icon="search"
-          label={t("expenses.search.title")}
-          isDisabled={expenses.length === 0}
-          onPress={() => router.push(`/trips/${trip.id}/expense/search`)}
-        />
-        <IconButton
-          testID="export-expenses"
-          icon="share-outline"
-          label={t("expenses.csv.export")}
-          isDisabled={expenses.length === 0}
-          onPress={() => exportCsv(expenses)}
-        />
-      </View>
+      <Toolbar
+        view={view}
+        hasExpenses={expenses.length > 0}
+        onViewChange={setView}
+        onExport={exportExpenses}
+      />
       <QueryView query={query} skeleton={<ExpensesSkeleton />}>
         {(ledger) =>
           view === "spending" ? <SpendingView expenses={ledger.expenses} /> : <BalancesView ledger={ledger} />

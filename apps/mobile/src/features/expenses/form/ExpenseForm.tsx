@@ -4,11 +4,11 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { FormScreen, useFormSubmission } from "@/components";
-import type { WriteContext } from "@/data/database";
-import { useLocalMutation } from "@/data/mutations";
+import { getDatabase, type WriteContext } from "@/data/database";
 import type { ExpenseFields } from "@/data/repositories/expenses";
 import { shareImportedReceipt } from "@/data/repositories/receipts";
 import { useCurrentTrip } from "@/features/trips";
+import { useServices } from "@/services";
 
 import { createExpenseSchema } from "./expense-schema";
 import { buildExpenseValues, type ExpenseDraft } from "./expense-values";
@@ -35,6 +35,7 @@ export function ExpenseForm<Result>({
 }: ExpenseFormProps<Result>): ReactNode {
   const { t } = useTranslation();
   const { trip, activeMembers } = useCurrentTrip();
+  const database = getDatabase(useServices());
   const resolver = useMemo(() => zodResolver(createExpenseSchema(trip)), [trip]);
   const [defaultValues] = useState(() =>
     buildExpenseValues(
@@ -53,18 +54,21 @@ export function ExpenseForm<Result>({
 
   const [focusedMemberId, setFocusedMemberId] = useState<string | null>(null);
   const [importedReceiptId, setImportedReceiptId] = useState<string>();
-  const mutation = useLocalMutation(
-    async (context, fields: ExpenseFields) => {
-      const result = await write(context, fields);
-      // Sharing can change the document's id, and only links that are already stored follow it.
-      if (fields.scope === "trip" && fields.receiptDocumentId === importedReceiptId) {
-        await shareImportedReceipt(context, { tripId: trip.id, id: importedReceiptId });
-      }
-      return result;
+
+  async function writeExpense(context: WriteContext, fields: ExpenseFields): Promise<Result> {
+    const result = await write(context, fields);
+    // Sharing can change the document's id, and only links that are already stored follow it.
+    if (fields.scope === "trip" && fields.receiptDocumentId === importedReceiptId) {
+      await shareImportedReceipt(context, { tripId: trip.id, id: importedReceiptId });
+    }
+    return result;
+  }
+  const submission = useFormSubmission({
+    form,
+    async save(fields) {
+      onSaved(await database.write((context) => writeExpense(context, fields)), fields);
     },
-    { onSuccess: onSaved },
-  );
-  const submission = useFormSubmission({ form, save: mutation.mutateAsync });
+  });
 
   return (
     <ExpenseFormContext value={formHandle}>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
@@ -53,6 +53,30 @@ function Donut({ totals, size }: { totals: CategoryTotal[]; size: number }): Rea
   );
 }
 
+const LegendRow = memo(function LegendRow({
+  category,
+  amountMinor,
+  currency,
+}: CategoryTotal & { currency: string }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View accessible className="flex-row items-center justify-between gap-2">
+      <View className="shrink flex-row items-center gap-2">
+        <View
+          className="h-2.5 w-2.5 rounded-pill"
+          style={{ backgroundColor: colors[CATEGORY_VISUALS[category].color] }}
+        />
+        <Text variant="caption" className="shrink">
+          {getCategoryLabel(category)}
+        </Text>
+      </View>
+      <Text variant="caption" weight={700} tabular>
+        {formatAmount(amountMinor, currency)}
+      </Text>
+    </View>
+  );
+});
+
 interface CategoryChartProps {
   totals: CategoryTotal[];
   currency: string;
@@ -61,7 +85,6 @@ interface CategoryChartProps {
 
 export function CategoryChart({ totals, currency, expenseCount }: CategoryChartProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const [isCompact, setIsCompact] = useState(false);
   return (
     <View
@@ -93,20 +116,7 @@ export function CategoryChart({ totals, currency, expenseCount }: CategoryChartP
           </Text>
         )}
         {totals.map(({ category, amountMinor }) => (
-          <View key={category} accessible className="flex-row items-center justify-between gap-2">
-            <View className="shrink flex-row items-center gap-2">
-              <View
-                className="h-2.5 w-2.5 rounded-pill"
-                style={{ backgroundColor: colors[CATEGORY_VISUALS[category].color] }}
-              />
-              <Text variant="caption" className="shrink">
-                {getCategoryLabel(category)}
-              </Text>
-            </View>
-            <Text variant="caption" weight={700} tabular>
-              {formatAmount(amountMinor, currency)}
-            </Text>
-          </View>
+          <LegendRow key={category} category={category} amountMinor={amountMinor} currency={currency} />
         ))}
       </View>
     </View>
