@@ -1,4 +1,4 @@
-import { QueryClient, useQuery, type QueryKey, type UseQueryResult } from "@tanstack/react-query";
+import { notifyManager, QueryClient, useQuery, type QueryKey, type UseQueryResult } from "@tanstack/react-query";
 import { getTableName, type Table } from "drizzle-orm";
 
 import { memoizePerServices, useServices } from "@/services";
@@ -10,6 +10,9 @@ declare module "@tanstack/react-query" {
     queryMeta: { tableNames?: string[] };
   }
 }
+
+// The default scheduler is a timeout, which can delay each result by a frame.
+notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
 
 /** A commit invalidates every query whose `meta.tableNames` names a table that it wrote. */
 export const getQueryClient = memoizePerServices((services) => {
