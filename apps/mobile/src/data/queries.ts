@@ -1,4 +1,10 @@
-import { notifyManager, QueryClient, useQuery, type QueryKey, type UseQueryResult } from "@tanstack/react-query";
+import {
+  notifyManager,
+  QueryClient,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { getTableName, type Table } from "drizzle-orm";
 
 import { memoizePerServices, useServices } from "@/services";

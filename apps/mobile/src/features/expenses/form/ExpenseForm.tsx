@@ -29,6 +29,7 @@ export function ExpenseForm<Result>({
   title,
   actions,
   draft,
+  expenses,
   write,
   onSaved,
   ...fieldsProps
@@ -52,6 +53,8 @@ export function ExpenseForm<Result>({
     [control, setValue, hasFailedValidation],
   );
 
+  // Saving changes `expenses`, which would render every field again just before the form closes.
+  const [initialExpenses] = useState(expenses);
   const [focusedMemberId, setFocusedMemberId] = useState<string | null>(null);
   const [importedReceiptId, setImportedReceiptId] = useState<string>();
 
@@ -80,7 +83,7 @@ export function ExpenseForm<Result>({
         submission={submission}
         accessory={<ThousandKey memberId={focusedMemberId} />}
       >
-        <ExpenseFormFields {...fieldsProps} onFocusAmount={setFocusedMemberId} />
+        <ExpenseFormFields {...fieldsProps} expenses={initialExpenses} onFocusAmount={setFocusedMemberId} />
         <ReceiptField importedId={importedReceiptId} onImport={setImportedReceiptId} />
       </FormScreen>
     </ExpenseFormContext>
