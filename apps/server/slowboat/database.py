@@ -2,9 +2,10 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from typing import Annotated
+from typing import Annotated, Any, cast
 
 from fastapi import Depends, Request
+from psycopg import AsyncConnection, AsyncCursor
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -39,6 +40,26 @@ async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
         yield async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
     finally:
         await engine.dispose()
+
+
+async def execute_sql(session: AsyncSession, statement: str, **parameters: object) -> AsyncCursor:
+    """Run `statement` in the session's transaction, without flushing the session.
+
+    For statements on a hot path: psycopg alone takes a third of the time that SQLAlchemy does.
+    """
+    pooled_connection = session.info.get("pooled_connection")
+    # The end of a transaction returns the connection to the pool, which clears `is_valid`.
+    if pooled_connection is None or not pooled_connection.is_valid:
+        pooled_connection = await (await session.connection()).get_raw_connection()
+        session.info["pooled_connection"] = pooled_connection
+    connection = cast(AsyncConnection, pooled_connection.driver_connection)
+    return await connection.execute(statement, parameters)
+
+
+async def fetch_rows(
+    session: AsyncSession, statement: str, **parameters: object
+) -> list[tuple[Any, ...]]:
+    return await (await execute_sql(session, statement, **parameters)).fetchall()
 
 
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:

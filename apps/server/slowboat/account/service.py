@@ -13,9 +13,9 @@ from slowboat.documents.storage import delete_files, delete_uploads
 from slowboat.sync.events import notify_users
 from slowboat.sync.repository import list_records, store_member_name, store_records
 from slowboat.trips.access import TripAccess
-from slowboat.trips.models import MemberRole, Membership
-from slowboat.trips.service import erase_trip
-from slowboat.trips.state import load_trip_state
+from slowboat.trips.models import MemberRole, MembershipRow
+from slowboat.trips.service import erase_trip, replace_owner
+from slowboat.trips.state import load_trip_state, store_membership
 
 DELETED_MEMBER_NAME = "Former traveller"
 PERSONAL_DOCUMENT_TYPES = frozenset({"passport", "insurance"})
@@ -24,7 +24,9 @@ PERSONAL_DOCUMENT_TYPES = frozenset({"passport", "insurance"})
 async def lock_user_trips(session: AsyncSession, user_id: UUID) -> list[TripAccess]:
     """Lock each live trip that the user is or was in. Locking in id order prevents deadlock."""
     trip_ids = await session.exec(
-        select(Membership.trip_id).where(Membership.user_id == user_id).order_by(Membership.trip_id)
+        select(MembershipRow.trip_id)
+        .where(MembershipRow.user_id == user_id)
+        .order_by(MembershipRow.trip_id)
     )
     trips = []
     for trip_id in trip_ids.all():
@@ -39,9 +41,7 @@ async def update_display_name(
 ) -> None:
     for access in await lock_user_trips(session, user.id):
         if access.caller.is_active:
-            member_id = access.caller.member_id
-            await store_member_name(session, access.trip, member_id, display_name, now=now)
-            await notify_users(session, access.active_user_ids)
+            await store_member_name(session, access, access.caller.member_id, display_name, now=now)
     user.display_name = display_name
     await session.commit()
 
@@ -54,7 +54,7 @@ async def delete_personal_documents(session: AsyncSession, access: TripAccess) -
         and record.data["addedBy"] == access.caller.member_id
         and record.data["type"] in PERSONAL_DOCUMENT_TYPES
     ]
-    await store_records(session, access.trip, tombstones)
+    await store_records(session, access, tombstones)
     return await delete_uploads(session, access.trip.id, [record.id for record in tombstones])
 
 
@@ -71,12 +71,12 @@ async def anonymize_member(
         successor = next((member for member in candidates if member is not caller), None)
         if successor is None:
             return await erase_trip(session, access, now=now)
-        caller.role = MemberRole.MEMBER
-        successor.role = MemberRole.OWNER
+        await replace_owner(session, caller, successor)
 
     await notify_users(session, access.active_user_ids)
     caller.removed_at = caller.removed_at or now
-    await store_member_name(session, access.trip, caller.member_id, DELETED_MEMBER_NAME, now=now)
+    await store_membership(session, caller)
+    await store_member_name(session, access, caller.member_id, DELETED_MEMBER_NAME, now=now)
     return await delete_personal_documents(session, access)
 
 

@@ -15,11 +15,10 @@ from starlette.datastructures import UploadFile
 from slowboat.documents.models import Upload
 from slowboat.documents.storage import get_file_path, has_file, write_file
 from slowboat.errors import ApiError, NotFoundError
-from slowboat.sync.events import notify_users
 from slowboat.sync.record_data import DocumentData
 from slowboat.sync.repository import get_records, store_records
 from slowboat.trips.access import TripAccess, authorize_member
-from slowboat.trips.models import Membership
+from slowboat.trips.models import MembershipRow
 
 MAX_DOCUMENT_BYTES = 20 * 1024 * 1024
 MAX_UPLOAD_BODY_BYTES = MAX_DOCUMENT_BYTES + 64 * 1024
@@ -122,8 +121,7 @@ async def store_upload(
     )
     # A new commit lets the uploader detect a restore from a backup that has only the record.
     records = await get_records(session, target.trip_id, [target.document_id])
-    await store_records(session, access.trip, records.values())
-    await notify_users(session, access.active_user_ids)
+    await store_records(session, access, records.values())
     await session.commit()
 
 
@@ -132,11 +130,11 @@ async def get_download(
 ) -> Download:
     uploads = await session.exec(
         select(Upload)
-        .join(Membership, col(Membership.trip_id) == Upload.trip_id)
+        .join(MembershipRow, col(MembershipRow.trip_id) == Upload.trip_id)
         .where(
             Upload.document_id == document_id,
-            Membership.user_id == user_id,
-            col(Membership.removed_at).is_(None),
+            MembershipRow.user_id == user_id,
+            col(MembershipRow.removed_at).is_(None),
         )
         .order_by(col(Upload.created_at))
     )

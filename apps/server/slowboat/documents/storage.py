@@ -51,10 +51,10 @@ async def delete_uploads(
     session: AsyncSession, trip_id: str, document_ids: Collection[str] | None = None
 ) -> list[UUID]:
     """Delete the rows of `document_ids` (None means the whole trip) and return their file ids."""
+    if document_ids is not None and not document_ids:
+        return []
     statement = delete(Upload).where(col(Upload.trip_id) == trip_id)
     if document_ids is not None:
-        if not document_ids:
-            return []
         statement = statement.where(col(Upload.document_id).in_(document_ids))
     return list((await session.exec(statement.returning(col(Upload.file_id)))).scalars())
 

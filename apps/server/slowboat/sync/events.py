@@ -8,16 +8,15 @@ from contextlib import asynccontextmanager
 from uuid import UUID
 
 import psycopg
-from sqlmodel import bindparam, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sse_starlette import ServerSentEvent
 
-from slowboat.database import build_libpq_url
+from slowboat.database import build_libpq_url, execute_sql
 
 logger = logging.getLogger(__name__)
 
 CHANNEL = "trip_changed"
-NOTIFY_USERS = select(func.pg_notify(CHANNEL, bindparam("user_ids")))
+NOTIFY_USERS = f"SELECT pg_notify('{CHANNEL}', %(payload)s)"
 RECONNECT_DELAY_SECONDS = 1
 KEEPALIVE_IDLE_SECONDS = 30
 # react-native-sse splits events on "\n\n" and drops an event that has no data.
@@ -25,10 +24,13 @@ LINE_SEPARATOR = "\n"
 CHANGED_EVENT = ServerSentEvent(event="changed", data="{}", sep=LINE_SEPARATOR)
 
 
+def build_notification_payload(user_ids: Collection[UUID]) -> str:
+    return ",".join(map(str, user_ids))
+
+
 async def notify_users(session: AsyncSession, user_ids: Collection[UUID]) -> None:
     """Wake the streams of `user_ids` when the session's transaction commits."""
-    connection = await session.connection()
-    await connection.execute(NOTIFY_USERS, {"user_ids": ",".join(map(str, user_ids))})
+    await execute_sql(session, NOTIFY_USERS, payload=build_notification_payload(user_ids))
 
 
 class EventBroker:

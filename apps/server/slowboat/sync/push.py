@@ -15,12 +15,10 @@ from slowboat.sync.conflicts import (
     get_revision_id,
     should_store,
 )
-from slowboat.sync.events import notify_users
 from slowboat.sync.record_schemas import SyncRecord
 from slowboat.sync.repository import get_records, register_note_revision, store_records
 from slowboat.sync.schemas import Rejection, TripSyncRequest
-from slowboat.trips.models import Membership
-from slowboat.trips.state import TripState
+from slowboat.trips.state import Membership, TripState, store_membership
 
 
 @dataclass
@@ -87,7 +85,7 @@ async def resolve_changes(
     return result
 
 
-def add_name_only_member(
+async def add_name_only_member(
     session: AsyncSession, state: TripState, member_id: str, *, is_removed: bool, now: datetime
 ) -> None:
     # A companion added offline beyond the limit is stored as removed, so their expenses balance.
@@ -97,7 +95,7 @@ def add_name_only_member(
         joined_at=state.get_next_join_time(now),
         removed_at=now if is_removed or state.is_full else None,
     )
-    session.add(membership)
+    await store_membership(session, membership)
     state.memberships.append(membership)
 
 
@@ -106,14 +104,9 @@ async def push_changes(
 ) -> PushResult:
     result = await resolve_changes(session, request, user_id)
     records = result.accepted.values()
-    if not records:
-        return result
-
-    await store_records(session, state.trip, records)
+    await store_records(session, state, records)
     for record in records:
         if record.type == "member" and state.find_by_member(record.id) is None:
             is_removed = record.id in request.removed_member_ids
-            add_name_only_member(session, state, record.id, is_removed=is_removed, now=now)
-    is_private = all(record.private_user_id for record in records)
-    await notify_users(session, [user_id] if is_private else state.active_user_ids)
+            await add_name_only_member(session, state, record.id, is_removed=is_removed, now=now)
     return result

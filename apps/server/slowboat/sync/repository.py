@@ -4,53 +4,56 @@ import secrets
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
+from itertools import starmap
 from uuid import UUID
 
 import orjson
-from sqlalchemy import String, bindparam, text
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm.attributes import set_committed_value
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.clock import to_epoch_ms
+from slowboat.database import execute_sql, fetch_rows
 from slowboat.sync.conflicts import Record
+from slowboat.sync.events import NOTIFY_USERS, build_notification_payload
 from slowboat.sync.models import NoteRevision, RecordRow, TripCommit
 from slowboat.sync.record_data import MAX_SAFE_INTEGER
-from slowboat.trips.models import Trip
+from slowboat.trips.state import Trip, TripState
 
 PAGE_SIZE = 1000
 
-# These statements run on every push. Building them with the ORM costs more than executing them.
 SELECT_RECORDS = """
-    SELECT type, id, updated_at, data, private_user_id FROM trip_record WHERE trip_id = :trip_id
+    SELECT type, id, updated_at, data, private_user_id FROM trip_record WHERE trip_id = %(trip_id)s
 """
-SELECT_RECORDS_BY_ID = text(f"{SELECT_RECORDS} AND id = ANY(:ids)")
-SELECT_RECORDS_BY_TYPE = text(f"{SELECT_RECORDS} AND type = :type")
+SELECT_RECORDS_BY_ID = f"{SELECT_RECORDS} AND id = ANY(%(ids)s)"
+SELECT_RECORDS_BY_TYPE = f"{SELECT_RECORDS} AND type = %(type)s"
 
 # A reader holds no lock, so versions above `trip_version` belong to a commit that it has not seen.
-SELECT_PAGE = text("""
-    SELECT type, id, updated_at, data::text AS data_json, version
+SELECT_PAGE = """
+    SELECT type, id, updated_at, data::text, version
     FROM trip_record
-    WHERE trip_id = :trip_id
-      AND version > :after_version
-      AND version <= :trip_version
-      AND (private_user_id IS NULL OR private_user_id = :user_id)
+    WHERE trip_id = %(trip_id)s
+      AND version > %(after_version)s
+      AND version <= %(trip_version)s
+      AND (private_user_id IS NULL OR private_user_id = %(user_id)s)
     ORDER BY version
-    LIMIT :row_limit
-""")
+    LIMIT %(row_limit)s
+"""
 
-STORE_COMMIT = text("""
+STORE_COMMIT = f"""
     WITH stored_records AS (
         INSERT INTO trip_record
-        SELECT * FROM jsonb_populate_recordset(NULL::trip_record, CAST(:rows_json AS jsonb))
+        SELECT * FROM jsonb_populate_recordset(NULL::trip_record, %(rows_json)s::jsonb)
         ON CONFLICT (trip_id, id) DO UPDATE
         SET data = excluded.data, updated_at = excluded.updated_at, version = excluded.version
+    ), stored_trip AS (
+        UPDATE trip SET version = %(version)s, commit_id = %(commit_id)s WHERE id = %(trip_id)s
+        RETURNING id, commit_id
     ), stored_commit AS (
-        INSERT INTO trip_commit (trip_id, id) VALUES (:trip_id, :commit_id)
+        INSERT INTO trip_commit (trip_id, id) SELECT id, commit_id FROM stored_trip
     )
-    UPDATE trip SET version = :version, commit_id = :commit_id WHERE id = :trip_id
-""").bindparams(bindparam("trip_id", type_=String))
+    {NOTIFY_USERS}
+"""
 
 
 @dataclass(frozen=True)
@@ -86,18 +89,12 @@ async def get_records(
     """Return the stored records among `record_ids` by id, private ones included."""
     if not record_ids:
         return {}
-    connection = await session.connection()
-    rows = await connection.execute(
-        SELECT_RECORDS_BY_ID, {"trip_id": trip_id, "ids": list(record_ids)}
-    )
-    return {row.id: Record(*row) for row in rows}
+    rows = await fetch_rows(session, SELECT_RECORDS_BY_ID, trip_id=trip_id, ids=list(record_ids))
+    return {record.id: record for record in starmap(Record, rows)}
 
 
 async def list_records(session: AsyncSession, trip_id: str, record_type: str) -> list[Record]:
-    connection = await session.connection()
-    rows = await connection.execute(
-        SELECT_RECORDS_BY_TYPE, {"trip_id": trip_id, "type": record_type}
-    )
+    rows = await fetch_rows(session, SELECT_RECORDS_BY_TYPE, trip_id=trip_id, type=record_type)
     return [Record(*row) for row in rows]
 
 
@@ -105,44 +102,57 @@ async def get_page(session: AsyncSession, trip: Trip, user_id: UUID, after_versi
     """Return the records after `after_version` that `user_id` may see, in version order."""
     if after_version >= trip.version:
         return Page([], trip.version, has_more=False)
-    parameters = {
-        "trip_id": trip.id,
-        "after_version": after_version,
-        "trip_version": trip.version,
-        "user_id": user_id,
-        "row_limit": PAGE_SIZE + 1,
-    }
-    connection = await session.connection()
-    rows = (await connection.execute(SELECT_PAGE, parameters)).all()
+    rows = await fetch_rows(
+        session,
+        SELECT_PAGE,
+        trip_id=trip.id,
+        after_version=after_version,
+        trip_version=trip.version,
+        user_id=user_id,
+        row_limit=PAGE_SIZE + 1,
+    )
     has_more = len(rows) > PAGE_SIZE
     return Page(
         records=[EncodedRecord(*row[:-1]) for row in rows[:PAGE_SIZE]],
-        end_version=rows[PAGE_SIZE - 1].version if has_more else trip.version,
+        end_version=rows[PAGE_SIZE - 1][-1] if has_more else trip.version,
         has_more=has_more,
     )
 
 
-async def store_records(session: AsyncSession, trip: Trip, records: Collection[Record]) -> None:
-    """Store `records` as one commit. Each takes its own version, so a page can end anywhere."""
+async def store_records(
+    session: AsyncSession, state: TripState, records: Collection[Record]
+) -> None:
+    """Store `records` as one commit, and notify the users who may see any of them.
+
+    Each record takes its own version, so a page can end anywhere.
+    """
     if not records:
         return
+    trip = state.trip
     rows = [
         vars(record) | {"trip_id": trip.id, "version": version}
         for version, record in enumerate(records, start=trip.version + 1)
     ]
-    trip_columns = {"version": trip.version + len(records), "commit_id": generate_commit_id()}
-    connection = await session.connection()
-    await connection.execute(
-        STORE_COMMIT, {"trip_id": trip.id, "rows_json": orjson.dumps(rows).decode(), **trip_columns}
+    user_ids = {record.private_user_id for record in records if record.private_user_id}
+    if any(record.private_user_id is None for record in records):
+        user_ids.update(state.active_user_ids)
+    trip.version += len(records)
+    trip.commit_id = generate_commit_id()
+    await execute_sql(
+        session,
+        STORE_COMMIT,
+        rows_json=orjson.dumps(rows).decode(),
+        trip_id=trip.id,
+        version=trip.version,
+        commit_id=trip.commit_id,
+        payload=build_notification_payload(user_ids),
     )
-    for name, value in trip_columns.items():
-        set_committed_value(trip, name, value)
 
 
 async def store_member_name(
-    session: AsyncSession, trip: Trip, member_id: str, display_name: str, *, now: datetime
+    session: AsyncSession, state: TripState, member_id: str, display_name: str, *, now: datetime
 ) -> None:
-    stored = (await get_records(session, trip.id, [member_id])).get(member_id)
+    stored = (await get_records(session, state.trip.id, [member_id])).get(member_id)
     if stored is not None and stored.type != "member":
         return
     # Like a device's edit, this one must be later than the version it replaces.
@@ -150,7 +160,7 @@ async def store_member_name(
         max(to_epoch_ms(now), stored.updated_at + 1 if stored else 0), MAX_SAFE_INTEGER
     )
     record = Record("member", member_id, updated_at, {"displayName": display_name})
-    await store_records(session, trip, [record])
+    await store_records(session, state, [record])
 
 
 async def register_note_revision(session: AsyncSession, trip_id: str, revision_id: str) -> bool:

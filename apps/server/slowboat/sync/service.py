@@ -5,15 +5,16 @@ from pathlib import Path
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import bindparam, col, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.clock import to_epoch_ms
 from slowboat.documents.storage import delete_files, delete_uploads
+from slowboat.sync.caller import Caller
 from slowboat.sync.encoding import SyncResult, TripResult, encode_record
 from slowboat.sync.models import TripCommit
 from slowboat.sync.push import push_changes
-from slowboat.sync.repository import generate_commit_id, get_page, has_commit
+from slowboat.sync.repository import Page, generate_commit_id, get_page, has_commit
 from slowboat.sync.schemas import (
     SyncMembership,
     SyncRequest,
@@ -21,18 +22,8 @@ from slowboat.sync.schemas import (
     TripSyncRequest,
     TripSyncSuccess,
 )
-from slowboat.trips.models import MemberRole, Membership, Trip
-from slowboat.trips.state import load_trip_state
-
-SELECT_ACTIVE_TRIP_IDS = (
-    select(Trip.id)
-    .join(Membership)
-    .where(
-        Membership.user_id == bindparam("user_id"),
-        col(Membership.removed_at).is_(None),
-        col(Trip.deleted_at).is_(None),
-    )
-)
+from slowboat.trips.models import MemberRole, TripRow
+from slowboat.trips.state import Membership, load_trip_state, store_membership
 
 
 async def create_trip_if_unknown(
@@ -40,23 +31,16 @@ async def create_trip_if_unknown(
 ) -> None:
     commit_id = generate_commit_id()
     inserted = await session.exec(
-        insert(Trip)
+        insert(TripRow)
         .values(id=trip_id, version=0, commit_id=commit_id)
         .on_conflict_do_nothing()
-        .returning(col(Trip.id))
+        .returning(col(TripRow.id))
     )
     if inserted.first() is None:
         return
-    session.add(TripCommit(trip_id=trip_id, id=commit_id))
-    session.add(
-        Membership(
-            trip_id=trip_id,
-            member_id=owner_member_id,
-            user_id=user_id,
-            role=MemberRole.OWNER,
-            joined_at=now,
-        )
-    )
+    await session.exec(insert(TripCommit).values(trip_id=trip_id, id=commit_id))
+    owner = Membership(trip_id, owner_member_id, now, user_id, MemberRole.OWNER)
+    await store_membership(session, owner)
 
 
 def serialize_membership(membership: Membership) -> SyncMembership:
@@ -96,9 +80,16 @@ async def sync_trip(
             return TripSyncRefusal(trip_id=trip_id, status="reset")
         after_version = int(version_text)
 
+    is_cursor_current = after_version == state.trip.version
     push = await push_changes(session, state, request, user_id, now)
     file_ids = await delete_uploads(session, trip_id, push.deleted_document_ids)
-    page = await get_page(session, state.trip, user_id, after_version)
+    if is_cursor_current:
+        # Only this push follows the cursor, so the page needs no query.
+        page = Page(
+            list(map(encode_record, push.accepted.values())), state.trip.version, has_more=False
+        )
+    else:
+        page = await get_page(session, state.trip, user_id, after_version)
     await session.commit()
     await delete_files(document_directory, file_ids)
 
@@ -119,21 +110,22 @@ async def sync_trip(
 async def sync_trips(
     session: AsyncSession,
     request: SyncRequest,
-    user_id: UUID,
+    caller: Caller,
     *,
     document_directory: Path,
     now: datetime,
 ) -> SyncResult:
-    trip_ids = set(await session.exec(SELECT_ACTIVE_TRIP_IDS, params={"user_id": user_id}))
+    trip_ids = set(caller.trip_ids)
     results = []
     for trip_request in request.trips:
-        result = await sync_trip(session, trip_request, user_id, document_directory, now)
+        result = await sync_trip(session, trip_request, caller.user_id, document_directory, now)
         results.append(result)
         # A trip's result is more recent than `trip_ids`.
         if isinstance(result, TripSyncRefusal) and result.status != "reset":
             trip_ids.discard(trip_request.trip_id)
         else:
             trip_ids.add(trip_request.trip_id)
-        # Ends the transaction of a refusal, so that a request never holds two trip locks.
-        await session.rollback()
+        if isinstance(result, TripSyncRefusal):
+            # Ends the transaction, so that a request never holds two trip locks.
+            await session.rollback()
     return SyncResult(sorted(trip_ids), results)
