@@ -3,12 +3,30 @@ import logging
 from alembic import command
 
 from dev.database import build_alembic_config
+from slowboat.database import open_database
 
 
 async def test_health_is_ok_when_the_database_responds(client):
     response = await client.get("/health")
 
     assert (response.status_code, response.json()) == (200, {"status": "ok"})
+
+
+async def test_sync_answers_503_once_after_its_connection_dies(
+    app, owner, database_url, cleanup_connection, monkeypatch
+):
+    monkeypatch.setenv("PGAPPNAME", "terminated")
+    async with open_database(database_url) as session_factory:
+        app.state.session_factory = session_factory
+        await owner.sync()
+        cleanup_connection.execute(
+            "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND application_name = 'terminated'"
+        )
+
+        responses = [await owner.post("/trips/sync", json={"trips": []}) for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [503, 200]
 
 
 async def test_unknown_path_has_the_error_shape(client):

@@ -3,6 +3,7 @@ import asyncio
 import httpx
 import jwt
 import pytest
+from pydantic import SecretStr
 from sqlmodel import select
 
 from slowboat.auth.models import EmailCode
@@ -147,6 +148,20 @@ async def test_token_lasts_180_days(non_member, clock, day_count, expected_statu
     clock.advance(days=day_count)
 
     assert (await non_member.get("/account")).status_code == expected_status
+
+
+async def test_used_token_is_refused_after_the_secret_changes(owner, settings):
+    settings.jwt_secret = SecretStr("another-secret-with-at-least-32-characters")
+
+    assert get_error(await owner.get("/account")) == (401, "unauthorized")
+
+
+async def test_deleted_account_cannot_sync(owner):
+    await owner.delete("/account")
+
+    response = await owner.post("/trips/sync", json={"trips": []})
+
+    assert get_error(response) == (401, "unauthorized")
 
 
 async def test_refreshed_token_has_a_full_lifetime(non_member, clock):

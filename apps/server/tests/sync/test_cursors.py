@@ -29,6 +29,15 @@ async def test_pull_returns_only_records_after_the_cursor(owner, member):
     assert (await member.sync(cursor=cursor))["records"] == [build_item()]
 
 
+async def test_push_with_a_current_cursor_returns_the_same_page_as_a_pull(owner):
+    cursor = await owner.get_cursor()
+
+    pushed = await owner.sync(build_item(), build_member("friend"), cursor=cursor)
+
+    assert pushed["records"] == [build_item(), build_member("friend")]
+    assert pushed == await owner.sync(cursor=cursor)
+
+
 async def test_pages_cover_every_record_once(owner):
     for start in (0, 500, 1000):
         await owner.sync(*(build_item(f"item-{start + index}") for index in range(500)))
