@@ -4,8 +4,9 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated, Any, cast
 
+import orjson
 from fastapi import Depends, Request
-from psycopg import AsyncConnection, AsyncCursor
+from psycopg import AsyncConnection, AsyncCursor, sql
 from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -33,6 +34,7 @@ async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_recycle=MAX_CONNECTION_AGE_SECONDS,
+        json_deserializer=orjson.loads,
         # Statement parameters are users' data and must not reach the log through an exception.
         hide_parameters=True,
     )
@@ -42,7 +44,9 @@ async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
         await engine.dispose()
 
 
-async def execute_sql(session: AsyncSession, statement: str, **parameters: object) -> AsyncCursor:
+async def execute_sql(
+    session: AsyncSession, statement: str | sql.Composed, **parameters: object
+) -> AsyncCursor:
     """Run `statement` in the session's transaction, without flushing the session.
 
     For statements on a hot path: psycopg alone takes a third of the time that SQLAlchemy does.
@@ -53,11 +57,12 @@ async def execute_sql(session: AsyncSession, statement: str, **parameters: objec
         pooled_connection = await (await session.connection()).get_raw_connection()
         session.info["pooled_connection"] = pooled_connection
     connection = cast(AsyncConnection, pooled_connection.driver_connection)
-    return await connection.execute(statement, parameters)
+    # With None, psycopg does not read a `%` in a composed literal as a placeholder.
+    return await connection.execute(statement, parameters or None)
 
 
 async def fetch_rows(
-    session: AsyncSession, statement: str, **parameters: object
+    session: AsyncSession, statement: str | sql.Composed, **parameters: object
 ) -> list[tuple[Any, ...]]:
     return await (await execute_sql(session, statement, **parameters)).fetchall()
 

@@ -1,5 +1,6 @@
 """Application factories. In production, `uvicorn --factory` calls `create_production_app`."""
 
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -47,4 +48,8 @@ def create_app(settings: Settings, mailer: Mailer, *, clock: Clock = get_system_
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    return create_app(load_settings(Settings), SmtpMailer(load_settings(SmtpSettings)))
+    app = create_app(load_settings(Settings), SmtpMailer(load_settings(SmtpSettings)))
+    # A full collection would otherwise stall a request to traverse every imported module.
+    gc.collect()
+    gc.freeze()
+    return app

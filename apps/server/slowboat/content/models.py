@@ -3,19 +3,23 @@
 from datetime import date
 from typing import Any, Literal
 
-from sqlalchemy import BigInteger, Index, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import BigInteger, Index, String, text
+from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 from sqlmodel import Field, SQLModel
 
 DatasetId = Literal["network", "rates", "credits"]
+
+IS_IMPORTED = text("NOT is_curated")
 
 
 class SearchableRow(SQLModel):
     id: str = Field(primary_key=True)
     # Orders rows of equal relevance.
     position: int
-    # Both columns are written by `build_search_columns`.
-    search_names: str
+    # These columns are written by `build_search_columns`.
+    search_names: str = Field(sa_type=TSVECTOR)
+    search_tokens: str = Field(sa_type=TSVECTOR)
+    search_prefixes: str = Field(sa_type=TSVECTOR)
     search_text: str
 
 
@@ -50,24 +54,25 @@ class FeedItem(ResponseRow, table=True):
     is_published: bool = False
 
 
-def _build_trigram_index(column_name: str) -> Index:
-    return Index(
-        f"ix_place_{column_name}",
-        column_name,
-        postgresql_using="gin",
-        postgresql_ops={column_name: "gin_trgm_ops"},
-        postgresql_where=text("NOT is_curated"),
-    )
-
-
 class Place(SearchableRow, table=True):
     __table_args__ = (
-        _build_trigram_index("search_names"),
-        _build_trigram_index("search_text"),
-        Index("ix_place_lat_lon", "lat", "lon"),
-        Index("ix_place_destination_id", "destination_id", "category"),
-        Index("ix_place_category", "category", "position", postgresql_where=text("NOT is_curated")),
-        # Scanning every curated place is faster than finding them among a trigram's matches.
+        # One scan of this index intersects the conditions on any of its columns.
+        Index(
+            "ix_place_search",
+            "search_names",
+            "search_prefixes",
+            "search_text",
+            "category",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+            postgresql_where=IS_IMPORTED,
+        ),
+        Index("ix_place_lat_lon", "lat", "lon", "category", postgresql_where=IS_IMPORTED),
+        Index(
+            "ix_place_destination_id", "destination_id", "category", postgresql_where=IS_IMPORTED
+        ),
+        Index("ix_place_category", "category", "position", postgresql_where=IS_IMPORTED),
+        # Scanning every curated place is faster than finding them among another index's matches.
         Index("ix_place_curated", "position", postgresql_where=text("is_curated")),
     )
 
@@ -94,8 +99,9 @@ class SearchToken(SQLModel, table=True):
 
     __tablename__ = "search_token"
 
+    # A lookup compares thousands of candidates, and bytewise comparison is the fastest.
+    token: str = Field(primary_key=True, sa_type=String(collation="C"))
     is_curated: bool = Field(primary_key=True)
-    token: str = Field(primary_key=True)
     row_count: int
 
 

@@ -1,11 +1,11 @@
 """Reads of published content that requests, packs and imports share."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from typing import Any, TypeVar
 
 import sqlalchemy
 from pydantic import BaseModel
-from sqlalchemy import ARRAY, ColumnElement, Text, any_, cast, inspect, literal, true
+from sqlalchemy import ColumnElement, Text, cast, inspect, true
 from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -13,6 +13,7 @@ from slowboat.content.models import Dataset, DatasetId, Destination, FeedItem, P
 from slowboat.content.schemas.destinations import DestinationResponse, DestinationSummary
 from slowboat.content.schemas.feed import FeedItemResponse
 from slowboat.content.schemas.places import PlaceResponse
+from slowboat.database import fetch_rows
 from slowboat.errors import NotFoundError
 
 RowT = TypeVar("RowT", bound=SQLModel)
@@ -21,25 +22,16 @@ SchemaT = TypeVar("SchemaT", bound=BaseModel)
 
 IS_CURATED = col(Place.is_curated) == true()
 IS_PUBLISHED = col(FeedItem.is_published) == true()
-# Plain columns are faster to load than ORM objects, and every search ends in this statement.
+PLACE_COLUMN_NAMES = [name for name in Place.model_fields if name in PlaceResponse.model_fields]
 SELECT_PLACES = sqlalchemy.select(
-    *(column for column in inspect(Place).columns if column.name in PlaceResponse.model_fields)
+    *(inspect(Place).columns[name] for name in PLACE_COLUMN_NAMES)
 ).order_by(col(Place.position))
+SELECT_DESTINATIONS_BY_ID = "SELECT id, data::text FROM destination WHERE id = ANY(%(ids)s)"
 
 
 class RowNotFoundError(NotFoundError):
     def __init__(self, model: type[SQLModel], row_id: str) -> None:
         super().__init__(f"{model.__name__} with id={row_id!r} does not exist")
-
-
-def bind_text_array(values: Iterable[str]) -> ColumnElement[Any]:
-    """Binds one parameter, so the compiled statement is reused for any number of `values`."""
-    return literal(list(values), ARRAY(Text))
-
-
-def build_equality_filters(*pairs: tuple[object, str | None]) -> list[ColumnElement[bool]]:
-    """Returns `column = value` for each pair whose value is not None."""
-    return [col(column) == value for column, value in pairs if value is not None]
 
 
 async def get_row(session: AsyncSession, model: type[RowT], row_id: str) -> RowT:
@@ -86,22 +78,16 @@ async def find_places(
     session: AsyncSession, *conditions: ColumnElement[bool]
 ) -> list[PlaceResponse]:
     connection = await session.connection()
-    rows = (await connection.execute(SELECT_PLACES.where(*conditions))).all()
-    destinations = await _find_destination_summaries(
-        session, {row.destination_id for row in rows if row.destination_id}
-    )
-    return [
-        PlaceResponse(**row._asdict(), destination=destinations.get(row.destination_id))
-        for row in rows
-    ]
+    rows = await connection.execute(SELECT_PLACES.where(*conditions))
+    return [PlaceResponse(**fields) for fields in await attach_destinations(session, rows)]
 
 
-async def _find_destination_summaries(
-    session: AsyncSession, destination_ids: set[str]
-) -> dict[str, DestinationSummary]:
-    rows = await session.exec(
-        select(Destination.id, Destination.data).where(
-            Destination.id == any_(bind_text_array(destination_ids))
-        )
-    )
-    return {row_id: DestinationSummary.model_validate(data) for row_id, data in rows}
+async def attach_destinations(
+    session: AsyncSession, place_rows: Iterable[Sequence[Any]]
+) -> list[dict[str, Any]]:
+    """Returns the fields of a `PlaceResponse` for each row of PLACE_COLUMN_NAMES."""
+    places = [dict(zip(PLACE_COLUMN_NAMES, row, strict=True)) for row in place_rows]
+    ids = list({place["destination_id"] for place in places} - {None})
+    rows = await fetch_rows(session, SELECT_DESTINATIONS_BY_ID, ids=ids) if ids else []
+    destinations = {row_id: DestinationSummary.model_validate_json(data) for row_id, data in rows}
+    return [place | {"destination": destinations.get(place["destination_id"])} for place in places]

@@ -1,5 +1,6 @@
 """Answers the public content requests."""
 
+from psycopg.sql import SQL
 from sqlalchemy import func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -22,6 +23,7 @@ from slowboat.content.schemas.guides import CountryResponse, GuideContent, Guide
 from slowboat.content.schemas.queries import CountryQuery, FeedQuery, ListQuery, PlaceQuery
 from slowboat.content.search.places import search_places
 from slowboat.content.search.rows import search_rows
+from slowboat.content.search.statements import build_equality_filters
 
 NEARBY_RADIUS_METERS = 1000
 NEARBY_SEARCH_LIMIT = 60
@@ -60,7 +62,7 @@ async def get_guide(session: AsyncSession, country_code: str) -> GuideResponse:
 async def list_destinations(
     session: AsyncSession, query: CountryQuery
 ) -> Page[DestinationResponse]:
-    filters = repository.build_equality_filters((Destination.country, query.country))
+    filters = build_equality_filters(country=query.country)
     return await search_rows(session, Destination, DestinationResponse, query, *filters)
 
 
@@ -93,15 +95,13 @@ async def get_place(session: AsyncSession, place_id: str) -> PlaceDetail:
 
 
 async def list_feed_items(session: AsyncSession, query: FeedQuery) -> Page[FeedItemResponse]:
-    filters = repository.build_equality_filters(
-        (FeedItem.country, query.country),
-        (FeedItem.category, query.category),
-        (FeedItem.kind, query.kind),
+    filters = build_equality_filters(
+        country=query.country, category=query.category, kind=query.kind
     )
     if query.destination_id:
-        filters.append(col(FeedItem.destination_ids).contains([query.destination_id]))
+        filters.append(SQL("destination_ids ? {}").format(query.destination_id))
     return await search_rows(
-        session, FeedItem, FeedItemResponse, query, repository.IS_PUBLISHED, *filters
+        session, FeedItem, FeedItemResponse, query, SQL("is_published"), *filters
     )
 
 
@@ -125,7 +125,7 @@ async def get_feed_item(session: AsyncSession, item_id: str) -> FeedItemDetail:
 async def list_classic_routes(
     session: AsyncSession, query: CountryQuery
 ) -> Page[ClassicRouteResponse]:
-    filters = [col(ClassicRoute.countries).contains([query.country])] if query.country else []
+    filters = [SQL("countries ? {}").format(query.country)] if query.country else []
     return await search_rows(session, ClassicRoute, ClassicRouteResponse, query, *filters)
 
 

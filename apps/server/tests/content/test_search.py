@@ -119,6 +119,28 @@ async def test_typo_ranks_a_name_with_the_same_first_letters_first(import_rows, 
     assert await list_ids("/search/places", query="louts") == ["osm:prefix", "osm:word"]
 
 
+@pytest.mark.parametrize("query", ["g", "ga", "g l", "gar lo", "gard l", "garden lotu"])
+async def test_word_prefix_of_any_length_finds_an_imported_place(import_rows, list_ids, query):
+    await import_rows("osm:n9,Lotus Garden,stay,21.03,105.85")
+
+    assert "osm:n9" in await list_ids("/search/places", query=query)
+
+
+async def test_term_is_compared_beyond_its_indexed_prefix(import_rows, list_ids):
+    await import_rows(
+        "osm:n8,Lotus Gardiner,stay,21.03,105.85", "osm:n9,Lotus Garden,stay,21.03,105.85"
+    )
+
+    assert await list_ids("/search/places", query="garden lotus") == ["osm:n9"]
+
+
+async def test_name_that_normalizes_beyond_the_lexeme_limit_is_found(import_rows, list_ids):
+    name = "ﷺ" * 200
+    await import_rows(f"osm:n9,{name},stay,21.03,105.85")
+
+    assert await list_ids("/search/places", query=name) == ["osm:n9"]
+
+
 async def test_imported_typo_does_not_hide_the_curated_correction(import_rows, list_ids):
     await import_rows("osm:n9,Musuem Inn,stay,21.03,105.85")
 
@@ -129,6 +151,7 @@ async def test_imported_typo_does_not_hide_the_curated_correction(import_rows, l
     "parameters",
     [
         *({"query": query} for query in ("", "%", "_", "\\", "\0", "(a|b*", "ab " * 66, "ﷺ" * 200)),
+        *({"query": query} for query in ("o'clock & !a:*", "in the", "%(ids)s {}")),
         {"lat": 90, "lon": 180, "radiusMeters": 1},
         {"lat": 1e-320, "lon": 1e-320},
         {"lat": -21.03, "lon": -74.15},

@@ -50,6 +50,8 @@ async def import_places(
     connection = await session.connection()
     # With the default of 4 MB, counting the tokens spills to disk.
     await connection.execute(text("SET LOCAL work_mem = '64MB'"))
+    # Each flush of the pending list rewrites most of the search index; the default is also 4 MB.
+    await connection.execute(text("SET LOCAL gin_pending_list_limit = '32MB'"))
     written_count = 0
     batches = [places[start : start + BATCH_SIZE] for start in range(0, len(places), BATCH_SIZE)]
     # The thread encodes later batches while PostgreSQL indexes the current one.
@@ -60,8 +62,7 @@ async def import_places(
             report_progress(len(batch))
     await rebuild_tokens(session, is_curated=False)
     # Without these, searches are slow until autovacuum next visits the table.
-    await connection.execute(text("SELECT gin_clean_pending_list('ix_place_search_names')"))
-    await connection.execute(text("SELECT gin_clean_pending_list('ix_place_search_text')"))
+    await connection.execute(text("SELECT gin_clean_pending_list('ix_place_search')"))
     await connection.execute(text("ANALYZE place, search_token"))
     await session.commit()
     return written_count

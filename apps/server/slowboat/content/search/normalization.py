@@ -13,12 +13,18 @@ IGNORED_MARK_PATTERN = re.compile("[\u0300-\u036f\ufe00-\ufe0f]")
 STOP_WORDS = frozenset({"and", "at", "in", "near", "of", "the"})
 MAX_TERM_COUNT = 8
 MIN_PLURAL_LENGTH = 4
+# PostgreSQL limits a lexeme to 2,046 bytes, and a character has up to 4.
+MAX_TOKEN_LENGTH = 500
+# GIN skips through the rows of a whole key, but reads every row of a partial one (`hostel:*`).
+INDEXED_PREFIX_LENGTH = 4
 # An import repeats the same kinds, categories and destination names on every row.
 CACHE_SIZE = 4096
 
 
 class SearchColumns(TypedDict):
     search_names: str
+    search_tokens: str
+    search_prefixes: str
     search_text: str
 
 
@@ -49,14 +55,17 @@ def build_search_columns(
 ) -> SearchColumns:
     """Returns space-delimited tokens.
 
-    `search_names` has one token per name. `search_text` has one per name and `context` value, and
-    one per word of each.
+    `search_names` has one token per name, and `search_text` one per name and `context` value.
+    `search_tokens` also has one per word of each, and `search_prefixes` has their first letters.
     """
     name_tokens = [_list_tokens(name) for name in names if name]
-    context_tokens = [_list_tokens(value) for value in context if value]
+    value_tokens = name_tokens + [_list_tokens(value) for value in context if value]
+    all_tokens = list(chain(*value_tokens))
     return SearchColumns(
-        search_names=_join_tokens(tokens[0] for tokens in name_tokens),
-        search_text=_join_tokens(chain(*name_tokens, *context_tokens)),
+        search_names=_join_tokens([tokens[0] for tokens in name_tokens]),
+        search_tokens=_join_tokens(all_tokens),
+        search_prefixes=_join_tokens([token[:INDEXED_PREFIX_LENGTH] for token in all_tokens]),
+        search_text=_join_tokens([tokens[0] for tokens in value_tokens]),
     )
 
 
@@ -71,8 +80,8 @@ def _fold_character(character: str) -> str:
 def _list_tokens(text: str) -> tuple[str, ...]:
     """Returns the whole of `text` as one token, then each of its words."""
     words = split_words(text)
-    return ("".join(words), *words)
+    return tuple(token[:MAX_TOKEN_LENGTH] for token in ("".join(words), *words))
 
 
 def _join_tokens(tokens: Iterable[str]) -> str:
-    return f" {' '.join(dict.fromkeys(tokens))} "
+    return " ".join(dict.fromkeys(tokens))

@@ -1,23 +1,25 @@
 """Place search. Exact matches precede typo matches; within each, curated places come first."""
 
-from typing import Any
-
-from sqlalchemy import ColumnElement, any_, null
-from sqlmodel import col, select
+from psycopg.sql import NULL, SQL, Composable
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from slowboat.content.models import Place
-from slowboat.content.repository import (
-    IS_CURATED,
-    bind_text_array,
-    build_equality_filters,
-    find_places,
-)
+from slowboat.content.repository import PLACE_COLUMN_NAMES, attach_destinations
 from slowboat.content.schemas.common import Page
 from slowboat.content.schemas.places import PlaceResult
 from slowboat.content.schemas.queries import PlaceQuery
 from slowboat.content.search.area import build_area_filters, build_distance_meters
 from slowboat.content.search.matching import TextMatch, build_exact_match, build_typo_match
+from slowboat.content.search.spelling import find_corrections
+from slowboat.content.search.statements import build_equality_filters, build_page_statement
+from slowboat.database import fetch_rows
+
+IS_CURATED = SQL("is_curated")
+IS_IMPORTED = SQL("NOT is_curated")
+SELECT_PLACES_BY_ID = f"""
+    SELECT {", ".join(PLACE_COLUMN_NAMES)}
+    FROM string_to_table(%(ids)s, ' ') WITH ORDINALITY AS hit (id) JOIN place USING (id)
+    ORDER BY ordinality
+"""
 
 
 class HitCollector:
@@ -32,11 +34,9 @@ class HitCollector:
         self._session = session
         self._max_hit_count = query.offset + query.fetch_count
         self._filters = build_area_filters(query) + build_equality_filters(
-            (Place.country, query.country),
-            (Place.category, query.category),
-            (Place.destination_id, query.destination_id),
+            country=query.country, category=query.category, destination_id=query.destination_id
         )
-        self._distance: ColumnElement[Any] | None = None
+        self._distance: Composable | None = None
         if query.lat is not None and query.lon is not None:
             self._distance = build_distance_meters(query.lat, query.lon)
 
@@ -49,24 +49,23 @@ class HitCollector:
 
     async def append_imported(self, match: TextMatch) -> None:
         if self._distance is None and match.top_rank_condition is not None:
-            await self._append_group(match, ~IS_CURATED, match.top_rank_condition)
-            await self._append_group(match, ~IS_CURATED, match.condition, ~match.top_rank_condition)
+            await self._append_group(match, IS_IMPORTED, match.top_rank_condition)
+            has_lower_rank = SQL("NOT {}").format(match.top_rank_condition)
+            await self._append_group(match, IS_IMPORTED, match.condition, has_lower_rank)
         else:
-            await self._append_group(match, ~IS_CURATED, match.condition)
+            await self._append_group(match, IS_IMPORTED, match.condition)
 
-    async def _append_group(self, match: TextMatch, *conditions: ColumnElement[bool]) -> None:
+    async def _append_group(self, match: TextMatch, *conditions: Composable) -> None:
         if self.is_full:
             return
-        statement = (
-            select(Place.id, null()).order_by(*match.order)
-            if self._distance is None
-            else select(Place.id, self._distance).order_by(self._distance)
+        order = match.order if self._distance is None else [self._distance]
+        statement = build_page_statement(
+            SQL("SELECT id, {} FROM place").format(self._distance or NULL),
+            [*conditions, *self._filters],
+            [*order, SQL("position, id")],
+            limit=self._max_hit_count - len(self.hits),
         )
-        self.hits += await self._session.exec(
-            statement.where(*conditions, *self._filters)
-            .order_by(col(Place.position), col(Place.id))
-            .limit(self._max_hit_count - len(self.hits))
-        )
+        self.hits += await fetch_rows(self._session, statement)
 
 
 async def search_places(
@@ -74,14 +73,13 @@ async def search_places(
 ) -> Page[PlaceResult]:
     hits = await _rank_hits(session, query, include_imported=include_imported)
     distances = dict(hits[query.offset :])
-    places = await find_places(session, col(Place.id) == any_(bind_text_array(distances)))
-    places_by_id = {place.id: place for place in places}
+    rows = (
+        await fetch_rows(session, SELECT_PLACES_BY_ID, ids=" ".join(distances)) if distances else []
+    )
     return query.build_page(
         [
-            PlaceResult(**vars(places_by_id[place_id]), distance_meters=distance_meters)
-            for place_id, distance_meters in distances.items()
-            # A concurrent publication can delete a place between the two queries.
-            if place_id in places_by_id
+            PlaceResult.model_validate(fields | {"distance_meters": distances[fields["id"]]})
+            for fields in await attach_destinations(session, rows)
         ]
     )
 
@@ -90,7 +88,7 @@ async def _rank_hits(
     session: AsyncSession, query: PlaceQuery, *, include_imported: bool
 ) -> list[tuple[str, int | None]]:
     collector = HitCollector(session, query)
-    exact_match = build_exact_match(Place, query.query)
+    exact_match = build_exact_match(query.query)
     await collector.append_curated(exact_match)
     has_curated_hit = bool(collector.hits)
     if include_imported:
@@ -100,11 +98,12 @@ async def _rank_hits(
 
     # Imported names contain typos of their own, so an imported hit does not rule out a typo.
     has_exact_hit = bool(collector.hits)
-    if typo_match := await build_typo_match(session, Place, query.query, is_curated=True):
+    corrections = await find_corrections(session, query.query)
+    if typo_match := build_typo_match(query.query, corrections.curated):
         await collector.append_curated(typo_match)
     if has_exact_hit or collector.is_full or not include_imported:
         return collector.hits
 
-    if typo_match := await build_typo_match(session, Place, query.query, is_curated=False):
+    if typo_match := build_typo_match(query.query, corrections.imported):
         await collector.append_imported(typo_match)
     return collector.hits

@@ -1,7 +1,6 @@
 """Search of the small tables whose rows hold a whole response."""
 
-from sqlalchemy import ColumnElement
-from sqlmodel import col, select
+from psycopg.sql import SQL, Composable, Identifier
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.content.models import ResponseRow
@@ -9,6 +8,9 @@ from slowboat.content.repository import SchemaT
 from slowboat.content.schemas.common import Page
 from slowboat.content.schemas.queries import ListQuery
 from slowboat.content.search.matching import TextMatch, build_exact_match, build_typo_match
+from slowboat.content.search.spelling import find_corrections
+from slowboat.content.search.statements import build_page_statement
+from slowboat.database import fetch_rows
 
 
 async def search_rows(
@@ -16,22 +18,23 @@ async def search_rows(
     model: type[ResponseRow],
     schema: type[SchemaT],
     query: ListQuery,
-    *filters: ColumnElement[bool],
+    *filters: Composable,
 ) -> Page[SchemaT]:
     """Returns a page of the exact matches of `query`, else of those with one typo."""
 
     async def find_matches(match: TextMatch) -> list[SchemaT]:
-        statement = (
-            select(model)
-            .where(match.condition, *filters)
-            .order_by(*match.order, col(model.position))
+        statement = build_page_statement(
+            SQL("SELECT data FROM {}").format(Identifier(str(model.__tablename__))),
+            [match.condition, *filters],
+            [*match.order, SQL("position")],
+            limit=query.fetch_count,
+            offset=query.offset,
         )
-        rows = await session.exec(statement.offset(query.offset).limit(query.fetch_count))
-        return [schema.model_validate(row.data) for row in rows]
+        return [schema.model_validate(data) for (data,) in await fetch_rows(session, statement)]
 
-    items = await find_matches(build_exact_match(model, query.query))
-    if not items and (
-        typo_match := await build_typo_match(session, model, query.query, is_curated=True)
-    ):
-        items = await find_matches(typo_match)
+    items = await find_matches(build_exact_match(query.query))
+    if not items:
+        corrections = await find_corrections(session, query.query)
+        if typo_match := build_typo_match(query.query, corrections.curated):
+            items = await find_matches(typo_match)
     return query.build_page(items)

@@ -1,61 +1,73 @@
 """Corrects typos against the tokens of the published content."""
 
+from dataclasses import dataclass
 from string import ascii_lowercase
 
-from sqlalchemy import any_, func, insert, literal, union_all
+from sqlalchemy import func, insert, literal, union_all
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.content.models import ClassicRoute, Country, Destination, FeedItem, Place, SearchToken
+from slowboat.content.search.normalization import extract_terms, normalize_text
+from slowboat.database import fetch_rows
 
 CORRECTABLE_LENGTHS = range(4, 17)
 # A short word is one edit from dozens of imported tokens, and each costs an index scan.
 MAX_IMPORTED_CORRECTION_COUNT = 3
 
+# The driver binds one string much faster than an array of thousands of elements. The subquery hides
+# their count from the planner, which would otherwise estimate each one and scan the whole table.
+SELECT_KNOWN_TOKENS = """
+    SELECT token, is_curated FROM search_token
+    WHERE token = ANY((SELECT string_to_array(%(candidates)s, ' '))::text[])
+    ORDER BY row_count DESC, token
+"""
 
-async def find_corrections(
-    session: AsyncSession, tokens: list[str], *, is_curated: bool
-) -> dict[str, list[str]]:
-    """Maps each of `tokens` to the known tokens one edit from it, most frequent first."""
-    edits_by_token = {token: _generate_edits(token) for token in set(tokens)}
-    known_tokens = await _find_known_tokens(
-        session, set().union(*edits_by_token.values()), is_curated=is_curated
+# The known tokens one edit from each token, most frequent first.
+CorrectionsByToken = dict[str, list[str]]
+
+
+@dataclass(frozen=True)
+class Corrections:
+    curated: CorrectionsByToken
+    imported: CorrectionsByToken
+
+
+async def find_corrections(session: AsyncSession, query: str) -> Corrections:
+    """Corrects the whole of `query` and each of its terms, in both vocabularies."""
+    tokens = {normalize_text(query), *extract_terms(query)}
+    edits_by_token = {token: _generate_edits(token) for token in tokens}
+    candidates = " ".join(set().union(*edits_by_token.values()))
+    rows = (
+        await fetch_rows(session, SELECT_KNOWN_TOKENS, candidates=candidates) if candidates else []
     )
-    max_count = None if is_curated else MAX_IMPORTED_CORRECTION_COUNT
-    return {
-        token: [known_token for known_token in known_tokens if known_token in edits][:max_count]
-        for token, edits in edits_by_token.items()
-    }
+    corrections = Corrections(curated={}, imported={})
+    for token, edits in edits_by_token.items():
+        curated = [known for known, is_curated in rows if is_curated and known in edits]
+        imported = [known for known, is_curated in rows if not is_curated and known in edits]
+        corrections.curated[token] = curated
+        corrections.imported[token] = imported[:MAX_IMPORTED_CORRECTION_COUNT]
+    return corrections
 
 
 async def rebuild_tokens(session: AsyncSession, *, is_curated: bool) -> None:
     """Recounts the tokens of the curated content, or those of the imported places."""
     models = (Country, Destination, FeedItem, ClassicRoute) if is_curated else ()
-    texts = union_all(
-        select(Place.search_text).where(Place.is_curated == is_curated),
-        *(select(model.search_text) for model in models),
+    vectors = union_all(
+        select(Place.search_tokens).where(Place.is_curated == is_curated),
+        *(select(model.search_tokens) for model in models),
     ).subquery()
-    token = func.unnest(func.string_to_array(func.trim(texts.c.search_text), " ")).label("token")
-    counts = select(token, literal(is_curated), func.count()).group_by("token")
+    tokens = func.tsvector_to_array(vectors.c.search_tokens).collate("C")
+    counts = (
+        select(func.unnest(tokens).label("token"), literal(is_curated), func.count())
+        .group_by("token")
+        # Rows in key order fill the index sequentially.
+        .order_by("token")
+    )
     await session.exec(delete(SearchToken).where(col(SearchToken.is_curated) == is_curated))
     await session.exec(
         insert(SearchToken).from_select(["token", "is_curated", "row_count"], counts)
     )
-
-
-async def _find_known_tokens(
-    session: AsyncSession, candidates: set[str], *, is_curated: bool
-) -> list[str]:
-    if not candidates:
-        return []
-    # The driver binds one string much faster than an array of thousands of elements.
-    candidate_array = func.string_to_array(" ".join(candidates), " ")
-    statement = (
-        select(SearchToken.token)
-        .where(SearchToken.is_curated == is_curated, SearchToken.token == any_(candidate_array))
-        .order_by(col(SearchToken.row_count).desc(), SearchToken.token)
-    )
-    return list(await session.exec(statement))
 
 
 def _generate_edits(token: str) -> set[str]:
@@ -68,6 +80,6 @@ def _generate_edits(token: str) -> set[str]:
         before, after = token[:index], token[index:]
         edits.add(before + after[1:])
         edits.add(before + after[1:2] + after[:1] + after[2:])
-        edits.update(before + character + after for character in alphabet)
-        edits.update(before + character + after[1:] for character in alphabet)
+        for suffix in (after, after[1:]):
+            edits.update([f"{before}{character}{suffix}" for character in alphabet])
     return edits - {token}
