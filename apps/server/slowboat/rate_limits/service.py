@@ -8,12 +8,24 @@ from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import case, col, delete
+from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from slowboat.database import fetch_rows
 from slowboat.errors import ApiError
 from slowboat.rate_limits.models import RateLimitCounter
+
+# SQLAlchemy does not cache an ON CONFLICT statement, and would compile it for each request.
+INCREMENT_COUNTER = """
+    INSERT INTO rate_limit_counter AS counter (key, request_count, expires_at)
+    VALUES (%(key)s, 1, %(expires_at)s)
+    ON CONFLICT (key) DO UPDATE SET
+        request_count = CASE WHEN counter.expires_at <= %(now)s
+            THEN 1 ELSE counter.request_count + 1 END,
+        expires_at = CASE WHEN counter.expires_at <= %(now)s
+            THEN excluded.expires_at ELSE counter.expires_at END
+    RETURNING request_count, expires_at
+"""
 
 
 @dataclass(frozen=True)
@@ -47,28 +59,12 @@ async def count_request(
     The count takes effect when the caller commits. Until then the counter's row is locked, so
     concurrent requests cannot pass the limit together.
     """
-    request_count = col(RateLimitCounter.request_count)
-    expires_at = col(RateLimitCounter.expires_at)
-    is_expired = expires_at <= now
-    statement = (
-        insert(RateLimitCounter)
-        .values(
-            key=hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest(),
-            request_count=1,
-            expires_at=now + limit.window,
-        )
-        .on_conflict_do_update(
-            index_elements=["key"],
-            set_={
-                "request_count": case((is_expired, 1), else_=request_count + 1),
-                "expires_at": case((is_expired, now + limit.window), else_=expires_at),
-            },
-        )
-        .returning(request_count, expires_at)
+    key = hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()
+    [(request_count, expires_at)] = await fetch_rows(
+        session, INCREMENT_COUNTER, key=key, now=now, expires_at=now + limit.window
     )
-    counter = (await session.exec(statement)).one()
-    if counter.request_count > limit.max_request_count:
-        raise RateLimitedError(limit, retry_after=counter.expires_at - now)
+    if request_count > limit.max_request_count:
+        raise RateLimitedError(limit, retry_after=expires_at - now)
 
 
 async def delete_expired_counters(session: AsyncSession, *, now: datetime) -> None:
