@@ -2,6 +2,7 @@
 
 from typing import Annotated
 
+import orjson
 from fastapi import APIRouter, Path, Query, Response
 
 from slowboat.content import repository, service
@@ -32,6 +33,12 @@ ContentId = Annotated[str, Path(alias="id", pattern=NO_NUL_PATTERN)]
 CountryPath = Annotated[str, Path(pattern=r"^[A-Za-z]{2}$")]
 
 
+def build_page_response(page: Page[str]) -> Response:
+    """Each item is JSON that was validated when it was published, so it is copied as text."""
+    body = page.model_dump() | {"items": [orjson.Fragment(item) for item in page.items]}
+    return Response(orjson.dumps(body), media_type="application/json")
+
+
 @router.get("/content/countries")
 async def list_countries(
     query: Annotated[ListQuery, Query()], session: DatabaseSession
@@ -50,11 +57,11 @@ async def get_pack(country: CountryPath, session: DatabaseSession) -> Response:
     return Response(pack.body, media_type="application/json")
 
 
-@router.get("/content/feed")
+@router.get("/content/feed", response_model=Page[FeedItemResponse])
 async def list_feed_items(
     query: Annotated[FeedQuery, Query()], session: DatabaseSession
-) -> Page[FeedItemResponse]:
-    return await service.list_feed_items(session, query)
+) -> Response:
+    return build_page_response(await service.list_feed_items(session, query))
 
 
 @router.get("/content/feed/{id}")
@@ -62,11 +69,11 @@ async def get_feed_item(item_id: ContentId, session: DatabaseSession) -> FeedIte
     return await service.get_feed_item(session, item_id)
 
 
-@router.get("/content/destinations")
+@router.get("/content/destinations", response_model=Page[DestinationResponse])
 async def list_destinations(
     query: Annotated[CountryQuery, Query()], session: DatabaseSession
-) -> Page[DestinationResponse]:
-    return await service.list_destinations(session, query)
+) -> Response:
+    return build_page_response(await service.list_destinations(session, query))
 
 
 @router.get("/content/destinations/{id}")
@@ -101,11 +108,11 @@ async def get_network(session: DatabaseSession) -> Response:
     return Response(network_json, media_type="application/json")
 
 
-@router.get("/content/classic-routes")
+@router.get("/content/classic-routes", response_model=Page[ClassicRouteResponse])
 async def list_classic_routes(
     query: Annotated[CountryQuery, Query()], session: DatabaseSession
-) -> Page[ClassicRouteResponse]:
-    return await service.list_classic_routes(session, query)
+) -> Response:
+    return build_page_response(await service.list_classic_routes(session, query))
 
 
 @router.get("/content/classic-routes/{id}")

@@ -18,8 +18,7 @@ from slowboat.content.schemas.classic_routes import ClassicRouteResponse
 from slowboat.content.schemas.common import Page
 from slowboat.content.schemas.destinations import DestinationResponse
 from slowboat.content.schemas.details import DestinationDetail, FeedItemDetail, PlaceDetail
-from slowboat.content.schemas.feed import FeedItemResponse
-from slowboat.content.schemas.guides import CountryResponse, GuideContent, GuideResponse
+from slowboat.content.schemas.guides import CountryResponse, GuideResponse, GuideSummary
 from slowboat.content.schemas.queries import CountryQuery, FeedQuery, ListQuery, PlaceQuery
 from slowboat.content.search.places import search_places
 from slowboat.content.search.rows import search_rows
@@ -30,7 +29,7 @@ NEARBY_SEARCH_LIMIT = 60
 
 
 async def list_countries(session: AsyncSession, query: ListQuery) -> Page[CountryResponse]:
-    guides = await search_rows(session, Country, GuideContent, query)
+    guides = await search_rows(session, Country, query)
     pack_columns = select(
         CountryPack.id,
         CountryPack.version,
@@ -39,7 +38,7 @@ async def list_countries(session: AsyncSession, query: ListQuery) -> Page[Countr
     )
     packs = {code: values for code, *values in await session.exec(pack_columns)}
     countries = []
-    for guide in guides.items:
+    for guide in map(GuideSummary.model_validate_json, guides.items):
         version, size_bytes, download_bytes = packs[guide.country]
         countries.append(
             CountryResponse(
@@ -59,11 +58,9 @@ async def get_guide(session: AsyncSession, country_code: str) -> GuideResponse:
     return GuideResponse(**country.data, version=version.one())
 
 
-async def list_destinations(
-    session: AsyncSession, query: CountryQuery
-) -> Page[DestinationResponse]:
+async def list_destinations(session: AsyncSession, query: CountryQuery) -> Page[str]:
     filters = build_equality_filters(country=query.country)
-    return await search_rows(session, Destination, DestinationResponse, query, *filters)
+    return await search_rows(session, Destination, query, *filters)
 
 
 async def get_destination(session: AsyncSession, destination_id: str) -> DestinationDetail:
@@ -94,15 +91,13 @@ async def get_place(session: AsyncSession, place_id: str) -> PlaceDetail:
     )
 
 
-async def list_feed_items(session: AsyncSession, query: FeedQuery) -> Page[FeedItemResponse]:
+async def list_feed_items(session: AsyncSession, query: FeedQuery) -> Page[str]:
     filters = build_equality_filters(
         country=query.country, category=query.category, kind=query.kind
     )
     if query.destination_id:
         filters.append(SQL("destination_ids ? {}").format(query.destination_id))
-    return await search_rows(
-        session, FeedItem, FeedItemResponse, query, SQL("is_published"), *filters
-    )
+    return await search_rows(session, FeedItem, query, SQL("is_published"), *filters)
 
 
 async def get_feed_item(session: AsyncSession, item_id: str) -> FeedItemDetail:
@@ -122,11 +117,9 @@ async def get_feed_item(session: AsyncSession, item_id: str) -> FeedItemDetail:
     )
 
 
-async def list_classic_routes(
-    session: AsyncSession, query: CountryQuery
-) -> Page[ClassicRouteResponse]:
+async def list_classic_routes(session: AsyncSession, query: CountryQuery) -> Page[str]:
     filters = [SQL("countries ? {}").format(query.country)] if query.country else []
-    return await search_rows(session, ClassicRoute, ClassicRouteResponse, query, *filters)
+    return await search_rows(session, ClassicRoute, query, *filters)
 
 
 async def get_classic_route(session: AsyncSession, route_id: str) -> ClassicRouteResponse:

@@ -106,6 +106,13 @@ class GuideResponse(GuideContent):
     version: int
 
 
+class GuideSummary(CountryFields):
+    """The part of a guide that the country list shows."""
+
+    country: CountryCode
+    main_destination: DestinationSummary
+
+
 class CountryResponse(CountryFields):
     code: CountryCode
     main_destination: DestinationSummary

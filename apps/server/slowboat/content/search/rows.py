@@ -4,7 +4,6 @@ from psycopg.sql import SQL, Composable, Identifier
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.content.models import ResponseRow
-from slowboat.content.repository import SchemaT
 from slowboat.content.schemas.common import Page
 from slowboat.content.schemas.queries import ListQuery
 from slowboat.content.search.matching import TextMatch, build_exact_match, build_typo_match
@@ -16,21 +15,20 @@ from slowboat.database import fetch_rows
 async def search_rows(
     session: AsyncSession,
     model: type[ResponseRow],
-    schema: type[SchemaT],
     query: ListQuery,
     *filters: Composable,
-) -> Page[SchemaT]:
-    """Returns a page of the exact matches of `query`, else of those with one typo."""
+) -> Page[str]:
+    """Returns the JSON of the exact matches of `query`, else of those with one typo."""
 
-    async def find_matches(match: TextMatch) -> list[SchemaT]:
+    async def find_matches(match: TextMatch) -> list[str]:
         statement = build_page_statement(
-            SQL("SELECT data FROM {}").format(Identifier(str(model.__tablename__))),
+            SQL("SELECT data::text FROM {}").format(Identifier(str(model.__tablename__))),
             [match.condition, *filters],
             [*match.order, SQL("position")],
             limit=query.fetch_count,
             offset=query.offset,
         )
-        return [schema.model_validate(data) for (data,) in await fetch_rows(session, statement)]
+        return [data for (data,) in await fetch_rows(session, statement)]
 
     items = await find_matches(build_exact_match(query.query))
     if not items:
