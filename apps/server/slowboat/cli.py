@@ -12,10 +12,10 @@ from sqlalchemy.exc import DBAPIError
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.clock import get_system_time
-from slowboat.content import publishing
 from slowboat.content.catalog import CATALOG_DIRECTORY, Catalog, CatalogError, load_catalog
 from slowboat.content.place_import import writer
 from slowboat.content.place_import.parser import PlaceFileError, parse_places
+from slowboat.content.publishing import catalog as publishing
 from slowboat.database import open_database
 from slowboat.settings import DatabaseSettings, load_settings
 

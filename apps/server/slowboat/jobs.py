@@ -11,7 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.auth.service import delete_expired_codes
 from slowboat.clock import Clock
-from slowboat.content.publishing import publish_due_content
+from slowboat.content.publishing.schedule import publish_due_content
 from slowboat.database import SessionFactory
 from slowboat.documents.storage import delete_orphaned_files
 from slowboat.invites.service import delete_expired_invites

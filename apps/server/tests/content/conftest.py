@@ -9,7 +9,7 @@ from dev.database import create_temporary_database
 from slowboat.content.catalog import load_catalog
 from slowboat.content.place_import.parser import parse_places
 from slowboat.content.place_import.writer import import_places
-from slowboat.content.publishing import publish_catalog
+from slowboat.content.publishing.catalog import publish_catalog
 from slowboat.database import build_libpq_url, open_database
 from tests.clock import FixedClock
 

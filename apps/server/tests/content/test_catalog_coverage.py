@@ -11,7 +11,7 @@ from slowboat.content.catalog import CATALOG_DIRECTORY, load_catalog
 from slowboat.content.catalog.entries import ArticleEntry, StoryEntry
 from slowboat.content.catalog.holiday_calendar import list_holidays
 from slowboat.content.geo import compute_distance_km
-from slowboat.content.publishing import publish_catalog
+from slowboat.content.publishing.catalog import publish_catalog
 
 COUNTRIES = {"VN", "TH", "LA", "KH", "MY", "SG", "ID", "PH", "MM", "BN", "TL"}
 CATEGORIES = {"food", "thingsToDo", "attraction", "stay", "tour"}

@@ -4,7 +4,7 @@ import shutil
 import pytest
 from sqlalchemy.exc import DBAPIError
 
-from slowboat.content.publishing import publish_due_content
+from slowboat.content.publishing.schedule import publish_due_content
 from slowboat.jobs import list_jobs
 
 pytestmark = pytest.mark.usefixtures("published_catalog")
