@@ -2,21 +2,20 @@ import asyncio
 import socket
 from contextlib import AsyncExitStack
 
-import httpx
 import psycopg
 import pytest
 import uvicorn
-from sqlmodel import SQLModel
 
 from dev.database import DatabaseSetupError, create_temporary_database
 from dev.mailer import ConsoleMailer
 from slowboat.api import create_api
 from slowboat.database import build_libpq_url, open_database
-from slowboat.settings import Settings
 from slowboat.sync.events import run_event_broker
 from tests.clock import FixedClock
 from tests.records import build_member, build_trip
-from tests.user_client import LOOPBACK_CLIENT_OPTIONS, UserClient
+from tests.settings import build_settings
+from tests.table_dumps import clear_tables
+from tests.user_client import LOOPBACK_CLIENT_OPTIONS, UserClient, create_app_client
 
 
 @pytest.fixture(scope="session")
@@ -34,26 +33,21 @@ def migrated_database_url():
 
 
 @pytest.fixture(scope="session")
-def cleanup_connection(migrated_database_url):
+def admin_connection(migrated_database_url):
     with psycopg.connect(build_libpq_url(migrated_database_url), autocommit=True) as connection:
         yield connection
 
 
 @pytest.fixture
-def database_url(migrated_database_url, cleanup_connection):
+def database_url(migrated_database_url, admin_connection):
     """The URL of a migrated database whose tables are empty."""
-    tables = reversed(SQLModel.metadata.sorted_tables)
-    cleanup_connection.execute(";".join(f'DELETE FROM "{table.name}"' for table in tables))
+    clear_tables(admin_connection)
     return migrated_database_url
 
 
 @pytest.fixture
 def settings(database_url, tmp_path):
-    return Settings(
-        database_url=database_url,
-        jwt_secret="test-secret-with-at-least-32-characters",
-        document_directory=tmp_path / "documents",
-    )
+    return build_settings(database_url, tmp_path / "documents")
 
 
 @pytest.fixture
@@ -97,8 +91,7 @@ async def session(app):
 
 @pytest.fixture
 async def client(app):
-    transport = httpx.ASGITransport(app)
-    async with httpx.AsyncClient(transport=transport, base_url="http://127.0.0.1") as client:
+    async with create_app_client(app) as client:
         yield client
 
 
@@ -108,13 +101,8 @@ async def sign_in(app, mailer):
     async with AsyncExitStack() as stack:
 
         async def sign_in(name):
-            client = UserClient(transport=httpx.ASGITransport(app), base_url="http://127.0.0.1")
-            await stack.enter_async_context(client)
-            email = f"{name}@example.com"
-            await client.post("/auth/email-code", json={"email": email})
-            body = {"email": email, "code": mailer.codes_by_email[email]}
-            token = (await client.post("/auth/verify", json=body)).json()["accessToken"]
-            client.headers["Authorization"] = f"Bearer {token}"
+            client = await stack.enter_async_context(create_app_client(app))
+            await client.sign_in(name, mailer)
             return client
 
         yield sign_in

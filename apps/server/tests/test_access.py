@@ -1,10 +1,16 @@
 """Every endpoint, called as each kind of caller."""
 
+import shutil
+
 import pytest
 
-from slowboat.api import create_api
-from tests.records import build_document, build_member
-from tests.user_client import PDF_BYTES
+from dev.mailer import ConsoleMailer
+from slowboat.main import open_resources
+from tests.clock import FixedClock
+from tests.records import build_document, build_member, build_trip
+from tests.settings import build_settings
+from tests.table_dumps import clear_tables, dump_tables, restore_tables
+from tests.user_client import PDF_BYTES, create_app_client
 
 ROLES = ("anonymous", "non_member", "removed_member", "member", "owner")
 
@@ -35,14 +41,39 @@ PUBLIC_CONTENT_PREFIXES = ("GET /content/", "GET /search/")
 TRIP_ENDPOINTS = [endpoint for endpoint, statuses in ACCESS_MATRIX.items() if statuses[1] == 404]
 
 
+async def share_trip(clients):
+    """Share a trip with one uploaded document, and give each of `clients` its role in it."""
+    owner = clients["owner"]
+    members = map(build_member, ("owner", "member", "removed"))
+    await owner.sync(build_trip(), *members, build_document(), ownerMemberId="owner")
+    (await owner.upload()).raise_for_status()
+    invite_code = await owner.create_invite()
+    (await clients["member"].join(invite_code, "member")).raise_for_status()
+    (await clients["removed_member"].join(invite_code, "removed")).raise_for_status()
+    (await owner.remove_member("removed")).raise_for_status()
+
+
+@pytest.fixture(scope="module")
+async def shared_trip_snapshot(api, migrated_database_url, admin_connection, tmp_path_factory):
+    """The table dumps, the document directory and each role's headers after `share_trip`."""
+    clear_tables(admin_connection)
+    settings = build_settings(migrated_database_url, tmp_path_factory.mktemp("documents"))
+    mailer = ConsoleMailer()
+    clients = {role: create_app_client(api) for role in ROLES}
+    async with open_resources(api, settings, mailer, FixedClock()):
+        for role in ROLES[1:]:
+            await clients[role].sign_in(role, mailer)
+        await share_trip(clients)
+    headers_by_role = {role: client.headers for role, client in clients.items()}
+    return dump_tables(admin_connection), settings.document_directory, headers_by_role
+
+
 @pytest.fixture
-async def clients(client, non_member, member, owner, sign_in):
-    removed_member = await sign_in("removed")
-    await owner.sync(build_member("removed"), build_document())
-    await owner.upload()
-    await removed_member.join(await owner.create_invite(), "removed")
-    await owner.remove_member("removed")
-    return dict(zip(ROLES, [client, non_member, removed_member, member, owner], strict=True))
+def clients(app, settings, admin_connection, shared_trip_snapshot):
+    table_dumps, document_directory, headers_by_role = shared_trip_snapshot
+    restore_tables(admin_connection, table_dumps)
+    shutil.copytree(document_directory, settings.document_directory, dirs_exist_ok=True)
+    return {role: create_app_client(app, headers) for role, headers in headers_by_role.items()}
 
 
 def build_request(client, endpoint, invite_code=""):
@@ -108,10 +139,10 @@ async def test_non_member_cannot_tell_that_a_trip_exists(non_member, sign_in, en
     assert after_creation.json() == before_creation.json()
 
 
-def test_every_endpoint_is_in_the_matrix_or_is_public_content():
+def test_every_endpoint_is_in_the_matrix_or_is_public_content(api):
     endpoints = {
         f"{method.upper()} {path}": operation
-        for path, operations in create_api().openapi()["paths"].items()
+        for path, operations in api.openapi()["paths"].items()
         for method, operation in operations.items()
     }
     public_content = {

@@ -13,13 +13,13 @@ async def test_health_is_ok_when_the_database_responds(client):
 
 
 async def test_sync_answers_503_once_after_its_connection_dies(
-    app, owner, database_url, cleanup_connection, monkeypatch
+    app, owner, database_url, admin_connection, monkeypatch
 ):
     monkeypatch.setenv("PGAPPNAME", "terminated")
     async with open_database(database_url) as session_factory:
         app.state.session_factory = session_factory
         await owner.sync()
-        cleanup_connection.execute(
+        admin_connection.execute(
             "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity"
             " WHERE datname = current_database() AND application_name = 'terminated'"
         )

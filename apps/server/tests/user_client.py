@@ -15,6 +15,13 @@ def get_error(response):
 
 
 class UserClient(httpx.AsyncClient):
+    async def sign_in(self, name, mailer):
+        email = f"{name}@example.com"
+        await self.post("/auth/email-code", json={"email": email})
+        body = {"email": email, "code": mailer.codes_by_email[email]}
+        token = (await self.post("/auth/verify", json=body)).json()["accessToken"]
+        self.headers["Authorization"] = f"Bearer {token}"
+
     async def sync(self, *changes, cursor=None, trip_id=TRIP_ID, **fields):
         trip = {"tripId": trip_id, "cursor": cursor, "changes": changes, **fields}
         response = await self.post("/trips/sync", json={"trips": [trip]})
@@ -48,3 +55,9 @@ class UserClient(httpx.AsyncClient):
             params={"tripId": TRIP_ID, "documentId": document_id},
             files={"file": ("ticket.pdf", content, "application/pdf")},
         )
+
+
+def create_app_client(app, headers=None):
+    return UserClient(
+        transport=httpx.ASGITransport(app), base_url="http://127.0.0.1", headers=headers
+    )

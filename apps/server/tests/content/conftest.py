@@ -1,17 +1,14 @@
 import shutil
 from pathlib import Path
 
-import psycopg
 import pytest
-from sqlmodel import SQLModel
 
-from dev.database import create_temporary_database
 from slowboat.content.catalog import load_catalog
 from slowboat.content.place_import.parser import parse_places
 from slowboat.content.place_import.writer import import_places
 from slowboat.content.publishing.catalog import publish_catalog
-from slowboat.database import build_libpq_url, open_database
 from tests.clock import FixedClock
+from tests.table_dumps import clear_tables, dump_tables, restore_tables
 
 FIXTURE_CATALOG_DIRECTORY = Path(__file__).parent / "fixtures" / "catalog"
 
@@ -42,27 +39,16 @@ def publish_fixture(app, catalog_directory, clock):
 
 
 @pytest.fixture(scope="session")
-async def published_table_dumps():
-    """Each table's rows after publishing, because copying them is much faster than publishing."""
-    dumps = {}
-    with create_temporary_database() as database_url:
-        async with open_database(database_url) as session_factory, session_factory() as session:
-            await publish_catalog(
-                session, load_catalog(FIXTURE_CATALOG_DIRECTORY), now=FixedClock()()
-            )
-        with psycopg.connect(build_libpq_url(database_url)) as connection:
-            for table_name in SQLModel.metadata.tables:
-                with connection.cursor().copy(f'COPY "{table_name}" TO STDOUT') as copy:
-                    dumps[table_name] = b"".join(copy)
-    return {table_name: dump for table_name, dump in dumps.items() if dump}
+async def published_table_dumps(session_factory, admin_connection):
+    clear_tables(admin_connection)
+    async with session_factory() as session:
+        await publish_catalog(session, load_catalog(FIXTURE_CATALOG_DIRECTORY), now=FixedClock()())
+    return dump_tables(admin_connection)
 
 
 @pytest.fixture
-def published_catalog(database_url, published_table_dumps):
-    with psycopg.connect(build_libpq_url(database_url)) as connection:
-        for table_name, dump in published_table_dumps.items():
-            with connection.cursor().copy(f'COPY "{table_name}" FROM STDIN') as copy:
-                copy.write(dump)
+def published_catalog(database_url, admin_connection, published_table_dumps):
+    restore_tables(admin_connection, published_table_dumps)
 
 
 @pytest.fixture
