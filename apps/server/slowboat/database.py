@@ -53,7 +53,12 @@ async def execute_sql(
     """
     pooled_connection = session.info.get("pooled_connection")
     # The end of a transaction returns the connection to the pool, which clears `is_valid`.
-    if pooled_connection is None or not pooled_connection.is_valid:
+    # A nested transaction sends its SAVEPOINT only when `session.connection` is called.
+    if (
+        pooled_connection is None
+        or not pooled_connection.is_valid
+        or session.in_nested_transaction()
+    ):
         pooled_connection = await (await session.connection()).get_raw_connection()
         session.info["pooled_connection"] = pooled_connection
     connection = cast(AsyncConnection, pooled_connection.driver_connection)
