@@ -98,6 +98,9 @@ class SearchToken(SQLModel, table=True):
     """The vocabulary against which typos are corrected."""
 
     __tablename__ = "search_token"
+    __table_args__ = (
+        Index("ix_search_token_curated", "token", postgresql_where=text("is_curated")),
+    )
 
     # A lookup compares thousands of candidates, and bytewise comparison is the fastest.
     token: str = Field(primary_key=True, sa_type=String(collation="C"))

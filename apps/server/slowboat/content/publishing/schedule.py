@@ -5,9 +5,7 @@ from datetime import UTC, datetime
 from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from slowboat.content.models import (
-    FeedItem,
-)
+from slowboat.content.models import FeedItem
 from slowboat.content.publishing.lock import lock_content
 from slowboat.content.publishing.packs import rebuild_pack
 

@@ -97,16 +97,13 @@ def _get_index_key(token: str) -> str:
 
 def _match_terms(terms: list[str], corrections: CorrectionsByToken) -> Composable:
     """Each of `terms` starts a token, or one of its `corrections` is a token."""
-    # A shorter term starts too many tokens to narrow an index scan that a longer one drives.
-    indexed_terms = [term for term in terms if len(term) >= MIN_SUBSTRING_LENGTH] or terms
     token_groups, key_groups = [], []
     for term in terms:
         tokens = corrections.get(term, [])
         token_groups.append(f"({' | '.join([_format_prefix(term), *tokens])})")
-        if term in indexed_terms:
-            is_partial_key = len(term) < INDEXED_PREFIX_LENGTH
-            key = _format_prefix(term) if is_partial_key else _get_index_key(term)
-            key_groups.append(f"({' | '.join([key, *map(_get_index_key, tokens)])})")
+        is_partial_key = len(term) < INDEXED_PREFIX_LENGTH
+        key = _format_prefix(term) if is_partial_key else _get_index_key(term)
+        key_groups.append(f"({' | '.join([key, *map(_get_index_key, tokens)])})")
     return _match_tokens(" & ".join(token_groups), " & ".join(key_groups))
 
 

@@ -97,13 +97,11 @@ async def _rank_hits(
         return collector.hits
 
     # Imported names contain typos of their own, so an imported hit does not rule out a typo.
-    has_exact_hit = bool(collector.hits)
-    corrections = await find_corrections(session, query.query)
+    corrections = await find_corrections(
+        session, query.query, include_imported=include_imported and not collector.hits
+    )
     if typo_match := build_typo_match(query.query, corrections.curated):
         await collector.append_curated(typo_match)
-    if has_exact_hit or collector.is_full or not include_imported:
-        return collector.hits
-
     if typo_match := build_typo_match(query.query, corrections.imported):
         await collector.append_imported(typo_match)
     return collector.hits

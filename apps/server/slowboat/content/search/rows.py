@@ -32,7 +32,7 @@ async def search_rows(
 
     items = await find_matches(build_exact_match(query.query))
     if not items:
-        corrections = await find_corrections(session, query.query)
+        corrections = await find_corrections(session, query.query, include_imported=False)
         if typo_match := build_typo_match(query.query, corrections.curated):
             items = await find_matches(typo_match)
     return query.build_page(items)

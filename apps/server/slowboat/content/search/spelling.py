@@ -19,7 +19,7 @@ MAX_IMPORTED_CORRECTION_COUNT = 3
 # their count from the planner, which would otherwise estimate each one and scan the whole table.
 SELECT_KNOWN_TOKENS = """
     SELECT token, is_curated FROM search_token
-    WHERE token = ANY((SELECT string_to_array(%(candidates)s, ' '))::text[])
+    WHERE token = ANY((SELECT string_to_array(%(candidates)s, ' '))::text[]) AND {scope}
     ORDER BY row_count DESC, token
 """
 
@@ -33,14 +33,15 @@ class Corrections:
     imported: CorrectionsByToken
 
 
-async def find_corrections(session: AsyncSession, query: str) -> Corrections:
-    """Corrects the whole of `query` and each of its terms, in both vocabularies."""
+async def find_corrections(
+    session: AsyncSession, query: str, *, include_imported: bool
+) -> Corrections:
+    """Corrects the whole of `query` and each of its terms."""
     tokens = {normalize_text(query), *extract_terms(query)}
     edits_by_token = {token: _generate_edits(token) for token in tokens}
     candidates = " ".join(set().union(*edits_by_token.values()))
-    rows = (
-        await fetch_rows(session, SELECT_KNOWN_TOKENS, candidates=candidates) if candidates else []
-    )
+    statement = SELECT_KNOWN_TOKENS.format(scope="true" if include_imported else "is_curated")
+    rows = await fetch_rows(session, statement, candidates=candidates) if candidates else []
     corrections = Corrections(curated={}, imported={})
     for token, edits in edits_by_token.items():
         curated = [known for known, is_curated in rows if is_curated and known in edits]
