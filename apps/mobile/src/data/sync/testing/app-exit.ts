@@ -2,6 +2,17 @@ import { Device } from "./device";
 
 const NEVER_SETTLED = new Promise(() => {});
 
+/** Clears the timeouts that `task` leaves pending, as the exit of a process does. */
+async function runAndClearTimeouts(task) {
+  const setTimeoutSpy = jest.spyOn(globalThis, "setTimeout");
+  try {
+    return await task();
+  } finally {
+    for (const { value: timeout } of setTimeoutSpy.mock.results) clearTimeout(timeout);
+    setTimeoutSpy.mockRestore();
+  }
+}
+
 /**
  * Runs `task` in an app process that ends right after its `stepCount`th SQL statement, file write or request.
  * Returns the device as the next launch finds it, and whether `task` finished first.
@@ -31,7 +42,9 @@ async function runUntilAppExit(device, stepCount, task) {
     httpAdapter: wrapAsStep(device.server.httpAdapter),
     fileStore: { ...fileStore, writeBytes: writeInTwoSteps, deleteFile: wrapAsStep(fileStore.deleteFile) },
   });
-  const isFinished = await Promise.race([task(exitingDevice).then(() => true), exited]);
+  const isFinished = await runAndClearTimeouts(() =>
+    Promise.race([task(exitingDevice).then(() => true), exited]),
+  );
   // SQLite rolls back an open transaction when it next opens the file. The statement fails if there is none.
   await executeSql("ROLLBACK", []).catch(() => {});
   return { device: relaunchApp(device), isFinished };
