@@ -17,11 +17,12 @@ export function openSqlite(databaseName: string): ExecuteSql {
     try {
       const cursor = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
       const rows = await cursor.getAllAsync();
-      if (params.length <= MAX_CACHED_PARAMETER_COUNT) idleStatements.set(sql, statement);
+      if (params.length <= MAX_CACHED_PARAMETER_COUNT && !idleStatements.has(sql))
+        idleStatements.set(sql, statement);
       return rows;
     } finally {
       // finalizeAsync rejects after a failed statement, and that rejection would hide the SQL error.
-      if (!idleStatements.has(sql)) await statement.finalizeAsync().catch(() => {});
+      if (idleStatements.get(sql) !== statement) await statement.finalizeAsync().catch(() => {});
     }
   };
 }

@@ -15,7 +15,10 @@ export interface WriteContext {
   createId(): string;
 }
 
-/** Tasks run one at a time, so awaiting `read` or `write` inside another task deadlocks. */
+/**
+ * Tasks start in call order. Consecutive reads run concurrently and a write runs alone, so awaiting `read` or
+ * `write` inside another task can deadlock.
+ */
 export interface Database {
   read<Result>(task: (db: Connection) => Promise<Result>): Promise<Result>;
   /** Runs `task` in one transaction. */
@@ -34,7 +37,8 @@ function createDatabase({ executeSql, getCurrentTime, createId }: Services): Dat
   const listeners = new Set<(tableNames: ReadonlySet<string>) => void>();
   let writtenTableNames = new Set<string>();
   let isMigrated = false;
-  let queue: Promise<unknown> = Promise.resolve();
+  let lastExclusiveTask: Promise<unknown> = Promise.resolve();
+  let allTasks: Promise<unknown> = Promise.resolve();
 
   const executeAndTrackWrites: ExecuteSql = (sql, params) => {
     for (const tableName of listWrittenTables(sql)) writtenTableNames.add(tableName);
@@ -42,20 +46,27 @@ function createDatabase({ executeSql, getCurrentTime, createId }: Services): Dat
   };
   const db = createConnection(executeAndTrackWrites);
 
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queue.then(async () => {
+  function runExclusiveTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = allTasks.then(async () => {
       if (!isMigrated) await applyMigrations(executeSql);
       isMigrated = true;
       return task();
     });
-    queue = result.catch(() => {});
+    allTasks = lastExclusiveTask = result.catch(() => {});
+    return result;
+  }
+
+  function runSharedTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    if (!isMigrated) return runExclusiveTask(task);
+    const result = lastExclusiveTask.then(task);
+    allTasks = allTasks.then(() => result).catch(() => {});
     return result;
   }
 
   return {
-    read: (task) => enqueueTask(() => task(db)),
+    read: (task) => runSharedTask(() => task(db)),
     write: (task) =>
-      enqueueTask(async () => {
+      runExclusiveTask(async () => {
         writtenTableNames = new Set();
         const result = await runTransaction(executeSql, () =>
           task({ db, now: getCurrentTime().getTime(), createId }),

@@ -26,7 +26,8 @@ export async function getItinerary(db: Connection, tripId: string): Promise<Itin
     .from(items)
     .where(matchLiveRecords(items, tripId))
     .orderBy(items.dayId, items.orderKey, items.id);
-  return { days: await listDays(db, tripId), items: await readRows(items, itemsQuery) };
+  const [dayRows, itemRows] = await Promise.all([listDays(db, tripId), readRows(items, itemsQuery)]);
+  return { days: dayRows, items: itemRows };
 }
 
 async function findLastOrderKey(db: Connection, tripId: string, dayId: string): Promise<string | null> {
