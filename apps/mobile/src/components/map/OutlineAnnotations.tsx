@@ -21,7 +21,7 @@ import { getCountryName } from "@/i18n";
 import { useTheme } from "@/theme";
 
 import type { MapRendererProps } from "./MapFrame";
-import { RadiusCircle, RouteLine } from "./OutlineShapes";
+import { RadiusCircle, RouteLines } from "./OutlineShapes";
 
 const MAX_LABEL_LENGTH = 20;
 /** SVG text cannot be measured before it is drawn, so `characterWidth` is a generous average. */
@@ -156,9 +156,10 @@ export function OutlineAnnotations(props: MapRendererProps): ReactNode {
         obstacles={[...obstacles, ...labelBoxes]}
         polylines={polylines}
       />
-      {polylines.map((points, index) => (
-        <RouteLine key={index} points={points} size={viewport} isDashed={lines[index].isDashed} />
-      ))}
+      <RouteLines
+        lines={lines.map(({ isDashed }, index) => ({ points: polylines[index], isDashed }))}
+        size={viewport}
+      />
       {placements.map(
         (placement, index) =>
           placement && <PinLabel key={labels[index].id} text={labels[index].text} placement={placement} />,

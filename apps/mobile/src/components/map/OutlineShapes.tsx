@@ -7,29 +7,34 @@ import { useTheme } from "@/theme";
 import type { MapRendererProps } from "./MapFrame";
 import { getDrawnArea } from "./markers";
 
-/** Each point has a dot, which shows where a pin has joined a cluster. */
-export function RouteLine({
-  points,
-  size,
-  isDashed,
-}: {
+interface Polyline {
   points: Point[];
-  size: Size;
   isDashed?: boolean;
-}): ReactNode {
+}
+
+/** Draws all lines of one style as one path. Each point has a dot, which shows where a pin has joined a cluster. */
+export function RouteLines({ lines, size }: { lines: Polyline[]; size: Size }): ReactNode {
   const { colors } = useTheme();
   // At street scale an unclipped line between two cities would have hundreds of thousands of dashes.
-  const path = clipPolyline(getDrawnArea(size), points)
-    .map(([start, end]) => `M${start.x} ${start.y}L${end.x} ${end.y}`)
-    .join("");
-  if (path === "") return null;
+  const createPath = (pathLines: Polyline[]): string =>
+    pathLines
+      .flatMap(({ points }) => clipPolyline(getDrawnArea(size), points))
+      .map(([start, end]) => `M${start.x} ${start.y}L${end.x} ${end.y}`)
+      .join("");
+  const solidPath = createPath(lines.filter(({ isDashed }) => !isDashed));
+  const dashedPath = createPath(lines.filter(({ isDashed }) => isDashed));
+  const dotPath = lines.flatMap(({ points }) => points.map(({ x, y }) => `M${x} ${y}h0.1`)).join("");
+  if (solidPath === "" && dashedPath === "") return null;
   return (
-    <G strokeLinecap="round">
-      {!isDashed && <Path d={path} stroke={colors.surface} strokeOpacity={0.7} strokeWidth={6} />}
-      <Path d={path} stroke={colors.primary} strokeWidth={3} strokeDasharray={isDashed ? "1 7" : undefined} />
-      {points.map(({ x, y }, index) => (
-        <Circle key={index} cx={x} cy={y} r={4} fill={colors.primary} />
-      ))}
+    <G fill="none" stroke={colors.primary} strokeLinecap="round">
+      {solidPath !== "" && (
+        <>
+          <Path d={solidPath} stroke={colors.surface} strokeOpacity={0.7} strokeWidth={6} />
+          <Path d={solidPath} strokeWidth={3} />
+        </>
+      )}
+      {dashedPath !== "" && <Path d={dashedPath} strokeWidth={3} strokeDasharray="1 7" />}
+      <Path d={dotPath} strokeWidth={8} />
     </G>
   );
 }
