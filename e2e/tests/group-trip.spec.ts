@@ -104,7 +104,7 @@ test("three travellers plan, spend and settle a trip on two devices", async ({
     await mia.pressTestId("add-journey");
     await mia.pressTestId("toast-action");
     await expect(mia.getByText(/ to Luang Prabang$/).first()).toBeInViewport();
-    await mia.pressTestId("back");
+    await mia.pressTestId("trip-check-banner");
     await expect(mia.getByTestId("trip-check-screen")).not.toContainText("No transport");
   });
 

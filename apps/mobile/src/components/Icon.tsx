@@ -1,12 +1,14 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ColorName } from "@slowboat/tokens";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 
-import { useTheme, type IconName, type Visual } from "@/theme";
+import { useColorStyle, useTheme, type IconName, type Visual } from "@/theme";
 
 const TILE_TINT_ALPHA_HEX = "24";
+const STYLES = StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: "none" } });
 
+/** Draws the glyph directly: the font is loaded at launch, and the `Ionicons` component checks it on every mount. */
 export function Icon({
   name,
   size = 20,
@@ -16,8 +18,17 @@ export function Icon({
   size?: number;
   color?: ColorName;
 }): ReactNode {
-  const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  const colorStyle = useColorStyle(color);
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      cssInterop={false}
+      style={[STYLES.glyph, colorStyle, { fontSize: size }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 export function IconTile({

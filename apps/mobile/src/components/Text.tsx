@@ -13,7 +13,7 @@ import {
   type TextStyle,
 } from "react-native";
 
-import { useTheme } from "@/theme";
+import { useColorStyle } from "@/theme";
 
 export interface TextProps extends NativeTextProps {
   variant?: TypographyRole;
@@ -41,6 +41,7 @@ const VARIANT_STYLES = StyleSheet.create(
 const WEIGHT_STYLES = StyleSheet.create(
   Object.fromEntries(Object.entries(FONT_FAMILIES).map(([weight, fontFamily]) => [weight, { fontFamily }])),
 );
+const FIGURE_STYLES = StyleSheet.create({ tabular: { fontVariant: ["tabular-nums"] } });
 
 export function Text({
   variant = "body",
@@ -50,15 +51,17 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const colorStyle = useColorStyle(color);
   return (
     <NativeText
+      // NativeWind otherwise wraps every text in a component that resolves class names.
+      cssInterop={props.className === undefined ? false : undefined}
       maxFontSizeMultiplier={TYPOGRAPHY[variant].maxFontSizeMultiplier}
       style={[
         VARIANT_STYLES[variant],
         weight !== undefined && WEIGHT_STYLES[weight],
-        { color: colors[color] },
-        tabular && { fontVariant: ["tabular-nums"] },
+        colorStyle,
+        tabular && FIGURE_STYLES.tabular,
         style,
       ]}
       {...props}

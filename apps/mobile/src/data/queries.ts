@@ -2,12 +2,14 @@ import {
   notifyManager,
   QueryClient,
   useQuery,
+  type FetchQueryOptions,
   type QueryKey,
+  type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { getTableName, type Table } from "drizzle-orm";
 
-import { memoizePerServices, useServices } from "@/services";
+import { memoizePerServices, useServices, type Services } from "@/services";
 
 import { getDatabase, type Connection } from "./database";
 
@@ -42,26 +44,41 @@ export const getQueryClient = memoizePerServices((services) => {
   return queryClient;
 });
 
-interface LocalQueryOptions<Data, Selection> {
+export interface LocalQuery<Data> {
   queryKey: QueryKey;
   /** The tables that `read` selects from. */
   tables: Table[];
   read(db: Connection): Promise<Data>;
-  select?(data: Data): Selection;
-  enabled?: boolean;
   structuralSharing?: boolean;
 }
 
-export function useLocalQuery<Data, Selection = Data>({
-  tables,
-  read,
-  ...options
-}: LocalQueryOptions<Data, Selection>): UseQueryResult<Selection> {
-  const database = getDatabase(useServices());
-  return useQuery({
+type ObserverOptions<Data, Selection> = Pick<
+  UseQueryOptions<Data, Error, Selection>,
+  "select" | "enabled" | "notifyOnChangeProps"
+>;
+
+function buildQueryOptions<Data>(
+  services: Services,
+  { tables, read, ...options }: LocalQuery<Data>,
+): FetchQueryOptions<Data> {
+  return {
     ...options,
-    queryFn: () => database.read(read),
+    queryFn: () => getDatabase(services).read(read),
     meta: { tableNames: tables.map(getTableName) },
     staleTime: Infinity,
-  });
+  };
+}
+
+/** Resolves once `query` is cached or has failed. */
+export function prefetchLocalQuery<Data>(services: Services, query: LocalQuery<Data>): Promise<void> {
+  return getQueryClient(services).prefetchQuery(buildQueryOptions(services, query));
+}
+
+export function useLocalQuery<Data, Selection = Data>({
+  select,
+  enabled,
+  notifyOnChangeProps,
+  ...query
+}: LocalQuery<Data> & ObserverOptions<Data, Selection>): UseQueryResult<Selection> {
+  return useQuery({ ...buildQueryOptions(useServices(), query), select, enabled, notifyOnChangeProps });
 }

@@ -1,3 +1,4 @@
+import { formatISO } from "date-fns/formatISO";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 
@@ -25,7 +26,7 @@ export function parseZonedDateTime(date: string, time: string, utcOffsetMinutes:
 
 /** Returns the local calendar date of `instant`. */
 export function formatIsoDate(instant: Date | number): string {
-  return lightFormat(instant, "yyyy-MM-dd");
+  return formatISO(instant, { representation: "date" });
 }
 
 /** Returns the local clock time of `instant`. */

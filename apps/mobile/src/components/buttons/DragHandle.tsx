@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 import { useReorderableDrag } from "react-native-reorderable-list";
 
@@ -19,7 +19,6 @@ export function DragHandle({
   name: string;
   onPress(): void;
 }): ReactNode {
-  const { t } = useTranslation();
   const startDrag = useReorderableDrag();
   return (
     <Pressable

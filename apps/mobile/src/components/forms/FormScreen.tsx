@@ -4,22 +4,30 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 
 import { Button } from "../buttons/Button";
 import { BottomBar, Screen, useKeyboardOverlap, type ScreenProps } from "../screens/Screen";
-import type { FormSubmission } from "./useFormSubmission";
 
 /** Clears the submit bar and the focused field's error message. */
 const FOCUSED_FIELD_OFFSET = 120;
 
+export interface FormSubmission {
+  submit(): void;
+  isSaving: boolean;
+}
+
+export function SubmitButton({ title, submit, isSaving }: FormSubmission & { title: string }): ReactNode {
+  return (
+    <Button testID="form-submit" title={title} isLoading={isSaving} onPress={submit} className="flex-1" />
+  );
+}
+
 interface FormScreenProps extends ScreenProps {
-  submitLabel: string;
-  submission: FormSubmission;
+  /** A `SaveButton` or a `SubmitButton`. */
+  submitButton: ReactNode;
   /** Shown before the submit button, above the keyboard. */
   accessory?: ReactNode;
 }
 
-/** The submit button's test id is `form-submit`. */
 export function FormScreen({
-  submitLabel,
-  submission,
+  submitButton,
   accessory,
   children,
   ...screenProps
@@ -33,13 +41,7 @@ export function FormScreen({
       <KeyboardStickyView offset={{ opened: keyboardOverlap }}>
         <BottomBar>
           {accessory}
-          <Button
-            testID="form-submit"
-            title={submitLabel}
-            isLoading={submission.isSaving}
-            onPress={submission.submit}
-            className="flex-1"
-          />
+          {submitButton}
         </BottomBar>
       </KeyboardStickyView>
     </Screen>

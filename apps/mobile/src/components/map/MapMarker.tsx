@@ -1,6 +1,6 @@
 import { MIN_TOUCH_TARGET } from "@slowboat/tokens";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { playHaptic, useTheme } from "@/theme";
@@ -41,7 +41,6 @@ function MarkerDisc({ marker: { kind, pin, members, diameter } }: { marker: Mark
 }
 
 export function MapMarker({ marker, onPress }: { marker: Marker; onPress?(): void }): ReactNode {
-  const { t } = useTranslation();
   const { kind, pin, members } = marker;
   const otherCount = members.length - 1;
   const badgeInset = (MIN_TOUCH_TARGET - marker.diameter) / 2 - BADGE_OVERHANG;
@@ -87,7 +86,6 @@ export function MapMarker({ marker, onPress }: { marker: Marker; onPress?(): voi
 }
 
 export function UserLocationMarker(): ReactNode {
-  const { t } = useTranslation();
   return (
     <View
       testID="map-user-location"

@@ -1,12 +1,12 @@
 import { SCREEN_GUTTER } from "@slowboat/tokens";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
-import { Pressable, ScrollView, View } from "react-native";
+import { Pressable, ScrollView, View, type LayoutRectangle } from "react-native";
 
 import { playHaptic } from "@/theme";
 
 import { Text } from "../Text";
 import type { SelectionProps } from "./SegmentedControl";
-import { computeTabPadding } from "./tab-padding";
+import { computeTabPadding, DEFAULT_TAB_PADDING } from "./tab-padding";
 
 /** Keeps the previous tab partly visible beside the selected one. */
 const LEADING_OFFSET = 130;
@@ -19,16 +19,22 @@ export function TabStrip<Value extends string>({
 }: SelectionProps<Value>): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const tabOffsets = useRef(new Map<Value, number>());
-  const [stripWidth, setStripWidth] = useState(0);
-  const [labelWidths, setLabelWidths] = useState<Partial<Record<Value, number>>>({});
-  const padding = computeTabPadding(
-    options.map((option) => labelWidths[option.value] ?? 0),
-    stripWidth,
-  );
+  const labelWidths = useRef(new Map<Value, number>());
+  const stripWidth = useRef(0);
+  const [padding, setPadding] = useState(DEFAULT_TAB_PADDING);
 
-  /** Keeps the first width, so that a selected label's heavier weight cannot change the padding. */
-  function recordLabelWidth(tab: Value, width: number): void {
-    if (!labelWidths[tab]) setLabelWidths((widths) => ({ ...widths, [tab]: width }));
+  function updatePadding(): void {
+    const widths = options.flatMap((option) => labelWidths.current.get(option.value) ?? []);
+    if (widths.length === options.length) setPadding(computeTabPadding(widths, stripWidth.current));
+  }
+
+  function recordTabLayout(tab: Value, { x, width }: LayoutRectangle): void {
+    if (width === 0) return;
+    tabOffsets.current.set(tab, x);
+    // The first width is kept, so that a selected label's heavier weight cannot change the padding.
+    if (!labelWidths.current.has(tab)) labelWidths.current.set(tab, width - 2 * padding);
+    updatePadding();
+    if (tab === value) scrollToTab(tab, false);
   }
 
   function scrollToTab(tab: Value, animated: boolean): void {
@@ -51,7 +57,8 @@ export function TabStrip<Value extends string>({
         onLayout={({ nativeEvent }) => {
           // A navigator collapses a screen that another one covers.
           if (nativeEvent.layout.width === 0) return;
-          setStripWidth(nativeEvent.layout.width);
+          stripWidth.current = nativeEvent.layout.width;
+          updatePadding();
           scrollToTab(value, false);
         }}
       >
@@ -63,21 +70,14 @@ export function TabStrip<Value extends string>({
               testID={`${testID}-${option.value}`}
               role="tab"
               aria-selected={isSelected}
-              onLayout={({ nativeEvent }) => {
-                tabOffsets.current.set(option.value, nativeEvent.layout.x);
-                if (isSelected) scrollToTab(value, false);
-              }}
+              onLayout={({ nativeEvent }) => recordTabLayout(option.value, nativeEvent.layout)}
               onPress={() => {
                 playHaptic("selection");
                 onChange(option.value);
               }}
               className="min-h-touch min-w-touch justify-end active:opacity-60"
             >
-              <View
-                className="self-center"
-                style={{ marginHorizontal: padding }}
-                onLayout={({ nativeEvent }) => recordLabelWidth(option.value, nativeEvent.layout.width)}
-              >
+              <View className="self-center" style={{ marginHorizontal: padding }}>
                 <Text
                   variant="subheading"
                   weight={isSelected ? 700 : 600}

@@ -1,7 +1,8 @@
 import { SCREEN_GUTTER } from "@slowboat/tokens";
 
+export const DEFAULT_TAB_PADDING = 11;
 /** In order of preference. */
-const TAB_PADDINGS = [11, 10, 12, 9, 13, 8, 14, 15, 16];
+const TAB_PADDINGS = [DEFAULT_TAB_PADDING, 10, 12, 9, 13, 8, 14, 15, 16];
 const MIN_VISIBLE_WIDTH = 14;
 const MIN_HIDDEN_WIDTH = 12;
 
@@ -16,5 +17,7 @@ function hasClippedLabel(labelWidths: number[], stripWidth: number, padding: num
 
 /** Returns the horizontal padding at which the strip's edge clips a label, which shows that the strip scrolls. */
 export function computeTabPadding(labelWidths: number[], stripWidth: number): number {
-  return TAB_PADDINGS.find((padding) => hasClippedLabel(labelWidths, stripWidth, padding)) ?? TAB_PADDINGS[0];
+  return (
+    TAB_PADDINGS.find((padding) => hasClippedLabel(labelWidths, stripWidth, padding)) ?? DEFAULT_TAB_PADDING
+  );
 }

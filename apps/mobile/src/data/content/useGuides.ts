@@ -8,14 +8,14 @@ import { useSavedQuery } from "./saved-content";
 import type { Guide } from "./types";
 import { buildResourceOptions } from "./useResource";
 
-/** Requests the guides of `countries`, and returns those that are on the phone so far, in that order. */
-export function useGuides(countries: string[]): ContentQuery<Guide[]> {
+/** Returns the guides of `countries` that are on the phone so far, in that order, and requests them if `isNeeded`. */
+export function useGuides(countries: string[], { isNeeded = true } = {}): ContentQuery<Guide[]> {
   const services = useServices();
   const isOnline = useIsOnline();
   const requests = useQueries({
     queries: countries.map((country) => ({
       ...buildResourceOptions(services, RESOURCE_ENDPOINTS.guide, country),
-      enabled: isOnline,
+      enabled: isOnline && isNeeded,
     })),
   });
   const saved = useSavedQuery({

@@ -43,18 +43,21 @@ export async function insertRows<Table extends SQLiteTable>(
   for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) await db.insert(table).values(chunk);
 }
 
+export function createInsertFields(now: number): {
+  updatedAt: number;
+  deleted: false;
+  dirty: true;
+  syncError: null;
+} {
+  return { updatedAt: now, deleted: false, dirty: true, syncError: null };
+}
+
 export async function insertRecords<Table extends RecordTable>(
   { db, now }: WriteContext,
   table: Table,
   records: readonly NewRecord<Table>[],
 ): Promise<void> {
-  const rows = records.map((record) => ({
-    ...record,
-    updatedAt: now,
-    deleted: false,
-    dirty: true,
-    syncError: null,
-  }));
+  const rows = records.map((record) => ({ ...record, ...createInsertFields(now) }));
   await insertRows<SQLiteTable>(db, table, rows);
 }
 

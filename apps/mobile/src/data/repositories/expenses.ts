@@ -3,6 +3,7 @@ import { and, desc, eq } from "drizzle-orm";
 import type { ExpenseEntry } from "@/domain/money";
 
 import {
+  createInsertFields,
   deleteRecords,
   expenses,
   insertRecords,
@@ -32,16 +33,21 @@ export function listExpenses(db: Connection, tripId: string): Promise<StoredExpe
   return readRows(expenses, query);
 }
 
-export function createExpense(context: WriteContext, trip: Trip, fields: ExpenseFields): Promise<void> {
-  return insertRecords(context, expenses, [
-    {
-      ...fields,
-      tripId: trip.id,
-      id: context.createId(),
-      createdBy: trip.selfMemberId,
-      createdAt: context.now,
-    },
-  ]);
+/** Returns the stored row. */
+export async function createExpense(
+  context: WriteContext,
+  trip: Trip,
+  fields: ExpenseFields,
+): Promise<StoredExpense> {
+  const record = {
+    ...fields,
+    tripId: trip.id,
+    id: context.createId(),
+    createdBy: trip.selfMemberId,
+    createdAt: context.now,
+  };
+  await insertRecords(context, expenses, [record]);
+  return { ...record, ...createInsertFields(context.now) };
 }
 
 /** Returns false, and changes nothing, if `expense` has been deleted since it was read. */

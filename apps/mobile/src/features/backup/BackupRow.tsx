@@ -1,11 +1,10 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { IconTile, ListRow } from "@/components";
 
 export function BackupRow(): ReactNode {
-  const { t } = useTranslation();
   return (
     <ListRow
       testID="open-backup"

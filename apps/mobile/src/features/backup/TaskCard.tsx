@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Banner, Card, IconTile, ProgressBar, Text } from "@/components";
@@ -18,7 +18,6 @@ interface TaskCardProps {
 }
 
 export function TaskCard({ kind, visual, task, action, children }: TaskCardProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Card className="gap-3 p-4">
       <View className="flex-row items-center gap-3">

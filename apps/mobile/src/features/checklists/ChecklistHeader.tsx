@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Icon, IconButton, IconTile, ListRow, ProgressBar } from "@/components";
@@ -11,7 +11,6 @@ import { useChecklistMenu } from "./useChecklistMenu";
 import { useExpandedList } from "./useExpandedList";
 
 export function ChecklistHeader({ list, isExpanded }: { list: Checklist; isExpanded: boolean }): ReactNode {
-  const { t } = useTranslation();
   const { isReadOnly } = useCurrentTrip();
   const [, setExpandedId] = useExpandedList(list.tripId);
   const showMenu = useChecklistMenu(list);

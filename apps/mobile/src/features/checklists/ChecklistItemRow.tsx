@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { CheckMark, Divider, DragHandle, Text, useDialogs } from "@/components";
@@ -17,7 +17,6 @@ interface ChecklistItemRowProps {
 }
 
 export function ChecklistItemRow({ item, isFirst, isLast, onMove }: ChecklistItemRowProps): ReactNode {
-  const { t } = useTranslation();
   const { isReadOnly } = useCurrentTrip();
   const dialogs = useDialogs();
   const update = useLocalMutation((context, values: { text: string } | { isDone: boolean }) =>

@@ -13,10 +13,10 @@ import {
   IconTile,
   ListRow,
   RowGroup,
+  SaveButton,
   SectionHeader,
   SegmentedControl,
   SwitchRow,
-  useFormSubmission,
 } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
 import { createChecklist, MAX_CHECKLIST_TITLE_LENGTH } from "@/data/repositories/checklists";
@@ -52,10 +52,6 @@ export function NewChecklistScreen(): ReactNode {
     defaultValues: { title: "", kind: "packing" as const, isPrivate: false },
   });
   const items = source?.itemTexts.map((text) => ({ text, isDone: false })) ?? [];
-  const submission = useFormSubmission({
-    form,
-    save: (values) => creation.mutateAsync({ ...values, tripId: trip.id, items }),
-  });
 
   function selectSource(nextSource: ChecklistSource | null): void {
     const hasCustomTitle = !["", source?.title].includes(form.getValues("title"));
@@ -83,8 +79,13 @@ export function NewChecklistScreen(): ReactNode {
     <FormScreen
       testID="checklist-form-screen"
       title={t("checklists.newList")}
-      submitLabel={t("checklists.create")}
-      submission={submission}
+      submitButton={
+        <SaveButton
+          title={t("checklists.create")}
+          form={form}
+          save={(values) => creation.mutateAsync({ ...values, tripId: trip.id, items })}
+        />
+      }
     >
       <Controller
         control={form.control}

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import { checklists, updateRecord } from "@/data/database";
@@ -15,7 +15,6 @@ import { useCurrentTrip } from "@/features/trips";
 import { useExpandedList } from "./useExpandedList";
 
 export function useChecklistMenu(list: Checklist): () => Promise<void> {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const dialogs = useDialogs();
   const [, setExpandedId] = useExpandedList(trip.id);

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { IconTile, ListRow } from "@/components";
 import { formatFileSize } from "@/i18n";
@@ -8,7 +8,6 @@ import { formatFileSize } from "@/i18n";
 import { useDownloadSummary } from "./useDownloadSummary";
 
 export function DownloadsRow(): ReactNode {
-  const { t } = useTranslation();
   const { contents, sizeBytes } = useDownloadSummary();
   return (
     <ListRow

@@ -3,30 +3,57 @@ import { useMemo } from "react";
 
 import type { QueryViewProps } from "@/components";
 import { expenses, settlements } from "@/data/database";
-import { useLocalQuery } from "@/data/queries";
+import { getQueryClient, prefetchLocalQuery, useLocalQuery, type LocalQuery } from "@/data/queries";
 import { listExpenses, type StoredExpense } from "@/data/repositories/expenses";
 import { listSettlements, type StoredSettlement } from "@/data/repositories/settlements";
 import type { Trip } from "@/data/repositories/trips";
 import { computeSpending, summarizeBudget, type Ledger } from "@/domain/money";
 import { useCurrentTrip } from "@/features/trips";
-import { useToday } from "@/services";
+import { useToday, type Services } from "@/services";
 
-export function useExpenses(tripId: string): UseQueryResult<StoredExpense[]> {
-  return useLocalQuery({
+function buildExpensesQuery(tripId: string): LocalQuery<StoredExpense[]> {
+  return {
     queryKey: ["expenses", tripId],
     tables: [expenses],
     read: (db) => listExpenses(db, tripId),
     // Sharing compares rows by index, and a new expense shifts every row.
     structuralSharing: false,
-  });
+  };
 }
 
-function useSettlements(tripId: string): UseQueryResult<StoredSettlement[]> {
-  return useLocalQuery({
+export function useExpenses(tripId: string): UseQueryResult<StoredExpense[]> {
+  return useLocalQuery(buildExpensesQuery(tripId));
+}
+
+/** Like `useExpenses`, but a later change to the expenses causes no render. */
+export function useInitialExpenses(tripId: string): UseQueryResult<StoredExpense[]> {
+  return useLocalQuery({ ...buildExpensesQuery(tripId), notifyOnChangeProps: ["status"] });
+}
+
+/** Shows a stored `expense` without waiting until all of the trip's expenses have been read again. */
+export function cacheNewExpense(services: Services, expense: StoredExpense): void {
+  getQueryClient(services).setQueryData<StoredExpense[]>(
+    buildExpensesQuery(expense.tripId).queryKey,
+    (rows) =>
+      rows && [
+        ...rows.filter(({ date }) => date > expense.date),
+        expense,
+        ...rows.filter(({ id, date }) => date <= expense.date && id !== expense.id),
+      ],
+  );
+}
+
+function buildSettlementsQuery(tripId: string): LocalQuery<StoredSettlement[]> {
+  return {
     queryKey: ["settlements", tripId],
     tables: [settlements],
     read: (db) => listSettlements(db, tripId),
-  });
+  };
+}
+
+export function prefetchLedger(services: Services, tripId: string): void {
+  void prefetchLocalQuery(services, buildExpensesQuery(tripId));
+  void prefetchLocalQuery(services, buildSettlementsQuery(tripId));
 }
 
 export interface StoredLedger extends Ledger {
@@ -38,7 +65,7 @@ export interface StoredLedger extends Ledger {
 export function useLedger(): QueryViewProps<StoredLedger>["query"] {
   const { trip, members } = useCurrentTrip();
   const expensesQuery = useExpenses(trip.id);
-  const settlementsQuery = useSettlements(trip.id);
+  const settlementsQuery = useLocalQuery(buildSettlementsQuery(trip.id));
   const data = useMemo(() => {
     if (!expensesQuery.data || !settlementsQuery.data) return undefined;
     return {

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import type { Person } from "@/components";
 import { getMemberLabel, useCurrentTrip } from "@/features/trips";
@@ -12,7 +12,6 @@ interface LedgerMember extends Person {
 
 /** The lookup always succeeds, because an expense can sync before the record of a member that it names. */
 export function useMemberLookup(): (memberId: string) => LedgerMember {
-  const { t } = useTranslation();
   const { trip, members } = useCurrentTrip();
 
   return (memberId) => {

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { IconButton, ProgressBar, Text, useDialogs } from "@/components";
@@ -13,7 +13,6 @@ import { getMapAreaStore, type MapAreaEntry } from "./map-area-store";
 const STATUS_COLORS = { downloading: "textSecondary", saved: "success", failed: "danger" } as const;
 
 export function MapAreaStatus({ entry: { status, ratio, sizeBytes } }: { entry: MapAreaEntry }): ReactNode {
-  const { t } = useTranslation();
   const text = t(`maps.areas.${status}`, {
     percentage: Math.round(ratio * 100),
     size: formatFileSize(sizeBytes),
@@ -30,7 +29,6 @@ export function MapAreaStatus({ entry: { status, ratio, sizeBytes } }: { entry: 
 
 /** The buttons that download, cancel, retry or delete `area`. */
 export function MapAreaActions({ area, entry }: { area: MapArea; entry?: MapAreaEntry }): ReactNode {
-  const { t } = useTranslation();
   const { confirmAction } = useDialogs();
   const download = useDownloadMapAreas();
   const deletion = useMutation({ mutationFn: getMapAreaStore(useServices()).deleteArea });

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { IconTile, ListRow } from "@/components";
 import type { DestinationRef } from "@/domain/itinerary";
@@ -11,7 +11,6 @@ import { MapAreaActions, MapAreaStatus } from "./MapAreaActions";
 
 /** Renders nothing in a build without offline maps. */
 export function MapAreaRow(props: { destination: DestinationRef } | { area: MapArea }): ReactNode {
-  const { t } = useTranslation();
   const { offlineMaps } = useServices();
   const area = "area" in props ? props.area : createMapArea(props.destination);
   const entry = useMapAreaState().entries[area.id];

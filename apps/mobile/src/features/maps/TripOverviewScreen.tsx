@@ -74,6 +74,7 @@ function TripOverview({ stops }: { stops: TripStop[] }): ReactNode {
       <RouteMap stops={stops}>
         <FlatList
           data={stops}
+          initialNumToRender={4}
           contentContainerStyle={{ padding: SCREEN_GUTTER, paddingBottom: SCREEN_GUTTER + bottom }}
           ListHeaderComponent={<RouteSummary stops={stops} />}
           renderItem={({ item, index }) => (

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ListRow, Text } from "@/components";
@@ -20,7 +20,6 @@ export function TripStopRow({
   number: number;
   onPress(): void;
 }): ReactNode {
-  const { t } = useTranslation();
   const { offlineMaps } = useServices();
   const today = useToday();
   const { destination, arrivalMode } = stop;

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { t } from "i18next";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { useDialogs } from "@/components";
@@ -31,7 +31,6 @@ export function useMissingMapAreas(destinations: readonly DestinationRef[]): Map
 
 /** Shows a toast if the phone is offline or a download fails. */
 export function useDownloadMapAreas(): UseMutationResult<void, Error, readonly MapArea[]> {
-  const { t } = useTranslation();
   const services = useServices();
   const { showToast } = useDialogs();
   return useMutation({

@@ -1,12 +1,11 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Icon, SwitchRow } from "@/components";
 
 import { useReminderSetting } from "./useReminderSetting";
 
 export function RemindersRow(): ReactNode {
-  const { t } = useTranslation();
   const { status, enableReminders, disableReminders } = useReminderSetting();
   return (
     <SwitchRow

@@ -9,12 +9,11 @@ import { getDayOffset } from "@/domain/dates";
 import { clipItinerary } from "@/domain/itinerary";
 import { listUpcomingItems, type UpcomingItem } from "@/domain/today";
 import { openDocument, useTripDocuments } from "@/features/documents";
-import { openItinerary, openNewItem, useItinerary } from "@/features/trips";
+import { useOpenItinerary } from "@/features/itinerary";
+import { openNewItem, useItinerary } from "@/features/trips";
 import { formatDate, joinParts } from "@/i18n";
 import { useClockTime, useToday } from "@/services";
 import { getItemVisual } from "@/theme";
-
-import { RowSkeleton } from "./RowSkeleton";
 
 interface ItemRowProps {
   tripId: string;
@@ -42,6 +41,7 @@ function formatTiming(
 
 function ItemRow({ tripId, entry, position }: ItemRowProps): ReactNode {
   const today = useToday();
+  const openItinerary = useOpenItinerary();
   const { item, document } = entry;
   return (
     <View className="flex-row items-center gap-2 pr-3.5">
@@ -120,7 +120,7 @@ export function NextItems({ trip }: { trip: Trip }): ReactNode {
     }));
   }, [trip, itinerary, documents, today, time]);
 
-  if (!entries) return <RowSkeleton />;
+  if (!entries) return null;
   if (entries.length === 0) return <EmptyPlanRow trip={trip} />;
   const ticketIndex = entries.findIndex(({ item, document }) => document && item.kind !== "stay");
   return (

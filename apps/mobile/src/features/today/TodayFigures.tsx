@@ -8,7 +8,7 @@ import type { Trip } from "@/data/repositories/trips";
 import { getDayOffset } from "@/domain/dates";
 import { formatAmount } from "@/domain/money";
 import { findCurrentStay, type VisaStay } from "@/domain/trip-validation";
-import { useTodayBudget, type TodayBudget } from "@/features/expenses";
+import type { TodayBudget } from "@/features/expenses";
 import { openTripCheck } from "@/features/trip-validation";
 import { useToday } from "@/services";
 
@@ -61,16 +61,17 @@ function FigureButton({ testID, figure, onPress }: FigureButtonProps): ReactNode
   );
 }
 
-/** `visaStays` is undefined while loading. */
+/** `budget` is undefined while loading. */
 export function TodayFigures({
   trip,
+  budget,
   visaStays,
 }: {
   trip: Trip;
-  visaStays: VisaStay[] | undefined;
+  budget: TodayBudget | undefined;
+  visaStays: VisaStay[];
 }): ReactNode {
   const today = useToday();
-  const budget = useTodayBudget(trip);
   return (
     <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-2 px-3.5 py-2.5">
       <FigureButton
@@ -80,7 +81,7 @@ export function TodayFigures({
       />
       <FigureButton
         testID="today-visa"
-        figure={visaStays && describeVisa(visaStays, today)}
+        figure={describeVisa(visaStays, today)}
         onPress={() => openTripCheck(trip.id)}
       />
       {trip.readOnlyReason === null && (

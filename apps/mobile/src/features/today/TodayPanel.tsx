@@ -4,18 +4,20 @@ import { View } from "react-native";
 
 import { Banner, Divider } from "@/components";
 import type { Trip } from "@/data/repositories/trips";
+import { useTodayBudget } from "@/features/expenses";
 import { useTripCheck } from "@/features/trip-validation";
 import { useToday } from "@/services";
 
 import { NextItems } from "./NextItems";
 import { Readiness } from "./Readiness";
-import { RowSkeleton } from "./RowSkeleton";
 import { TodayFigures } from "./TodayFigures";
+import { TodaySkeleton } from "./TodaySkeleton";
 
 /** The lower part of the featured trip's card: today's essentials, or readiness before departure. */
 export function TodayPanel({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const budget = useTodayBudget(trip);
   const { data: check, isError, refetch } = useTripCheck(trip);
 
   if (isError && !check) {
@@ -31,21 +33,13 @@ export function TodayPanel({ trip }: { trip: Trip }): ReactNode {
       </View>
     );
   }
-  if (today < trip.startDate) {
-    if (check) return <Readiness tripId={trip.id} check={check} />;
-    return (
-      <>
-        <RowSkeleton />
-        <Divider />
-        <RowSkeleton />
-      </>
-    );
-  }
+  if (!check) return <TodaySkeleton />;
+  if (today < trip.startDate) return <Readiness tripId={trip.id} check={check} />;
   return (
     <>
       <NextItems trip={trip} />
       <Divider />
-      <TodayFigures trip={trip} visaStays={check?.visaStays} />
+      <TodayFigures trip={trip} budget={budget} visaStays={check.visaStays} />
     </>
   );
 }

@@ -1,1 +1,1 @@
-export { TripSections } from "./TripSections";
+export { TripScreen } from "./TripScreen";

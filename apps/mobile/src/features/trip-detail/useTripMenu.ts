@@ -8,7 +8,7 @@ import { truncateText } from "@/domain/text";
 import { MAX_TRIP_NAME_LENGTH } from "@/domain/trips";
 import { useSharePlanAction } from "@/features/share-plan";
 import { openTripCheck } from "@/features/trip-validation";
-import { useCurrentTrip, useOwnerName } from "@/features/trips";
+import { showTripSection, useCurrentTrip, useOwnerName } from "@/features/trips";
 
 import { useDeleteTrip } from "./useDeleteTrip";
 
@@ -46,7 +46,7 @@ export function useTripMenu(): () => Promise<void> {
           id: "members",
           label: t("trips.menu.members"),
           icon: "people-outline",
-          onPress: () => router.navigate(`/trips/${trip.id}/members`),
+          onPress: () => showTripSection("members"),
         },
         {
           id: "overview",

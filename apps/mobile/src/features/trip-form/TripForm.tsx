@@ -9,9 +9,9 @@ import {
   Flag,
   FormScreen,
   FormTextField,
+  SaveButton,
   SelectField,
   useDialogs,
-  useFormSubmission,
 } from "@/components";
 import type { TripFields } from "@/data/repositories/trips";
 import { addDays, countDays } from "@/domain/dates";
@@ -45,7 +45,6 @@ export function TripForm<Result>({
   const dialogs = useDialogs();
   const form = useForm({ resolver: zodResolver(tripSchema), defaultValues });
   const { control, setValue } = form;
-  const submission = useFormSubmission({ form, save, onSaved });
   const [cover, startDate, endDate, countries, baseCurrency, budget] = useWatch({
     control,
     name: ["cover", "startDate", "endDate", "countries", "baseCurrency", "budget"],
@@ -66,7 +65,11 @@ export function TripForm<Result>({
   }
 
   return (
-    <FormScreen testID="trip-form-screen" title={title} submitLabel={submitLabel} submission={submission}>
+    <FormScreen
+      testID="trip-form-screen"
+      title={title}
+      submitButton={<SaveButton title={submitLabel} form={form} save={save} onSaved={onSaved} />}
+    >
       <CoverField value={cover} onChange={(name) => setValue("cover", name, AS_USER_EDIT)} />
       <FormTextField
         testID="trip-name"

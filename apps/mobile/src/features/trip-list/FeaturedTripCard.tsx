@@ -1,14 +1,15 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { AvatarStack, Badge, Card, Cover, Text } from "@/components";
 import type { TripWithMembers } from "@/data/repositories/trips";
 import { countDays, getDayOffset } from "@/domain/dates";
 import { filterActiveMembers } from "@/domain/trips";
+import { useOpenItinerary } from "@/features/itinerary";
 import { ReminderPrompt } from "@/features/reminders";
 import { TodayPanel } from "@/features/today";
-import { openItinerary, SyncBadge } from "@/features/trips";
+import { SyncBadge } from "@/features/trips";
 import { formatDateRange } from "@/i18n";
 import { useToday } from "@/services";
 
@@ -16,8 +17,8 @@ import { CountryFlags } from "./CountryFlags";
 
 /** The large card of the current trip, or of the next one. */
 export function FeaturedTripCard({ trip, members }: TripWithMembers): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
+  const openItinerary = useOpenItinerary();
   const dayOffset = getDayOffset(trip.startDate, today);
   const progressLabel =
     dayOffset < 0

@@ -4,13 +4,15 @@ import { View } from "react-native";
 import { AvatarStack, Cover, PressableCard, Text } from "@/components";
 import type { TripWithMembers } from "@/data/repositories/trips";
 import { filterActiveMembers } from "@/domain/trips";
-import { formatTripDates, openItinerary, SyncBadge } from "@/features/trips";
+import { useOpenItinerary } from "@/features/itinerary";
+import { formatTripDates, SyncBadge } from "@/features/trips";
 import { useToday } from "@/services";
 
 import { CountryFlags } from "./CountryFlags";
 
 export function TripCard({ trip, members }: TripWithMembers): ReactNode {
   const today = useToday();
+  const openItinerary = useOpenItinerary();
   return (
     <PressableCard
       testID="trip-card"

@@ -1,6 +1,6 @@
 import type { ColorName } from "@slowboat/tokens";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Button, NoticeCard } from "@/components";
 import type { Finding, FindingType, Severity } from "@/domain/trip-validation";
@@ -39,7 +39,6 @@ export function FindingCard({
   isDismissed,
   onToggleDismissal,
 }: FindingCardProps): ReactNode {
-  const { t } = useTranslation();
   const { title, message } = describeFinding(finding);
   const toggleName = isDismissed ? "restore" : "dismiss";
   return (

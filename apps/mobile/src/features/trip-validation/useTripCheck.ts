@@ -8,11 +8,12 @@ import { useLocalQuery } from "@/data/queries";
 import { getStampDates, listDismissedFindingIds } from "@/data/repositories/trip-validation";
 import type { Trip } from "@/data/repositories/trips";
 import type { VaultItem } from "@/data/repositories/vault";
-import { listStopDestinations } from "@/domain/trip-route";
+import { clipItinerary, type Itinerary } from "@/domain/itinerary";
+import { listStopDestinations, listTripStops } from "@/domain/trip-route";
 import { validateTrip, type Finding, type Passport, type TripValidation } from "@/domain/trip-validation";
 import { useTripDocuments, useVaultItems } from "@/features/documents";
 import { useMissingMapAreas } from "@/features/maps";
-import { useItinerary, useTripStops } from "@/features/trips";
+import { useItinerary } from "@/features/trips";
 import { useToday, type MapArea } from "@/services";
 
 /** `findings` excludes `dismissedFindings`. */
@@ -29,13 +30,13 @@ function listPassports(vaultItems: VaultItem[]): Passport[] {
 }
 
 /** Omits the destinations that the traveller has left. */
-function useMissingTripAreas(trip: Trip): MapArea[] {
+function useMissingTripAreas(trip: Trip, itinerary: Itinerary | undefined): MapArea[] {
   const today = useToday();
-  const stops = useTripStops(trip).data;
   const destinations = useMemo(() => {
-    const remainingStops = stops?.filter((_, index) => (stops[index + 1]?.startDate ?? today) >= today);
-    return listStopDestinations(remainingStops ?? []);
-  }, [stops, today]);
+    const stops = itinerary ? listTripStops(clipItinerary(itinerary, trip)) : [];
+    const remainingStops = stops.filter((_, index) => (stops[index + 1]?.startDate ?? today) >= today);
+    return listStopDestinations(remainingStops);
+  }, [trip, itinerary, today]);
   return useMissingMapAreas(destinations);
 }
 
@@ -43,7 +44,6 @@ function useMissingTripAreas(trip: Trip): MapArea[] {
 export function useTripCheck(trip: Trip): QueryViewProps<TripCheck>["query"] {
   const today = useToday();
   const [passportCountry] = usePreference("passportCountry");
-  const missingMapAreas = useMissingTripAreas(trip);
   const queries = [
     useItinerary(trip.id),
     useTripDocuments(trip.id),
@@ -62,6 +62,7 @@ export function useTripCheck(trip: Trip): QueryViewProps<TripCheck>["query"] {
     queries;
   // The rules run in a background render, after the screen has drawn a changed itinerary.
   const itinerary = useDeferredValue(itineraryQuery.data);
+  const missingMapAreas = useMissingTripAreas(trip, itinerary);
 
   const data = useMemo(() => {
     if (!itinerary || !documents || !vaultItems || !state || !content) return undefined;

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Badge, type BadgeProps } from "@/components";
 import { useIsSignedIn } from "@/data/auth-store";
@@ -23,7 +23,6 @@ function getBadgeState(trip: Trip, { state }: TripSyncStatus, isSignedIn: boolea
 }
 
 export function SyncBadge({ trip, isOnCover }: { trip: Trip; isOnCover?: boolean }): ReactNode {
-  const { t } = useTranslation();
   const status = useTripSyncStatus(trip);
   const isSignedIn = useIsSignedIn();
   if (!status) return null;

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { QueryViewProps } from "@/components";
 import { useAuthState } from "@/data/auth-store";
 import { days, items, members, memberships, trips } from "@/data/database";
-import { useLocalQuery } from "@/data/queries";
+import { useLocalQuery, type LocalQuery } from "@/data/queries";
 import { getItinerary } from "@/data/repositories/itinerary";
 import { isTripVisible, listAllTrips, type Trip, type TripWithMembers } from "@/data/repositories/trips";
 import { clipItinerary, type Itinerary } from "@/domain/itinerary";
@@ -48,12 +48,18 @@ export function useFeaturedTrip(): UseQueryResult<TripWithMembers | null> {
   return useVisibleTrips((entries) => findFeaturedTrip(entries, today));
 }
 
-export function useItinerary(tripId: string): UseQueryResult<Itinerary> {
-  return useLocalQuery({
+export function buildItineraryQuery(tripId: string): LocalQuery<Itinerary> {
+  return {
     queryKey: ["itinerary", tripId],
     tables: [days, items],
     read: (db) => getItinerary(db, tripId),
-  });
+    // Sharing compares rows by index, and a new item shifts every later row.
+    structuralSharing: false,
+  };
+}
+
+export function useItinerary(tripId: string): UseQueryResult<Itinerary> {
+  return useLocalQuery(buildItineraryQuery(tripId));
 }
 
 /** Returns the destinations within the dates of `trip`, in travel order. */

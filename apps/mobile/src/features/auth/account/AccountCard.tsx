@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Avatar, Button, Card, IconTile, ListRow, MenuIndicator, Text } from "@/components";
@@ -36,7 +36,6 @@ function SignedOutCard({
   state: "guest" | "signedOut" | "expired";
   email?: string;
 }): ReactNode {
-  const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
   return (
     <Card testID="account-card" className="gap-4 p-4">

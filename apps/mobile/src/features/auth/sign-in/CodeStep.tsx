@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
 
-import { Button, FormScreen } from "@/components";
+import { Button, FormScreen, SubmitButton } from "@/components";
 import { EMAIL_CODE_LENGTH, extractEmailCode } from "@/domain/codes";
 
 import { PasteButton } from "../PasteButton";
@@ -45,8 +45,7 @@ export function CodeStep({ email, submitCode, resendCode, onChangeEmail }: CodeS
     <FormScreen
       testID="sign-in-screen"
       title={t("auth.title")}
-      submitLabel={t("auth.continue")}
-      submission={submission}
+      submitButton={<SubmitButton title={t("auth.continue")} {...submission} />}
     >
       <StepIntro
         icon="mail-unread"

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { Banner, FormScreen, TextField } from "@/components";
+import { Banner, FormScreen, SubmitButton, TextField } from "@/components";
 import { useIsOnline } from "@/services";
 
 import { StepIntro } from "../StepIntro";
@@ -32,8 +32,7 @@ export function EmailStep({ reason, initialEmail, submitEmail }: EmailStepProps)
     <FormScreen
       testID="sign-in-screen"
       title={t("auth.title")}
-      submitLabel={t("auth.email.submit")}
-      submission={submission}
+      submitButton={<SubmitButton title={t("auth.email.submit")} {...submission} />}
     >
       <StepIntro
         icon="mail"

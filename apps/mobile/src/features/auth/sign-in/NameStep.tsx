@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { FormScreen, TextField } from "@/components";
+import { FormScreen, SubmitButton, TextField } from "@/components";
 import { MAX_MEMBER_NAME_LENGTH } from "@/domain/trips";
 
 import { StepIntro } from "../StepIntro";
@@ -23,8 +23,7 @@ export function NameStep({ submitName }: { submitName(name: string): Promise<voi
     <FormScreen
       testID="sign-in-screen"
       title={t("auth.title")}
-      submitLabel={t("auth.continue")}
-      submission={submission}
+      submitButton={<SubmitButton title={t("auth.continue")} {...submission} />}
     >
       <StepIntro icon="happy" title={t("auth.name.title")} message={t("auth.name.message")} />
       <TextField

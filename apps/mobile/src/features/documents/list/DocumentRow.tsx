@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Badge, Button, Icon, IconTile, ListRow, memoizeRow, ProgressBar, Text } from "@/components";
@@ -30,7 +30,6 @@ export const DocumentRow = memoizeRow(function DocumentRow({
   item,
   today,
 }: DocumentRowProps): ReactNode {
-  const { t } = useTranslation();
   const { trip, members } = useCurrentTrip();
   const { status, progress, retry } = useTransfer(document);
   const isTransferring = status === "uploading" || status === "downloading";

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Line, Svg } from "react-native-svg";
 
@@ -38,7 +38,6 @@ function DashedDivider(): ReactNode {
 }
 
 export function TodayCard({ document, item }: { document: TripDocument; item: ItineraryItem }): ReactNode {
-  const { t } = useTranslation();
   const { status, progress, retry } = useTransfer(document);
 
   function formatStatus(): string {

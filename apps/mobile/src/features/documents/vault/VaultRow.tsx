@@ -1,13 +1,12 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { IconTile, ListRow } from "@/components";
 
 import { useVaultItems } from "../queries";
 
 export function VaultRow(): ReactNode {
-  const { t } = useTranslation();
   const items = useVaultItems().data ?? [];
   const sharedCount = items.filter(({ links }) => links.some((link) => !link.isPrivate)).length;
   return (

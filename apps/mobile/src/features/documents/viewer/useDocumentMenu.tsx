@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { IconTile, navigateBack, useDialogs } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
@@ -20,7 +20,6 @@ import { DocumentFormSheet } from "../form/DocumentFormSheet";
 
 /** Returns a function that opens the menu of the document that the current route shows. */
 export function useDocumentMenu(document: TripDocument): () => Promise<void> {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const dialogs = useDialogs();
   const items = useItinerary(trip.id).data?.items ?? [];

@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, Text } from "@/components";
@@ -15,7 +15,6 @@ import { BalanceRow } from "./BalanceRow";
 const ILLUSTRATION_HEIGHT = 140;
 
 function AllSettledHeadline(): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="gap-1 pb-1">
       <Image

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Avatar, Icon, Text } from "@/components";
@@ -31,7 +31,6 @@ interface BalanceRowProps {
 }
 
 export function BalanceRow({ memberId, balanceMinor, maxBalanceMinor }: BalanceRowProps): ReactNode {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const getMember = useMemberLookup();
   const member = getMember(memberId);

@@ -1,5 +1,4 @@
 import { SCREEN_GUTTER } from "@slowboat/tokens";
-import { router } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
@@ -7,7 +6,7 @@ import { FlatList, View } from "react-native";
 import { Button, EmptyState, GroupedRow, SectionHeader, useListBottomPadding } from "@/components";
 import { getLocalConversion, summarizeLedger } from "@/domain/money";
 import { useReviewRequest } from "@/features/store-review";
-import { useCurrentTrip } from "@/features/trips";
+import { showTripSection, useCurrentTrip } from "@/features/trips";
 
 import type { StoredLedger } from "../queries";
 import { BalanceCard } from "./BalanceCard";
@@ -33,7 +32,7 @@ export function BalancesView({ ledger }: { ledger: StoredLedger }): ReactNode {
           testID="add-companions"
           title={t("expenses.balances.addCompanions")}
           icon="person-add-outline"
-          onPress={() => router.navigate(`/trips/${trip.id}/members`)}
+          onPress={() => showTripSection("members")}
         />
       </EmptyState>
     );

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { IconTile, ListRow, Text, useDialogs } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
@@ -11,7 +11,6 @@ import { formatDate } from "@/i18n";
 import { useTransferTitle } from "./useTransferTitle";
 
 export function SettlementRow({ settlement }: { settlement: StoredSettlement }): ReactNode {
-  const { t } = useTranslation();
   const { trip, isReadOnly } = useCurrentTrip();
   const dialogs = useDialogs();
   const title = useTransferTitle(settlement, "paid");

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AvatarStack, Button, Text, useDialogs } from "@/components";
@@ -24,7 +24,6 @@ function listDebts(baseDebt: Debt, localConversion: Conversion | null): Debt[] {
 }
 
 export function TransferRow({ transfer, localConversion, onSettle }: TransferRowProps): ReactNode {
-  const { t } = useTranslation();
   const { trip, isReadOnly } = useCurrentTrip();
   const dialogs = useDialogs();
   const getMember = useMemberLookup();

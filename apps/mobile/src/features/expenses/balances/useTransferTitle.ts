@@ -1,11 +1,10 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import type { Transfer } from "@/domain/money";
 
 import { useMemberLookup } from "../useMemberLookup";
 
 export function useTransferTitle({ fromId, toId }: Transfer, status: "suggested" | "paid"): string {
-  const { t } = useTranslation();
   const getMember = useMemberLookup();
   const sender = getMember(fromId);
   const receiver = getMember(toId);

@@ -12,7 +12,7 @@ import {
 import { useCurrentTrip } from "@/features/trips";
 
 import { getExpenseTitle } from "../labels";
-import { useExpenses } from "../queries";
+import { useInitialExpenses } from "../queries";
 import { ExpenseDetails } from "./ExpenseDetails";
 import { ExpenseForm } from "./ExpenseForm";
 
@@ -73,7 +73,7 @@ function ExpenseSnapshot({
 }
 
 export function EditExpenseScreen({ expenseId }: { expenseId: string }): ReactNode {
-  const query = useExpenses(useCurrentTrip().trip.id);
+  const query = useInitialExpenses(useCurrentTrip().trip.id);
   return (
     <QueryScreen query={query}>
       {(expenses) => <ExpenseSnapshot key={expenseId} expenseId={expenseId} expenses={expenses} />}

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { FormScreen, useFormSubmission } from "@/components";
+import { FormScreen, SaveButton } from "@/components";
 import { getDatabase, type WriteContext } from "@/data/database";
 import type { ExpenseFields } from "@/data/repositories/expenses";
 import { shareImportedReceipt } from "@/data/repositories/receipts";
@@ -22,14 +22,13 @@ interface ExpenseFormProps<Result> extends Omit<ExpenseFormFieldsProps, "onFocus
   actions?: ReactNode;
   draft: ExpenseDraft;
   write(context: WriteContext, fields: ExpenseFields): Promise<Result>;
-  onSaved(result: Result, fields: ExpenseFields): void;
+  onSaved(result: Result): void;
 }
 
 export function ExpenseForm<Result>({
   title,
   actions,
   draft,
-  expenses,
   write,
   onSaved,
   ...fieldsProps
@@ -46,15 +45,13 @@ export function ExpenseForm<Result>({
     ),
   );
   const form = useForm({ resolver, defaultValues });
-  const { control, setValue, formState } = form;
-  const hasFailedValidation = formState.isSubmitted && !formState.isSubmitSuccessful;
+  const { control, setValue } = form;
+  const [hasFailedValidation, setHasFailedValidation] = useState(false);
   const formHandle = useMemo(
     () => ({ control, setValue, hasFailedValidation }),
     [control, setValue, hasFailedValidation],
   );
 
-  // Saving changes `expenses`, which would render every field again just before the form closes.
-  const [initialExpenses] = useState(expenses);
   const [focusedMemberId, setFocusedMemberId] = useState<string | null>(null);
   const [importedReceiptId, setImportedReceiptId] = useState<string>();
 
@@ -66,12 +63,6 @@ export function ExpenseForm<Result>({
     }
     return result;
   }
-  const submission = useFormSubmission({
-    form,
-    async save(fields) {
-      onSaved(await database.write((context) => writeExpense(context, fields)), fields);
-    },
-  });
 
   return (
     <ExpenseFormContext value={formHandle}>
@@ -79,11 +70,17 @@ export function ExpenseForm<Result>({
         testID="expense-form-screen"
         title={title}
         actions={actions}
-        submitLabel={t("expenses.form.save")}
-        submission={submission}
+        submitButton={
+          <SaveButton
+            title={t("expenses.form.save")}
+            form={form}
+            save={async (fields) => onSaved(await database.write((context) => writeExpense(context, fields)))}
+            onInvalid={() => setHasFailedValidation(true)}
+          />
+        }
         accessory={<ThousandKey memberId={focusedMemberId} />}
       >
-        <ExpenseFormFields {...fieldsProps} expenses={initialExpenses} onFocusAmount={setFocusedMemberId} />
+        <ExpenseFormFields {...fieldsProps} onFocusAmount={setFocusedMemberId} />
         <ReceiptField importedId={importedReceiptId} onImport={setImportedReceiptId} />
       </FormScreen>
     </ExpenseFormContext>

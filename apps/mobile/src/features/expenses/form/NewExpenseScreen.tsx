@@ -5,7 +5,7 @@ import { z } from "zod";
 
 import { QueryScreen, useDialogs } from "@/components";
 import { useRateTable } from "@/data/content";
-import { createExpense, type ExpenseFields } from "@/data/repositories/expenses";
+import { createExpense, type StoredExpense } from "@/data/repositories/expenses";
 import {
   CURRENCIES,
   EXPENSE_CATEGORIES,
@@ -17,10 +17,10 @@ import {
 import { truncateText } from "@/domain/text";
 import { findCountryArrival, type TripStop } from "@/domain/trip-route";
 import { useCurrentTrip, useTripStops } from "@/features/trips";
-import { useToday } from "@/services";
+import { useServices, useToday } from "@/services";
 
 import { getExpenseTitle } from "../labels";
-import { useExpenses } from "../queries";
+import { cacheNewExpense, useInitialExpenses } from "../queries";
 import { MAX_TITLE_LENGTH } from "./expense-schema";
 import type { ExpenseDraft } from "./expense-values";
 import { ExpenseForm } from "./ExpenseForm";
@@ -41,15 +41,17 @@ const priceParamsSchema = z.object({
 export function NewExpenseScreen({ searchParams }: { searchParams: Record<string, unknown> }): ReactNode {
   const { t } = useTranslation();
   const { trip, activeMembers, isReadOnly } = useCurrentTrip();
+  const services = useServices();
   const dialogs = useDialogs();
   const today = useToday();
   const rateTable = useRateTable();
-  const expensesQuery = useExpenses(trip.id);
+  const expensesQuery = useInitialExpenses(trip.id);
   const stopsQuery = useTripStops(trip);
 
-  function showConfirmation(fields: ExpenseFields): void {
-    const amount = formatAmount(fields.amountMinor, fields.currency);
-    dialogs.showToast(t("expenses.form.added", { amount, title: getExpenseTitle(fields) }));
+  function showNewExpense(expense: StoredExpense): void {
+    cacheNewExpense(services, expense);
+    const amount = formatAmount(expense.amountMinor, expense.currency);
+    dialogs.showToast(t("expenses.form.added", { amount, title: getExpenseTitle(expense) }));
   }
 
   function buildDraft(expenses: ExpenseEntry[], stops: TripStop[]): ExpenseDraft {
@@ -85,7 +87,7 @@ export function NewExpenseScreen({ searchParams }: { searchParams: Record<string
               expenses={expenses}
               isScopeEditable
               write={(context, fields) => createExpense(context, trip, fields)}
-              onSaved={(_result, fields) => showConfirmation(fields)}
+              onSaved={showNewExpense}
             />
           )}
         </QueryScreen>

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import {
@@ -44,7 +44,6 @@ export function ParticipantRow({
   onChange,
   onFocusAmount,
 }: ParticipantRowProps): ReactNode {
-  const { t } = useTranslation();
   const getMember = useMemberLookup();
   const { memberId, isIncluded, exactAmount, weight } = participant;
   const member = getMember(memberId);

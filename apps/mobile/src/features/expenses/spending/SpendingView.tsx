@@ -1,9 +1,10 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, useDeferredValue, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Card, Divider, EmptyState, FloatingButton } from "@/components";
 import type { StoredExpense } from "@/data/repositories/expenses";
+import type { Spending } from "@/domain/money";
 import { useCurrentTrip } from "@/features/trips";
 
 import { BudgetOverview } from "./BudgetOverview";
@@ -11,10 +12,29 @@ import { CategoryChart } from "./CategoryChart";
 import { ExpenseList } from "./ExpenseList";
 import { useSpending } from "./useSpending";
 
+const SpendingSummary = memo(function SpendingSummary({
+  spending,
+  expenseCount,
+}: {
+  spending: Spending;
+  expenseCount: number;
+}): ReactNode {
+  const { baseCurrency } = useCurrentTrip().trip;
+  return (
+    <Card className="gap-3.5 p-4">
+      <BudgetOverview spending={spending} />
+      <Divider />
+      <CategoryChart totals={spending.categoryTotals} currency={baseCurrency} expenseCount={expenseCount} />
+    </Card>
+  );
+});
+
 export function SpendingView({ expenses }: { expenses: StoredExpense[] }): ReactNode {
   const { t } = useTranslation();
   const { trip, isReadOnly } = useCurrentTrip();
-  const spending = useSpending(expenses);
+  // A saved expense's row appears first, and the totals follow from a background render.
+  const summedExpenses = useDeferredValue(expenses);
+  const spending = useSpending(summedExpenses);
   const addButtonProps = {
     testID: "add-expense",
     title: t("expenses.add"),
@@ -39,17 +59,7 @@ export function SpendingView({ expenses }: { expenses: StoredExpense[] }): React
         expenses={expenses}
         spending={spending}
         initialRowCount={4}
-        header={
-          <Card className="gap-3.5 p-4">
-            <BudgetOverview spending={spending} />
-            <Divider />
-            <CategoryChart
-              totals={spending.categoryTotals}
-              currency={trip.baseCurrency}
-              expenseCount={expenses.length}
-            />
-          </Card>
-        }
+        header={<SpendingSummary spending={spending} expenseCount={summedExpenses.length} />}
       />
       {!isReadOnly && <FloatingButton {...addButtonProps} />}
     </>

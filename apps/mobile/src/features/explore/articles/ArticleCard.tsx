@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { PressableCard, Text } from "@/components";
@@ -9,7 +9,6 @@ import { openFeedItem } from "../navigation";
 import { Thumbnail } from "../Thumbnail";
 
 export function ArticleLabel({ article }: { article: FeedItem }): ReactNode {
-  const { t } = useTranslation();
   return (
     <Text variant="label" color="primary">
       {t("explore.readingTime", {

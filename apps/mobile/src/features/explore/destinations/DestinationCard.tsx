@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Badge, Cover, Flag, PressableCard, Text } from "@/components";
@@ -10,7 +10,6 @@ import { TRANSPORT_MODE_ICONS } from "@/theme";
 import type { DestinationSuggestion } from "./suggestions";
 
 export function DestinationCard({ destination, route }: DestinationSuggestion): ReactNode {
-  const { t } = useTranslation();
   return (
     <PressableCard
       testID={route ? "suggestion-card" : "destination-card"}

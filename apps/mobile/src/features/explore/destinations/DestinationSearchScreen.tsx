@@ -86,7 +86,7 @@ export function DestinationSearchScreen(): ReactNode {
           ) : (
             <FlatList
               data={destinations}
-              initialNumToRender={6}
+              initialNumToRender={query.trim() === "" ? 2 : 6}
               windowSize={5}
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="on-drag"

@@ -1,11 +1,10 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Icon, ListRow } from "@/components";
 
 export function AboutRow(): ReactNode {
-  const { t } = useTranslation();
   return (
     <ListRow
       testID="about"

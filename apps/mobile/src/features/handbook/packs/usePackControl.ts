@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import {
@@ -21,7 +21,6 @@ export interface PackControl extends PackStatus {
 }
 
 export function usePackControl(country: string, name: string): PackControl {
-  const { t } = useTranslation();
   const { confirmAction } = useDialogs();
   const { cancelDownload } = getPackDownloads(useServices());
   const status = usePackStatus(country);

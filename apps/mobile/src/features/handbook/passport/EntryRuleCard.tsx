@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Flag, Icon, Text } from "@/components";
@@ -26,7 +26,6 @@ function RuleText({ title, message }: { title: string; message: string | null })
 }
 
 function RuleDetails({ rule }: { rule: EntryRule }): ReactNode {
-  const { t } = useTranslation();
   const isEstimate = rule.isEstimate || rule.source === null;
   const color = isEstimate ? "warning" : "primary";
   return (
@@ -51,7 +50,6 @@ function RuleDetails({ rule }: { rule: EntryRule }): ReactNode {
 
 /** The entry rule of `guide` for the traveller's passport. A passport without a rule is shown as unknown. */
 export function EntryRuleCard({ guide }: { guide: Guide }): ReactNode {
-  const { t } = useTranslation();
   const [passportCountry] = usePreference("passportCountry");
   const selectPassport = useSelectPassport();
 

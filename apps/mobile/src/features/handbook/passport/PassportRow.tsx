@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Icon, ListRow } from "@/components";
 import { usePreference } from "@/data/preferences";
@@ -8,7 +8,6 @@ import { getCountryName } from "@/i18n";
 import { useSelectPassport } from "./useSelectPassport";
 
 export function PassportRow(): ReactNode {
-  const { t } = useTranslation();
   const [passportCountry] = usePreference("passportCountry");
   const selectPassport = useSelectPassport();
   return (

@@ -49,7 +49,9 @@ export function GuideSearchScreen({ initialCountry }: { initialCountry: string |
   const [country, setCountry] = useState(initialCountry);
   const query = useDebouncedQuery(text);
   const countries = useCountryOptions();
-  const guidesQuery = useGuides(country ? [country] : countries.map(({ code }) => code));
+  const guidesQuery = useGuides(country ? [country] : countries.map(({ code }) => code), {
+    isNeeded: text !== "",
+  });
 
   const emptyState = guidesQuery.isFetching ? (
     <SkeletonRows />

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { FormScreen, IconButton, navigateBack, useFormSubmission } from "@/components";
-import { useLocalMutation } from "@/data/mutations";
+import { FormScreen, IconButton, navigateBack, SaveButton } from "@/components";
+import { getDatabase } from "@/data/database";
 import { insertItem, saveItem } from "@/data/repositories/itinerary-items";
 import type { ItineraryItem, NewItem } from "@/domain/itinerary";
 import { useCurrentTrip } from "@/features/trips";
@@ -19,7 +19,7 @@ import { ItemFields } from "./ItemFields";
 export function ItemForm({ item }: { item: NewItem | ItineraryItem }): ReactNode {
   const { t } = useTranslation();
   const { id: tripId } = useCurrentTrip().trip;
-  const savedItemStore = getSavedItemStore(useServices());
+  const services = useServices();
   const deleteItem = useDeleteItem();
   const isStored = "id" in item;
 
@@ -28,16 +28,12 @@ export function ItemForm({ item }: { item: NewItem | ItineraryItem }): ReactNode
     defaultValues: createFormValues(item),
   });
 
-  const write = useLocalMutation(
-    (context, fields: NewItem) =>
+  async function writeItem(fields: NewItem): Promise<void> {
+    const itemId = await getDatabase(services).write((context) =>
       isStored ? saveItem(context, { tripId, id: item.id }, fields) : insertItem(context, tripId, fields),
-    {
-      onSuccess(itemId, { dayId }) {
-        if (!isStored || dayId !== item.dayId) savedItemStore.setState({ itemId });
-      },
-    },
-  );
-  const submission = useFormSubmission({ form, save: write.mutateAsync });
+    );
+    if (!isStored || fields.dayId !== item.dayId) getSavedItemStore(services).setState({ itemId });
+  }
 
   function deleteAndClose(storedItem: ItineraryItem): void {
     // Marks the form as unchanged, so that closing it does not ask about discarding.
@@ -49,8 +45,13 @@ export function ItemForm({ item }: { item: NewItem | ItineraryItem }): ReactNode
     <FormScreen
       testID="item-form-screen"
       title={t(isStored ? "itinerary.form.editTitle" : "itinerary.form.newTitle")}
-      submitLabel={t(isStored ? "itinerary.form.save" : "itinerary.form.add")}
-      submission={submission}
+      submitButton={
+        <SaveButton
+          title={t(isStored ? "itinerary.form.save" : "itinerary.form.add")}
+          form={form}
+          save={writeItem}
+        />
+      }
       actions={
         isStored && (
           <IconButton

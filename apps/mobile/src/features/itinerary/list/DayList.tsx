@@ -16,12 +16,8 @@ import { ItemRow } from "./ItemRow";
 import { computeRowMetrics } from "./row-metrics";
 import { buildRows, resolveDrop, type Row, type RowOptions } from "./rows";
 import { useListScroll, type DayListHandle } from "./useListScroll";
+import { useRowKeys } from "./useRowKeys";
 import { useVisibleDay } from "./useVisibleDay";
-
-/** The list records a row's index and offset for dragging when the row lays out, so a moved row mounts again. */
-function getRowKey({ id, offset }: Row, index: number): string {
-  return `${id}:${index}:${offset}`;
-}
 
 interface DayListProps {
   ref: Ref<DayListHandle>;
@@ -62,7 +58,7 @@ export function DayList({
   const [initialRowCount] = useState(
     () => rows.slice(selectedIndex).filter((row) => row.offset < rows[selectedIndex].offset + height).length,
   );
-  const list = useListScroll(ref, rows, height - bottomPadding);
+  const list = useListScroll(ref, { rows, initialDate, visibleHeight: height - bottomPadding });
   const handleScroll = useVisibleDay({
     list,
     rows,
@@ -94,6 +90,7 @@ export function DayList({
     },
     [metrics, today, showMap, showDayMenu, showItemMenu, t],
   );
+  const getRowKey = useRowKeys(rows);
   const getRowLayout = useCallback(
     (_: unknown, index: number) => ({ index, offset: rows[index].offset, length: rows[index].length }),
     [rows],

@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Chip, Icon, IconButton, memoizeRow, Text } from "@/components";
@@ -18,7 +18,6 @@ const PLACEHOLDER_CLASS_NAME =
   "mt-2 flex-1 items-center justify-center gap-2 rounded-card border border-dashed border-border-strong/50 px-6 py-3";
 
 function DayPlaceholder({ day, isIntroduction }: Pick<DayRowData, "day" | "isIntroduction">): ReactNode {
-  const { t } = useTranslation();
   const { trip, isReadOnly } = useCurrentTrip();
   if (isReadOnly) {
     return (
@@ -75,7 +74,6 @@ export const DayRow = memoizeRow(function DayRow({
   onShowMap,
   onShowMenu,
 }: DayRowProps): ReactNode {
-  const { t } = useTranslation();
   const { isReadOnly } = useCurrentTrip();
   const title = formatDayTitle(day);
   return (

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { useIsActive } from "react-native-reorderable-list";
 
@@ -19,7 +19,6 @@ import type { ItemRowData } from "./rows";
 const MAX_WALKING_METERS = 3_000;
 
 function Distance({ meters, metrics }: { meters: number; metrics: RowMetrics }): ReactNode {
-  const { t } = useTranslation();
   const isWalkable = meters <= MAX_WALKING_METERS;
   const text = t(isWalkable ? "itinerary.walkingDistance" : "itinerary.distance", {
     distance: formatDistance(meters),
@@ -37,7 +36,6 @@ function Distance({ meters, metrics }: { meters: number; metrics: RowMetrics }):
 
 /** A sibling of the card's button, because screen readers cannot reach a nested control. */
 function ItemBadges({ item, document }: Pick<ItemRowData, "item" | "document">): ReactNode {
-  const { t } = useTranslation();
   return (
     <View
       className="absolute bottom-0 right-1.5 h-touch flex-row items-center gap-1.5"

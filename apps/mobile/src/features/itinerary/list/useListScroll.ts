@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { useEffect, useImperativeHandle, useRef, type Ref, type RefObject } from "react";
+import { useImperativeHandle, useLayoutEffect, useRef, type Ref, type RefObject } from "react";
 import type { FlatList } from "react-native";
 import { useStore } from "zustand";
 
@@ -16,11 +16,10 @@ function getDayRowOffset(rows: Row[], dayId: string | null): number {
   return rows.find((row) => row.dayId === dayId)?.offset ?? 0;
 }
 
-/** Implements `handle`, and scrolls to an item that the form has saved. Returns the ref for the list. */
+/** Implements `handle`, and scrolls to `initialDate` and to an item that the form has saved. Returns the list's ref. */
 export function useListScroll(
   handle: Ref<DayListHandle>,
-  rows: Row[],
-  visibleHeight: number,
+  { rows, initialDate, visibleHeight }: { rows: Row[]; initialDate: string; visibleHeight: number },
 ): RefObject<FlatList<Row> | null> {
   const list = useRef<FlatList<Row>>(null);
   const isFocused = useIsFocused();
@@ -32,7 +31,11 @@ export function useListScroll(
       list.current?.scrollToOffset({ offset: getDayRowOffset(rows, date), animated }),
   }));
 
-  useEffect(() => {
+  // `initialScrollIndex` alone scrolls after the first layout event, which leaves the first frame empty.
+  const initialOffset = useRef(getDayRowOffset(rows, initialDate));
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: initialOffset.current, animated: false }), []);
+
+  useLayoutEffect(() => {
     const row = isFocused && rows.find(({ id }) => id === savedItemId);
     if (!row) return;
     // The day's heading stays in view if the item fits below it.

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Banner, Button, Card, IconTile, Skeleton, SkeletonBlock, Text } from "@/components";
@@ -22,7 +22,6 @@ function InviteSkeleton(): ReactNode {
 }
 
 function InviteAction({ query, creation }: InviteState): ReactNode {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (!isOnline)
     return (
@@ -53,7 +52,6 @@ function InviteAction({ query, creation }: InviteState): ReactNode {
 }
 
 export function InviteCard(): ReactNode {
-  const { t } = useTranslation();
   const inviteState = useInvite();
   const { query, creation } = inviteState;
 

@@ -2,8 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { parseISO } from "date-fns/parseISO";
 import { setStringAsync } from "expo-clipboard";
 import { createURL } from "expo-linking";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Card, IconButton, Text, useDialogs } from "@/components";
@@ -27,7 +27,6 @@ export function InviteCodeCard({
   replacement,
   revocation,
 }: InviteCodeCardProps): ReactNode {
-  const { t } = useTranslation();
   const { shareText } = useServices();
   const { trip } = useCurrentTrip();
   const dialogs = useDialogs();

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
 
-import { Banner, FormScreen, TextField } from "@/components";
+import { Banner, FormScreen, SubmitButton, TextField } from "@/components";
 import { useIsSignedIn } from "@/data/auth-store";
 import { formatInviteCode, parseInviteCode } from "@/domain/codes";
 import { PasteButton, StepIntro, useRequestField } from "@/features/auth";
@@ -38,8 +38,7 @@ export function InviteCodeStep({ linkedCode, submitCode }: InviteCodeStepProps):
     <FormScreen
       testID="join-screen"
       title={t("members.join.title")}
-      submitLabel={t("auth.continue")}
-      submission={submission}
+      submitButton={<SubmitButton title={t("auth.continue")} {...submission} />}
     >
       <StepIntro
         icon="ticket"

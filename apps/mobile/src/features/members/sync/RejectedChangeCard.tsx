@@ -1,6 +1,6 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Card, IconTile, ListRow, Text, useDialogs } from "@/components";
@@ -34,7 +34,6 @@ const RECORD_LOCATIONS = {
 } as const satisfies Record<RejectedChange["type"], { path: string; icon: IconName }>;
 
 export function RejectedChangeCard({ change }: { change: RejectedChange }): ReactNode {
-  const { t } = useTranslation();
   const { confirmAction } = useDialogs();
   const retry = useLocalMutation(retryRejectedChange);
   const discard = useLocalMutation(discardRejectedChange);

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Card, Divider, FieldError, Icon, IconButton, Text } from "@/components";
@@ -15,7 +15,6 @@ interface EndpointProps {
 }
 
 function Endpoint({ side, name, onChange }: EndpointProps): ReactNode {
-  const { t } = useTranslation();
   const pickDestination = useDestinationPicker();
   const label = t(`transport.${side}`);
   const placeholder = t(`transport.${side}Placeholder`);
@@ -62,7 +61,6 @@ interface EndpointsCardProps extends Partial<DestinationPair> {
 }
 
 export function EndpointsCard({ destinations, fromId, toId, onChange }: EndpointsCardProps): ReactNode {
-  const { t } = useTranslation();
   const getName = (destinationId?: string): string | undefined =>
     destinations.find(({ id }) => id === destinationId)?.name;
   return (

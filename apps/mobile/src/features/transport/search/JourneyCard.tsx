@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Badge, IconTile, PressableCard, Text } from "@/components";
@@ -52,7 +52,6 @@ export function JourneyCard({
   date: string;
   onPress(): void;
 }): ReactNode {
-  const { t } = useTranslation();
   const [{ route, departure }, ...laterLegs] = option.legs;
   const [fare, convertedFare] = useFareLabels(option.legs);
   const modeNames = [...new Set(option.legs.map((leg) => t(`common.modes.${leg.route.mode}`)))];

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Banner, Flag, Icon, ProgressBar, RowGroup, Text } from "@/components";
@@ -13,7 +13,6 @@ import { formatLimitBasis } from "./format";
 import { useVisaStaySheet } from "./useVisaStaySheet";
 
 function DayCount({ dayCount, limit }: { dayCount: number; limit: StayLimit | null }): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="items-end">
       <Text
@@ -32,7 +31,6 @@ function DayCount({ dayCount, limit }: { dayCount: number; limit: StayLimit | nu
 }
 
 function VisaStayRow({ stay, onPress }: { stay: VisaStay; onPress(): void }): ReactNode {
-  const { t } = useTranslation();
   const [passportCountry] = usePreference("passportCountry");
   const { range, limit, rule } = stay;
   const country = getCountryName(stay.country);
@@ -74,7 +72,6 @@ function VisaStayRow({ stay, onPress }: { stay: VisaStay; onPress(): void }): Re
 }
 
 export function VisaDaysCard({ stays, guides }: { stays: VisaStay[]; guides: Guide[] }): ReactNode {
-  const { t } = useTranslation();
   const openStaySheet = useVisaStaySheet(guides);
   return (
     <RowGroup>

@@ -1,1 +1,0 @@
-export { TripSections as default } from "@/features/trip-detail";

@@ -1,1 +1,0 @@
-export { ChecklistsScreen as default } from "@/features/checklists";

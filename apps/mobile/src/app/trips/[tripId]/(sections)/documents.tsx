@@ -1,1 +1,0 @@
-export { DocumentsScreen as default } from "@/features/documents";

@@ -1,1 +1,0 @@
-export { ExpensesScreen as default } from "@/features/expenses";

@@ -1,1 +1,0 @@
-export { ItineraryScreen as default } from "@/features/itinerary";

@@ -1,1 +1,0 @@
-export { NotesScreen as default } from "@/features/notes";
