@@ -49,6 +49,8 @@ export const test = baseTest.extend<Fixtures>({
 
       const device = new Device(page);
       await device.launchApp();
+      // The empty list shows that SQLite has created its files, which a page load must not interrupt.
+      await device.getByTestId("create-trip").waitFor();
       return device;
     });
 
