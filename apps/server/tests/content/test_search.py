@@ -141,6 +141,12 @@ async def test_name_that_normalizes_beyond_the_lexeme_limit_is_found(import_rows
     assert await list_ids("/search/places", query=name) == ["osm:n9"]
 
 
+async def test_16_letter_query_is_corrected_to_a_17_letter_word(import_rows, list_ids):
+    await import_rows("osm:n9,Ratchadaphisekinn,stay,21.03,105.85")
+
+    assert await list_ids("/search/places", query="ratchadapisekinn") == ["osm:n9"]
+
+
 async def test_imported_typo_does_not_hide_the_curated_correction(import_rows, list_ids):
     await import_rows("osm:n9,Musuem Inn,stay,21.03,105.85")
 

@@ -50,7 +50,8 @@ def parse_places(path: Path) -> list[PlaceFields]:
             continue
         try:
             place = _parse_row(headers, cells)
-            if places.setdefault(place.source_id, place) != place:
+            first_place = places.setdefault(place.source_id, place)
+            if first_place is not place and first_place != place:
                 raise PlaceFileError(
                     f"source_id: {place.source_id!r} has other values in an earlier row"
                 )

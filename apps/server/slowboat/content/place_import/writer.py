@@ -51,7 +51,7 @@ async def import_places(
     # With the default of 4 MB, counting the tokens spills to disk.
     await connection.execute(text("SET LOCAL work_mem = '64MB'"))
     # Each flush of the pending list rewrites most of the search index; the default is also 4 MB.
-    await connection.execute(text("SET LOCAL gin_pending_list_limit = '32MB'"))
+    await connection.execute(text("SET LOCAL gin_pending_list_limit = '16MB'"))
     written_count = 0
     batches = [places[start : start + BATCH_SIZE] for start in range(0, len(places), BATCH_SIZE)]
     # The thread encodes later batches while PostgreSQL indexes the current one.

@@ -59,11 +59,14 @@ async def rebuild_tokens(session: AsyncSession, *, is_curated: bool) -> None:
         *(select(model.search_tokens) for model in models),
     ).subquery()
     tokens = func.tsvector_to_array(vectors.c.search_tokens).collate("C")
+    token = select(func.unnest(tokens).label("token")).subquery().c.token
     counts = (
-        select(func.unnest(tokens).label("token"), literal(is_curated), func.count())
-        .group_by("token")
+        select(token, literal(is_curated), func.count())
+        # A longer token is more than one edit from every correctable one.
+        .where(func.length(token) <= max(CORRECTABLE_LENGTHS) + 1)
+        .group_by(token)
         # Rows in key order fill the index sequentially.
-        .order_by("token")
+        .order_by(token)
     )
     await session.exec(delete(SearchToken).where(col(SearchToken.is_curated) == is_curated))
     await session.exec(
