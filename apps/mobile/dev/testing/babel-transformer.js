@@ -6,7 +6,7 @@ const babelJest = require("babel-jest");
 /** These replace the options that babel.config.js gives to the same preset. */
 const EXPO_PRESET_OPTIONS = {
   jsxImportSource: "nativewind",
-  // A test file loads only the modules that it uses. Test helpers register Jest hooks, so they load first.
+  // A test file loads only the modules that it uses. Test helpers register hooks, so they are eager.
   lazyImports: (specifier) => !specifier.includes("testing"),
   // NativeWind's preset already adds the worklets plugin.
   reanimated: false,
@@ -14,7 +14,7 @@ const EXPO_PRESET_OPTIONS = {
 
 function createBabelTransformer(platform) {
   return babelJest.createTransformer({
-    // Without `engine`, the preset also compiles classes and async functions to ES5, which Metro does not.
+    // As in Metro, `engine` stops the preset from transforming classes and async functions.
     caller: { name: "metro", bundler: "jest", engine: "hermes", platform },
     presets: [["babel-preset-expo", EXPO_PRESET_OPTIONS]],
     inputSourceMap: false,
