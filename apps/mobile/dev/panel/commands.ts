@@ -1,6 +1,7 @@
 import { router, type Href } from "expo-router";
 import { clear } from "idb-keyval";
 
+import { getDatabase } from "@/data/database";
 import { getPreferencesStore, type Preferences } from "@/data/preferences";
 import type { Services } from "@/services";
 
@@ -13,6 +14,8 @@ export interface DevCommands {
   changeSettings(settings: Partial<DevSettings>): void;
   changePreferences(preferences: Partial<Preferences>): void;
   openPath(path: string): void;
+  /** Resolves once every pending read and write has finished. */
+  waitForDatabase(): Promise<void>;
   resetApp(): Promise<void>;
 }
 
@@ -28,6 +31,7 @@ export function createDevCommands(services: Services): DevCommands {
     changeSettings: (settings) => void devSettings.setState(settings),
     changePreferences: (preferences) => void getPreferencesStore(services).setState(preferences),
     openPath: (path) => router.push(path as Href),
+    waitForDatabase: () => getDatabase(services).write(async () => {}),
     async resetApp() {
       await clear();
       localStorage.clear();

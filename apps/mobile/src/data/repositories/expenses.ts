@@ -25,12 +25,10 @@ export type ExpenseFields = Pick<
 
 /** Returns the trip's expenses from the latest to the earliest. */
 export function listExpenses(db: Connection, tripId: string): Promise<StoredExpense[]> {
-  const query = db
-    .select()
-    .from(expenses)
-    .where(matchLiveRecords(expenses, tripId))
-    .orderBy(desc(expenses.date), desc(expenses.createdAt));
-  return readRows(expenses, query);
+  return readRows(db, expenses, {
+    where: matchLiveRecords(expenses, tripId),
+    orderBy: [desc(expenses.date), desc(expenses.createdAt)],
+  });
 }
 
 /** Returns the stored row. */

@@ -21,12 +21,13 @@ export function listDays(db: Connection, tripId: string): Promise<ItineraryDay[]
 }
 
 export async function getItinerary(db: Connection, tripId: string): Promise<Itinerary> {
-  const itemsQuery = db
-    .select()
-    .from(items)
-    .where(matchLiveRecords(items, tripId))
-    .orderBy(items.dayId, items.orderKey, items.id);
-  const [dayRows, itemRows] = await Promise.all([listDays(db, tripId), readRows(items, itemsQuery)]);
+  const [dayRows, itemRows] = await Promise.all([
+    listDays(db, tripId),
+    readRows(db, items, {
+      where: matchLiveRecords(items, tripId),
+      orderBy: [items.dayId, items.orderKey, items.id],
+    }),
+  ]);
   return { days: dayRows, items: itemRows };
 }
 

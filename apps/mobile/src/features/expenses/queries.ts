@@ -1,5 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 
 import type { QueryViewProps } from "@/components";
 import { expenses, settlements } from "@/data/database";
@@ -92,7 +92,8 @@ export interface TodayBudget {
 /** Returns undefined until the expenses have loaded. */
 export function useTodayBudget(trip: Trip): TodayBudget | undefined {
   const today = useToday();
-  const { data } = useExpenses(trip.id);
+  // The trip list is behind the expense form when an expense is saved, and must not delay it.
+  const data = useDeferredValue(useExpenses(trip.id).data);
   return useMemo(() => {
     if (!data) return undefined;
     const spending = computeSpending({ baseCurrency: trip.baseCurrency, expenses: data }, trip.selfMemberId);
