@@ -4,6 +4,17 @@ import type { ExecuteSql } from "@/services";
 
 export type Connection = SqliteRemoteDatabase;
 
+/** A checkpoint runs inside the commit that reaches this size, so a larger log would delay that save. */
+const CHECKPOINT_PAGE_COUNT = 100;
+
+/** A commit to the write-ahead log needs one flush to storage, where a rollback journal needs several. */
+export async function enableWriteAheadLog(executeSql: ExecuteSql): Promise<void> {
+  await executeSql("PRAGMA journal_mode = WAL", []);
+  await executeSql(`PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`, []);
+  // This empties the previous launch's log. It fails on a full disk, where the data must remain readable.
+  await executeSql("PRAGMA wal_checkpoint(TRUNCATE)", []).catch(() => {});
+}
+
 export function createConnection(executeSql: ExecuteSql): Connection {
   return drizzle(
     async (sql, params, method) => {

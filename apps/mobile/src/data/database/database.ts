@@ -2,7 +2,7 @@ import { getTableName } from "drizzle-orm";
 
 import { memoizePerServices, type ExecuteSql, type Services, type Unsubscribe } from "@/services";
 
-import { createConnection, runTransaction, type Connection } from "./connection";
+import { createConnection, enableWriteAheadLog, runTransaction, type Connection } from "./connection";
 import { applyMigrations } from "./migrate";
 import * as schema from "./schema";
 
@@ -48,8 +48,11 @@ function createDatabase({ executeSql, getCurrentTime, createId }: Services): Dat
 
   function runExclusiveTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = allTasks.then(async () => {
-      if (!isMigrated) await applyMigrations(executeSql);
-      isMigrated = true;
+      if (!isMigrated) {
+        await enableWriteAheadLog(executeSql);
+        await applyMigrations(executeSql);
+        isMigrated = true;
+      }
       return task();
     });
     allTasks = lastExclusiveTask = result.catch(() => {});

@@ -8,8 +8,6 @@ export async function applyMigrations(
   executeSql: ExecuteSql,
   migrations: string[] = Object.values(bundle.migrations),
 ): Promise<void> {
-  // A commit to the write-ahead log needs one flush to storage, where a rollback journal needs several.
-  await executeSql("PRAGMA journal_mode = WAL", []);
   const [[userVersion]] = await executeSql("PRAGMA user_version", []);
   // A table rebuild drops the old table, which would cascade to its children with foreign keys on.
   await executeSql("PRAGMA foreign_keys = OFF", []);
