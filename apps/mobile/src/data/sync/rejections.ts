@@ -24,24 +24,25 @@ function findLabel({ data }: SyncRecord): string | null {
 }
 
 export async function listRejectedChanges(db: Connection, tripId: string): Promise<RejectedChange[]> {
-  const changes: RejectedChange[] = [];
-  for (const { table, matchTrip, serializeRow } of SYNC_TABLES) {
-    const rows = await db
-      .select()
-      .from(table)
-      .where(and(matchTrip(tripId), isNotNull(table.syncError)));
-    for (const row of rows) {
-      const record = serializeRow(row);
-      changes.push({
-        tripId,
-        type: record.type,
-        id: record.id,
-        label: findLabel(record),
-        code: String(row.syncError),
+  const changesByTable = await Promise.all(
+    SYNC_TABLES.map(async ({ table, matchTrip, serializeRow }) => {
+      const rows = await db
+        .select()
+        .from(table)
+        .where(and(matchTrip(tripId), isNotNull(table.syncError)));
+      return rows.map((row) => {
+        const record = serializeRow(row);
+        return {
+          tripId,
+          type: record.type,
+          id: record.id,
+          label: findLabel(record),
+          code: String(row.syncError),
+        };
       });
-    }
-  }
-  return changes;
+    }),
+  );
+  return changesByTable.flat();
 }
 
 export function useRejectedChanges(tripId: string): UseQueryResult<RejectedChange[]> {

@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import {
   index,
   primaryKey,
@@ -11,5 +12,8 @@ export function createRecordIndexes(tableName: string, table: KeyColumns): SQLit
   return [
     primaryKey({ columns: [table.tripId, table.id] }),
     index(`${tableName}_dirty`).on(table.tripId, table.dirty),
+    index(`${tableName}_rejected`)
+      .on(table.tripId)
+      .where(sql`sync_error is not null`),
   ];
 }
