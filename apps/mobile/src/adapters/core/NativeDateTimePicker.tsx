@@ -1,6 +1,6 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 
 import { Button, Sheet } from "@/components";
@@ -18,7 +18,6 @@ export function NativeDateTimePicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps): ReactNode {
-  const { t } = useTranslation();
   const { scheme, colors } = useTheme();
   const [selection, setSelection] = useState(() =>
     mode === "date" ? parseLocalDateTime(value) : parseLocalDateTime(TIME_REFERENCE_DATE, value),

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { IconButton } from "../buttons/IconButton";
@@ -12,7 +12,6 @@ interface SearchFieldProps extends TextInputProps {
 }
 
 export function SearchField({ className = "", ...props }: SearchFieldProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <View
       className={`min-h-12 flex-row items-center gap-2.5 rounded-pill border border-border bg-surface pl-3.5 pr-1 ${className}`}

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import type { IconName } from "@/theme";
@@ -37,7 +37,6 @@ export function SelectField({
   onClear,
   ...fieldProps
 }: SelectFieldProps): ReactNode {
-  const { t } = useTranslation();
   const { label, error } = fieldProps;
   const isClearable = onClear !== undefined && value !== null && !isDisabled;
   return (

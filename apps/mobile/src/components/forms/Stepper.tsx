@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { IconButton } from "../buttons/IconButton";
@@ -24,7 +24,6 @@ export function Stepper({
   onChange,
   ...fieldProps
 }: StepperProps): ReactNode {
-  const { t } = useTranslation();
   const { label, error } = fieldProps;
   return (
     <Field {...fieldProps}>

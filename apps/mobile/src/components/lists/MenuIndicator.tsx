@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
 import { useTheme } from "@/theme";
@@ -8,7 +8,6 @@ import { Icon } from "../Icon";
 
 /** Marks a row that opens a menu, and spins while the chosen action runs. */
 export function MenuIndicator({ isPending }: { isPending: boolean }): ReactNode {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   if (isPending) return <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} />;
   return <Icon name="ellipsis-horizontal" size={18} color="textSecondary" />;

@@ -1,6 +1,6 @@
 import { MIN_TOUCH_TARGET, SCREEN_GUTTER } from "@slowboat/tokens";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { computeScaleBar, MAX_ZOOM, MIN_ZOOM, type Camera, type Rectangle } from "@/domain/geo";
@@ -51,7 +51,6 @@ export function ZoomButtons({
   box: Rectangle;
   onZoom(zoomDelta: number): void;
 }): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="absolute" style={{ left, top }}>
       <IconButton

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Button } from "../buttons/Button";
 import { Sheet } from "./Sheet";
@@ -20,7 +20,6 @@ export function ConfirmSheet({
   isDestructive,
   onClose,
 }: ConfirmOptions & { onClose(isConfirmed?: boolean): void }): ReactNode {
-  const { t } = useTranslation();
   return (
     <Sheet
       title={title}

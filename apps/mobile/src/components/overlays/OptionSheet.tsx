@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
 import { matchesSearchQuery } from "@/domain/text";
@@ -38,7 +38,6 @@ export function OptionSheet<Value extends string>({
   searchLabel,
   onClose,
 }: SelectOptions<Value> & { onClose(value?: Value): void }): ReactNode {
-  const { t } = useTranslation();
   const [query, setQuery] = useState("");
 
   const renderOption = ({ value, label, description, leading }: Option<Value>): ReactNode => (

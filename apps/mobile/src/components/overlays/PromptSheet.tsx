@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Button } from "../buttons/Button";
 import { TextField } from "../forms/TextField";
@@ -28,7 +28,6 @@ export function PromptSheet({
   validate,
   onClose,
 }: PromptOptions & { onClose(text?: string): void }): ReactNode {
-  const { t } = useTranslation();
   const [value, setValue] = useState(initialValue);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const text = value.trim();

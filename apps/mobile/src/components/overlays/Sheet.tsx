@@ -1,6 +1,6 @@
 import { MOTION_DURATION_MS } from "@slowboat/tokens";
+import { t } from "i18next";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -29,7 +29,6 @@ interface SheetProps {
 
 /** Render it through `useDialogs().openOverlay`. */
 export function Sheet({ title, message, onClose, isFullHeight, footer, children }: SheetProps): ReactNode {
-  const { t } = useTranslation();
   const { interceptBackButton } = useServices();
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();

@@ -77,16 +77,17 @@ export function TabStrip<Value extends string>({
               }}
               className="min-h-touch min-w-touch justify-end active:opacity-60"
             >
-              <View className="self-center" style={{ marginHorizontal: padding }}>
+              <View
+                className={`self-center border-b-[3px] py-2.5 ${isSelected ? "border-primary" : "border-surface"}`}
+                style={{ marginHorizontal: padding }}
+              >
                 <Text
                   variant="subheading"
                   weight={isSelected ? 700 : 600}
                   color={isSelected ? "primary" : "textSecondary"}
-                  className="py-2.5"
                 >
                   {option.label}
                 </Text>
-                <View className={`h-[3px] ${isSelected ? "bg-primary" : "bg-surface"}`} />
               </View>
             </Pressable>
           );

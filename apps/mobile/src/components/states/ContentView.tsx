@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "../buttons/Button";
@@ -25,7 +25,6 @@ export function SavedResultsBanner({
   query: Pick<ContentState<unknown>, "status">;
   className?: string;
 }): ReactNode {
-  const { t } = useTranslation();
   if (query.status !== "saved") return null;
   return (
     <View className={className}>
@@ -48,7 +47,6 @@ export function OfflineState({
   subject: keyof typeof OFFLINE_TEST_IDS;
   onRetry(): unknown;
 }): ReactNode {
-  const { t } = useTranslation();
   return (
     <EmptyState
       testID={OFFLINE_TEST_IDS[subject]}
@@ -76,7 +74,6 @@ export function ContentView<Data>({
   offline = <OfflineState subject="search" onRetry={query.refetch} />,
   children,
 }: ContentViewProps<Data>): ReactNode {
-  const { t } = useTranslation();
   if (query.data !== undefined) return children(query.data);
   if (query.status === "loading") return <DelayedSkeleton>{skeleton}</DelayedSkeleton>;
   if (query.status === "offline") return offline;

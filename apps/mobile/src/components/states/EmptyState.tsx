@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
 import { ILLUSTRATIONS, type IllustrationName } from "@/theme";
@@ -49,7 +49,6 @@ export function ErrorState({
   message?: string;
   onRetry(): void;
 }): ReactNode {
-  const { t } = useTranslation();
   return (
     <EmptyState
       testID="error-state"

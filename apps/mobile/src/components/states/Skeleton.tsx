@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useEffect, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from "react-native-reanimated";
 
@@ -9,7 +9,6 @@ const PULSE_DURATION_MS = 800;
 
 /** Pulses its children, which are `SkeletonBlock`s in the shape of the content. */
 export function Skeleton({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
   const opacity = useSharedValue(1);
   useEffect(
     () => opacity.set(withRepeat(withTiming(0.6, { duration: PULSE_DURATION_MS }), -1, true)),

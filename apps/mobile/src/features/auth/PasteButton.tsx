@@ -1,6 +1,6 @@
 import { getStringAsync } from "expo-clipboard";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Button, useDialogs } from "@/components";
 
@@ -11,7 +11,6 @@ interface PasteButtonProps {
 }
 
 export function PasteButton({ parseCode, onPaste }: PasteButtonProps): ReactNode {
-  const { t } = useTranslation();
   const { showToast } = useDialogs();
 
   async function pasteCode(): Promise<void> {

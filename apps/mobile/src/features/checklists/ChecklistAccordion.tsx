@@ -1,6 +1,6 @@
 import { SCREEN_GUTTER } from "@slowboat/tokens";
+import { t } from "i18next";
 import { useRef, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View, type FlatList } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import ReorderableList, { reorderItems } from "react-native-reorderable-list";
@@ -52,7 +52,6 @@ export function ChecklistAccordion({
   lists: Checklist[];
   onCreateList(): void;
 }): ReactNode {
-  const { t } = useTranslation();
   const { trip, isReadOnly } = useCurrentTrip();
   const paddingBottom = useListBottomPadding();
   const keyboardOverlap = useKeyboardOverlap();

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { BottomBar, Button, FieldError, TextInput } from "@/components";
@@ -12,7 +12,6 @@ import {
 
 /** Stays open after each item, so that a whole list can be typed without leaving the keyboard. */
 export function ItemComposer({ list, onClose }: { list: Checklist; onClose(): void }): ReactNode {
-  const { t } = useTranslation();
   const [value, setValue] = useState("");
   const trimmedValue = value.trim();
   const isTooLong = trimmedValue.length > MAX_CHECKLIST_ITEM_LENGTH;

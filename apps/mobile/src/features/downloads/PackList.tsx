@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {
@@ -33,7 +33,6 @@ interface PackRowProps {
 }
 
 function PackRow({ country, cover, pack }: PackRowProps): ReactNode {
-  const { t } = useTranslation();
   const name = pack?.name ?? getCountryName(country);
   const control = usePackControl(country, name);
   const { state, stateLabel, sizeBytes } = control;
@@ -74,7 +73,6 @@ function PackRow({ country, cover, pack }: PackRowProps): ReactNode {
 }
 
 export function PackList({ packs }: { packs: PackSummary[] }): ReactNode {
-  const { t } = useTranslation();
   const { selectOption } = useDialogs();
   const countries = useCountryOptions();
   const sizeByCountry = new Map(

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { usePacks } from "@/data/content";
 import { useMapAreaTotals } from "@/features/maps";
@@ -10,7 +10,6 @@ interface DownloadSummary {
 }
 
 export function useDownloadSummary(): DownloadSummary {
-  const { t } = useTranslation();
   const packs = usePacks().data ?? [];
   const maps = useMapAreaTotals();
   const counts = [

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { buildExpenseCsv, type ExpenseEntry } from "@/domain/money";
 import { useCurrentTrip } from "@/features/trips";
@@ -8,7 +8,6 @@ import { useServices } from "@/services";
 import { getCategoryLabel } from "./labels";
 
 export function useCsvExport(): (expenses: ExpenseEntry[]) => void {
-  const { t } = useTranslation();
   const { shareTextFile } = useServices();
   const { trip, members } = useCurrentTrip();
   const currency = trip.baseCurrency;

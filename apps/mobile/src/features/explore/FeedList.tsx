@@ -1,6 +1,6 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
 import { Button, Card, EmptyState, IconTile, ListRow, SkeletonRows, usePullToRefresh } from "@/components";
@@ -22,7 +22,6 @@ interface FeedListProps {
 }
 
 function CategorySearchRow({ category }: { category: PlaceCategory }): ReactNode {
-  const { t } = useTranslation();
   return (
     <Card className="mx-gutter">
       <ListRow
@@ -38,7 +37,6 @@ function CategorySearchRow({ category }: { category: PlaceCategory }): ReactNode
 }
 
 function ClassicRoutesRow(): ReactNode {
-  const { t } = useTranslation();
   return (
     <Card>
       <ListRow
@@ -54,7 +52,6 @@ function ClassicRoutesRow(): ReactNode {
 }
 
 export function FeedList({ category, articles, stories, onClearCategory }: FeedListProps): ReactNode {
-  const { t } = useTranslation();
   const refreshProps = usePullToRefresh(() => Promise.all([articles.refetch(), stories.refetch()]));
 
   return (

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useMemo, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -22,7 +22,6 @@ function createPin({ id, title, place }: LocatedItem, index: number): MapPin {
 }
 
 function StopMap({ label, stops }: { label: string; stops: LocatedItem[] }): ReactNode {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const { MapView } = useServices();
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -70,7 +69,6 @@ function StopMap({ label, stops }: { label: string; stops: LocatedItem[] }): Rea
 }
 
 export function DayMap({ day, onClose }: { day: ScheduleDay; onClose(): void }): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const { bottom } = useSafeAreaInsets();
   const stops = useMemo(() => day.items.filter((item): item is LocatedItem => item.place !== null), [day]);

@@ -2,4 +2,4 @@ export { EditItemScreen } from "./form/EditItemScreen";
 export { NewItemScreen } from "./form/NewItemScreen";
 export { formatContinuation, formatDayTitle, getDayCaption, listItemFacts } from "./format";
 export { ItineraryScreen } from "./ItineraryScreen";
-export { useOpenItinerary } from "./useOpenItinerary";
+export { useItineraryLink } from "./useItineraryLink";

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Banner, IconTile, ListRow, RowGroup, SectionHeader, Skeleton, SkeletonBlock } from "@/components";
@@ -11,7 +11,6 @@ import { MapAreaRow } from "./MapAreaRow";
 
 /** The maps section of Offline downloads. Renders nothing in a build without offline maps. */
 export function MapAreaList(): ReactNode {
-  const { t } = useTranslation();
   const services = useServices();
   const { loadStatus, entries } = useMapAreaState();
   const areas = Object.values(entries)

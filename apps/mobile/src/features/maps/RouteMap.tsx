@@ -1,6 +1,6 @@
 import { RADII } from "@slowboat/tokens";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -10,7 +10,6 @@ import { openDestination } from "./navigation";
 
 /** Draws the route above a sheet that holds `children`. A move with no planned ride is a dashed line. */
 export function RouteMap({ stops, children }: { stops: TripStop[]; children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
     <>

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Banner, Button } from "@/components";
@@ -8,7 +8,6 @@ import type { DestinationRef } from "@/domain/itinerary";
 import { useDownloadMapAreas, useMapAreaState, useMissingMapAreas } from "./map-area-hooks";
 
 export function TripMapsButton({ destinations }: { destinations: DestinationRef[] }): ReactNode {
-  const { t } = useTranslation();
   const { loadStatus, entries } = useMapAreaState();
   const missingAreas = useMissingMapAreas(destinations);
   const download = useDownloadMapAreas();

@@ -1,11 +1,10 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import type { Coordinates } from "@/domain/geo";
 import { useServices } from "@/services";
 
 export function useOpenDirections(): (target: Coordinates & { name: string }) => void {
-  const { t } = useTranslation();
   const { createDirectionsUrl, openExternalUrl } = useServices();
   const { showToast } = useDialogs();
   return (target) =>

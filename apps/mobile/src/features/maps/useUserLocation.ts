@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import type { Coordinates } from "@/domain/geo";
@@ -31,7 +31,6 @@ function getPositionWithTimeout(location: DeviceLocation): Promise<Coordinates> 
 }
 
 export function useUserLocation(onPosition: (position: Coordinates) => void): UserLocation {
-  const { t } = useTranslation();
   const { location } = useServices();
   const { showToast } = useDialogs();
   const queryClient = useQueryClient();

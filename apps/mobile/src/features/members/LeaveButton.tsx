@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Avatar, Button, useDialogs } from "@/components";
 import { leaveTrip, transferOwnership } from "@/data/accounts/membership";
@@ -10,7 +10,6 @@ import { isTripOwner, listOtherAccountHolders } from "./ownership";
 import { useTripRequest } from "./useTripRequest";
 
 export function LeaveButton(): ReactNode {
-  const { t } = useTranslation();
   const services = useServices();
   const dialogs = useDialogs();
   const currentTrip = useCurrentTrip();

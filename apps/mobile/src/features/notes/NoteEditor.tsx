@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useEffect, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { AppState, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
@@ -27,7 +27,6 @@ import { createNoteDraft } from "./note-draft";
 import { splitNoteText } from "./note-text";
 
 export function NoteEditor({ note }: { note: Note | null }): ReactNode {
-  const { t } = useTranslation();
   const { trip, isReadOnly } = useCurrentTrip();
   const dialogs = useDialogs();
   const keyboardOverlap = useKeyboardOverlap();

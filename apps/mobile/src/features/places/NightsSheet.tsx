@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Button, Sheet, Stepper } from "@/components";
 import { addDays } from "@/domain/dates";
@@ -18,7 +18,6 @@ export function NightsSheet({
   maxNightCount,
   onClose,
 }: NightsSheetProps): ReactNode {
-  const { t } = useTranslation();
   const [nightCount, setNightCount] = useState(Math.min(initialNightCount, maxNightCount));
   return (
     <Sheet

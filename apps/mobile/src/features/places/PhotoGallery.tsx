@@ -1,7 +1,7 @@
 import { MOTION_DURATION_MS } from "@slowboat/tokens";
 import { Image } from "expo-image";
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { Badge, Cover } from "@/components";
@@ -17,7 +17,6 @@ export function PhotoGallery({
   photos: Photo[];
   height: number;
 }): ReactNode {
-  const { t } = useTranslation();
   const getPhotoUrl = usePhotoUrl();
   const [width, setWidth] = useState(0);
   const total = photos.length;

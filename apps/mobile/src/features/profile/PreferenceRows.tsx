@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Icon, ListRow, useDialogs } from "@/components";
 import { useDefaultCurrency, usePreference } from "@/data/preferences";
@@ -11,7 +11,6 @@ const APPEARANCES = [
 ] as const;
 
 export function CurrencyRow(): ReactNode {
-  const { t } = useTranslation();
   const dialogs = useDialogs();
   const currency = useDefaultCurrency();
   const [, setDefaultCurrency] = usePreference("defaultCurrency");
@@ -35,7 +34,6 @@ export function CurrencyRow(): ReactNode {
 }
 
 export function AppearanceRow(): ReactNode {
-  const { t } = useTranslation();
   const dialogs = useDialogs();
   const [appearance, setAppearance] = usePreference("appearance");
 

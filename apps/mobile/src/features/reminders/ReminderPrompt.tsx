@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Button, NoticeCard } from "@/components";
 import type { Trip } from "@/data/repositories/trips";
@@ -10,7 +10,6 @@ import { useReminderSetting } from "./useReminderSetting";
 
 /** Offers reminders once `trip` has a departure ahead, until the traveller answers. */
 export function ReminderPrompt({ trip }: { trip: Trip }): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const { status, enableReminders, disableReminders } = useReminderSetting();
   const hasDeparture = useItinerary(trip.id).data?.items.some(({ leg, dayId }) => leg && dayId >= today);

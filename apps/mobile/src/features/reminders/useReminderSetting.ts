@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
+import { t } from "i18next";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
 import { useStore } from "zustand";
 
@@ -17,7 +17,6 @@ interface ReminderSetting {
 }
 
 export function useReminderSetting(): ReminderSetting {
-  const { t } = useTranslation();
   const services = useServices();
   const { confirmAction, showToast } = useDialogs();
   const store = getReminderStore(services);

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs, type MenuAction } from "@/components";
 import { getDatabase } from "@/data/database";
@@ -13,7 +13,6 @@ import { formatPlanText } from "./plan-text";
 
 /** Returns the trip menu's "Share the plan", which asks for the format. */
 export function useSharePlanAction(): MenuAction {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const services = useServices();
   const dialogs = useDialogs();

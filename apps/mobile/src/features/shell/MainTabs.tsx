@@ -1,6 +1,6 @@
 import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
+import { t } from "i18next";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Icon, Text } from "@/components";
@@ -28,7 +28,6 @@ const MainTabBar = memo(function MainTabBar({
   bottomInset,
   navigation,
 }: MainTabBarProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <View
       role="tablist"

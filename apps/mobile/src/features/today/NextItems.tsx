@@ -9,7 +9,7 @@ import { getDayOffset } from "@/domain/dates";
 import { clipItinerary } from "@/domain/itinerary";
 import { listUpcomingItems, type UpcomingItem } from "@/domain/today";
 import { openDocument, useTripDocuments } from "@/features/documents";
-import { useOpenItinerary } from "@/features/itinerary";
+import { useItineraryLink } from "@/features/itinerary";
 import { openNewItem, useItinerary } from "@/features/trips";
 import { formatDate, joinParts } from "@/i18n";
 import { useClockTime, useToday } from "@/services";
@@ -41,14 +41,14 @@ function formatTiming(
 
 function ItemRow({ tripId, entry, position }: ItemRowProps): ReactNode {
   const today = useToday();
-  const openItinerary = useOpenItinerary();
   const { item, document } = entry;
+  const linkProps = useItineraryLink(tripId, item.dayId);
   return (
     <View className="flex-row items-center gap-2 pr-3.5">
       <Pressable
         testID={`today-${position}`}
         role="button"
-        onPress={() => openItinerary(tripId, item.dayId)}
+        {...linkProps}
         className="flex-1 flex-row items-center gap-3 py-3 pl-3.5 active:opacity-60"
       >
         <IconTile {...getItemVisual(item)} />

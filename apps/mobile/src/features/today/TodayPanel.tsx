@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Banner, Divider } from "@/components";
@@ -15,7 +15,6 @@ import { TodaySkeleton } from "./TodaySkeleton";
 
 /** The lower part of the featured trip's card: today's essentials, or readiness before departure. */
 export function TodayPanel({ trip }: { trip: Trip }): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const budget = useTodayBudget(trip);
   const { data: check, isError, refetch } = useTripCheck(trip);

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
 import { AvatarStack, CoverHeader, IconButton, Text } from "@/components";
@@ -13,7 +13,6 @@ const EXPANDED_HEIGHT = 150;
 const MIN_EXPANDED_WINDOW_HEIGHT = 700;
 
 export function TripHeader({ isExpanded }: { isExpanded: boolean }): ReactNode {
-  const { t } = useTranslation();
   const { trip, activeMembers } = useCurrentTrip();
   const { height, fontScale } = useWindowDimensions();
   const today = useToday();

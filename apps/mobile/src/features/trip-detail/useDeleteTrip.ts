@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import { deleteSyncedTrip } from "@/data/accounts/membership";
@@ -21,7 +21,6 @@ function getDeletionScope(currentTrip: CurrentTrip): DeletionScope {
 const openTripList = (): void => router.dismissTo("/");
 
 export function useDeleteTrip(): () => Promise<void> {
-  const { t } = useTranslation();
   const services = useServices();
   const currentTrip = useCurrentTrip();
   const { trip } = currentTrip;

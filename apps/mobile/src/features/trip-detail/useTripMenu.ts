@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
@@ -13,7 +13,6 @@ import { showTripSection, useCurrentTrip, useOwnerName } from "@/features/trips"
 import { useDeleteTrip } from "./useDeleteTrip";
 
 export function useTripMenu(): () => Promise<void> {
-  const { t } = useTranslation();
   const { trip, isReadOnly } = useCurrentTrip();
   const dialogs = useDialogs();
   const ownerName = useOwnerName();

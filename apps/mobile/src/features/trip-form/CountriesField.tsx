@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Chip, ChipGroup, Field, Flag } from "@/components";
 import { useCountryOptions } from "@/data/content";
@@ -15,7 +15,6 @@ export function CountriesField({
   value: string[];
   onChange(countries: string[]): void;
 }): ReactNode {
-  const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const catalogCountries = useCountryOptions().map((country) => country.code);
   // The bundled countries come first, so that the chips do not move when the server answers.

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList, Pressable, View } from "react-native";
 
 import { Badge, CheckMark, Cover, Sheet, useDialogs } from "@/components";
@@ -12,7 +12,6 @@ function CoverSheet({
   selectedName: string;
   onClose(name?: string): void;
 }): ReactNode {
-  const { t } = useTranslation();
   return (
     <Sheet title={t("tripForm.coverTitle")} onClose={onClose} isFullHeight>
       <FlatList
@@ -45,7 +44,6 @@ function CoverSheet({
 }
 
 export function CoverField({ value, onChange }: { value: string; onChange(name: string): void }): ReactNode {
-  const { t } = useTranslation();
   const dialogs = useDialogs();
 
   async function selectCover(): Promise<void> {

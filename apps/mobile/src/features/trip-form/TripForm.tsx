@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { t } from "i18next";
 import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {
@@ -41,7 +41,6 @@ export function TripForm<Result>({
   save,
   onSaved,
 }: TripFormProps<Result>): ReactNode {
-  const { t } = useTranslation();
   const dialogs = useDialogs();
   const form = useForm({ resolver: zodResolver(tripSchema), defaultValues });
   const { control, setValue } = form;

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { IconTile, useDialogs } from "@/components";
 import { getDatabase } from "@/data/database";
@@ -16,7 +16,6 @@ const MAX_LISTED_DAYS = 5;
 
 /** Returns a function that asks what new dates do to the plan. It resolves to null if a question is dismissed. */
 export function useDateChangePrompt(): (range: DateRange) => Promise<DateChange | null> {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const database = getDatabase(useServices());
   const dialogs = useDialogs();

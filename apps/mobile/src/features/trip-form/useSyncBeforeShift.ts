@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import { syncTrips } from "@/data/sync";
@@ -10,7 +10,6 @@ import { useServices } from "@/services";
  * function resolves to true once the trip is synced, or the traveller has accepted that it cannot be.
  */
 export function useSyncBeforeShift(): () => Promise<boolean> {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const services = useServices();
   const dialogs = useDialogs();

@@ -6,7 +6,7 @@ import { AvatarStack, Badge, Card, Cover, Text } from "@/components";
 import type { TripWithMembers } from "@/data/repositories/trips";
 import { countDays, getDayOffset } from "@/domain/dates";
 import { filterActiveMembers } from "@/domain/trips";
-import { useOpenItinerary } from "@/features/itinerary";
+import { useItineraryLink } from "@/features/itinerary";
 import { ReminderPrompt } from "@/features/reminders";
 import { TodayPanel } from "@/features/today";
 import { SyncBadge } from "@/features/trips";
@@ -18,7 +18,7 @@ import { CountryFlags } from "./CountryFlags";
 /** The large card of the current trip, or of the next one. */
 export function FeaturedTripCard({ trip, members }: TripWithMembers): ReactNode {
   const today = useToday();
-  const openItinerary = useOpenItinerary();
+  const linkProps = useItineraryLink(trip.id);
   const dayOffset = getDayOffset(trip.startDate, today);
   const progressLabel =
     dayOffset < 0
@@ -28,12 +28,7 @@ export function FeaturedTripCard({ trip, members }: TripWithMembers): ReactNode 
   return (
     <View className="gap-3">
       <Card>
-        <Pressable
-          testID="trip-card"
-          role="button"
-          onPress={() => openItinerary(trip.id)}
-          className="active:opacity-90"
-        >
+        <Pressable testID="trip-card" role="button" {...linkProps} className="active:opacity-90">
           <Cover name={trip.cover} hasScrim position="bottom" className="min-h-56 justify-between gap-6 p-3">
             <View className="flex-row flex-wrap justify-between gap-2">
               <Badge label={progressLabel} tone="accent" />

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { AvatarStack, Cover, PressableCard, Text } from "@/components";
 import type { TripWithMembers } from "@/data/repositories/trips";
 import { filterActiveMembers } from "@/domain/trips";
-import { useOpenItinerary } from "@/features/itinerary";
+import { useItineraryLink } from "@/features/itinerary";
 import { formatTripDates, SyncBadge } from "@/features/trips";
 import { useToday } from "@/services";
 
@@ -12,13 +12,9 @@ import { CountryFlags } from "./CountryFlags";
 
 export function TripCard({ trip, members }: TripWithMembers): ReactNode {
   const today = useToday();
-  const openItinerary = useOpenItinerary();
+  const linkProps = useItineraryLink(trip.id);
   return (
-    <PressableCard
-      testID="trip-card"
-      onPress={() => openItinerary(trip.id)}
-      className="flex-row gap-3 p-2 pr-3"
-    >
+    <PressableCard testID="trip-card" {...linkProps} className="flex-row gap-3 p-2 pr-3">
       <Cover name={trip.cover} className="min-h-[84px] w-[84px] rounded-tile" />
       <View className="flex-1 justify-center py-1">
         <Text variant="subheading" numberOfLines={2}>

@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Text } from "@/components";
@@ -12,7 +12,6 @@ import { ILLUSTRATIONS } from "@/theme";
 const ILLUSTRATION_HEIGHT = 170;
 
 export function NoFindings({ isPlanEmpty }: { isPlanEmpty: boolean }): ReactNode {
-  const { t } = useTranslation();
   const isPast = getTripPhase(useCurrentTrip().trip, useToday()) === "past";
   const planState = isPlanEmpty ? "empty" : "clear";
   const state = isPast ? "past" : planState;

@@ -1,5 +1,5 @@
 import { useIsMutating, useMutation } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import { ApiError } from "@/data/api";
@@ -29,7 +29,6 @@ async function downloadDocuments(
 
 /** Downloads a trip's missing packs, map areas and shared documents. Screens of one trip share the pending state. */
 export function useDownloadAll(tripId: string, mapAreas: MapArea[]): BulkDownload {
-  const { t } = useTranslation();
   const services = useServices();
   const { showToast } = useDialogs();
   const mapDownload = useDownloadMapAreas();

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs, useOpenLink } from "@/components";
 import type { Finding } from "@/domain/trip-validation";
@@ -18,7 +18,6 @@ export interface FindingAction {
 
 /** The returned function gives the action that fixes a finding, or null if it would edit a read-only trip. */
 export function useFindingActions(missingMapAreas: MapArea[]): (finding: Finding) => FindingAction | null {
-  const { t } = useTranslation();
   const { trip, isReadOnly } = useCurrentTrip();
   const { showMenu } = useDialogs();
   const openLink = useOpenLink();

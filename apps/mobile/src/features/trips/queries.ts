@@ -1,6 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+import { t } from "i18next";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { QueryViewProps } from "@/components";
 import { useAuthState } from "@/data/auth-store";
@@ -19,7 +19,6 @@ export function useAccountId(): string | null {
 
 /** Returns the traveller's member name for a new trip. */
 export function useOwnerName(): string {
-  const { t } = useTranslation();
   return useAuthState(({ account }) => account?.displayName) ?? t("trips.ownerName");
 }
 

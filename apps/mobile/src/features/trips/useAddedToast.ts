@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import { formatDate } from "@/i18n";
@@ -13,7 +13,6 @@ export function useAddedToast({ isTripInStack = false } = {}): (
   date: string,
   message?: string,
 ) => void {
-  const { t } = useTranslation();
   const { showToast } = useDialogs();
   return (tripId, date, message = t("places.add.added", { date: formatDate(date) })) => {
     playHaptic("success");

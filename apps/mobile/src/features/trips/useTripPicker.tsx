@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { Cover, useDialogs } from "@/components";
 import { getDatabase } from "@/data/database";
@@ -21,7 +21,6 @@ interface TripPicker {
 }
 
 export function useTripPicker(): TripPicker {
-  const { t } = useTranslation();
   const database = getDatabase(useServices());
   const accountId = useAccountId();
   const dialogs = useDialogs();

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Banner, useDialogs } from "@/components";
@@ -18,7 +18,6 @@ function BlockedTripBanner({
   unsentChangeCount,
   privateDocumentCount,
 }: BlockedTrip): ReactNode {
-  const { t } = useTranslation();
   const services = useServices();
   const { confirmAction } = useDialogs();
   const replacement = useMutation({
@@ -59,7 +58,6 @@ function BlockedTripBanner({
 
 /** The banners above the trip list: an expired sign-in, and each trip whose copy belongs to another account. */
 export function AccountNotices(): ReactNode {
-  const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
   const hasExpired = useAuthState((state) => state.hasExpired);
   const blockedTrips = useSyncStatus((status) => status.blockedTrips);

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import { deleteAccount, endSession, renameAccount } from "@/data/accounts/account";
@@ -8,7 +8,6 @@ import { MAX_MEMBER_NAME_LENGTH } from "@/domain/trips";
 import { useServices } from "@/services";
 
 export function useAccountMenu(account: Account): { showAccountMenu(): Promise<void>; isPending: boolean } {
-  const { t } = useTranslation();
   const services = useServices();
   const dialogs = useDialogs();
   const renaming = useMutation({ mutationFn: (name: string) => renameAccount(services, name) });

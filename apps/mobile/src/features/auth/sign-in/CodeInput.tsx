@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { FieldError, getControlClassName, Text, TextInput } from "@/components";
@@ -17,7 +17,6 @@ interface CodeInputProps {
 
 /** Draws one box per digit under a single real input, so that paste and autofill work. */
 export function CodeInput({ error, ...inputProps }: CodeInputProps): ReactNode {
-  const { t } = useTranslation();
   const { value } = inputProps;
   return (
     <View className="gap-2">

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
 
@@ -20,7 +20,6 @@ interface CodeStepProps {
 }
 
 export function CodeStep({ email, submitCode, resendCode, onChangeEmail }: CodeStepProps): ReactNode {
-  const { t } = useTranslation();
   const schema = z.string().length(EMAIL_CODE_LENGTH, t("auth.code.incomplete"));
   const { inputProps, submission } = useRequestField({ schema, sendRequest: submitCode });
   const { value } = inputProps;

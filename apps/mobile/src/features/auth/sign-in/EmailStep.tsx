@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { Banner, FormScreen, SubmitButton, TextField } from "@/components";
@@ -16,7 +16,6 @@ interface EmailStepProps {
 }
 
 export function EmailStep({ reason, initialEmail, submitEmail }: EmailStepProps): ReactNode {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { inputProps, submission } = useRequestField({
     schema: z

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { FormScreen, SubmitButton, TextField } from "@/components";
@@ -9,7 +9,6 @@ import { StepIntro } from "../StepIntro";
 import { useRequestField } from "../useRequestField";
 
 export function NameStep({ submitName }: { submitName(name: string): Promise<void> }): ReactNode {
-  const { t } = useTranslation();
   const { inputProps, submission } = useRequestField({
     schema: z
       .string()

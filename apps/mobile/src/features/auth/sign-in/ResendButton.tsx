@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
+import { t } from "i18next";
 import { useEffect, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Button, Text, useDialogs } from "@/components";
 import { useServices } from "@/services";
@@ -10,7 +10,6 @@ const MS_PER_SECOND = 1_000;
 
 /** Shows a countdown after each code, because a new code invalidates the one in transit. */
 export function ResendButton({ resendCode }: { resendCode(): Promise<void> }): ReactNode {
-  const { t } = useTranslation();
   const { getCurrentTime } = useServices();
   const { showToast } = useDialogs();
   const [sentAt, setSentAt] = useState(() => getCurrentTime().getTime());

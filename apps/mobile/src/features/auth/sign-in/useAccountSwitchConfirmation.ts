@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import { useAuthState } from "@/data/auth-store";
@@ -6,7 +6,6 @@ import { useTrips } from "@/features/trips";
 
 /** Returns a function that asks before a sign-in as `email` hides the previous account's trips. */
 export function useAccountSwitchConfirmation(): (email: string) => Promise<boolean> {
-  const { t } = useTranslation();
   const { confirmAction } = useDialogs();
   const previousEmail = useAuthState(({ account }) => account?.email);
   const syncedTripCount = useTrips().data?.filter(({ trip }) => trip.accountId !== null).length ?? 0;

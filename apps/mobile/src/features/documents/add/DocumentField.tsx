@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Icon, SelectField } from "@/components";
@@ -38,7 +38,6 @@ export function DocumentField({
   defaultType,
   isPrivate,
 }: DocumentFieldProps): ReactNode {
-  const { t } = useTranslation();
   const addDocument = useAddDocument();
   const document = useTripDocuments(tripId).data?.find(({ id }) => id === value);
 

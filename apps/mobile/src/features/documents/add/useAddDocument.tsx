@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { IconTile, useDialogs } from "@/components";
 import { getDatabase } from "@/data/database";
@@ -30,7 +30,6 @@ export function useAddVaultItem(): () => Promise<string | undefined> {
 
 /** The returned function resolves to the document's id, or to undefined if it is cancelled. */
 export function useAddDocument(): (options: AddDocumentOptions) => Promise<string | undefined> {
-  const { t } = useTranslation();
   const database = getDatabase(useServices());
   const dialogs = useDialogs();
   const { selectSource, importFromSource } = useFileImport();

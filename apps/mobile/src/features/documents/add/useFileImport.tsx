@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { IconTile, useDialogs, type Option } from "@/components";
 import type { WriteContext } from "@/data/database";
@@ -47,7 +47,6 @@ interface FileImport {
 }
 
 export function useFileImport(): FileImport {
-  const { t } = useTranslation();
   const services = useServices();
   const dialogs = useDialogs();
   const limit = formatFileSize(MAX_DOCUMENT_BYTES);

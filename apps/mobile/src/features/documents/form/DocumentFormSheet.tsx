@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { t } from "i18next";
 import type { ReactNode } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 
 import {
   Button,
@@ -46,7 +46,6 @@ export function DocumentFormSheet({
   save,
   onClose,
 }: DocumentFormOptions & { onClose(id?: string): void }): ReactNode {
-  const { t } = useTranslation();
   const dialogs = useDialogs();
   const today = useToday();
   const { control, setValue, handleSubmit, formState } = useForm({

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useMemo, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
 import { GroupedRow, SectionHeader, useListBottomPadding, LIST_WINDOWING_PROPS } from "@/components";
@@ -18,7 +18,6 @@ export function DocumentList({
   documents: TripDocument[];
   items: ItineraryItem[];
 }): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const paddingBottom = useListBottomPadding();
   const entries = useMemo(() => buildListEntries(documents, items, today), [documents, items, today]);

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
@@ -20,7 +20,6 @@ interface VaultActions {
 }
 
 export function useVaultActions(item: LinkedVaultItem, onDeleted?: () => void): VaultActions {
-  const { t } = useTranslation();
   const dialogs = useDialogs();
   const { selectTrip } = useTripPicker();
   const update = useLocalMutation((context, fields: VaultItemFields) =>

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components";
 import type { PdfErrorCode } from "@/services";
@@ -11,7 +11,6 @@ interface FileProblemProps {
 }
 
 export function FileProblem({ code, message, children }: FileProblemProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <EmptyState
       testID="file-problem"

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Badge, Button, Sheet, TextField, useDialogs } from "@/components";
@@ -8,7 +8,6 @@ import { useServices, type PdfErrorCode } from "@/services";
 import { FileProblem } from "./FileProblem";
 
 function PasswordSheet({ onClose }: { onClose(password?: string): void }): ReactNode {
-  const { t } = useTranslation();
   const [password, setPassword] = useState("");
   return (
     <Sheet
@@ -33,7 +32,6 @@ function PasswordSheet({ onClose }: { onClose(password?: string): void }): React
 }
 
 export function PdfViewer({ uri }: { uri: string }): ReactNode {
-  const { t } = useTranslation();
   const { PdfView } = useServices();
   const dialogs = useDialogs();
   const [{ pageIndex, pageCount }, setPosition] = useState({ pageIndex: 0, pageCount: 0 });

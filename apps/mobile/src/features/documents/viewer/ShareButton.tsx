@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components";
 import { createFileName } from "@/domain/documents";
@@ -9,7 +9,6 @@ import { useServices } from "@/services";
 import type { LocalFile } from "./FileViewer";
 
 export function ShareButton({ file: { title, mimeType, localPath } }: { file: LocalFile }): ReactNode {
-  const { t } = useTranslation();
   const { fileStore, shareFile } = useServices();
   const sharing = useMutation({
     mutationFn: () =>

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Text } from "@/components";
@@ -16,7 +16,6 @@ export function BalanceHeadline({
   memberId: string;
   balanceMinor: number;
 }): ReactNode {
-  const { t } = useTranslation();
   const { baseCurrency } = useCurrentTrip().trip;
   const getMember = useMemberLookup();
   const { isSelf, label } = getMember(memberId);

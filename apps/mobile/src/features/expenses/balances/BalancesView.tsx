@@ -1,6 +1,6 @@
 import { SCREEN_GUTTER } from "@slowboat/tokens";
+import { t } from "i18next";
 import { useMemo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
 import { Button, EmptyState, GroupedRow, SectionHeader, useListBottomPadding } from "@/components";
@@ -14,7 +14,6 @@ import { SettlementRow } from "./SettlementRow";
 import { SuggestedTransfers } from "./SuggestedTransfers";
 
 export function BalancesView({ ledger }: { ledger: StoredLedger }): ReactNode {
-  const { t } = useTranslation();
   const { trip, isReadOnly } = useCurrentTrip();
   const paddingBottom = useListBottomPadding();
   const summary = useMemo(() => summarizeLedger(ledger), [ledger]);

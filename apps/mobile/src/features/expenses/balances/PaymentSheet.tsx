@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Button, SegmentedControl, Sheet, TextField } from "@/components";
 import {
@@ -28,7 +28,6 @@ interface PaymentSheetProps {
 }
 
 export function PaymentSheet({ title, debts, onClose }: PaymentSheetProps): ReactNode {
-  const { t } = useTranslation();
   const [baseDebt] = debts;
   const [debt, setDebt] = useState(baseDebt);
   const [text, setText] = useState(formatTypedAmount(debt.amountMinor, debt.currency));

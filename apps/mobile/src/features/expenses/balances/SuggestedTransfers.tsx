@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, RowGroup, SectionHeader, useDeferredRows } from "@/components";
@@ -31,7 +31,6 @@ export function SuggestedTransfers({
   summary: { balances, transfers },
   localConversion,
 }: SuggestedTransfersProps): ReactNode {
-  const { t } = useTranslation();
   const { shareText } = useServices();
   const { trip } = useCurrentTrip();
   const today = useToday();

@@ -1,6 +1,6 @@
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { FieldError, TextInput } from "@/components";
@@ -15,7 +15,6 @@ const MAX_TEXT_LENGTH = 24;
 const CHARACTER_WIDTH_RATIO = 0.64;
 
 export function AmountField({ onFocus }: { onFocus(): void }): ReactNode {
-  const { t } = useTranslation();
   const { control, values, hasFailedValidation } = useExpenseForm();
   const {
     field: { ref, value, onChange },

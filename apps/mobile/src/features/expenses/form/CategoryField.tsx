@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { IconTile, Text } from "@/components";
@@ -18,8 +18,6 @@ interface CategoryFieldProps {
 }
 
 export function CategoryField({ value, onChange }: CategoryFieldProps): ReactNode {
-  const { t } = useTranslation();
-
   const renderOption = (category: ExpenseCategory): ReactNode => (
     <Pressable
       key={category}

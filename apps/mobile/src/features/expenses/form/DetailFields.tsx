@@ -1,6 +1,6 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Avatar, FieldError, Icon, RowGroup, Text, TextInput, useDialogs } from "@/components";
@@ -11,7 +11,6 @@ import { useMemberLookup } from "../useMemberLookup";
 import { useExpenseForm } from "./useExpenseForm";
 
 function TitleRow(): ReactNode {
-  const { t } = useTranslation();
   const { control } = useExpenseForm();
   const {
     field: { ref, value, onChange },
@@ -38,7 +37,6 @@ function TitleRow(): ReactNode {
 }
 
 function DateButton(): ReactNode {
-  const { t } = useTranslation();
   const dialogs = useDialogs();
   const { values, updateValues } = useExpenseForm();
   const label = t("expenses.form.date");
@@ -64,7 +62,6 @@ function DateButton(): ReactNode {
 }
 
 function PayerButton(): ReactNode {
-  const { t } = useTranslation();
   const dialogs = useDialogs();
   const getMember = useMemberLookup();
   const { values, updateValues } = useExpenseForm();

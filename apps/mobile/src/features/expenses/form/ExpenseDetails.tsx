@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Avatar, IconTile, ListRow, RowGroup, Screen, ScrollBody, SectionHeader, Text } from "@/components";
@@ -14,7 +14,6 @@ import { useMemberLookup } from "../useMemberLookup";
 
 /** The read-only counterpart of `ExpenseForm`. */
 export function ExpenseDetails({ expense }: { expense: StoredExpense }): ReactNode {
-  const { t } = useTranslation();
   const { baseCurrency } = useCurrentTrip().trip;
   const getMember = useMemberLookup();
   const receipt = useTripDocuments(expense.tripId).data?.find(({ id }) => id === expense.receiptDocumentId);

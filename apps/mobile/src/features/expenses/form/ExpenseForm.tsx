@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { t } from "i18next";
 import { useMemo, useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 
 import { FormScreen, SaveButton } from "@/components";
 import { getDatabase, type WriteContext } from "@/data/database";
@@ -33,7 +33,6 @@ export function ExpenseForm<Result>({
   onSaved,
   ...fieldsProps
 }: ExpenseFormProps<Result>): ReactNode {
-  const { t } = useTranslation();
   const { trip, activeMembers } = useCurrentTrip();
   const database = getDatabase(useServices());
   const resolver = useMemo(() => zodResolver(createExpenseSchema(trip)), [trip]);

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, Chip, Flag, SegmentedControl, SwitchRow, useDialogs } from "@/components";
@@ -28,7 +28,6 @@ export const ExpenseFormFields = memo(function ExpenseFormFields({
   isScopeEditable,
   onFocusAmount,
 }: ExpenseFormFieldsProps): ReactNode {
-  const { t } = useTranslation();
   const { baseCurrency } = useCurrentTrip().trip;
   const dialogs = useDialogs();
   const rateTable = useRateTable();

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 
 import { FormTextField, Text } from "@/components";
@@ -21,7 +21,6 @@ import { useExpenseForm } from "./useExpenseForm";
 
 /** Shows the converted amount and its rate, and an input for the rate on request. */
 export function RateField({ rateTable }: { rateTable: RateTable }): ReactNode {
-  const { t } = useTranslation();
   const { baseCurrency } = useCurrentTrip().trip;
   const { control, values, hasFailedValidation, updateValues } = useExpenseForm();
   const { currency, initialRate } = values;

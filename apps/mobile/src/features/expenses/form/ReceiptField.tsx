@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Text } from "@/components";
@@ -18,7 +18,6 @@ export const ReceiptField = memo(function ReceiptField({
   importedId,
   onImport,
 }: ReceiptFieldProps): ReactNode {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const { values, updateValues } = useExpenseForm();
   const label = t("expenses.form.receipt");

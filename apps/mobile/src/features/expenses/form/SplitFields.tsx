@@ -1,6 +1,6 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 
 import { Banner, FieldError, RowGroup, SegmentedControl, useDeferredRows } from "@/components";
 import {
@@ -21,7 +21,6 @@ import { useExpenseForm } from "./useExpenseForm";
 const INITIAL_PARTICIPANT_COUNT = 4;
 
 function SplitStatus({ split: { amountMinor, currency, splitMode, shares } }: { split: Split }): ReactNode {
-  const { t } = useTranslation();
   const isWeighted = splitMode === "shares" && shares.length > 0;
   const unassignedMinor = isWeighted ? 0 : getUnassignedAmount(amountMinor, shares);
 
@@ -39,7 +38,6 @@ function SplitStatus({ split: { amountMinor, currency, splitMode, shares } }: { 
 }
 
 export function SplitFields({ onFocusAmount }: { onFocusAmount(memberId: string): void }): ReactNode {
-  const { t } = useTranslation();
   const { control, values, hasFailedValidation, updateValues, updateParticipant } = useExpenseForm();
   const { ref } = useController({ control, name: "splitMode" }).field;
   const { currency, payerId, splitMode, participants } = values;

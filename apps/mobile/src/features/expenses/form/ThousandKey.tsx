@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components";
 import { formatTypedAmount, isQuotedInThousands, parseAmount } from "@/domain/money";
@@ -9,7 +9,6 @@ import { useExpenseForm } from "./useExpenseForm";
 
 /** Multiplies the exact amount of `memberId` by 1,000 while that input is shown, else the expense's amount. */
 export function ThousandKey({ memberId }: { memberId: string | null }): ReactNode {
-  const { t } = useTranslation();
   const { values, updateValues, updateParticipant } = useExpenseForm();
   const { currency } = values;
   if (!isQuotedInThousands(currency)) return null;

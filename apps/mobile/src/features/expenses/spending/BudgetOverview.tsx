@@ -1,6 +1,6 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Badge, Button, ProgressBar, Stat, StatRow, Text } from "@/components";
@@ -39,7 +39,6 @@ function SpentTotal({
 }
 
 export function BudgetOverview({ spending }: { spending: Spending }): ReactNode {
-  const { t } = useTranslation();
   const { trip, isReadOnly } = useCurrentTrip();
   const period = { startDate: trip.startDate, endDate: trip.endDate, today: useToday() };
   const formatBaseAmount = (amountMinor: number): string => formatAmount(amountMinor, trip.baseCurrency);

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { memo, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
@@ -84,7 +84,6 @@ interface CategoryChartProps {
 }
 
 export function CategoryChart({ totals, currency, expenseCount }: CategoryChartProps): ReactNode {
-  const { t } = useTranslation();
   const [isCompact, setIsCompact] = useState(false);
   return (
     <View

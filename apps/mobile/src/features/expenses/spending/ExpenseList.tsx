@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { StoredExpense } from "@/data/repositories/expenses";
 import { formatAmount, type Spending } from "@/domain/money";
@@ -17,7 +17,6 @@ interface ExpenseListProps {
 }
 
 export function ExpenseList({ expenses, spending, ...listProps }: ExpenseListProps): ReactNode {
-  const { t } = useTranslation();
   const { baseCurrency } = useCurrentTrip().trip;
   return (
     <DatedList

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Chip, useDialogs, type Option } from "@/components";
 
@@ -21,7 +21,6 @@ export function FilterChip<Value extends string>({
   value,
   onChange,
 }: FilterChipProps<Value>): ReactNode {
-  const { t } = useTranslation();
   const dialogs = useDialogs();
 
   async function selectValue(): Promise<void> {

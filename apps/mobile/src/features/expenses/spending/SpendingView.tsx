@@ -1,6 +1,6 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import { memo, useDeferredValue, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Button, Card, Divider, EmptyState, FloatingButton } from "@/components";
 import type { StoredExpense } from "@/data/repositories/expenses";
@@ -30,7 +30,6 @@ const SpendingSummary = memo(function SpendingSummary({
 });
 
 export function SpendingView({ expenses }: { expenses: StoredExpense[] }): ReactNode {
-  const { t } = useTranslation();
   const { trip, isReadOnly } = useCurrentTrip();
   // A saved expense's row appears first, and the totals follow from a background render.
   const summedExpenses = useDeferredValue(expenses);

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import type { Destination } from "@/data/content";
@@ -14,7 +14,6 @@ import { useServices } from "@/services";
 
 /** The returned function asks for the trip, the first day and the nights, and before replacing another destination. */
 export function useAddDestination(destination: Destination): () => Promise<void> {
-  const { t } = useTranslation();
   const database = getDatabase(useServices());
   const dialogs = useDialogs();
   const showAddedToast = useAddedToast();

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Animated, {
   cancelAnimation,
@@ -53,7 +53,6 @@ export function StoryProgress({
   frameCount,
   ...timerProps
 }: FrameTimerProps & { frameIndex: number; frameCount: number }): ReactNode {
-  const { t } = useTranslation();
   return (
     <View
       accessible

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList, Pressable } from "react-native";
 
 import { Cover, Text } from "@/components";
@@ -14,7 +14,6 @@ export function StoryStrip({
   stories: FeedItem[];
   onEndReached?(): void;
 }): ReactNode {
-  const { t } = useTranslation();
   if (stories.length === 0) return null;
   return (
     <FlatList

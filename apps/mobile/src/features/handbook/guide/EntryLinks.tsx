@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { IconTile, RowGroup, Text } from "@/components";
@@ -13,7 +13,6 @@ import { LinkRow } from "../LinkRow";
 type Entry = Guide["entry"];
 
 function ArrivalCardRow({ card }: { card: NonNullable<Entry["arrivalCard"]> }): ReactNode {
-  const { t } = useTranslation();
   const dayCount = card.opensDaysBefore;
   return (
     <>
@@ -35,7 +34,6 @@ function ArrivalCardRow({ card }: { card: NonNullable<Entry["arrivalCard"]> }): 
 }
 
 export function EntryLinks({ entry }: { entry: Entry }): ReactNode {
-  const { t } = useTranslation();
   const [passportCountry] = usePreference("passportCountry");
   const monthCount = entry.passportValidityMonths;
   return (

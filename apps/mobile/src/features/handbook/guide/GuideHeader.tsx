@@ -1,6 +1,6 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { CoverHeader, IconButton, TabStrip, Text } from "@/components";
@@ -17,7 +17,6 @@ const COMPACT_HEIGHT = 56;
 export const COLLAPSE_OFFSET = EXPANDED_HEIGHT - COMPACT_HEIGHT;
 
 function GuideTitle({ guide }: { guide: Guide }): ReactNode {
-  const { t } = useTranslation();
   const control = usePackControl(guide.country, guide.name);
   return (
     <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-2">
@@ -44,7 +43,6 @@ interface GuideHeaderProps {
 }
 
 export function GuideHeader({ guide, section, isCompact, onSectionChange }: GuideHeaderProps): ReactNode {
-  const { t } = useTranslation();
   const searchButton = (
     <IconButton
       testID="search-guides"

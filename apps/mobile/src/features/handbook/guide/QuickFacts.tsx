@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Card, Stat, StatRow } from "@/components";
 import { useRateTable, type Guide } from "@/data/content";
@@ -13,7 +13,6 @@ import {
 } from "@/domain/money";
 
 function RateStat({ currency }: { currency: string }): ReactNode {
-  const { t } = useTranslation();
   const defaultCurrency = useDefaultCurrency();
   const rate = getTableRate(useRateTable(), defaultCurrency, currency);
   if (rate === null || currency === defaultCurrency)
@@ -39,7 +38,6 @@ function RateStat({ currency }: { currency: string }): ReactNode {
 }
 
 export function QuickFacts({ guide }: { guide: Guide }): ReactNode {
-  const { t } = useTranslation();
   const [{ service, number }] = guide.emergencyNumbers;
   return (
     <Card testID="quick-facts" className="px-3.5 py-3">

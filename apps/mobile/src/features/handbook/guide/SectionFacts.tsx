@@ -1,6 +1,6 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Banner, Card, IconTile, ListRow, Text } from "@/components";
 import type { Guide } from "@/data/content";
@@ -27,7 +27,6 @@ function GuideSummary({ summary }: { summary: string }): ReactNode {
 
 /** The structured data that precedes a section's text. */
 export function SectionFacts({ guide, section }: { guide: Guide; section: GuideSection }): ReactNode {
-  const { t } = useTranslation();
   switch (section) {
     case "visa":
       return (

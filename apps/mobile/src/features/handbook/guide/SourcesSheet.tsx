@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { RowGroup, Sheet } from "@/components";
 import type { Source } from "@/data/content";
@@ -8,7 +8,6 @@ import { formatSourceDate } from "../format";
 import { LinkRow } from "../LinkRow";
 
 export function SourcesSheet({ sources, onClose }: { sources: Source[]; onClose(): void }): ReactNode {
-  const { t } = useTranslation();
   return (
     <Sheet title={t("handbook.guide.sources")} message={t("handbook.guide.sourcesNote")} onClose={onClose}>
       <RowGroup>

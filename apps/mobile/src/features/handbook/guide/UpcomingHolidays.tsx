@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Badge, Banner, Button, RowGroup, SectionHeader, Text } from "@/components";
@@ -18,7 +18,6 @@ interface HolidayRowProps {
 }
 
 function HolidayRow({ period, today, isNoteRepeated }: HolidayRowProps): ReactNode {
-  const { t } = useTranslation();
   const isMajor = period.note !== null;
   return (
     <View testID="holiday" accessible className="flex-row items-start gap-3 px-3.5 py-3">
@@ -54,7 +53,6 @@ function HolidayRow({ period, today, isNoteRepeated }: HolidayRowProps): ReactNo
 }
 
 export function UpcomingHolidays({ holidays }: { holidays: Holiday[] }): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
   const periods = listUpcomingHolidays(holidays, today);

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { Flag, Icon, useDialogs } from "@/components";
 import { usePreference } from "@/data/preferences";
@@ -10,7 +10,6 @@ const NO_PASSPORT = "none";
 
 /** Returns a function that asks for the passport's country and stores it in the preferences. */
 export function useSelectPassport(): () => Promise<void> {
-  const { t } = useTranslation();
   const { selectOption } = useDialogs();
   const { getRegionCode } = useServices();
   const [passportCountry, setPassportCountry] = usePreference("passportCountry");

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import { useMemo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,7 +9,6 @@ import type { Guide } from "@/data/content";
 import { buildExcerpt, listGuideTopics, searchTopics, type GuideTopic } from "@/domain/guides";
 
 function TopicCard({ topic, query }: { topic: GuideTopic; query: string }): ReactNode {
-  const { t } = useTranslation();
   const sectionName = t(`handbook.guide.sections.${topic.section}`);
   return (
     <PressableCard
@@ -44,7 +43,6 @@ interface TopicResultsProps {
 }
 
 export function TopicResults({ guides, query, empty }: TopicResultsProps): ReactNode {
-  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const topics = useMemo(() => guides.flatMap(listGuideTopics), [guides]);
   const matches = useMemo(() => searchTopics(topics, query), [topics, query]);

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { Icon, IconTile, RowGroup, Text, useDialogs } from "@/components";
@@ -16,7 +16,6 @@ const SERVICE_VISUALS: Record<EmergencyNumber["service"], Visual> = {
 };
 
 export function EmergencyNumbers({ numbers }: { numbers: EmergencyNumber[] }): ReactNode {
-  const { t } = useTranslation();
   const { openExternalUrl } = useServices();
   const { showToast } = useDialogs();
 

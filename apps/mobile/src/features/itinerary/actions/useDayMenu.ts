@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
@@ -12,7 +12,6 @@ import { formatDayTitle } from "../format";
 import { useExtraNightAction } from "./useExtraNightAction";
 
 export function useDayMenu(): (day: ScheduleDay) => Promise<void> {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const dialogs = useDialogs();
   const pickDestination = useDestinationPicker();

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs, type MenuAction } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
@@ -11,7 +11,6 @@ import { formatDate } from "@/i18n";
 
 /** Returns a function that creates the menu action which inserts a day after `date`. */
 export function useExtraNightAction(): (date: string) => MenuAction {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const dialogs = useDialogs();
   const syncBeforeShift = useSyncBeforeShift();

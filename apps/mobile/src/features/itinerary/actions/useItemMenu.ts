@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
@@ -16,7 +16,6 @@ export function useItemMenu(
   rows: Row[],
   applyMove: (move: ItemMove | null) => void,
 ): (item: ItineraryItem) => Promise<void> {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const dialogs = useDialogs();
   const { selectDay } = useTripPicker();

@@ -1,6 +1,6 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 
 import { SelectField } from "@/components";
 import { useCurrentTrip, useTripPicker } from "@/features/trips";
@@ -9,7 +9,6 @@ import { formatDate } from "@/i18n";
 import type { ItemFormApi } from "./item-schema";
 
 export function DayField({ control }: Pick<ItemFormApi, "control">): ReactNode {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const { selectDay } = useTripPicker();
   const { value: dayId, onChange: setDayId } = useController({ control, name: "dayId" }).field;

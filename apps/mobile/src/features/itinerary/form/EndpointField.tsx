@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { FieldError, IconButton, TextField } from "@/components";
@@ -17,7 +17,6 @@ interface EndpointFieldProps {
 
 /** Takes a catalog destination or any typed name, since a ride can start anywhere. */
 export function EndpointField({ testID, label, value, error, onChange }: EndpointFieldProps): ReactNode {
-  const { t } = useTranslation();
   const { countries } = useCurrentTrip().trip;
   const pickDestination = useDestinationPicker();
 

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { IconTile, RowGroup, Screen, ScrollBody, Text } from "@/components";
@@ -11,7 +11,6 @@ import { listItemFacts } from "../format";
 
 /** Replaces the form in a read-only trip. */
 export function ItemDetails({ item }: { item: ItineraryItem }): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen testID="item-details-screen" title={t(`itinerary.kinds.${item.kind}`)} isModal>
       <ScrollBody>

@@ -1,6 +1,6 @@
+import { t } from "i18next";
 import { memo, type ReactNode } from "react";
 import { useController, useWatch, type Control } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 
 import { FormTextField } from "@/components";
 import type { NewItem } from "@/domain/itinerary";
@@ -20,7 +20,6 @@ interface ItemFieldsProps {
 
 /** Memoized, because the form renders several times during a save. */
 export const ItemFields = memo(function ItemFields({ control, isStored }: ItemFieldsProps): ReactNode {
-  const { t } = useTranslation();
   const { id: tripId } = useCurrentTrip().trip;
   const { value: kind, onChange: setKind } = useController({ control, name: "kind" }).field;
   const { value: documentId, onChange: setDocumentId } = useController({ control, name: "documentId" }).field;

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { t } from "i18next";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 
 import { FormScreen, IconButton, navigateBack, SaveButton } from "@/components";
 import { getDatabase } from "@/data/database";
@@ -17,7 +17,6 @@ import { ItemFields } from "./ItemFields";
 
 /** Edits `item` if it has an id, and otherwise adds it. */
 export function ItemForm({ item }: { item: NewItem | ItineraryItem }): ReactNode {
-  const { t } = useTranslation();
   const { id: tripId } = useCurrentTrip().trip;
   const services = useServices();
   const deleteItem = useDeleteItem();

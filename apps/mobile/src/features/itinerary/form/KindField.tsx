@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { IconTile, Text } from "@/components";
@@ -13,7 +13,6 @@ export function KindField({
   value: ItemKind;
   onChange(kind: ItemKind): void;
 }): ReactNode {
-  const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t("itinerary.form.kind")} className="flex-row">
       {ITEM_KINDS.map((kind) => (

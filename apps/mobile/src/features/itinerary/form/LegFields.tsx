@@ -1,6 +1,6 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
 import { useController, useFormState } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Stepper, TimeField } from "@/components";
@@ -13,7 +13,6 @@ import type { ItemFormApi } from "./item-schema";
 import { ModeField } from "./ModeField";
 
 export function LegFields({ control }: Pick<ItemFormApi, "control">): ReactNode {
-  const { t } = useTranslation();
   const { value: leg, onChange: setLeg } = useController({
     control,
     name: "leg",

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { IconTile, SelectField, useDialogs } from "@/components";
 import { TRANSPORT_MODES, type TransportMode } from "@/domain/itinerary";
@@ -12,7 +12,6 @@ export function ModeField({
   value: TransportMode;
   onChange(mode: TransportMode): void;
 }): ReactNode {
-  const { t } = useTranslation();
   const dialogs = useDialogs();
   const label = t("itinerary.form.mode");
 

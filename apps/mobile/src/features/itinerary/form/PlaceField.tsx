@@ -1,6 +1,6 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, SelectField } from "@/components";
@@ -12,7 +12,6 @@ import { useCurrentTrip, useItinerary } from "@/features/trips";
 import type { ItemFormApi } from "./item-schema";
 
 export function PlaceField({ control }: Pick<ItemFormApi, "control">): ReactNode {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const { data: itinerary = { days: [], items: [] } } = useItinerary(trip.id);
   const pickPlace = usePlacePicker();

@@ -1,6 +1,6 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Stepper, TimeField } from "@/components";
@@ -12,7 +12,6 @@ import type { ItemFormApi } from "./item-schema";
 
 /** The day and time of any item but a leg, and the nights of a stay. */
 export function ScheduleFields({ control }: Pick<ItemFormApi, "control">): ReactNode {
-  const { t } = useTranslation();
   const [kind, dayId] = useWatch({ control, name: ["kind", "dayId"] });
   const { value: time, onChange: setTime } = useController({ control, name: "time" }).field;
   const { value: nightCount, onChange: setNightCount } = useController({ control, name: "nightCount" }).field;

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode, type Ref } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import ReorderableList from "react-native-reorderable-list";
 
@@ -41,7 +41,6 @@ export function DayList({
   onMove,
   selectedDate,
 }: DayListProps): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const bottomPadding = useListBottomPadding();
   const [initialDate] = useState(selectedDate);
@@ -88,7 +87,7 @@ export function DayList({
         </View>
       );
     },
-    [metrics, today, showMap, showDayMenu, showItemMenu, t],
+    [metrics, today, showMap, showDayMenu, showItemMenu],
   );
   const getRowKey = useRowKeys(rows);
   const getRowLayout = useCallback(

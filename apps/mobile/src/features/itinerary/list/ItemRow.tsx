@@ -12,9 +12,10 @@ import { formatDate, formatDistance, formatDuration, joinParts } from "@/i18n";
 import { getItemVisual } from "@/theme";
 
 import { listItemFacts } from "../format";
-import { Annotation, TimeLabel } from "./Annotation";
+import { Annotation } from "./Annotation";
 import { CARD_PADDING, CARD_TEXT_INSET, ICON_TILE_SIZE, type RowMetrics } from "./row-metrics";
 import type { ItemRowData } from "./rows";
+import { TimedLine } from "./TimedLine";
 
 const MAX_WALKING_METERS = 3_000;
 
@@ -77,19 +78,22 @@ export const ItemRow = memoizeRow(function ItemRow({ row, metrics, onShowMenu }:
   return (
     <View testID="item-row" className="justify-end px-gutter" style={{ height: row.length }}>
       {distanceMeters !== null && !isDragged && <Distance meters={distanceMeters} metrics={metrics} />}
-      <View className="flex-row" style={{ height: row.cardHeight }}>
-        <View className="justify-center" style={{ paddingBottom: badgeRowHeight }}>
-          <TimeLabel text={item.time} metrics={metrics} />
-        </View>
+      <TimedLine time={item.time} metrics={metrics} height={row.cardHeight} timeBottomInset={badgeRowHeight}>
         <View
-          className={`flex-1 flex-row rounded-card border bg-surface ${isDragged ? "border-primary" : "border-border"}`}
+          className={`flex-1 flex-row items-center self-stretch rounded-card border bg-surface ${isDragged ? "border-primary" : "border-border"}`}
+          style={{ paddingBottom: badgeRowHeight, paddingRight: isReadOnly ? CARD_PADDING : 0 }}
         >
           <Pressable
             testID="item"
             role="button"
             onPress={() => openItem(trip.id, item.id)}
-            className="flex-1 flex-row items-center active:opacity-60"
-            style={{ gap: CARD_PADDING, paddingLeft: CARD_PADDING, paddingBottom: badgeRowHeight }}
+            className="flex-1 flex-row items-center self-stretch active:opacity-60"
+            style={{
+              gap: CARD_PADDING,
+              paddingLeft: CARD_PADDING,
+              paddingBottom: badgeRowHeight,
+              marginBottom: -badgeRowHeight,
+            }}
           >
             <IconTile {...getItemVisual(item)} size={ICON_TILE_SIZE} />
             <View className="flex-1">
@@ -109,13 +113,11 @@ export const ItemRow = memoizeRow(function ItemRow({ row, metrics, onShowMenu }:
             </View>
           </Pressable>
           {hasBadges && <ItemBadges item={item} document={row.document} />}
-          <View className="min-w-3 self-center" style={{ marginBottom: badgeRowHeight }}>
-            {!isReadOnly && (
-              <DragHandle testID="item-handle" name={item.title} onPress={() => onShowMenu(item)} />
-            )}
-          </View>
+          {!isReadOnly && (
+            <DragHandle testID="item-handle" name={item.title} onPress={() => onShowMenu(item)} />
+          )}
         </View>
-      </View>
+      </TimedLine>
     </View>
   );
 });

@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient, type QueryKey, type UseQueryResult } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import { createInvite, fetchCurrentInvite, revokeInvite, type Invite } from "@/data/accounts/invites";
@@ -21,7 +21,6 @@ export interface InviteState {
 export const getInviteQueryKey = (tripId: string): QueryKey => ["invite", tripId];
 
 export function useInvite(): InviteState {
-  const { t } = useTranslation();
   const { showToast } = useDialogs();
   const services = useServices();
   const queryClient = useQueryClient();

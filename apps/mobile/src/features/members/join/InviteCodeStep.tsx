@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
 
@@ -17,7 +17,6 @@ interface InviteCodeStepProps {
 }
 
 export function InviteCodeStep({ linkedCode, submitCode }: InviteCodeStepProps): ReactNode {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isSignedIn = useIsSignedIn();
   const { inputProps, submission } = useRequestField({

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {
@@ -31,7 +31,6 @@ interface Identity {
 }
 
 function TripCover({ preview }: { preview: InvitePreview }): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   return (
     <Cover
@@ -66,7 +65,6 @@ interface IdentityListProps {
 }
 
 function IdentityList({ identities, selectedIdentity, onSelect }: IdentityListProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <>
       <View>
@@ -107,7 +105,6 @@ interface InvitePreviewStepProps {
 }
 
 export function InvitePreviewStep({ preview, joinAsMember }: InvitePreviewStepProps): ReactNode {
-  const { t } = useTranslation();
   const { unclaimedMembers, isFull } = preview;
   const newIdentity: Identity = { memberId: null, displayName: useOwnerName() };
   const identities = isFull ? unclaimedMembers : [...unclaimedMembers, newIdentity];

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { IconTile, ListRow, RowGroup, SectionHeader, Text, useDialogs } from "@/components";
@@ -13,7 +13,6 @@ import { MemberRow } from "./MemberRow";
 import { useNamePrompt } from "./useNamePrompt";
 
 function AddMemberRow(): ReactNode {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const { showToast } = useDialogs();
   const promptName = useNamePrompt();
@@ -40,7 +39,6 @@ function AddMemberRow(): ReactNode {
 }
 
 export function MemberList(): ReactNode {
-  const { t } = useTranslation();
   const { trip, members, isReadOnly } = useCurrentTrip();
   // A device receives no memberships once its own has ended.
   const hasDeparted = trip.readOnlyReason === "left" || trip.readOnlyReason === "removed";

@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs, type MenuAction } from "@/components";
 import { removeMember, transferOwnership } from "@/data/accounts/membership";
@@ -16,7 +16,6 @@ import { useNamePrompt } from "./useNamePrompt";
 type MemberAction = MenuAction & { isPending?: boolean };
 
 function useRenameAction(member: Member): MemberAction {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const promptName = useNamePrompt();
   const renaming = useLocalMutation((context, name: string) =>
@@ -34,7 +33,6 @@ function useRenameAction(member: Member): MemberAction {
 }
 
 function useTransferAction({ id, displayName }: Member): MemberAction {
-  const { t } = useTranslation();
   const services = useServices();
   const { trip } = useCurrentTrip();
   const { confirmAction } = useDialogs();
@@ -56,7 +54,6 @@ function useTransferAction({ id, displayName }: Member): MemberAction {
 }
 
 function useRemoveAction({ id, displayName, userId }: Member): MemberAction {
-  const { t } = useTranslation();
   const services = useServices();
   const queryClient = useQueryClient();
   const { trip } = useCurrentTrip();

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import type { Member } from "@/data/repositories/members";
@@ -10,7 +10,6 @@ const normalizeName = (name: string): string => name.normalize("NFC").toLowerCas
 
 /** Returns a function that asks for a new name for `member`, or for a new companion's name. */
 export function useNamePrompt(): (member?: Member) => Promise<string | undefined> {
-  const { t } = useTranslation();
   const { activeMembers } = useCurrentTrip();
   const { promptText } = useDialogs();
 

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Banner, Button, Card, ListRow } from "@/components";
 import { linkTripToAccount } from "@/data/accounts/membership";
@@ -13,7 +13,6 @@ import { useIsOnline, useServices } from "@/services";
 import { useTripRequest } from "../useTripRequest";
 
 function EnableSyncCard(): ReactNode {
-  const { t } = useTranslation();
   const services = useServices();
   const { trip } = useCurrentTrip();
   const linking = useTripRequest(() => linkTripToAccount(services, trip), "sync");
@@ -40,7 +39,6 @@ function EnableSyncCard(): ReactNode {
 }
 
 export function SyncSummary(): ReactNode {
-  const { t } = useTranslation();
   const services = useServices();
   const status = useTripSyncStatus(useCurrentTrip().trip);
   const hasFailed = useSyncStatus(({ error }) => error !== null);

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Banner } from "@/components";
@@ -9,7 +9,6 @@ import { useCurrentTrip } from "@/features/trips";
 
 /** Says why the current trip is read-only, or that the server rejected some of its changes. */
 export function TripStatusBanner(): ReactNode {
-  const { t } = useTranslation();
   const { trip } = useCurrentTrip();
   const hasConflict = useTripSyncStatus(trip)?.state === "conflict";
   if (trip.readOnlyReason === null && !hasConflict) return null;

@@ -1,6 +1,6 @@
 import { setStringAsync } from "expo-clipboard";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Card, Divider, Sheet, Text, useDialogs } from "@/components";
@@ -20,7 +20,6 @@ const LOCAL_REQUESTS: Partial<Record<string, string>> = {
 };
 
 export function DriverSheet({ place, onClose }: { place: Place; onClose(): void }): ReactNode {
-  const { t } = useTranslation();
   const { showToast } = useDialogs();
   const localRequest = place.destination && LOCAL_REQUESTS[place.destination.country];
   const name = place.localName ?? place.name;

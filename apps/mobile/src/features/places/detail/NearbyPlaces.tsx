@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, Card, Divider, SectionHeader, Text } from "@/components";
@@ -33,7 +33,6 @@ function NearbyRow({ place, distanceMeters }: { place: Place; distanceMeters: nu
 }
 
 export function NearbyPlaces({ place, nearby }: PlaceDetail): ReactNode {
-  const { t } = useTranslation();
   const { MapView } = useServices();
   const [isExpanded, setIsExpanded] = useState(false);
   const shownPlaces = isExpanded ? nearby : nearby.slice(0, COLLAPSED_ROW_COUNT);

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useDialogs } from "@/components";
 import { createItemPlace, type Place } from "@/data/content";
@@ -20,7 +20,6 @@ const ITEM_KIND_BY_CATEGORY: Record<PlaceCategory, ItemKind> = {
 
 /** The returned function asks for the trip, the day and, for a stay, the nights. */
 export function useAddToItinerary(): (place: Place) => Promise<void> {
-  const { t } = useTranslation();
   const { openOverlay } = useDialogs();
   const showAddedToast = useAddedToast();
   const { selectTrip, selectDay } = useTripPicker();

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { EmptyState, SearchField, Sheet } from "@/components";
 import { MAX_PAGE_SIZE, searchDestinations, useDestinationSearch, type Destination } from "@/data/content";
@@ -25,7 +25,6 @@ export function DestinationSheet({
   footer,
   onClose,
 }: DestinationSheetProps): ReactNode {
-  const { t } = useTranslation();
   const [text, setText] = useState("");
   // One request lists every destination, so typing filters at once.
   const query = useDestinationSearch({ limit: MAX_PAGE_SIZE });

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Badge, Button, Card, TextField } from "@/components";
@@ -30,7 +30,6 @@ interface PinPickerProps {
 }
 
 export function PinPicker({ center, destination, initialName, onSelect }: PinPickerProps): ReactNode {
-  const { t } = useTranslation();
   const { MapView } = useServices();
   const [position, setPosition] = useState<Coordinates | null>(null);
   const [name, setName] = useState(initialName);

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, EmptyState, QueryView, SearchField, SegmentedControl, Sheet } from "@/components";
@@ -29,7 +29,6 @@ function PlacePicker({
   category,
   onClose,
 }: PlaceSheetProps & { center: Coordinates }): ReactNode {
-  const { t } = useTranslation();
   const [mode, setMode] = useState<PickerMode>("search");
   const [text, setText] = useState("");
   const query = usePlaceSearch({ query: text, category, lat: center.lat, lon: center.lon });
@@ -101,7 +100,6 @@ function PlacePicker({
 }
 
 export function PlaceSheet(props: PlaceSheetProps): ReactNode {
-  const { t } = useTranslation();
   const { data: firstLocation, isError, refetch } = useFirstLocation();
   return (
     <Sheet title={t("places.picker.placeTitle")} isFullHeight onClose={props.onClose}>

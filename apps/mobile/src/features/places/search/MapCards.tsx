@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {
@@ -25,7 +25,6 @@ import type { CategorySearch } from "./useCategorySearch";
 const CARD_CLASS_NAME = "min-h-[110px]";
 
 export function SelectedPlaceCard({ place }: { place: PlaceResult }): ReactNode {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { distanceMeters, priceHint, address, destination, summary } = place;
   const distance =
@@ -74,7 +73,6 @@ function MessageCard({ title, button }: { title: string; button: ButtonProps }):
 
 /** The loading, empty, offline and error states of the map. */
 export function MapStatusCard({ search }: { search: CategorySearch }): ReactNode {
-  const { t } = useTranslation();
   const { data, status, refetch } = search.results;
   if (data)
     return <MessageCard title={t("places.search.emptyTitle")} button={getEmptyAction(search).button} />;

@@ -1,11 +1,10 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Chip, Icon } from "@/components";
 import type { UserLocation } from "@/features/maps";
 
 export function NearMeChip({ isAvailable, isLocating, requestPosition }: UserLocation): ReactNode {
-  const { t } = useTranslation();
   if (!isAvailable) return null;
   return (
     <Chip

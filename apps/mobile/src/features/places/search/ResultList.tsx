@@ -1,6 +1,6 @@
 import { SCREEN_GUTTER } from "@slowboat/tokens";
+import { t } from "i18next";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
 import {
@@ -61,7 +61,6 @@ const ResultCard = memo(function ResultCard({ place }: { place: PlaceResult }): 
 });
 
 function Results({ search, places }: { search: CategorySearch; places: PlaceResult[] }): ReactNode {
-  const { t } = useTranslation();
   const paddingBottom = useListBottomPadding();
   const { results } = search;
   const refreshProps = usePullToRefresh(results.refetch);
@@ -100,7 +99,6 @@ function Results({ search, places }: { search: CategorySearch; places: PlaceResu
 }
 
 export function ResultList({ search, onShowMap }: { search: CategorySearch; onShowMap(): void }): ReactNode {
-  const { t } = useTranslation();
   // On a small phone a floating button would cover the action of an empty, offline or error state.
   const hasRows = search.results.status === "loading" || Boolean(search.results.data?.length);
   const mapLabel = t("places.search.map");

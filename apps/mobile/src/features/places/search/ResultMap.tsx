@@ -1,6 +1,6 @@
 import { SCREEN_GUTTER } from "@slowboat/tokens";
+import { t } from "i18next";
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -16,7 +16,6 @@ import { SearchHeader } from "./SearchHeader";
 import type { CategorySearch } from "./useCategorySearch";
 
 export function ResultMap({ search, onShowList }: { search: CategorySearch; onShowList(): void }): ReactNode {
-  const { t } = useTranslation();
   const { MapView } = useServices();
   const { bottom } = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(0);

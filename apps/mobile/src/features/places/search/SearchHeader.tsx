@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useRef, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -24,7 +24,6 @@ import type { CategorySearch } from "./useCategorySearch";
 const SELECTED_CHIP_OFFSET = 96;
 
 function CategoryChips({ search }: { search: CategorySearch }): ReactNode {
-  const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   return (
     <View>
@@ -60,7 +59,6 @@ function CategoryChips({ search }: { search: CategorySearch }): ReactNode {
 }
 
 function AreaChip({ search: { area, selectArea } }: { search: CategorySearch }): ReactNode {
-  const { t } = useTranslation();
   const { openOverlay } = useDialogs();
   const countries = useFeaturedTrip().data?.trip.countries;
 
@@ -103,7 +101,6 @@ export function SearchHeader({
   search: CategorySearch;
   children: ReactNode;
 }): ReactNode {
-  const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
     <>

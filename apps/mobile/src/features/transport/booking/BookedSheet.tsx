@@ -1,6 +1,6 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Button, CheckMark, IconTile, ListRow, RowGroup, Sheet } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
@@ -21,7 +21,6 @@ export function BookedSheet({
   leg: JourneyLeg;
   onClose(): void;
 }): ReactNode {
-  const { t } = useTranslation();
   const addDocument = useAddDocument();
   const ride = createRideItem(leg);
   const rideAddition = useLocalMutation((context) => saveRide(context, trip.id, ride));

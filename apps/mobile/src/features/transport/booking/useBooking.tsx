@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { IconTile, useDialogs } from "@/components";
 import type { Trip } from "@/data/repositories/trips";
@@ -15,7 +15,6 @@ import { BookedSheet } from "./BookedSheet";
 export function useBooking(
   presetTrip: Trip | undefined,
 ): (legs: JourneyLeg[], passengerCount: number) => Promise<void> {
-  const { t } = useTranslation();
   const { network, openBrowser } = useServices();
   const dialogs = useDialogs();
   const { selectTrip } = useTripPicker();

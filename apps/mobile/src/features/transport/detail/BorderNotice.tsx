@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Banner, useDialogs } from "@/components";
 import type { BorderCrossing, Guide } from "@/data/content";
@@ -19,7 +19,6 @@ export function BorderNotice({
   country: string;
   guide: Guide | undefined;
 }): ReactNode {
-  const { t } = useTranslation();
   const dialogs = useDialogs();
   const selectPassport = useSelectPassport();
   const [passport] = usePreference("passportCountry");

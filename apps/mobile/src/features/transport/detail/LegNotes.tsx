@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { RowGroup, SectionHeader, Text } from "@/components";
@@ -9,7 +9,6 @@ import { formatProvenance } from "@/features/handbook";
 import { formatPair } from "../format";
 
 export function LegNotes({ legs }: { legs: JourneyLeg[] }): ReactNode {
-  const { t } = useTranslation();
   return (
     <>
       <SectionHeader title={t("transport.detail.goodToKnow")} />

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { t } from "i18next";
 
 import { useLocalMutation } from "@/data/mutations";
 import { saveRide } from "@/data/repositories/journeys";
@@ -13,7 +13,6 @@ import { createRideItem } from "../ride-item";
 export function useAddJourney(
   presetTrip: Trip | undefined,
 ): (journey: Journey, departureIndex: number) => Promise<void> {
-  const { t } = useTranslation();
   const { selectTrip, selectDay } = useTripPicker();
   // A preset trip is already in the stack, below the search that it opened.
   const showAddedToast = useAddedToast({ isTripInStack: presetTrip !== undefined });

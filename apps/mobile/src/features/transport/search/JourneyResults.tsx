@@ -1,6 +1,6 @@
 import { router } from "expo-router";
+import { t } from "i18next";
 import { useMemo, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
 import { Banner, Button, Chip, ChipRow, EmptyState, Text } from "@/components";
@@ -32,7 +32,6 @@ function FilterChips({
   filter: JourneyFilter;
   onChange(filter: JourneyFilter): void;
 }): ReactNode {
-  const { t } = useTranslation();
   const modes = new Set(paths.flat().map((edge) => edge.route.mode));
   return (
     <>
@@ -85,7 +84,6 @@ export function JourneyResults({
   dateChip,
   onClearDestination,
 }: JourneyResultsProps): ReactNode {
-  const { t } = useTranslation();
   const { getCurrentTime } = useServices();
   const [filter, setFilter] = useState<JourneyFilter>({ sort: "cheapest", ...NO_FILTERS });
   const { paths, closedEdge } = useMemo(() => searchPaths(graph, fromId, toId), [graph, fromId, toId]);

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import { useEffect, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
 
@@ -49,7 +49,6 @@ function ResultsSkeleton(): ReactNode {
 }
 
 function SearchForm({ network, params }: { network: RouteNetwork; params: SearchParams }): ReactNode {
-  const { t } = useTranslation();
   const services = useServices();
   const dialogs = useDialogs();
   const today = useToday();
@@ -122,7 +121,6 @@ function JourneySearch(params: SearchParams): ReactNode {
 }
 
 export function TransportScreen(): ReactNode {
-  const { t } = useTranslation();
   return (
     <TabScreen testID="transport-screen" title={t("transport.title")}>
       <JourneySearch />
@@ -131,7 +129,6 @@ export function TransportScreen(): ReactNode {
 }
 
 export function JourneySearchScreen(params: SearchParams): ReactNode {
-  const { t } = useTranslation();
   return (
     <Screen testID="journey-search-screen" title={t("transport.title")}>
       <JourneySearch {...params} />

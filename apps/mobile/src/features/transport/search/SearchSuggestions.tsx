@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { Card, IconTile, ListRow, RowGroup, ScrollBody, SectionHeader } from "@/components";
@@ -43,7 +43,6 @@ function listPopularPairs({ network, graph, fromId, toId }: SearchSuggestionsPro
 }
 
 function NextMove({ trip, onSelect }: { trip: Trip } & Pick<SearchSuggestionsProps, "onSelect">): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const { data: stops = [] } = useTripStops(trip);
   const move = stops
@@ -73,7 +72,6 @@ function NextMove({ trip, onSelect }: { trip: Trip } & Pick<SearchSuggestionsPro
 }
 
 export function SearchSuggestions(props: SearchSuggestionsProps): ReactNode {
-  const { t } = useTranslation();
   const { network, onSelect } = props;
   const { data: featured } = useFeaturedTrip();
   const { pairs: recentPairs } = useStore(getRecentSearchStore(useServices()));

@@ -1,5 +1,5 @@
+import { t } from "i18next";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Button, Icon, ListRow, RowGroup, Sheet, Text, useDialogs } from "@/components";
 import type { Guide } from "@/data/content";
@@ -21,7 +21,6 @@ interface VisaStaySheetProps {
 }
 
 function VisaStaySheet({ stay, guide, onClose }: VisaStaySheetProps): ReactNode {
-  const { t } = useTranslation();
   const today = useToday();
   const country = getCountryName(stay.country);
   const isStamped = stay.limit?.isStamped ?? false;
@@ -75,7 +74,6 @@ function VisaStaySheet({ stay, guide, onClose }: VisaStaySheetProps): ReactNode 
 
 /** The returned function shows a stay's rule, and lets the traveller enter or remove its stamped date. */
 export function useVisaStaySheet(guides: Guide[]): (stay: VisaStay) => Promise<void> {
-  const { t } = useTranslation();
   const { id: tripId } = useCurrentTrip().trip;
   const { openOverlay, pickDateTime, showToast } = useDialogs();
   const stamp = useLocalMutation(saveStampDate);
