@@ -83,8 +83,10 @@ test("long names and large amounts", async ({ device }) => {
 });
 
 test("expense states", async ({ device }) => {
-  const tripId = await device.openSampleTrip("members");
-  await expect(device.getByTestId("add-member")).toBeVisible();
+  // The trip list reads the expenses of the featured trip only.
+  await device.loadSampleTrip();
+  const tripId = await device.loadSampleTrip({ trip: { startDate: "2027-06-01" } });
+  await expect(device.getByTestId("trip-card")).toHaveCount(2);
   await device.changeSettings({ hasDatabaseDelay: true, hasDatabaseError: true });
   await device.openPath(`/trips/${tripId}/expenses`);
   await device.saveScreenshot("expenses-loading");

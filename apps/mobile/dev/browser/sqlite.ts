@@ -12,11 +12,10 @@ async function applyPendingReset(): Promise<void> {
 }
 
 export function openBrowserSqlite(): ExecuteSql {
+  const reset = applyPendingReset();
   const executeSql = openSqlite("slowboat.db");
-  // The browser's file system has no shared memory, without which the write-ahead log requires this mode.
-  const setup = applyPendingReset().then(() => executeSql("PRAGMA locking_mode = EXCLUSIVE", []));
   return async (sql, params) => {
-    await setup;
+    await reset;
     if (devSettings.getState().hasDatabaseDelay) await simulateDelay();
     if (devSettings.getState().hasDatabaseError && sql !== "ROLLBACK")
       throw new Error("Simulated disk I/O error");

@@ -1,5 +1,6 @@
 import { formatISO } from "date-fns/formatISO";
 import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
 
 // Dates (`YYYY-MM-DD`) and times (`HH:mm`) are wall-clock strings, and compare correctly as strings.
 // Date arithmetic runs in UTC, where every day has the same length.
@@ -15,8 +16,7 @@ export interface DateRange {
 }
 
 export function parseLocalDateTime(date: string, time = "12:00"): Date {
-  const [year, month, day] = date.split("-").map(Number);
-  return new Date(year, month - 1, day, 0, parseMinuteOfDay(time));
+  return parseISO(`${date}T${time}`);
 }
 
 /** Returns the milliseconds since the epoch of a wall-clock time at `utcOffsetMinutes`. */

@@ -60,7 +60,9 @@ export function SaveButton<Input extends FieldValues, Output, Result>({
       playHaptic("success");
       // The next screen then shows the change in its first frame.
       await waitForInvalidatedQueries(queryClient);
-      if (navigation.isFocused()) onSaved(result);
+      // Another screen can cover the form during the save. A form that has been closed never regains focus.
+      if (!navigation.isFocused()) await new Promise((resolve) => navigation.addListener("focus", resolve));
+      onSaved(result);
     },
   });
 

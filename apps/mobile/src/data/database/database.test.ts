@@ -52,6 +52,34 @@ test("reports the written tables after a commit", async () => {
   expect(listener.mock.calls).toEqual([[new Set(["items"])]]);
 });
 
+test("runs a read while an earlier read is in progress", async () => {
+  const { database, readItem } = await createItem();
+  void database.read(() => new Promise(() => {}));
+
+  expect((await readItem()).title).toBe("Original");
+});
+
+test("starts a write only after every earlier read", async () => {
+  const { database, item } = await createItem();
+  const slowRead = database.read(async (db) => {
+    await new Promise((resolve) => setTimeout(resolve));
+    return db.select({ title: items.title }).from(items);
+  });
+  void database.read(async () => {});
+
+  await database.write((context) => updateRecord(context, items, item, { title: "Changed" }));
+
+  expect(await slowRead).toEqual([{ title: "Original" }]);
+});
+
+test("starts a read only after an earlier write", async () => {
+  const { database, item, readItem } = await createItem();
+
+  void database.write((context) => updateRecord(context, items, item, { title: "Changed" }));
+
+  expect((await readItem()).title).toBe("Changed");
+});
+
 test("applies only the pending migrations to stored data", async () => {
   const executeSql = await openMemorySqlite();
   const migrations = [

@@ -53,6 +53,23 @@ describe("expense form", () => {
     expect(await screen.findAllByTestId("expense-row")).toHaveLength(1);
   });
 
+  test("lists a saved expense before the expenses have been read again", async () => {
+    const services = await createTestServices();
+    const { executeSql } = services;
+    services.executeSql = jest.fn(executeSql);
+    const trip = await loadSampleTrip(services);
+    await renderApp(`/trips/${trip.id}/expenses`, services);
+    await pressTestId("add-expense");
+    await enterText("expense-amount", "12");
+    services.executeSql.mockImplementation((sql, params) =>
+      /^select .* from "expenses"/.test(sql) ? new Promise(() => {}) : executeSql(sql, params),
+    );
+
+    await pressTestId("form-submit");
+
+    expect(await screen.findByTestId("expense-row")).toHaveTextContent(/\$12/);
+  });
+
   test("saves the values that a link prefills", async () => {
     const { services, trip } = await renderTrip(
       "expense/new?title=Bus&category=transport&amountMinor=350000&currency=VND&date=2027-03-05",

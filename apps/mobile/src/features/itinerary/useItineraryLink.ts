@@ -10,14 +10,14 @@ import { useServices } from "@/services";
 const PREFETCH_TIMEOUT_MS = 250;
 
 /**
- * Returns the props of a control that opens the itinerary. It reads the plan from the start of the press and
+ * Returns the props of a control that opens the itinerary. It reads the itinerary from the start of the press and
  * navigates afterwards, so that the screen renders once, complete.
  */
 export function useItineraryLink(tripId: string, date?: string): { onPressIn(): void; onPress(): void } {
   const services = useServices();
   const isOpening = useRef(false);
 
-  function prefetchPlan(): Promise<unknown> {
+  function prefetchItinerary(): Promise<unknown> {
     return Promise.all([
       prefetchLocalQuery(services, buildItineraryQuery(tripId)),
       prefetchLocalQuery(services, buildDocumentsQuery(tripId)),
@@ -27,10 +27,13 @@ export function useItineraryLink(tripId: string, date?: string): { onPressIn(): 
   async function openItinerary(): Promise<void> {
     if (isOpening.current) return;
     isOpening.current = true;
-    await Promise.race([prefetchPlan(), new Promise((resolve) => setTimeout(resolve, PREFETCH_TIMEOUT_MS))]);
+    await Promise.race([
+      prefetchItinerary(),
+      new Promise((resolve) => setTimeout(resolve, PREFETCH_TIMEOUT_MS)),
+    ]);
     isOpening.current = false;
     router.push(getItineraryPath(tripId, date));
   }
 
-  return { onPressIn: prefetchPlan, onPress: openItinerary };
+  return { onPressIn: prefetchItinerary, onPress: openItinerary };
 }

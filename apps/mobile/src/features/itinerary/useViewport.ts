@@ -7,14 +7,11 @@ export interface Viewport {
   fontScale: number;
 }
 
-/** The trip's header, tabs and day strip take the rest of the window. */
-const ESTIMATED_HEIGHT_RATIO = 0.6;
-
-/** Returns the size of the view that takes the layout handler, which is an estimate until that view lays out. */
+/** Returns the size of the view that takes the layout handler, which is the window's until that view lays out. */
 export function useViewport(): [Viewport, (event: LayoutChangeEvent) => void] {
   const window = useWindowDimensions();
   const [width, setWidth] = useState(window.width);
-  const [height, setHeight] = useState(window.height * ESTIMATED_HEIGHT_RATIO);
+  const [height, setHeight] = useState(window.height);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A navigator collapses a screen that another one covers.

@@ -38,7 +38,9 @@ function TripList({ entries }: { entries: TripWithMembers[] }): ReactNode {
       data={otherEntries}
       keyExtractor={({ trip }) => trip.id}
       contentContainerClassName="gap-3 px-gutter pb-6"
-      ListHeaderComponent={featuredEntry && <FeaturedTripCard {...featuredEntry} />}
+      ListHeaderComponent={
+        featuredEntry && <FeaturedTripCard key={featuredEntry.trip.id} {...featuredEntry} />
+      }
       renderItem={({ item, index }) => (
         <View className="gap-1.5">
           {phases[index] !== phases[index - 1] && (

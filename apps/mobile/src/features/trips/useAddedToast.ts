@@ -16,10 +16,12 @@ export function useAddedToast({ isTripInStack = false } = {}): (
   const { showToast } = useDialogs();
   return (tripId, date, message = t("places.add.added", { date: formatDate(date) })) => {
     playHaptic("success");
-    const openPath = isTripInStack ? router.dismissTo : router.push;
     showToast(message, {
       label: t("places.add.view"),
-      onPress: () => openPath(getItineraryPath(tripId, date)),
+      onPress() {
+        if (isTripInStack) router.dismissTo("/");
+        router.push(getItineraryPath(tripId, date));
+      },
     });
   };
 }

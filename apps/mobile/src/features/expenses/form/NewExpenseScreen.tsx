@@ -49,7 +49,8 @@ export function NewExpenseScreen({ searchParams }: { searchParams: Record<string
   const stopsQuery = useTripStops(trip);
 
   function showNewExpense(expense: StoredExpense): void {
-    cacheNewExpense(services, expense);
+    // Sharing a receipt can change its id after `expense` was built.
+    if (expense.receiptDocumentId === null) cacheNewExpense(services, expense);
     const amount = formatAmount(expense.amountMinor, expense.currency);
     dialogs.showToast(t("expenses.form.added", { amount, title: getExpenseTitle(expense) }));
   }

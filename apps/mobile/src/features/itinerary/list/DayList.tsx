@@ -19,6 +19,9 @@ import { useListScroll, type DayListHandle } from "./useListScroll";
 import { useRowKeys } from "./useRowKeys";
 import { useVisibleDay } from "./useVisibleDay";
 
+/** Before its first layout the viewport has the window's height, of which the list takes about this part. */
+const INITIAL_HEIGHT_RATIO = 0.6;
+
 interface DayListProps {
   ref: Ref<DayListHandle>;
   schedule: Schedule;
@@ -55,7 +58,10 @@ export function DayList({
   const rows = drag.frozenRows ?? currentRows;
   const selectedIndex = rows.findIndex((row) => row.id === selectedDate);
   const [initialRowCount] = useState(
-    () => rows.slice(selectedIndex).filter((row) => row.offset < rows[selectedIndex].offset + height).length,
+    () =>
+      rows
+        .slice(selectedIndex)
+        .filter((row) => row.offset < rows[selectedIndex].offset + height * INITIAL_HEIGHT_RATIO).length,
   );
   const list = useListScroll(ref, { rows, initialDate, visibleHeight: height - bottomPadding });
   const handleScroll = useVisibleDay({

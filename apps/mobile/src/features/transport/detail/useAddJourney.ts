@@ -14,7 +14,7 @@ export function useAddJourney(
   presetTrip: Trip | undefined,
 ): (journey: Journey, departureIndex: number) => Promise<void> {
   const { selectTrip, selectDay } = useTripPicker();
-  // A preset trip is already in the stack, below the search that it opened.
+  // One of a preset trip's screens is already in the stack, below the search that it opened.
   const showAddedToast = useAddedToast({ isTripInStack: presetTrip !== undefined });
   const addition = useLocalMutation(
     async (context, { trip, legs }: { trip: Trip; legs: JourneyLeg[] }) => {
