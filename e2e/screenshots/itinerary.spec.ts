@@ -73,7 +73,7 @@ test("itinerary states", async ({ device }) => {
   await device.getByTestId("item").first().click();
   await device.saveScreenshot("itinerary-read-only-item");
 
-  const tripId = await device.loadSampleTrip();
+  const tripId = await device.loadSampleTrip({ trip: { startDate: "2026-06-01" } });
   await device.launchApp();
   await expect(device.getByTestId("trip-card").first()).toBeVisible();
   await device.changeSettings({ hasDatabaseDelay: true });

@@ -5,6 +5,7 @@ import { isTripVisible } from "../repositories/trips";
 import { listVaultItems, type VaultItem } from "../repositories/vault";
 import { listDocumentRows, type DocumentRow, type TripSnapshot } from "./format";
 import type { Backup } from "./open-backup";
+import { selectUnsentChanges, type UnsentChange } from "./unsent-changes";
 
 const MAX_ID_LENGTH = 64;
 const ACCOUNT_PREFIX_LENGTH = 8;
@@ -17,6 +18,8 @@ export interface Additions {
   vaultItems: VaultItem[];
   /** Of synced trips that are already on the device. Sync never brings these. */
   privateDocuments: DocumentRow[];
+  /** Of the same trips. */
+  unsentChanges: UnsentChange[];
 }
 
 /**
@@ -56,7 +59,13 @@ export async function selectAdditions(
     return accountId !== null && copy?.accountId === accountId && copy.selfMemberId === trip.selfMemberId;
   }
 
+  const syncedTrips = backup.trips.filter(hasOwnSyncedCopy);
+  const changesByTrip = await Promise.all(
+    syncedTrips.map((snapshot) => selectUnsentChanges(db, clearMissingFilePaths(snapshot, backup.filePaths))),
+  );
+
   return {
+    unsentChanges: changesByTrip.flat(),
     trips: backup.trips
       .filter((snapshot) => !hasVisibleCopy(snapshot))
       .map((snapshot) =>
@@ -66,8 +75,7 @@ export async function selectAdditions(
       )
       .filter(({ trip }) => !tripsById.has(trip.id)),
     vaultItems: backup.vaultItems.filter(({ id }) => !vaultItemIds.has(id)),
-    privateDocuments: backup.trips
-      .filter(hasOwnSyncedCopy)
+    privateDocuments: syncedTrips
       .flatMap((snapshot) => listDocumentRows(snapshot).map((row) => ({ ...row, tripId: snapshot.trip.id })))
       .filter(({ isPrivate, deleted }) => isPrivate && !deleted)
       .filter((row) => !documentKeys.some(({ tripId, id }) => tripId === row.tripId && id === row.id)),

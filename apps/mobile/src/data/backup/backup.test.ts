@@ -200,6 +200,7 @@ describe("restore", () => {
       added: { tripCount: 1, vaultItemCount: 0 },
       skipped: { tripCount: 0, vaultItemCount: 1 },
       privateDocumentCount: 0,
+      unsentChangeCount: 0,
     });
   });
 

@@ -10,6 +10,7 @@ import { selectAdditions, type Additions } from "./additions";
 import { getSchemaVersion, listDocumentRows, listFileSizes, TRIP_TABLES } from "./format";
 import { openBackup } from "./open-backup";
 import { processFiles, type ProgressListener } from "./progress";
+import { listChangedDocuments, storeUnsentChanges } from "./unsent-changes";
 
 export interface RecordCounts {
   tripCount: number;
@@ -22,11 +23,14 @@ export interface RestoreResult {
   skipped: RecordCounts;
   /** The private documents that were added to skipped trips. */
   privateDocumentCount: number;
+  /** The changes to skipped trips that had not reached the server. */
+  unsentChangeCount: number;
 }
 
 async function insertAdditions(db: Connection, additions: Additions): Promise<void> {
   await insertRows(db, vaultItems, additions.vaultItems);
   await insertRows(db, documents, additions.privateDocuments);
+  await storeUnsentChanges(db, additions.unsentChanges);
   for (const { trip, tables, isLocalCopy } of additions.trips) {
     await db.insert(trips).values(trip);
     for (const table of TRIP_TABLES) {
@@ -37,7 +41,7 @@ async function insertAdditions(db: Connection, additions: Additions): Promise<vo
   }
 }
 
-/** Adds what `archive` has and this device lacks, and changes no existing row. A failure adds nothing. */
+/** Adds what `archive` has and this device lacks. A failure adds nothing. */
 export async function restoreBackup(
   services: Services,
   archive: SourceFile,
@@ -52,7 +56,11 @@ export async function restoreBackup(
   const account = authStore.getState().account ?? backup.account;
   const additions = await database.read((db) => selectAdditions(db, backup, account?.id ?? null));
   const fileSizes = listFileSizes(
-    [...additions.trips.flatMap(listDocumentRows), ...additions.privateDocuments],
+    [
+      ...additions.trips.flatMap(listDocumentRows),
+      ...additions.privateDocuments,
+      ...listChangedDocuments(additions.unsentChanges),
+    ],
     additions.vaultItems,
   );
 
@@ -78,5 +86,6 @@ export async function restoreBackup(
       vaultItemCount: backup.vaultItems.length - additions.vaultItems.length,
     },
     privateDocumentCount: additions.privateDocuments.length,
+    unsentChangeCount: additions.unsentChanges.length,
   };
 }

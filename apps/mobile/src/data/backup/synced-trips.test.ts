@@ -3,7 +3,8 @@ import { unzipSync } from "fflate";
 
 import { documents, expenses } from "../database";
 import { deleteDocument } from "../repositories/documents";
-import { createExpense, updateExpense } from "../repositories/expenses";
+import { createExpense, deleteExpense, updateExpense } from "../repositories/expenses";
+import { updateTrip } from "../repositories/trips";
 import { buildExpense, createGroup, createSecondPhone, syncInOrder } from "../sync/testing/device";
 import { restoreBackup, shareBackup } from ".";
 
@@ -68,6 +69,92 @@ describe("an Only me document of a trip that sync has already brought", () => {
     await restoreArchive(member, archive);
 
     expect(await member.listRows(documents)).toEqual([]);
+  });
+});
+
+describe("unsent changes to a trip that sync has already brought", () => {
+  async function addExpense(title) {
+    const trip = await owner.getTrip();
+    return owner.write((context) => createExpense(context, trip, buildExpense(trip, { title })));
+  }
+
+  function renameExpense(device, expense, title) {
+    return device.write((context) => updateExpense(context, expense, { ...expense, title }));
+  }
+
+  /** Restores `archive` on another phone of the owner, and syncs the result to the member. */
+  async function restoreAndSync(archive) {
+    const newPhone = await createSecondPhone(owner);
+    await newPhone.sync();
+    await restoreArchive(newPhone, archive);
+    await newPhone.syncWithFiles();
+    await member.syncWithFiles();
+    return newPhone;
+  }
+
+  test("a new expense reaches the group", async () => {
+    await addExpense("Night bus");
+
+    await restoreAndSync(await createArchive(owner));
+
+    expect(await member.listRows(expenses)).toMatchObject([{ title: "Night bus" }]);
+  });
+
+  test("an edit reaches the group", async () => {
+    await owner.write((context) => updateTrip(context, owner.tripId, { name: "Renamed offline" }));
+
+    await restoreAndSync(await createArchive(owner));
+
+    expect(await member.getTrip()).toMatchObject({ name: "Renamed offline" });
+  });
+
+  test("a delete reaches the group", async () => {
+    const expense = await addExpense("Night bus");
+    await syncInOrder(owner, member);
+    await owner.write((context) => deleteExpense(context, expense));
+
+    await restoreAndSync(await createArchive(owner));
+
+    expect(await member.listRows(expenses)).toEqual([]);
+  });
+
+  test.each([false, true])("a file reaches the group when isRecordSynced=%s", async (isRecordSynced) => {
+    await owner.addDocument();
+    if (isRecordSynced) await owner.sync();
+
+    await restoreAndSync(await createArchive(owner));
+
+    expect(await member.readFiles()).toEqual([createFileBytes("pdf")]);
+  });
+
+  test("a later edit is kept", async () => {
+    const expense = await addExpense("Night bus");
+    const archive = await createArchive(owner);
+    await renameExpense(owner, expense, "Night train");
+    await owner.sync();
+
+    const newPhone = await restoreAndSync(archive);
+
+    expect(await newPhone.listRows(expenses)).toMatchObject([{ title: "Night train" }]);
+  });
+
+  test("a record that was deleted later stays deleted", async () => {
+    const expense = await addExpense("Night bus");
+    const archive = await createArchive(owner);
+    await owner.write((context) => deleteExpense(context, expense));
+    await owner.sync();
+
+    const newPhone = await restoreAndSync(archive);
+
+    expect(await newPhone.listRows(expenses)).toEqual([]);
+  });
+
+  test("a second restore changes nothing", async () => {
+    await addExpense("Night bus");
+    const archive = await createArchive(owner);
+    const newPhone = await restoreAndSync(archive);
+
+    expect(await restoreArchive(newPhone, archive)).toMatchObject({ unsentChangeCount: 0 });
   });
 });
 

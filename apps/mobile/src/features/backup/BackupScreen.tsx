@@ -87,14 +87,20 @@ function RestoreCard(): ReactNode {
       : [];
   }
 
-  async function reportResult({ added, skipped, privateDocumentCount }: RestoreResult): Promise<void> {
+  async function reportResult({
+    added,
+    skipped,
+    privateDocumentCount,
+    unsentChangeCount,
+  }: RestoreResult): Promise<void> {
     const lines = [...formatCountLines("added", added), ...formatCountLines("skipped", skipped)];
     if (privateDocumentCount > 0)
       lines.push(t("backup.restore.privateDocuments", { count: privateDocumentCount }));
+    if (unsentChangeCount > 0) lines.push(t("backup.restore.unsentChanges", { count: unsentChangeCount }));
     playHaptic("success");
     const isConfirmed = await dialogs.confirmAction({
       title: t(
-        added.tripCount + added.vaultItemCount + privateDocumentCount > 0
+        added.tripCount + added.vaultItemCount + privateDocumentCount + unsentChangeCount > 0
           ? "backup.restore.done"
           : "backup.restore.nothingNew",
       ),

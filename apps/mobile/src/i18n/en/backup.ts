@@ -20,7 +20,7 @@ export const backup = {
   restore: {
     title: "Restore",
     message:
-      "Adds the trips, vault and “Only me” documents that aren't on this phone. Nothing here is changed or removed.",
+      "Adds the trips, vault and “Only me” documents that aren't on this phone, and any changes that never synced. Newer edits are kept.",
     action: "Choose a backup file",
     progress: "Restoring",
     done: "Backup restored",
@@ -29,6 +29,8 @@ export const backup = {
     skipped: "Already here: {{counts}}.",
     privateDocuments_one: "{{count}} “Only me” document is back in its trip.",
     privateDocuments_other: "{{count}} “Only me” documents are back in their trips.",
+    unsentChanges_one: "{{count}} change that had never synced is back.",
+    unsentChanges_other: "{{count}} changes that had never synced are back.",
     viewTrips: "Go to my trips",
   },
   errors: {

@@ -1,0 +1,81 @@
+import { and, eq, getTableName } from "drizzle-orm";
+
+import { documents, trips, type Connection } from "../database";
+import { SYNC_TABLES, type SyncTable } from "../sync/tables";
+import type { DocumentRow, Row, TripSnapshot } from "./format";
+
+/** A row of a backup that never reached the server. */
+export interface UnsentChange {
+  syncTable: SyncTable;
+  tripId: string;
+  row: Row;
+  isNew: boolean;
+}
+
+function isUnsent({ dirty, syncError }: Row): boolean {
+  return dirty === true || syncError !== null;
+}
+
+/** A tombstone and an unsent edit on this device are never replaced. */
+function shouldRestoreRow(row: Row, storedRow: Row | undefined): boolean {
+  if (!isUnsent(row)) return false;
+  if (!storedRow) return !row.deleted;
+  if (storedRow.deleted || isUnsent(storedRow)) return false;
+  return row.deleted === true || Number(row.updatedAt) > Number(storedRow.updatedAt);
+}
+
+/** Returns the row to store, or null if `storedRow` lacks nothing. */
+function mergeDocumentRow(row: Row, storedRow: Row | undefined): Row | null {
+  if (row.isPrivate) return null;
+  const { localPath, uploadState } = storedRow?.localPath ? storedRow : row;
+  if (shouldRestoreRow(row, storedRow)) return { ...row, localPath, uploadState };
+  const lacksUnsentFile = storedRow?.localPath === null && localPath !== null && uploadState !== "uploaded";
+  return lacksUnsentFile && !storedRow.deleted ? { ...storedRow, localPath, uploadState } : null;
+}
+
+function mergeRow({ table }: SyncTable, row: Row, storedRow: Row | undefined): Row | null {
+  if (table === documents) return mergeDocumentRow(row, storedRow);
+  if (!shouldRestoreRow(row, storedRow)) return null;
+  if (table !== trips || !storedRow) return row;
+  const { accountId, cursor, readOnlyReason } = storedRow;
+  return { ...row, accountId, cursor, readOnlyReason };
+}
+
+/** The device must hold the same member's synced copy of the trip. */
+export async function selectUnsentChanges(
+  db: Connection,
+  { trip, tables }: TripSnapshot,
+): Promise<UnsentChange[]> {
+  const changes: UnsentChange[] = [];
+  for (const syncTable of SYNC_TABLES) {
+    const { table, matchTrip } = syncTable;
+    const storedRows: Row[] = await db.select().from(table).where(matchTrip(trip.id));
+    const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
+    for (const backupRow of table === trips ? [trip] : tables[getTableName(table)]) {
+      const row = mergeRow(syncTable, backupRow, storedRowsById.get(backupRow.id));
+      if (row) changes.push({ syncTable, tripId: trip.id, row, isNew: !storedRowsById.has(row.id) });
+    }
+  }
+  return changes;
+}
+
+export function listChangedDocuments(changes: UnsentChange[]): DocumentRow[] {
+  return changes
+    .filter(({ syncTable }) => syncTable.table === documents)
+    .map(({ row }) => row as DocumentRow);
+}
+
+/** The rows stay queued, so the server decides each one at the next sync. */
+export async function storeUnsentChanges(db: Connection, changes: UnsentChange[]): Promise<void> {
+  for (const { syncTable, tripId, row, isNew } of changes) {
+    const { table, matchTrip } = syncTable;
+    if (isNew) await db.insert(table).values(row).onConflictDoNothing();
+    else
+      await db
+        .update(table)
+        .set(row)
+        .where(
+          and(matchTrip(tripId), eq(table.id, row.id), eq(table.dirty, false), eq(table.deleted, false)),
+        );
+  }
+}
