@@ -49,6 +49,17 @@ test("finds connections in downloaded packs while offline", async ({ device }) =
   }
 });
 
+test("suggests no detour through a downloaded country while offline", async ({ device }) => {
+  await device.loadSampleTrip({ trip: { countries: ["VN"] } });
+  await device.pressTestId("tab-handbook");
+  await expect(device.getByText("Saved offline")).toBeVisible();
+  await device.goOffline();
+
+  await device.launchApp("/journeys/search?from=vientiane&to=luang-prabang");
+
+  await expect(device.getByText("Connect to search")).toBeVisible();
+});
+
 test("uses no closed crossing between Thailand and Cambodia", async () => {
   const { network, graph } = await fetchRouteNetwork();
   const listIds = (country: string) =>

@@ -8,7 +8,7 @@ import fixture from "./fixture.json";
 const DEFAULT_PAGE_SIZE = 30;
 
 /** An excerpt of the published catalog. A JSON import widens its string literals, hence the assertion. */
-export const FIXTURE_CONTENT = fixture as SavedContent;
+export const FIXTURE_CONTENT = { ...fixture, isNetworkComplete: true } as SavedContent;
 
 function requireBody<Body>(body: Body | undefined): Body {
   if (body === undefined) throw new FakeApiError(404, "notFound");

@@ -16,6 +16,12 @@ test("shows overlapping pins of one category as a count", () => {
   expect(listMarkers([buildPin("a", 0), buildPin("b", 10)])).toMatchObject([{ kind: "count" }]);
 });
 
+test("shows overlapping pins of a static map as the first icon with a badge", () => {
+  const markers = listMarkers([buildPin("a", 0), buildPin("b", 10)], { isStatic: true });
+
+  expect(markers).toMatchObject([{ kind: "icon", hasBadge: true }]);
+});
+
 test("shows overlapping numbered pins as the first number with a badge", () => {
   const markers = listMarkers([buildPin("a", 0, { number: 1 }), buildPin("b", 0, { number: 2 })]);
 

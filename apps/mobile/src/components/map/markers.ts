@@ -45,15 +45,20 @@ function getPinStyle(
   return isStatic ? PIN_STYLES.staticIcon : PIN_STYLES.icon;
 }
 
-function createMarker(cluster: MapPin[], { selectedPinId, isStatic }: MapViewProps): Omit<Marker, "box"> {
-  const [pin] = cluster;
+function createMarker(members: MapPin[], { selectedPinId, isStatic }: MapViewProps): Omit<Marker, "box"> {
+  const [pin] = members;
   const isSelected = pin.id === selectedPinId;
   const { kind, diameter, selectedDiameter } = getPinStyle(pin, isStatic);
-  // A static map cannot expand a cluster, so it shows as many icons as fit and omits the others.
-  const members = isStatic && kind === "icon" ? [pin] : cluster;
   const isCluster = members.length > 1;
 
-  if (isCluster && !isSelected && kind === "icon" && members.every(({ icon }) => icon === pin.icon)) {
+  // A count suggests a tap that expands it, which a static map cannot do.
+  if (
+    isCluster &&
+    !isStatic &&
+    !isSelected &&
+    kind === "icon" &&
+    members.every(({ icon }) => icon === pin.icon)
+  ) {
     const isLarge = members.length >= COUNT_STYLE.minLargeCount;
     return {
       kind: "count",

@@ -22,16 +22,17 @@ export function SavedResultsBanner({
   query,
   className,
 }: {
-  query: Pick<ContentState<unknown>, "status">;
+  query: Pick<ContentState<unknown>, "status" | "data">;
   className?: string;
 }): ReactNode {
   if (query.status !== "saved") return null;
+  const isEmpty = Array.isArray(query.data) && query.data.length === 0;
   return (
     <View className={className}>
       <Banner
         testID="saved-results-banner"
         icon="cloud-offline"
-        message={t("handbook.offline.savedResults")}
+        message={t(isEmpty ? "handbook.offline.noSavedResults" : "handbook.offline.savedResults")}
       />
     </View>
   );

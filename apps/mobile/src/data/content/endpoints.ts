@@ -41,6 +41,8 @@ export interface ResourceEndpoint<Body> extends Endpoint<Body> {
 export interface ListEndpoint<Item, Params> extends Endpoint<Page<Item>> {
   /** Returns every matching item on the phone. */
   searchSaved(content: SavedContent, params: Params): Item[];
+  /** Returns false if no pack covers the area that `params` search. Omitted for a list without an area. */
+  isAreaSaved?(content: SavedContent, params: Params): boolean;
 }
 
 function findEntries<Entry extends { id: string }>(entries: Entry[], ids: string[]): Entry[] {
@@ -171,6 +173,10 @@ const places: ListEndpoint<PlaceResult, PlaceSearchParams> = {
   requiredField: "items",
   extractEntries: ({ items }) => ({ places: items }),
   searchSaved: searchPlaces,
+  isAreaSaved: (content, params) =>
+    searchPlaces(content, { ...params, query: "", category: undefined }).some(
+      ({ destination }) => destination && content.packCountries.includes(destination.country),
+    ),
 };
 
 export const RESOURCE_ENDPOINTS = {

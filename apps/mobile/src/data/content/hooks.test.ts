@@ -72,6 +72,20 @@ test("reports an empty saved result when no place of a pack matches", async () =
   expect(result.current).toMatchObject({ status: "saved", data: [] });
 });
 
+test.each([
+  ["bangkok", "offline"],
+  ["hanoi", "saved"],
+])(
+  "reports a search without matches in %s as %s when only Vietnam is saved",
+  async (destinationId, status) => {
+    await downloadVietnam();
+    services.setOnline(false);
+    const { result } = await renderContentHook(services, usePlaceSearch, { destinationId, query: "zzzzzz" });
+
+    expect(result.current.status).toBe(status);
+  },
+);
+
 test("searches the results of an earlier query offline after a restart", async () => {
   (await renderContentHook(services, usePlaceSearch, { query: "hostel" })).unmount();
   services.setOnline(false);

@@ -20,4 +20,5 @@ export { useCountryOptions, type CountryOption } from "./useCountryOptions";
 export { SEARCH_DEBOUNCE_MS, useDebouncedQuery } from "./useDebouncedQuery";
 export { useEstimateFormatter } from "./useEstimateFormatter";
 export { useGuides } from "./useGuides";
+export type { ContentQuery } from "./content-state";
 export type { PagedContentQuery } from "./usePagedList";

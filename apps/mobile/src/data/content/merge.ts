@@ -2,7 +2,7 @@ import { compareStrings } from "@/domain/ordering";
 
 import type { Pack, RouteNetwork, SavedContent } from "./types";
 
-type Collections = Omit<SavedContent, "network" | "packCountries"> & RouteNetwork;
+type Collections = Omit<SavedContent, "network" | "packCountries" | "isNetworkComplete"> & RouteNetwork;
 
 /** The entries of one response. Each of `countries`, `credits`, `stops`, `routes` and `borderCrossings` is complete. */
 export type ResponseEntries = Partial<Collections>;
@@ -86,5 +86,6 @@ export function mergeSources(sources: readonly ContentSource[]): SavedContent {
     packCountries: sources
       .flatMap((source) => ("pack" in source ? [source.pack.country] : []))
       .sort(compareStrings),
+    isNetworkComplete: sources.some((source) => "entries" in source && source.entries.routes !== undefined),
   };
 }

@@ -49,4 +49,6 @@ export interface SavedContent {
   classicRoutes: ClassicRoute[];
   credits: Credit[];
   packCountries: string[];
+  /** If false, `network` has only the routes that start or end in `packCountries`. */
+  isNetworkComplete: boolean;
 }

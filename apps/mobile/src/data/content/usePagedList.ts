@@ -76,7 +76,10 @@ export function usePagedList<Item extends { id: string }, Params extends { query
     selectData(content) {
       const items = endpoint.searchSaved(content, params);
       const cachedPage = getResponseCache(services).getBody(key) as Page<Item> | undefined;
-      const isAvailable = items.length > 0 || cachedPage !== undefined || content.packCountries.length > 0;
+      const isAvailable =
+        items.length > 0 ||
+        cachedPage !== undefined ||
+        (endpoint.isAreaSaved?.(content, params) ?? content.packCountries.length > 0);
       return isAvailable ? sortByPageOrder(items, cachedPage) : null;
     },
     enabled: isEnabled && (failure !== null || remote.data === undefined),

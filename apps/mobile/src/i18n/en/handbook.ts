@@ -3,6 +3,7 @@ export const handbook = {
   offlineBanner: "You're offline. Saved guides still open.",
   offline: {
     savedResults: "You're offline — showing saved results",
+    noSavedResults: "You're offline — only your saved countries were searched",
     search: {
       title: "Connect to search",
       message: "Countries you save in the Handbook work without a signal.",

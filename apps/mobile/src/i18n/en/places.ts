@@ -42,6 +42,8 @@ export const places = {
     noNearby: "Nothing else in our guide is within a walk of here.",
     moreIn: "More in {{name}}",
     priceHint: "Guide price",
+    noPrice: "Price not listed",
+    noPriceHint: "Ask before you go",
     photo: "Photo {{number}} of {{total}}",
     photoCredit: "{{number}}/{{total}} · {{credit}}",
     sources: {

@@ -62,6 +62,7 @@ export const transport = {
     choosePassport: "Choose passport",
     addToItinerary: "Add to itinerary",
     book: "Book",
+    notBookable: "We have no booking link for this route. Ask at your hostel or where it leaves from.",
     itemTitle: "{{mode}} to {{name}}",
     whichDay: "{{date}} is outside this trip. Which day?",
   },

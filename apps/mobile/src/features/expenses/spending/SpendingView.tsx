@@ -42,13 +42,20 @@ export function SpendingView({ expenses }: { expenses: StoredExpense[] }): React
 
   if (expenses.length === 0) {
     return (
-      <EmptyState
-        illustration="no-expenses"
-        title={t("expenses.empty.title")}
-        message={t(isReadOnly ? "expenses.empty.readOnlyMessage" : "expenses.empty.message")}
-      >
-        {!isReadOnly && <Button icon="add" {...addButtonProps} />}
-      </EmptyState>
+      <>
+        {Boolean(trip.budgetMinor) && (
+          <Card className="mx-gutter p-4">
+            <BudgetOverview spending={spending} />
+          </Card>
+        )}
+        <EmptyState
+          illustration="no-expenses"
+          title={t("expenses.empty.title")}
+          message={t(isReadOnly ? "expenses.empty.readOnlyMessage" : "expenses.empty.message")}
+        >
+          {!isReadOnly && <Button icon="add" {...addButtonProps} />}
+        </EmptyState>
+      </>
     );
   }
 

@@ -110,6 +110,7 @@ function PlaceContent({ place, nearby }: PlaceDetail): ReactNode {
   const addToItinerary = useAddToItinerary();
   const { shareText } = useServices();
   const share = useMutation({ mutationFn: () => shareText(formatShareText(place)) });
+  const isPriceShown = place.priceHint !== null || place.category === "stay";
   return (
     <View testID="place-screen" className="flex-1 bg-screen">
       <HeroScrollView
@@ -130,22 +131,22 @@ function PlaceContent({ place, nearby }: PlaceDetail): ReactNode {
         </View>
       </HeroScrollView>
       <BottomBar>
-        {place.priceHint !== null && (
+        {isPriceShown && (
           <View className="flex-1">
             <Text testID="price-hint" variant="subheading">
-              {place.priceHint}
+              {place.priceHint ?? t("places.detail.noPrice")}
             </Text>
             <Text variant="caption" color="textSecondary">
-              {t("places.detail.priceHint")}
+              {t(place.priceHint === null ? "places.detail.noPriceHint" : "places.detail.priceHint")}
             </Text>
           </View>
         )}
         <Button
           testID="add-to-itinerary"
           title={t("places.add.action")}
-          icon={place.priceHint === null ? "add" : undefined}
+          icon={isPriceShown ? undefined : "add"}
           onPress={() => void addToItinerary(place)}
-          className={place.priceHint === null ? "flex-1" : "max-w-[60%]"}
+          className={isPriceShown ? "max-w-[60%]" : "flex-1"}
         />
       </BottomBar>
     </View>

@@ -155,7 +155,7 @@ function JourneyDetail({
               </ChipGroup>
             </Field>
           )}
-          {isBookable && (
+          {isBookable ? (
             <Stepper
               testID="passengers"
               label={t("transport.detail.passengers")}
@@ -164,6 +164,13 @@ function JourneyDetail({
               min={1}
               max={MAX_PASSENGERS}
               onChange={setPassengerCount}
+            />
+          ) : (
+            <Banner
+              testID="not-bookable"
+              tone="neutral"
+              icon="ticket-outline"
+              message={t("transport.detail.notBookable")}
             />
           )}
           <LegNotes legs={legs} />

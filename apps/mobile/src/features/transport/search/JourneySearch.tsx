@@ -9,6 +9,7 @@ import {
   ChipRow,
   ContentView,
   FieldError,
+  OfflineState,
   SavedResultsBanner,
   Screen,
   Skeleton,
@@ -16,7 +17,7 @@ import {
   TabScreen,
   useDialogs,
 } from "@/components";
-import { useRouteNetwork, type RouteNetwork } from "@/data/content";
+import { useRouteNetwork, type ContentQuery, type RouteNetwork } from "@/data/content";
 import { formatDate } from "@/i18n";
 import { useServices, useToday } from "@/services";
 
@@ -25,6 +26,7 @@ import { EndpointsCard } from "./EndpointsCard";
 import { JourneyResults } from "./JourneyResults";
 import { recordSearch, type DestinationPair } from "./recent-searches";
 import { SearchSuggestions } from "./SearchSuggestions";
+import { useRouteAvailability } from "./useRouteAvailability";
 
 /** `from` and `to` are destination ids. `tripId` is the trip that a chosen journey is added to. */
 export type SearchParams = { from?: string; to?: string; date?: string; tripId?: string };
@@ -48,7 +50,13 @@ function ResultsSkeleton(): ReactNode {
   );
 }
 
-function SearchForm({ network, params }: { network: RouteNetwork; params: SearchParams }): ReactNode {
+interface SearchFormProps {
+  network: RouteNetwork;
+  query: ContentQuery<RouteNetwork>;
+  params: SearchParams;
+}
+
+function SearchForm({ network, query, params }: SearchFormProps): ReactNode {
   const services = useServices();
   const dialogs = useDialogs();
   const today = useToday();
@@ -60,6 +68,7 @@ function SearchForm({ network, params }: { network: RouteNetwork; params: Search
   const [date = today, setDate] = useState(z.iso.date().safeParse(params.date).data);
   const isPastDate = date < today;
   const pair = fromId && toId && fromId !== toId ? { fromId, toId } : null;
+  const availability = useRouteAvailability(query, [fromId, toId]);
 
   useEffect(() => {
     if (fromId && toId && fromId !== toId) recordSearch(services, { fromId, toId });
@@ -76,16 +85,22 @@ function SearchForm({ network, params }: { network: RouteNetwork; params: Search
     <>
       <EndpointsCard destinations={network.destinations} fromId={fromId} toId={toId} onChange={setPair} />
       {pair && !isPastDate ? (
-        <JourneyResults
-          key={`${fromId}/${toId}`}
-          {...pair}
-          network={network}
-          graph={graph}
-          date={date}
-          tripId={params.tripId}
-          dateChip={dateChip}
-          onClearDestination={() => setPair({ fromId })}
-        />
+        <>
+          {availability === "loading" && <ResultsSkeleton />}
+          {availability === "offline" && <OfflineState subject="search" onRetry={query.refetch} />}
+          {availability === "ready" && (
+            <JourneyResults
+              key={`${fromId}/${toId}`}
+              {...pair}
+              network={network}
+              graph={graph}
+              date={date}
+              tripId={params.tripId}
+              dateChip={dateChip}
+              onClearDestination={() => setPair({ fromId })}
+            />
+          )}
+        </>
       ) : (
         <>
           <ChipRow>{dateChip}</ChipRow>
@@ -114,7 +129,7 @@ function JourneySearch(params: SearchParams): ReactNode {
     <>
       <SavedResultsBanner query={query} className="px-gutter pb-2.5" />
       <ContentView query={query} skeleton={<ResultsSkeleton />}>
-        {(network) => <SearchForm network={network} params={params} />}
+        {(network) => <SearchForm network={network} query={query} params={params} />}
       </ContentView>
     </>
   );
