@@ -38,6 +38,7 @@
   lat: -7.80139
   lon: 110.36475
   timeZone: Asia/Jakarta
+  bookingSlug: yogyakarta
   summary: Java's cultural centre is still ruled by a sultan and is the base for Borobudur and Prambanan. Food and beds are very cheap; temple tickets will be your main expense.
   suggestedNights: 4
   dailyCostUsd: {min: 16, max: 32}
@@ -55,6 +56,7 @@
   lat: -7.26528
   lon: 112.7425
   timeZone: Asia/Jakarta
+  bookingSlug: surabaya
   summary: East Java's port city and rail junction. With a night between trains, see the Arab quarter and try rawon, the local black beef soup.
   suggestedNights: 1
   dailyCostUsd: {min: 18, max: 32}
@@ -71,6 +73,7 @@
   lat: -7.98
   lon: 112.62
   timeZone: Asia/Jakarta
+  bookingSlug: malang
   summary: A mild hill city with painted riverside neighbourhoods, and the most pleasant base for Bromo jeep trips and Tumpak Sewu waterfall.
   suggestedNights: 2
   dailyCostUsd: {min: 16, max: 30}
@@ -169,6 +172,7 @@
   lat: -8.50688
   lon: 115.26236
   timeZone: Asia/Makassar
+  bookingSlug: ubud
   summary: Temples, nightly dance and yoga studios among ravines and rice fields. The main streets jam by late morning, so stay in a family compound and walk early.
   suggestedNights: 4
   dailyCostUsd: {min: 25, max: 48}
@@ -254,6 +258,7 @@
   lat: -8.5
   lon: 119.88333
   timeZone: Asia/Makassar
+  bookingSlug: labuan-bajo
   summary: The harbour town for Komodo National Park's dragons, mantas and ridge viewpoints. Ask whether park fees are included before you compare boat prices.
   suggestedNights: 3
   dailyCostUsd: {min: 30, max: 70}

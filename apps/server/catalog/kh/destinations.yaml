@@ -46,6 +46,7 @@
   lat: 13.1
   lon: 103.2
   timeZone: Asia/Phnom_Penh
+  bookingSlug: battambang
   summary: A river town of old shophouses, a circus school and a nightly river of bats at Phnom Sampeau. The town lies well outside the 20 km warning zone along the closed Thai border.
   suggestedNights: 2
   dailyCostUsd: {min: 16, max: 30}

@@ -175,6 +175,7 @@
   lat: 17.4
   lon: 104.8
   timeZone: Asia/Vientiane
+  bookingSlug: thakhek
   summary: A faded Mekong town that starts a three- or four-day motorbike loop through karst country. The prize is the boat ride through Kong Lor, a river cave 7 km long.
   suggestedNights: 4
   dailyCostUsd: {min: 15, max: 32}
@@ -193,6 +194,7 @@
   lat: 16.56337
   lon: 104.75124
   timeZone: Asia/Vientiane
+  bookingSlug: savannakhet
   summary: A quiet grid of French-era shophouses around a church square. It is the natural overnight stop between Thailand and Hue, or on the long road south to Pakse.
   suggestedNights: 1
   dailyCostUsd: {min: 14, max: 28}

@@ -638,6 +638,7 @@
   currency: LAK
   notes: Vans leave when full, most often in the morning.
   isEstimate: true
+  bookable: false
 
 - id: savannakhet-thakhek-van
   fromStopId: savannakhet-bus-station
@@ -651,6 +652,7 @@
   currency: LAK
   notes: Vans leave when full, most often in the morning.
   isEstimate: true
+  bookable: false
 
 - id: vientiane-savannakhet-sleeper-bus
   fromStopId: vientiane-southern-bus-station

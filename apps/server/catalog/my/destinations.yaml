@@ -111,6 +111,7 @@
   lat: 6.66138
   lon: 100.3211
   timeZone: Asia/Kuala_Lumpur
+  bookingSlug: padang-besar
   summary: The rail border with Thailand, with both countries' passport controls inside one station. Most people only change trains here; clocks go forward an hour on entering Malaysia.
   suggestedNights: 1
   dailyCostUsd: {min: 18, max: 30}
@@ -162,6 +163,7 @@
   lat: 6.12815
   lon: 102.23952
   timeZone: Asia/Kuala_Lumpur
+  bookingSlug: kota-bharu
   summary: Kelantan's conservative capital is the place for blue rice, kite makers and a huge central market. Much of it shuts on Fridays; the Perhentian jetty is a bus ride south.
   suggestedNights: 1
   dailyCostUsd: {min: 18, max: 30}
@@ -178,6 +180,7 @@
   lat: 5.83068
   lon: 102.55831
   timeZone: Asia/Kuala_Lumpur
+  bookingSlug: kuala-besut
   summary: The fishing town where boats leave for the Perhentians. Night buses arrive around dawn; withdraw all the cash you need before boarding.
   suggestedNights: 1
   dailyCostUsd: {min: 18, max: 30}
@@ -195,6 +198,7 @@
   lat: 5.9167
   lon: 102.7333
   timeZone: Asia/Kuala_Lumpur
+  bookingSlug: perhentian-islands
   summary: Two car-free islands with turtles, clear water and inexpensive dive courses. Backpackers head for Kecil; boats and most rooms stop for the monsoon from November to February.
   suggestedNights: 4
   dailyCostUsd: {min: 28, max: 55}

@@ -823,6 +823,7 @@
   currency: MYR
   notes: A slow local bus; start early to make the last boat. Time and fare are estimates.
   isEstimate: true
+  bookable: false
 
 - id: kuala-besut-kota-bharu-bus
   fromStopId: kuala-besut-bus-terminal
@@ -836,6 +837,7 @@
   currency: MYR
   notes: A slow local bus; take a taxi if you have a flight. Time and fare are estimates.
   isEstimate: true
+  bookable: false
 
 - id: kuala-besut-perhentian-islands-ferry
   fromStopId: kuala-besut-jetty

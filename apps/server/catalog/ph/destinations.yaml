@@ -6,6 +6,7 @@
   lat: 14.59083
   lon: 120.975
   timeZone: Asia/Manila
+  bookingSlug: manila
   summary: Give the capital a day for walled Intramuros, the national museums and Binondo's dumplings. Allow hours, not minutes, to reach any airport, pier or bus terminal.
   suggestedNights: 2
   dailyCostUsd: {min: 25, max: 45}
@@ -89,6 +90,7 @@
   lat: 9.3081
   lon: 123.3056
   timeZone: Asia/Manila
+  bookingSlug: dumaguete
   summary: A relaxed university town with a seafront promenade, handy for Apo Island's turtles and the short ferry to Siquijor.
   suggestedNights: 2
   dailyCostUsd: {min: 20, max: 38}
@@ -105,6 +107,7 @@
   lat: 9.21891
   lon: 123.51204
   timeZone: Asia/Manila
+  bookingSlug: siquijor
   summary: A small island of waterfalls and folk healers that you can circle by scooter in a day. Most beds are along the sunset coast at San Juan.
   suggestedNights: 3
   dailyCostUsd: {min: 22, max: 40}
@@ -121,6 +124,7 @@
   lat: 9.7333
   lon: 118.7333
   timeZone: Asia/Manila
+  bookingSlug: puerto-princesa
   summary: Palawan's capital and main airport, and the place to arrange an Underground River permit. Stock up on cash before heading north.
   suggestedNights: 2
   dailyCostUsd: {min: 22, max: 40}

@@ -26,6 +26,7 @@
   lat: 14.355
   lon: 100.565
   timeZone: Asia/Bangkok
+  bookingSlug: ayutthaya
   summary: Siam's capital until 1767, now an island town full of brick towers and headless Buddhas. It is flat enough to cycle, and a night here lets you see the ruins before the day trips and the heat arrive.
   suggestedNights: 1
   dailyCostUsd: {min: 20, max: 35}
@@ -44,6 +45,7 @@
   lat: 14.01944
   lon: 99.53111
   timeZone: Asia/Bangkok
+  bookingSlug: kanchanaburi
   summary: A river town of cheap raft rooms and sobering Death Railway history. Give one day to the bridge, museum and cemetery, and another to the seven pools of Erawan Falls.
   suggestedNights: 2
   dailyCostUsd: {min: 18, max: 35}
@@ -62,6 +64,7 @@
   lat: 17.01417
   lon: 99.82194
   timeZone: Asia/Bangkok
+  bookingSlug: sukhothai
   summary: Thirteenth-century temples among lotus ponds, quieter and greener than Ayutthaya. The historical park is 12 km west of the new town, so check which of the two your bed is in.
   suggestedNights: 2
   dailyCostUsd: {min: 18, max: 32}
@@ -80,6 +83,7 @@
   lat: 16.81583
   lon: 100.26361
   timeZone: Asia/Bangkok
+  bookingSlug: phitsanulok
   summary: The railway stop for Sukhothai, halfway between Bangkok and Chiang Mai. Allow an hour between train and bus for Phra Buddha Chinnarat, one of the country's most revered images.
   suggestedNights: 1
   dailyCostUsd: {min: 16, max: 30}
@@ -118,6 +122,7 @@
   lat: 19.35889
   lon: 98.43667
   timeZone: Asia/Bangkok
+  bookingSlug: pai
   summary: "A small valley town of bamboo huts, hot springs and live music, where two nights tend to become a week. The road from Chiang Mai has 762 bends: take a travel-sickness pill and do not learn to ride on it."
   suggestedNights: 3
   dailyCostUsd: {min: 18, max: 35}
@@ -173,6 +178,7 @@
   lat: 17.88028
   lon: 102.745
   timeZone: Asia/Bangkok
+  bookingSlug: nong-khai
   summary: The sleeper train's last Thai stop before Vientiane. Its Mekong promenade and the giant concrete sculptures of Sala Keoku justify a night before the border.
   suggestedNights: 1
   dailyCostUsd: {min: 15, max: 30}
@@ -191,6 +197,7 @@
   lat: 17.40526
   lon: 102.79995
   timeZone: Asia/Bangkok
+  bookingSlug: udon-thani
   summary: An Isan transport hub with big night markets beside the station and direct buses to Vientiane. From December to February, go at dawn to the lake of pink water lilies at Kumphawapi.
   suggestedNights: 1
   dailyCostUsd: {min: 18, max: 32}
@@ -209,6 +216,7 @@
   lat: 15.22806
   lon: 104.85944
   timeZone: Asia/Bangkok
+  bookingSlug: ubon-ratchathani
   summary: The end of the north-eastern railway and the place to change for Pakse in southern Laos. Few travellers linger, except in July for the Candle Festival's carved wax floats.
   suggestedNights: 1
   dailyCostUsd: {min: 16, max: 30}
@@ -264,6 +272,7 @@
   lat: 12.24167
   lon: 102.5125
   timeZone: Asia/Bangkok
+  bookingSlug: trat
   summary: A town of wooden shophouses and cheap guesthouses on the way to Koh Chang. The Cambodian border nearby is closed and carries a 20 km travel warning, so check your government's map before you come.
   suggestedNights: 1
   dailyCostUsd: {min: 15, max: 30}
@@ -320,6 +329,7 @@
   lat: 10.49389
   lon: 99.18
   timeZone: Asia/Bangkok
+  bookingSlug: chumphon
   summary: The closest mainland town to Koh Tao. Night trains from Bangkok arrive in the small hours and the piers are well out of town, so buy a ferry ticket that includes the transfer.
   suggestedNights: 1
   dailyCostUsd: {min: 16, max: 30}
@@ -338,6 +348,7 @@
   lat: 10.0925
   lon: 99.83568
   timeZone: Asia/Bangkok
+  bookingSlug: koh-tao
   summary: The island where backpackers learn to dive, with sheltered bays for those who would rather snorkel. Allow three or four days for an Open Water course; November brings the roughest seas.
   suggestedNights: 5
   dailyCostUsd: {min: 28, max: 55}
@@ -356,6 +367,7 @@
   lat: 9.7089
   lon: 99.99239
   timeZone: Asia/Bangkok
+  bookingSlug: koh-phangan
   summary: The Full Moon Party fills Haad Rin once a month; the rest of the island is yoga, jungle and quiet coves. Beds cost more and often need a minimum stay in party week.
   suggestedNights: 4
   dailyCostUsd: {min: 25, max: 50}
@@ -412,6 +424,7 @@
   lat: 8.90407
   lon: 98.535
   timeZone: Asia/Bangkok
+  bookingSlug: khao-sok
   summary: Ancient rainforest and limestone towers between the two coasts. Sleep in the village by the park gate, then join a trip to the floating huts on Cheow Lan Lake, more than an hour away.
   suggestedNights: 3
   dailyCostUsd: {min: 25, max: 55}
@@ -507,6 +520,7 @@
   lat: 7.00394
   lon: 100.47194
   timeZone: Asia/Bangkok
+  bookingSlug: hat-yai
   summary: The southern rail hub for Malaysia, known for dim sum breakfasts and fried chicken. Travel warnings cover Pattani, Yala, Narathiwat and parts of Songkhla, so cross at Padang Besar or Sadao and check current advice.
   suggestedNights: 1
   dailyCostUsd: {min: 18, max: 32}

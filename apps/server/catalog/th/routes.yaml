@@ -623,6 +623,7 @@
     url: https://github.com/SamuelLClemens/Mekonging
     date: "2026-06"
   isEstimate: true
+  bookable: false
 
 - id: kanchanaburi-bangkok-train
   fromStopId: kanchanaburi-railway-station
@@ -640,6 +641,7 @@
     url: https://github.com/SamuelLClemens/Mekonging
     date: "2026-06"
   isEstimate: true
+  bookable: false
 
 - id: bangkok-kanchanaburi-bus
   fromStopId: bangkok-sai-tai-mai
@@ -905,6 +907,7 @@
   currency: THB
   notes: Vans leave when full. Take a tuk-tuk from Nong Khai's terminal to the Friendship Bridge.
   isEstimate: true
+  bookable: false
 
 - id: nong-khai-udon-thani-van
   fromStopId: nong-khai-bus-station
@@ -918,6 +921,7 @@
   currency: THB
   notes: Vans leave when full through the day.
   isEstimate: true
+  bookable: false
 
 - id: bangkok-nong-khai-bus
   fromStopId: bangkok-mo-chit

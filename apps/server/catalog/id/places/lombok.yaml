@@ -51,3 +51,13 @@
   address: Senaru
   sourceId: osm:w1132703985
   summary: In Senaru, for the waterfalls or the night before a Rinjani trek.
+
+- id: lombok-wanua-adventure
+  name: Wanua Adventure
+  category: tour
+  kind: Tour agency
+  lat: -8.57791
+  lon: 116.07527
+  address: Mataram
+  sourceId: osm:n6741523885
+  summary: A tour office about 5 km from central Mataram; confirm the meeting point when you book.

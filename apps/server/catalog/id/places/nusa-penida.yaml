@@ -40,3 +40,14 @@
   address: Nusa Penida
   sourceId: osm:n7157689685
   summary: About a kilometre inland from Toyapakeh harbour, on the Crystal Bay side of the island.
+
+- id: nusa-penida-time-divers-penida
+  name: Time Divers Penida
+  category: tour
+  kind: Dive centre
+  lat: -8.67275
+  lon: 115.49773
+  address: Jalan Raya Toyapakeh
+  sourceId: osm:n13504594812
+  summary: A dive centre about 1.5 km from the Toyapakeh boats; ask which sites suit your experience.
+  cover: island-beach

@@ -65,3 +65,13 @@
   sourceId: "osm:n6182556385"
   summary: Central, and under 300 m from the in-town bus station.
   cover: hostel-dorm
+
+- id: pakse-green-adventure-travel
+  name: Pakse Green Adventure Travel
+  category: tour
+  kind: Tour agency
+  lat: 15.12261
+  lon: 105.79938
+  address: Pakse
+  sourceId: osm:n4755785124
+  summary: Open daily from 07:00 in the centre; ask about the Bolaven Plateau if you would rather not ride there.

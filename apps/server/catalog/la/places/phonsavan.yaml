@@ -38,3 +38,13 @@
   sourceId: "osm:n4349770617"
   summary: A central base for sharing transport to the jars; the bus station is over 4 km away.
   cover: guesthouse
+
+- id: phonsavan-sousath-travel
+  name: Sousath Travel
+  category: tour
+  kind: Tour agency
+  lat: 19.45036
+  lon: 103.21875
+  address: Phonsavan
+  sourceId: osm:n6387066087
+  summary: A central office to ask about the jar sites. The listing dates from 2019, so check that it is open.

@@ -32,3 +32,13 @@
   address: Pabedan Township, Yangon
   sourceId: "wikivoyage:362d50378d"
   summary: A colonial-era hall of textiles and lacquer; leave the gems, as that trade helps to fund the military.
+
+- id: yangon-strand-hotel
+  name: Strand Hotel
+  category: stay
+  kind: Hotel
+  lat: 16.7696
+  lon: 96.1626
+  address: 92 Strand Rd
+  sourceId: wikivoyage:347c7901ae
+  summary: A landmark hotel downtown; read current travel warnings and confirm that it is taking guests.

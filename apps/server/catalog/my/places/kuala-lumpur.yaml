@@ -193,3 +193,13 @@
   address: Jalan Tun H.S. Lee No. 165G
   sourceId: osm:n4493573601
   summary: Next door to the Sri Maha Mariamman Temple, with most of Chinatown within five minutes' walk.
+
+- id: kuala-lumpur-malaysian-harmony
+  name: Malaysian Harmony
+  category: tour
+  kind: Tour agency
+  lat: 3.14504
+  lon: 101.70681
+  address: 21 Jalan Tong Shin
+  sourceId: osm:n4663277122
+  summary: A travel office in Bukit Bintang, to ask about trips out of the city.

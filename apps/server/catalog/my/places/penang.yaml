@@ -144,3 +144,13 @@
   address: George Town
   sourceId: osm:n5004364885
   summary: Among the shophouses between Love Lane and the Cheong Fatt Tze Mansion.
+
+- id: penang-banana-travel-tours
+  name: Banana Travel & Tours
+  category: tour
+  kind: Tour agency
+  lat: 5.41855
+  lon: 100.33604
+  address: Lebuh Chulia, George Town
+  sourceId: osm:n4107256495
+  summary: A travel office on Chulia Street, to ask about day trips beyond George Town.

@@ -32,3 +32,13 @@
   sourceId: osm:w1457059666
   summary: Cebu's roast pig is seasoned enough to need no sauce; order a platter to share.
   cover: rice-plate
+
+- id: cebu-kiwi-lodge
+  name: Kiwi Lodge
+  category: stay
+  kind: Lodge
+  lat: 10.3133
+  lon: 123.91096
+  address: Mabolo, Cebu City
+  sourceId: osm:n3813915878
+  summary: Rooms with a bar and restaurant on site, about 2 km east of the centre.

@@ -51,3 +51,23 @@
   sourceId: wikivoyage:a0aeffcd85
   summary: A restaurant in Malate, close enough to the bay to eat after sunset.
   cover: rice-plate
+
+- id: manila-white-knight-hotel-intramuros
+  name: White Knight Hotel Intramuros
+  category: stay
+  kind: Hotel
+  lat: 14.58959
+  lon: 120.97569
+  address: Plaza San Luis Complex, General Luna Street, Intramuros
+  sourceId: osm:n1038011236
+  summary: Air-conditioned rooms in a colonial-style house across from San Agustín Church, and usually cheaper than the Bayleaf.
+
+- id: manila-the-bayleaf-intramuros
+  name: The Bayleaf Intramuros
+  category: stay
+  kind: Hotel
+  lat: 14.59
+  lon: 120.97873
+  address: Muralla cor. Victoria Street, Intramuros
+  sourceId: osm:w89568405
+  summary: A 57-room hotel by the eastern wall, priced for a treat on a first or last night.

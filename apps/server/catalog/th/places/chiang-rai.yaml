@@ -55,3 +55,13 @@
   sourceId: "osm:n11561548952"
   summary: Near the Hilltribe Museum and about 700 m from the terminal for the morning bus to the Lao border.
   cover: hostel-dorm
+
+- id: chiang-rai-scorpions-tours
+  name: Scorpions Tours
+  category: tour
+  kind: Tour agency
+  lat: 19.90647
+  lon: 99.83331
+  address: Chiang Rai
+  sourceId: osm:n11734326885
+  summary: An office within a walk of the centre, to ask about the sights outside town.

@@ -65,3 +65,13 @@
   sourceId: "osm:n11765822200"
   summary: The station, the railway museum and the war cemetery are all within 500 m.
   cover: hostel-dorm
+
+- id: kanchanaburi-paddle-and-more-travel
+  name: Paddle and More Travel
+  category: tour
+  kind: Tour agency
+  lat: 14.04129
+  lon: 99.5064
+  address: Kanchanaburi
+  sourceId: osm:n13354780101
+  summary: Ask here about time on the water; the office is nearly 4 km from the centre.

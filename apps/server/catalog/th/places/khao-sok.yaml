@@ -40,3 +40,14 @@
   sourceId: "osm:n13010806877"
   summary: A dorm base at the park-gate end of Khao Sok, from which the lake is a full-day or overnight trip.
   cover: hostel-dorm
+
+- id: khao-sok-nung-jungle-trekking
+  name: Nung Jungle Trekking
+  category: tour
+  kind: Trekking
+  lat: 8.91015
+  lon: 98.52798
+  address: Khao Sok
+  sourceId: osm:n7205462213
+  summary: A trekking office near the park headquarters; check whether the park fee is in the price.
+  cover: jungle-waterfall

@@ -66,3 +66,14 @@
   sourceId: "osm:n12638172201"
   summary: Within walking distance of the party beach, so there is no night ride over the hills; ask about minimum stays at full moon.
   cover: hostel-dorm
+
+- id: koh-phangan-safari-boat
+  name: Safari Boat
+  category: tour
+  kind: Boat tour
+  lat: 9.71096
+  lon: 99.98585
+  address: 45/1-2 Moo 1, Thong Sala
+  sourceId: osm:n2494572619
+  summary: The office is in Thong Sala and closes at 17:00; ask what happens to your booking in rough weather.
+  cover: island-beach

@@ -41,3 +41,14 @@
   sourceId: "osm:n12408844401"
   summary: In the lanes behind Chaweng, about 350 m from the night market.
   cover: hostel-dorm
+
+- id: koh-samui-chantara-junk-boat
+  name: Chantara Junk Boat
+  category: tour
+  kind: Boat tour
+  lat: 9.55847
+  lon: 100.05598
+  address: 71 Moo 4, Bangrak
+  sourceId: osm:n5178995122
+  summary: A junk based at Bangrak, listed for Tuesdays, Thursdays and Saturdays; confirm the day before you plan around it.
+  cover: island-beach

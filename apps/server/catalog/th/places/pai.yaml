@@ -74,3 +74,13 @@
   sourceId: "osm:w1040730481"
   summary: About 550 m from the bus station, so you can stay here without hiring a scooter.
   cover: hostel-dorm
+
+- id: pai-back-trax-tours
+  name: Back Trax Tours
+  category: tour
+  kind: Tour agency
+  lat: 19.35948
+  lon: 98.4424
+  address: 135 Moo 3, Walking Street, Pai
+  sourceId: osm:n11405542251
+  summary: Open until 22:00 on Walking Street; ask about a day trip if you would rather not ride a scooter.

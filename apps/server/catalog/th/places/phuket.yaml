@@ -42,3 +42,13 @@
   sourceId: "osm:n5330969121"
   summary: In the Old Town, about 650 m from the terminal for vans to Krabi.
   cover: hostel-dorm
+
+- id: phuket-roam-phuket-tour
+  name: Roam Phuket Tour
+  category: tour
+  kind: Tour agency
+  lat: 7.88882
+  lon: 98.38477
+  address: 5/55 Mae Luan Road, Phuket Town
+  sourceId: osm:n11424060762
+  summary: An agency in Phuket Town; for a boat trip, ask whether the pier transfer and park fees are included.

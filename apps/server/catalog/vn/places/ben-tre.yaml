@@ -52,3 +52,14 @@
   sourceId: "osm:n3765138858"
   summary: "On the riverfront road in town, for those who want to walk to the market."
   cover: guesthouse
+
+- id: ben-tre-tuan-phuong-travel
+  name: "Tuan Phuong Travel"
+  localName: "Cty TNHH Du Lịch và Vận Tải Tuấn Phương"
+  category: tour
+  kind: Tour agency
+  lat: 10.27686
+  lon: 106.38845
+  address: "5 km north of Ben Tre"
+  sourceId: "osm:n14241383967"
+  summary: "A tour and transport company outside town; ask about a pickup before you make the trip."

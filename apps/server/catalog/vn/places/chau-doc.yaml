@@ -75,3 +75,13 @@
   sourceId: "osm:n11510670169"
   summary: "Near the central market, where you can spend your last dong on food for the journey."
   cover: guesthouse
+
+- id: chau-doc-hoa-sen-tours
+  name: "Hoa Sen Tours"
+  category: tour
+  kind: Tour agency
+  lat: 10.70965
+  lon: 105.11791
+  address: "14 Nguyễn Hữu Cảnh, Chau Doc"
+  sourceId: "osm:n5968520107"
+  summary: "A central office to ask about river trips. The listing dates from 2018, so check that it is open."

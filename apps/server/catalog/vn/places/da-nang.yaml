@@ -239,3 +239,23 @@
   sourceId: "osm:n10747827206"
   summary: "In An Thuong, the cafe and bar quarter a few blocks from My Khe Beach."
   cover: hostel-dorm
+
+- id: da-nang-beebikehub
+  name: "BeeBikeHub"
+  category: tour
+  kind: Bicycle tour
+  lat: 16.05528
+  lon: 108.24511
+  address: "Da Nang"
+  sourceId: "wikivoyage:wv-vn-c44856760b"
+  summary: "Join a bicycle tour or rent a bike of your own, on the beach side of the river."
+
+- id: da-nang-viet-lao-travel
+  name: "Viet Lao Travel"
+  category: tour
+  kind: Tour agency
+  lat: 16.06111
+  lon: 108.21831
+  address: "28 Đường Huỳnh Thúc Kháng, Da Nang"
+  sourceId: "osm:n13854758901"
+  summary: "A downtown travel office to ask about day trips; check whether entry tickets are in the price."

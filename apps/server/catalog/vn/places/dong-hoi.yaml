@@ -62,3 +62,13 @@
   sourceId: "osm:n11353487610"
   summary: "A bed in town for when your train gets in too late to go on to Phong Nha."
   cover: hostel-dorm
+
+- id: dong-hoi-phongnha-discovery-tours
+  name: "Phongnha Discovery Tours"
+  category: tour
+  kind: Tour agency
+  lat: 17.47642
+  lon: 106.62075
+  address: "Dong Hoi"
+  sourceId: "osm:n4805692022"
+  summary: "Ask here about a day at the Phong Nha caves if you would rather sleep in town."

@@ -76,3 +76,36 @@
   sourceId: "osm:n13608638001"
   summary: "Rooms with Wi-Fi in central Bai Chay, within walking distance of the seafront restaurants."
   cover: guesthouse
+
+- id: ha-long-bhaya-cruises
+  name: "Bhaya Cruises"
+  category: tour
+  kind: Bay cruise
+  lat: 20.92004
+  lon: 106.98557
+  address: "Tuan Chau, Ha Long"
+  sourceId: "osm:n4741038322"
+  summary: "The company's check-in lounge is at Tuan Chau, about 8 km from central Bai Chay, so allow time for the transfer."
+  cover: karst-bay
+
+- id: ha-long-venus-cruises
+  name: "Venus Cruises"
+  category: tour
+  kind: Bay cruise
+  lat: 20.92054
+  lon: 106.98527
+  address: "Lô 11A, Cảng Tuần Châu, Ha Long"
+  sourceId: "osm:n14357737101"
+  summary: "A cruise company at Tuan Chau port; ask which route the boat takes and whether bay fees are included."
+  cover: karst-bay
+
+- id: ha-long-v-spirit-cruises
+  name: "V Spirit Cruises"
+  category: tour
+  kind: Bay cruise
+  lat: 20.92217
+  lon: 106.98302
+  address: "Tuan Chau, Ha Long"
+  sourceId: "osm:n4741055521"
+  summary: "Guests check in at this lounge at Tuan Chau; get the name of your boat in writing when you book."
+  cover: karst-bay

@@ -52,3 +52,13 @@
   sourceId: "osm:n2446005797"
   summary: "A central hotel within walking distance of the railway station."
   cover: guesthouse
+
+- id: hai-phong-saigon-tourist
+  name: "Saigon Tourist"
+  category: tour
+  kind: Tour agency
+  lat: 20.86028
+  lon: 106.68512
+  address: "Hai Phong"
+  sourceId: "osm:n14081298558"
+  summary: "A travel office a few minutes' walk from the centre, where you can ask about outings to the coast."

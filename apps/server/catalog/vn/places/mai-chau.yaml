@@ -62,3 +62,13 @@
   sourceId: "osm:n11402590002"
   summary: "Offers tours as well as beds, useful if you want to walk beyond the valley floor."
   cover: guesthouse
+
+- id: mai-chau-asia-outdoors
+  name: "Asia Outdoors Mai Chau"
+  category: tour
+  kind: Adventure tour
+  lat: 20.65405
+  lon: 105.07841
+  address: "Quốc lộ 15, Mai Chau"
+  sourceId: "osm:n5219226925"
+  summary: "An office on the main road to ask about outdoor trips. The listing dates from 2019, so check that it is open."

@@ -94,3 +94,13 @@
   sourceId: "wikivoyage:wv-vn-ea5f5d94a1"
   summary: "Large private rooms on the main road; have a translation app ready."
   cover: guesthouse
+
+- id: mui-ne-dima-tour
+  name: "Dima-Tour"
+  category: tour
+  kind: Tour agency
+  lat: 10.9444
+  lon: 108.19537
+  address: "45D Nguyễn Đình Chiểu, Mui Ne"
+  sourceId: "osm:n7094728185"
+  summary: "One of the agency's several offices on the coast road. It opens at noon, so arrange an early start the day before."

@@ -42,3 +42,14 @@
   sourceId: "osm:n13629328601"
   summary: "Near the ferry ticket offices, for when you arrive after the day's last boat."
   cover: guesthouse
+
+- id: rach-gia-vietravel
+  name: "Vietravel Rach Gia"
+  localName: "Vietravel Rạch Giá"
+  category: tour
+  kind: Tour agency
+  lat: 9.99695
+  lon: 105.09175
+  address: "Rach Gia"
+  sourceId: "osm:n7205407880"
+  summary: "A travel office about 2 km south-east of the ferry ticket counters, to ask about island packages."

@@ -67,3 +67,13 @@
   sourceId: "osm:n11409720979"
   summary: "One of very few hostels in a town geared to family hotels."
   cover: hostel-dorm
+
+- id: vung-tau-saigon-tourist
+  name: "Saigon Tourist"
+  category: tour
+  kind: Tour agency
+  lat: 10.34739
+  lon: 107.07602
+  address: "Vung Tau"
+  sourceId: "osm:n5606335898"
+  summary: "A travel office in the town centre. The listing dates from 2018, so check that it is open."
