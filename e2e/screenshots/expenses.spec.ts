@@ -85,7 +85,7 @@ test("long names and large amounts", async ({ device }) => {
 test("expense states", async ({ device }) => {
   // The trip list reads the expenses of the featured trip only.
   await device.loadSampleTrip();
-  const tripId = await device.loadSampleTrip({ trip: { startDate: "2027-06-01" } });
+  const tripId = await device.loadSampleTrip({ trip: { startDate: "2027-06-01", budgetMinor: 100_000 } });
   await expect(device.getByTestId("trip-card")).toHaveCount(2);
   await device.changeSettings({ hasDatabaseDelay: true, hasDatabaseError: true });
   await device.openPath(`/trips/${tripId}/expenses`);

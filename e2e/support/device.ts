@@ -68,8 +68,15 @@ export class Device {
     return this.page.getByText(text, { exact: true }).and(this.getActiveElements());
   }
 
-  pressTestId(testId: string) {
-    return this.getByTestId(testId).click();
+  /** Playwright retries a blocked tap by scrolling, which would move a list under the test. */
+  waitUntilTappable() {
+    return this.page.waitForFunction(() => !document.querySelector("[data-testid=double-tap-guard]"));
+  }
+
+  async pressTestId(testId: string) {
+    await this.getByTestId(testId).waitFor();
+    await this.waitUntilTappable();
+    await this.getByTestId(testId).click();
   }
 
   async pickDateTime(testId: string, value: string) {
@@ -81,6 +88,7 @@ export class Device {
   /** Holds the drag handle of the row with `title`, and drops it on the centre of `target`. */
   async dragRow(title: string, target: Locator) {
     const handle = this.page.getByRole("button", { name: `Move ${title}` });
+    await this.waitUntilTappable();
     await handle.hover();
     const [start, end] = [await handle.boundingBox(), await target.boundingBox()];
     await this.page.mouse.down();

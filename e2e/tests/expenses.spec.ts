@@ -92,3 +92,15 @@ test("scrolling a list of 200 expenses reaches the trip's first day", async ({ d
     expect(await list.textContent()).toContain("Mon 1 Mar");
   }).toPass({ intervals: [100] });
 });
+
+test("a double tap on Add expense does not submit the empty form", async ({ device }) => {
+  await device.openSampleTrip("expenses", { kind: "showcase" });
+  await device.getByTestId("expense-row").first().waitFor();
+  // With timeouts paused, the second tap is within the double-tap interval on any machine.
+  await device.page.clock.pauseAt(Date.now() + 60_000);
+
+  await device.getByTestId("add-expense").dblclick();
+
+  await expect(device.getByTestId("expense-amount")).toBeVisible();
+  await expect(device.getByText("Enter an amount.")).toBeHidden();
+});

@@ -24,3 +24,17 @@ test("features the next editable trip over a current trip that the traveller lef
 
   expect(findFeaturedTrip([leftEntry, buildEntry(4)], "2027-03-05").month).toBe(4);
 });
+
+test("features a current trip over its copy, which follows it by name", () => {
+  const [original, copy] = [buildEntry(3), buildEntry(3)];
+
+  expect(findFeaturedTrip([original, copy], "2027-03-05")).toBe(original);
+});
+
+test("features a synced trip over a local one with the same dates", () => {
+  const [local, synced] = [null, "account"].map((accountId) => ({
+    trip: { ...buildEntry(3).trip, accountId },
+  }));
+
+  expect(findFeaturedTrip([local, synced], "2027-03-05")).toBe(synced);
+});

@@ -17,25 +17,29 @@ export function getTripPhase(trip: DateRange, today: string): TripPhase {
   return today > trip.endDate ? "past" : "current";
 }
 
-/** Orders current trips first, then upcoming ones from the soonest, then past ones from the latest. */
-export function sortTripsByPhase<Entry extends { trip: DateRange }>(
+type ListedTrip = DateRange & { accountId: string | null; readOnlyReason: string | null };
+
+/**
+ * Orders current trips first, then upcoming ones from the soonest, then past ones from the latest. Among trips with
+ * one start date, a synced trip precedes the others, which keep their order.
+ */
+export function sortTripsByPhase<Entry extends { trip: ListedTrip }>(
   entries: readonly Entry[],
   today: string,
 ): Entry[] {
-  const sortedEntries = [...entries].sort((first, second) =>
-    compareStrings(first.trip.startDate, second.trip.startDate),
-  );
-  const filterByPhase = (phase: TripPhase): Entry[] =>
-    sortedEntries.filter(({ trip }) => getTripPhase(trip, today) === phase);
-  return [
-    ...filterByPhase("current").reverse(),
-    ...filterByPhase("upcoming"),
-    ...filterByPhase("past").reverse(),
-  ];
+  const sortPhase = (phase: TripPhase, direction: 1 | -1): Entry[] =>
+    entries
+      .filter(({ trip }) => getTripPhase(trip, today) === phase)
+      .sort(
+        ({ trip: first }, { trip: second }) =>
+          direction * compareStrings(first.startDate, second.startDate) ||
+          Number(first.accountId === null) - Number(second.accountId === null),
+      );
+  return [...sortPhase("current", -1), ...sortPhase("upcoming", 1), ...sortPhase("past", -1)];
 }
 
 /** Returns the current or next trip. A read-only copy is featured only if no editable trip qualifies. */
-export function findFeaturedTrip<Entry extends { trip: DateRange & { readOnlyReason: string | null } }>(
+export function findFeaturedTrip<Entry extends { trip: ListedTrip }>(
   entries: readonly Entry[],
   today: string,
 ): Entry | null {

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 
 import { Button } from "../buttons/Button";
+import { useDoubleTapGuard } from "../overlays/DoubleTapGuard";
 import { BottomBar, Screen, useKeyboardOverlap, type ScreenProps } from "../screens/Screen";
 
 /** Clears the submit bar and the focused field's error message. */
@@ -33,6 +34,7 @@ export function FormScreen({
   ...screenProps
 }: FormScreenProps): ReactNode {
   const keyboardOverlap = useKeyboardOverlap();
+  useDoubleTapGuard();
   return (
     <Screen isModal {...screenProps}>
       <KeyboardAwareScrollView bottomOffset={FOCUSED_FIELD_OFFSET} keyboardShouldPersistTaps="handled">

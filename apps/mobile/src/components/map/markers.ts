@@ -18,7 +18,7 @@ const PIN_STYLES = {
   stop: { kind: "stop", diameter: 15, selectedDiameter: 21, radius: 8 },
   number: { kind: "number", diameter: 28, selectedDiameter: 36, radius: 16 },
   icon: { kind: "icon", diameter: 30, selectedDiameter: 42, radius: 22 },
-  staticIcon: { kind: "icon", diameter: 24, selectedDiameter: 32, radius: 14.5 },
+  staticIcon: { kind: "icon", diameter: 24, selectedDiameter: 32, radius: 18 },
 } as const;
 const COUNT_STYLE = { diameter: 34, largeDiameter: 40, minLargeCount: 10 };
 

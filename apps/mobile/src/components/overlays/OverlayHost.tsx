@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 
 import { useServices } from "@/services";
 
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { getOverlayStore } from "./overlay-store";
 import { ToastHost } from "./ToastHost";
 
@@ -35,6 +36,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
         </Animated.View>
       ))}
       <ToastHost />
+      <DoubleTapGuard />
     </>
   );
 }

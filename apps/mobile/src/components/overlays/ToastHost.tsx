@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, Pressable, View } from "react-native";
+import { AccessibilityInfo, Pressable } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
@@ -27,8 +27,11 @@ export function ToastHost(): ReactNode {
   const { message, action } = toast;
   return (
     <KeyboardStickyView style={{ position: "absolute", left: 0, right: 0, bottom }}>
-      <View
+      <Pressable
         testID="toast"
+        accessible={false}
+        focusable={false}
+        onPress={() => store.setState({ toast: null })}
         className="mx-gutter min-h-[50px] flex-row items-center rounded-control bg-inverse"
       >
         <Text color="onInverse" numberOfLines={3} className="flex-1 px-4 py-3">
@@ -49,7 +52,7 @@ export function ToastHost(): ReactNode {
             </Text>
           </Pressable>
         )}
-      </View>
+      </Pressable>
     </KeyboardStickyView>
   );
 }

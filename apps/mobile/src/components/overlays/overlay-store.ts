@@ -12,8 +12,9 @@ interface OverlayState {
   /** From bottom to top. */
   overlays: { id: string; element: ReactNode }[];
   toast: Toast | null;
+  areTapsBlocked: boolean;
 }
 
 export const getOverlayStore = memoizePerServices(() =>
-  createStore<OverlayState>(() => ({ overlays: [], toast: null })),
+  createStore<OverlayState>(() => ({ overlays: [], toast: null, areTapsBlocked: false })),
 );

@@ -67,3 +67,12 @@ test("restores a deleted expense under a new id", async () => {
 
   expect(await readExpenses()).toEqual([{ ...expense, id: expect.not.stringContaining(expense.id) }]);
 });
+
+test("writes the currency with an edited amount although another member has changed it", async () => {
+  const { database, expense, readExpenses } = await createStoredExpense();
+  await database.write(({ db }) => db.update(expenses).set({ currency: "LAK" }));
+
+  await database.write((context) => updateExpense(context, expense, { ...expense, amountMinor: 777 }));
+
+  expect(await readExpenses()).toMatchObject([{ amountMinor: 777, currency: expense.currency }]);
+});

@@ -1,5 +1,6 @@
 import { and, desc, eq } from "drizzle-orm";
 
+import { pickChangedFields } from "@/domain/edits";
 import type { ExpenseEntry } from "@/domain/money";
 
 import {
@@ -22,6 +23,16 @@ export type ExpenseFields = Pick<
   StoredExpense,
   Exclude<keyof ExpenseEntry, "createdAt"> | "receiptDocumentId"
 >;
+
+const MONEY_FIELD_NAMES = [
+  "amountMinor",
+  "currency",
+  "rateToBase",
+  "scope",
+  "payerId",
+  "splitMode",
+  "shares",
+] as const;
 
 /** Returns the trip's expenses from the latest to the earliest. */
 export function listExpenses(db: Connection, tripId: string): Promise<StoredExpense[]> {
@@ -48,22 +59,23 @@ export async function createExpense(
   return { ...record, ...createInsertFields(context.now) };
 }
 
-/** Returns false, and changes nothing, if `expense` has been deleted since it was read. */
+/** Writes the `fields` that differ from `expense`. Returns false if it has been deleted since it was read. */
 export async function updateExpense(
   context: WriteContext,
   expense: StoredExpense,
   fields: ExpenseFields,
 ): Promise<boolean> {
-  if (fields.scope === expense.scope) return updateRecord(context, expenses, expense, fields);
+  const changes = pickChangedFields(fields, expense, MONEY_FIELD_NAMES);
+  if (fields.scope === expense.scope) return updateRecord(context, expenses, expense, changes);
 
-  const liveCount = await context.db.$count(
-    expenses,
-    and(matchLiveRecords(expenses, expense.tripId), eq(expenses.id, expense.id)),
-  );
-  if (liveCount === 0) return false;
+  const [storedExpense] = await context.db
+    .select()
+    .from(expenses)
+    .where(and(matchLiveRecords(expenses, expense.tripId), eq(expenses.id, expense.id)));
+  if (!storedExpense) return false;
   // The scope selects the sync record's type, which is immutable, so the expense moves to a new record.
   await deleteExpense(context, expense);
-  await recreateRecord(context, expenses, { ...expense, ...fields });
+  await recreateRecord(context, expenses, { ...storedExpense, ...changes });
   if (fields.scope === "personal" && fields.receiptDocumentId) {
     await unshareOwnReceipt(
       context,

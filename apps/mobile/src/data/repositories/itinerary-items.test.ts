@@ -82,3 +82,13 @@ test("saving an item that was deleted meanwhile keeps the edit", async () => {
 
   expect(await plan.readTitlesByDay()).toEqual({ [DAY_1]: ["A2"] });
 });
+
+test("an edit of the title keeps a time that another member set meanwhile", async () => {
+  const plan = await createPlan({ items: [buildItem("A", DAY_1)] });
+  const item = await plan.readItem("A");
+  await plan.write(({ db }) => db.update(items).set({ time: "09:00" }));
+
+  await plan.write((context) => saveItem(context, item, { ...item, title: "A2" }));
+
+  expect(await plan.readItem("A2")).toMatchObject({ time: "09:00" });
+});

@@ -1,5 +1,6 @@
 import { and, eq, ne } from "drizzle-orm";
 
+import { pickChangedFields } from "@/domain/edits";
 import { findInsertionIndex, type ItemMove, type ItineraryItem, type NewItem } from "@/domain/itinerary";
 import { computeMoveKeys } from "@/domain/ordering";
 
@@ -12,6 +13,8 @@ import {
   type WriteContext,
 } from "../database";
 import { appendItems } from "./itinerary";
+
+const KIND_FIELD_NAMES = ["kind", "place", "nightCount", "leg"] as const;
 
 function listSiblings(db: Connection, { tripId, id }: RecordKey, dayId: string): Promise<ItineraryItem[]> {
   return db
@@ -56,11 +59,21 @@ export async function insertItem(context: WriteContext, tripId: string, item: Ne
   return id;
 }
 
-/** Returns the item's id, which is new if another member deleted the item while it was being edited. */
-export async function saveItem(context: WriteContext, key: RecordKey, fields: NewItem): Promise<string> {
+/**
+ * Writes the `fields` that differ from `initialItem`. Returns the item's id, which is new if another member deleted
+ * the item while it was being edited.
+ */
+export async function saveItem(
+  context: WriteContext,
+  initialItem: ItineraryItem & RecordKey,
+  fields: NewItem,
+): Promise<string> {
+  const key = { tripId: initialItem.tripId, id: initialItem.id };
   const storedItem = await findItem(context.db, key);
   if (!storedItem) return insertItem(context, key.tripId, fields);
-  await updateRecord(context, items, key, { ...fields, ...key, orderKey: storedItem.orderKey });
-  if (fields.dayId !== storedItem.dayId) await moveItemToDay(context, key, fields);
+  const changes = pickChangedFields(fields, initialItem, KIND_FIELD_NAMES);
+  const item = { ...storedItem, ...changes };
+  await updateRecord(context, items, key, { ...changes, ...key, orderKey: storedItem.orderKey });
+  if (item.dayId !== storedItem.dayId) await moveItemToDay(context, key, item);
   return key.id;
 }

@@ -2,7 +2,7 @@ import { t } from "i18next";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { BottomBar, Button, FieldError, TextInput } from "@/components";
+import { BottomBar, Button, FieldError, TextInput, useDiscardGuard } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
 import {
   appendChecklistItems,
@@ -15,6 +15,7 @@ export function ItemComposer({ list, onClose }: { list: Checklist; onClose(): vo
   const [value, setValue] = useState("");
   const trimmedValue = value.trim();
   const isTooLong = trimmedValue.length > MAX_CHECKLIST_ITEM_LENGTH;
+  useDiscardGuard(trimmedValue !== "");
   const addition = useLocalMutation(
     (context, text: string) => appendChecklistItems(context, list, [{ text, isDone: false }]),
     {

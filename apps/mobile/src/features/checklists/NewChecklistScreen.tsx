@@ -56,7 +56,10 @@ export function NewChecklistScreen(): ReactNode {
   function selectSource(nextSource: ChecklistSource | null): void {
     const hasCustomTitle = !["", source?.title].includes(form.getValues("title"));
     if (!hasCustomTitle)
-      form.setValue("title", nextSource?.title ?? "", { shouldValidate: nextSource !== null });
+      form.setValue("title", nextSource?.title ?? "", {
+        shouldDirty: true,
+        shouldValidate: nextSource !== null,
+      });
     if (nextSource) form.setValue("kind", nextSource.kind);
     if (nextSource?.isPrivate) form.setValue("isPrivate", true);
     setSource(nextSource);

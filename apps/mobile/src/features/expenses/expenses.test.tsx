@@ -1,10 +1,10 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { loadSampleTrip } from "@dev/samples";
 import { createSourceFile } from "@dev/testing/documents/files";
 import { enterText, flushUpdates, pressTestId, renderApp, renderTrip } from "@dev/testing/render-app";
 import { createTestServices } from "@dev/testing/services";
-import { getDatabase } from "@/data/database";
+import { expenses, getDatabase, trips } from "@/data/database";
 import { listDocuments } from "@/data/repositories/documents";
 import { createExpense, listExpenses } from "@/data/repositories/expenses";
 import { listMembers, removeLocalMember } from "@/data/repositories/members";
@@ -206,4 +206,34 @@ test("opens an expense of a read-only trip without a form", async () => {
   await pressTestId("expense-row");
 
   expect(screen.getByTestId("expense-details-screen")).toBeOnTheScreen();
+});
+
+test("an edit of the title keeps an amount that another member changed while the form was open", async () => {
+  const services = await renderSharedExpense();
+  await pressTestId("expense-row");
+  await enterText("expense-title", "Dorm");
+  await act(() => getDatabase(services).write(({ db }) => db.update(expenses).set({ amountMinor: 120_000 })));
+
+  await pressTestId("form-submit");
+
+  expect(await screen.findByTestId("expense-row")).toHaveTextContent(/Dorm.*฿1,200/);
+});
+
+test("explains why the form closes when its trip becomes read-only", async () => {
+  const services = await renderSharedExpense();
+  await pressTestId("add-expense");
+  await enterText("expense-amount", "12");
+
+  await act(() =>
+    getDatabase(services).write(({ db }) => db.update(trips).set({ readOnlyReason: "deleted" })),
+  );
+
+  expect(await screen.findByText("This trip is now read-only, so nothing was added.")).toBeOnTheScreen();
+  expect(await screen.findByTestId("expense-row")).toBeOnTheScreen();
+});
+
+test("shows the budget before the first expense", async () => {
+  await renderTrip("expenses", { trip: { budgetMinor: 100_000 } });
+
+  expect(await screen.findByText("of $1,000 per person")).toBeOnTheScreen();
 });

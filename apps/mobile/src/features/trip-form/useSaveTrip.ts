@@ -3,17 +3,10 @@ import { useState } from "react";
 import { useLocalMutation } from "@/data/mutations";
 import { changeTripDates, type DateChange } from "@/data/repositories/trip-dates";
 import { updateTrip, type TripFields } from "@/data/repositories/trips";
+import { pickChangedFields } from "@/domain/edits";
 import { useCurrentTrip } from "@/features/trips";
 
 import { useDateChangePrompt } from "./useDateChangePrompt";
-
-function pickChangedFields(fields: Partial<TripFields>, initialFields: TripFields): Partial<TripFields> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialFields[name as keyof TripFields]),
-    ),
-  );
-}
 
 /** Returns a function that saves the edit form. It resolves to null if the traveller cancels. */
 export function useSaveTrip(): (fields: TripFields) => Promise<void | null> {
@@ -28,7 +21,6 @@ export function useSaveTrip(): (fields: TripFields) => Promise<void | null> {
   );
 
   return async ({ startDate, endDate, ...otherFields }) => {
-    // Unchanged fields are not written, since another member may have changed them while the form was open.
     const fields = pickChangedFields(otherFields, initialTrip);
     if (startDate === initialTrip.startDate && endDate === initialTrip.endDate)
       return update.mutateAsync(fields);

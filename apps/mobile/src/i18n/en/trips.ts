@@ -28,6 +28,7 @@ export const trips = {
     duplicateDescription: "Copies the plan, lists and notes",
     delete: "Delete trip",
   },
+  readOnlyForm: "This trip is now read-only, so nothing was added.",
   copySuffix: " (copy)",
   duplicated: "Trip duplicated. This is the copy.",
   delete: {

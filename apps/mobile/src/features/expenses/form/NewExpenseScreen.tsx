@@ -1,4 +1,3 @@
-import { Redirect } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
@@ -16,7 +15,7 @@ import {
 } from "@/domain/money";
 import { truncateText } from "@/domain/text";
 import { findCountryArrival, type TripStop } from "@/domain/trip-route";
-import { useCurrentTrip, useTripStops } from "@/features/trips";
+import { ReadOnlyRedirect, useCurrentTrip, useTripStops } from "@/features/trips";
 import { useServices, useToday } from "@/services";
 
 import { getExpenseTitle } from "../labels";
@@ -76,7 +75,7 @@ export function NewExpenseScreen({ searchParams }: { searchParams: Record<string
     };
   }
 
-  if (isReadOnly) return <Redirect href={`/trips/${trip.id}/expenses`} />;
+  if (isReadOnly) return <ReadOnlyRedirect section="expenses" />;
   return (
     <QueryScreen query={expensesQuery}>
       {(expenses) => (

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { t } from "i18next";
 import { memo, useDeferredValue, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { Button, Card, Divider, EmptyState, FloatingButton } from "@/components";
 import type { StoredExpense } from "@/data/repositories/expenses";
@@ -11,6 +12,11 @@ import { BudgetOverview } from "./BudgetOverview";
 import { CategoryChart } from "./CategoryChart";
 import { ExpenseList } from "./ExpenseList";
 import { useSpending } from "./useSpending";
+
+/** In a list this long, a saved expense's row appears first and the totals follow from a background render. */
+const MIN_DEFERRED_COUNT = 100;
+/** On a shorter window, the budget would push the empty state's button out of view. */
+const MIN_EMPTY_BUDGET_WINDOW_HEIGHT = 750;
 
 const SpendingSummary = memo(function SpendingSummary({
   spending,
@@ -31,8 +37,9 @@ const SpendingSummary = memo(function SpendingSummary({
 
 export function SpendingView({ expenses }: { expenses: StoredExpense[] }): ReactNode {
   const { trip, isReadOnly } = useCurrentTrip();
-  // A saved expense's row appears first, and the totals follow from a background render.
-  const summedExpenses = useDeferredValue(expenses);
+  const { height, fontScale } = useWindowDimensions();
+  const deferredExpenses = useDeferredValue(expenses);
+  const summedExpenses = deferredExpenses.length >= MIN_DEFERRED_COUNT ? deferredExpenses : expenses;
   const spending = useSpending(summedExpenses);
   const addButtonProps = {
     testID: "add-expense",
@@ -43,7 +50,7 @@ export function SpendingView({ expenses }: { expenses: StoredExpense[] }): React
   if (expenses.length === 0) {
     return (
       <>
-        {Boolean(trip.budgetMinor) && (
+        {Boolean(trip.budgetMinor) && height / fontScale >= MIN_EMPTY_BUDGET_WINDOW_HEIGHT && (
           <Card className="mx-gutter p-4">
             <BudgetOverview spending={spending} />
           </Card>

@@ -18,7 +18,7 @@ interface ItemFieldsProps {
   isStored: boolean;
 }
 
-/** Memoized, because the form renders several times during a save. */
+/** Memoized, because each read of the itinerary renders the form again. */
 export const ItemFields = memo(function ItemFields({ control, isStored }: ItemFieldsProps): ReactNode {
   const { id: tripId } = useCurrentTrip().trip;
   const { value: kind, onChange: setKind } = useController({ control, name: "kind" }).field;

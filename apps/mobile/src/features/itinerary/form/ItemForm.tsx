@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { t } from "i18next";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 
 import { FormScreen, IconButton, navigateBack, SaveButton } from "@/components";
@@ -16,7 +16,9 @@ import { createFormValues, itemSchema, type ItemFormValues } from "./item-schema
 import { ItemFields } from "./ItemFields";
 
 /** Edits `item` if it has an id, and otherwise adds it. */
-export function ItemForm({ item }: { item: NewItem | ItineraryItem }): ReactNode {
+export function ItemForm(props: { item: NewItem | ItineraryItem }): ReactNode {
+  // Changes are measured against the version that the form opened with.
+  const [item] = useState(props.item);
   const { id: tripId } = useCurrentTrip().trip;
   const services = useServices();
   const deleteItem = useDeleteItem();
@@ -29,7 +31,7 @@ export function ItemForm({ item }: { item: NewItem | ItineraryItem }): ReactNode
 
   async function writeItem(fields: NewItem): Promise<void> {
     const itemId = await getDatabase(services).write((context) =>
-      isStored ? saveItem(context, { tripId, id: item.id }, fields) : insertItem(context, tripId, fields),
+      isStored ? saveItem(context, { ...item, tripId }, fields) : insertItem(context, tripId, fields),
     );
     if (!isStored || fields.dayId !== item.dayId) getSavedItemStore(services).setState({ itemId });
   }

@@ -1,9 +1,9 @@
-import { Redirect, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { z } from "zod";
 
 import { ITEM_KINDS, MAX_NIGHT_COUNT } from "@/domain/itinerary";
-import { useCurrentTrip } from "@/features/trips";
+import { ReadOnlyRedirect, useCurrentTrip } from "@/features/trips";
 import { useToday } from "@/services";
 
 import { resolveTripDate } from "../useSelectedDay";
@@ -19,6 +19,6 @@ export function NewItemScreen(): ReactNode {
   const { trip, isReadOnly } = useCurrentTrip();
   const today = useToday();
   const { date, kind, nightCount } = paramsSchema.parse(useLocalSearchParams());
-  if (isReadOnly) return <Redirect href={`/trips/${trip.id}/itinerary`} />;
+  if (isReadOnly) return <ReadOnlyRedirect section="itinerary" />;
   return <ItemForm item={{ kind, nightCount, title: "", dayId: resolveTripDate(trip, date, today) }} />;
 }
