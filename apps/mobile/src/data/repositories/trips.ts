@@ -1,14 +1,6 @@
 import { eq } from "drizzle-orm";
 
-import {
-  createChangeFields,
-  expenses,
-  matchLiveRecords,
-  settlements,
-  trips,
-  type Connection,
-  type WriteContext,
-} from "../database";
+import { createChangeFields, trips, type Connection, type WriteContext } from "../database";
 import { insertMember, listMembers, type Member } from "./members";
 
 export type Trip = typeof trips.$inferSelect;
@@ -74,10 +66,4 @@ export async function markTripAsLeft({ db }: WriteContext, tripId: string): Prom
 /** Removes the trip and, by cascade, its records from this device. */
 export async function deleteLocalTrip({ db }: WriteContext, tripId: string): Promise<void> {
   await db.delete(trips).where(eq(trips.id, tripId));
-}
-
-/** Expenses and settlements are stored against the base currency, which therefore cannot change once one exists. */
-export async function hasLedgerEntries(db: Connection, tripId: string): Promise<boolean> {
-  const expenseCount = await db.$count(expenses, matchLiveRecords(expenses, tripId));
-  return expenseCount + (await db.$count(settlements, matchLiveRecords(settlements, tripId))) > 0;
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { Dimensions } from "react-native";
 
 import { loadSampleTrip } from "@dev/samples";
 import { createSourceFile } from "@dev/testing/documents/files";
@@ -233,6 +234,8 @@ test("explains why the form closes when its trip becomes read-only", async () =>
 });
 
 test("shows the budget before the first expense", async () => {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+
   await renderTrip("expenses", { trip: { budgetMinor: 100_000 } });
 
   expect(await screen.findByText("of $1,000 per person")).toBeOnTheScreen();

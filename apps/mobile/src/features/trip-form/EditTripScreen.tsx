@@ -2,10 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { QueryScreen } from "@/components";
-import { expenses, settlements } from "@/data/database";
-import { useLocalQuery } from "@/data/queries";
-import { hasLedgerEntries } from "@/data/repositories/trips";
 import { formatAmountInput } from "@/domain/money";
+import { useLedger } from "@/features/expenses";
 import { useCurrentTrip } from "@/features/trips";
 
 import { TripForm } from "./TripForm";
@@ -16,13 +14,10 @@ export function EditTripScreen(): ReactNode {
   const { trip } = useCurrentTrip();
   const { name, startDate, endDate, countries, baseCurrency, budgetMinor, cover } = trip;
   const budget = budgetMinor === null ? "" : formatAmountInput(budgetMinor, baseCurrency);
-  const ledgerQuery = useLocalQuery({
-    queryKey: ["hasLedgerEntries", trip.id],
-    tables: [expenses, settlements],
-    read: (db) => hasLedgerEntries(db, trip.id),
-  });
+  const ledgerQuery = useLedger();
   const saveTrip = useSaveTrip();
 
+  // Expenses and settlements are stored against the base currency, which therefore cannot change once one exists.
   function getCurrencyLockMessage(hasEntries: boolean): string | undefined {
     if (trip.accountId !== null) return t("tripForm.currencyLocks.shared");
     return hasEntries ? t("tripForm.currencyLocks.expenses") : undefined;
@@ -30,12 +25,12 @@ export function EditTripScreen(): ReactNode {
 
   return (
     <QueryScreen query={ledgerQuery}>
-      {(hasEntries) => (
+      {({ expenses, settlements }) => (
         <TripForm
           title={t("tripForm.editTitle")}
           submitLabel={t("tripForm.save")}
           defaultValues={{ name, startDate, endDate, countries, baseCurrency, budget, cover }}
-          currencyLockMessage={getCurrencyLockMessage(hasEntries)}
+          currencyLockMessage={getCurrencyLockMessage(expenses.length + settlements.length > 0)}
           save={saveTrip}
         />
       )}

@@ -11,8 +11,10 @@ import {
   ScrollBody,
   SectionHeader,
   Text,
+  useDeferredRows,
 } from "@/components";
 import { useFeedItem, type FeedItemDetail } from "@/data/content";
+import { splitTopics } from "@/domain/guides";
 import { openDestination } from "@/features/maps";
 import { DestinationRow, openPlace, PhotoGallery, PlaceRow } from "@/features/places";
 import { formatDate, getCountryName } from "@/i18n";
@@ -20,6 +22,7 @@ import { formatDate, getCountryName } from "@/i18n";
 import { ArticleLabel } from "./ArticleCard";
 
 const GALLERY_HEIGHT = 210;
+const INITIAL_TOPIC_COUNT = 2;
 
 /** Articles link to catalog entries as `place:ID` and `destination:ID`. */
 function openCatalogLink(url: string): void {
@@ -28,8 +31,11 @@ function openCatalogLink(url: string): void {
   if (type === "destination") openDestination(id);
 }
 
-function Article({ item, places, destinations }: FeedItemDetail): ReactNode {
+function Article({ item, ...links }: FeedItemDetail): ReactNode {
   const { t } = useTranslation();
+  const topics = useDeferredRows(splitTopics(item.body), INITIAL_TOPIC_COUNT);
+  const places = useDeferredRows(links.places, 0);
+  const destinations = useDeferredRows(links.destinations, 0);
   return (
     <Screen testID="article-screen" title={getCountryName(item.country)}>
       <ScrollBody>
@@ -44,7 +50,11 @@ function Article({ item, places, destinations }: FeedItemDetail): ReactNode {
           <Text color="textSecondary">{item.summary}</Text>
         </View>
         <Divider />
-        <Markdown onLinkPress={openCatalogLink}>{item.body}</Markdown>
+        {topics.map((markdown, index) => (
+          <Markdown key={index} onLinkPress={openCatalogLink}>
+            {markdown}
+          </Markdown>
+        ))}
         <Text variant="caption" color="textSecondary">
           {t("explore.article.published", {
             date: formatDate(item.publishedAt.slice(0, 10), "dayMonthYear"),
