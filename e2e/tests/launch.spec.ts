@@ -15,3 +15,17 @@ test("launch shows a signed-in traveller's trip while no request is answered", a
   // A launch that awaited a request would continue only after that request's timeout.
   expect(pendingRequests.filter((request) => request.failure() !== null)).toEqual([]);
 });
+
+test("a restart opens the database while the previous page's worker is still busy", async ({ device }) => {
+  await device.loadSampleTrip({ trip: { name: "Hanoi loop" } });
+  await device.page.workers()[0].evaluate(() => {
+    const endTime = Date.now() + 4_000;
+    setTimeout(() => {
+      while (Date.now() < endTime);
+    });
+  });
+
+  await device.restartApp();
+
+  await expect(device.getByText("Hanoi loop")).toBeVisible();
+});
