@@ -1,3 +1,4 @@
+export * from "./Deferred";
 export * from "./Icon";
 export { Markdown } from "./Markdown";
 export * from "./Text";

@@ -13,11 +13,10 @@ import { useServices } from "@/services";
 import { createExpenseSchema } from "./expense-schema";
 import { buildExpenseValues, type ExpenseDraft } from "./expense-values";
 import { ExpenseFormFields, type ExpenseFormFieldsProps } from "./ExpenseFormFields";
-import { ReceiptField } from "./ReceiptField";
 import { ThousandKey } from "./ThousandKey";
 import { ExpenseFormContext } from "./useExpenseForm";
 
-interface ExpenseFormProps<Result> extends Omit<ExpenseFormFieldsProps, "onFocusAmount"> {
+interface ExpenseFormProps<Result> extends Pick<ExpenseFormFieldsProps, "expenses" | "isScopeEditable"> {
   title: string;
   actions?: ReactNode;
   draft: ExpenseDraft;
@@ -79,8 +78,12 @@ export function ExpenseForm<Result>({
         }
         accessory={<ThousandKey memberId={focusedMemberId} />}
       >
-        <ExpenseFormFields {...fieldsProps} onFocusAmount={setFocusedMemberId} />
-        <ReceiptField importedId={importedReceiptId} onImport={setImportedReceiptId} />
+        <ExpenseFormFields
+          {...fieldsProps}
+          onFocusAmount={setFocusedMemberId}
+          importedReceiptId={importedReceiptId}
+          onImportReceipt={setImportedReceiptId}
+        />
       </FormScreen>
     </ExpenseFormContext>
   );

@@ -2,7 +2,7 @@ import { t } from "i18next";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { Card, Chip, Flag, SegmentedControl, SwitchRow, useDialogs } from "@/components";
+import { Card, Chip, Deferred, Flag, SegmentedControl, SwitchRow, useDialogs } from "@/components";
 import { useRateTable } from "@/data/content";
 import { EXPENSE_SCOPES, getCurrency, getDefaultRate, type ExpenseEntry } from "@/domain/money";
 import { useCurrentTrip } from "@/features/trips";
@@ -12,6 +12,7 @@ import { CategoryField } from "./CategoryField";
 import { DetailFields } from "./DetailFields";
 import { buildCurrencyValues } from "./expense-values";
 import { RateField } from "./RateField";
+import { ReceiptField } from "./ReceiptField";
 import { SplitFields } from "./SplitFields";
 import { useExpenseForm } from "./useExpenseForm";
 
@@ -21,12 +22,16 @@ export interface ExpenseFormFieldsProps {
   isScopeEditable: boolean;
   /** `memberId` is null for the expense's own amount. */
   onFocusAmount(memberId: string | null): void;
+  importedReceiptId: string | undefined;
+  onImportReceipt(documentId: string): void;
 }
 
 export const ExpenseFormFields = memo(function ExpenseFormFields({
   expenses,
   isScopeEditable,
   onFocusAmount,
+  importedReceiptId,
+  onImportReceipt,
 }: ExpenseFormFieldsProps): ReactNode {
   const { baseCurrency } = useCurrentTrip().trip;
   const dialogs = useDialogs();
@@ -66,16 +71,20 @@ export const ExpenseFormFields = memo(function ExpenseFormFields({
       </View>
       <CategoryField value={values.category} onChange={(category) => updateValues({ category })} />
       <DetailFields hasPayerChoice={isSplittable} />
-      {isSplittable && <SplitFields onFocusAmount={onFocusAmount} />}
-      <Card>
-        <SwitchRow
-          testID="expense-refund"
-          title={t("expenses.form.refund")}
-          subtitle={t("expenses.form.refundHint")}
-          value={values.isRefund}
-          onChange={(isRefund) => updateValues({ isRefund })}
-        />
-      </Card>
+      {/* The keyboard covers these fields when the form opens. */}
+      <Deferred>
+        {isSplittable && <SplitFields onFocusAmount={onFocusAmount} />}
+        <Card>
+          <SwitchRow
+            testID="expense-refund"
+            title={t("expenses.form.refund")}
+            subtitle={t("expenses.form.refundHint")}
+            value={values.isRefund}
+            onChange={(isRefund) => updateValues({ isRefund })}
+          />
+        </Card>
+        <ReceiptField importedId={importedReceiptId} onImport={onImportReceipt} />
+      </Deferred>
     </>
   );
 });

@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components";
@@ -14,10 +14,7 @@ interface ReceiptFieldProps {
   onImport(documentId: string): void;
 }
 
-export const ReceiptField = memo(function ReceiptField({
-  importedId,
-  onImport,
-}: ReceiptFieldProps): ReactNode {
+export function ReceiptField({ importedId, onImport }: ReceiptFieldProps): ReactNode {
   const { trip } = useCurrentTrip();
   const { values, updateValues } = useExpenseForm();
   const label = t("expenses.form.receipt");
@@ -44,4 +41,4 @@ export const ReceiptField = memo(function ReceiptField({
       )}
     </View>
   );
-});
+}

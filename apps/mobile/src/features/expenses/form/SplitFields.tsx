@@ -2,7 +2,7 @@ import { t } from "i18next";
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 
-import { Banner, FieldError, RowGroup, SegmentedControl, useDeferredRows } from "@/components";
+import { Banner, FieldError, RowGroup, SegmentedControl } from "@/components";
 import {
   computeShares,
   formatAmount,
@@ -17,8 +17,6 @@ import {
 import { parseSplit } from "./parse-split";
 import { ParticipantRow } from "./ParticipantRow";
 import { useExpenseForm } from "./useExpenseForm";
-
-const INITIAL_PARTICIPANT_COUNT = 4;
 
 function SplitStatus({ split: { amountMinor, currency, splitMode, shares } }: { split: Split }): ReactNode {
   const isWeighted = splitMode === "shares" && shares.length > 0;
@@ -41,7 +39,6 @@ export function SplitFields({ onFocusAmount }: { onFocusAmount(memberId: string)
   const { control, values, hasFailedValidation, updateValues, updateParticipant } = useExpenseForm();
   const { ref } = useController({ control, name: "splitMode" }).field;
   const { currency, payerId, splitMode, participants } = values;
-  const renderedParticipants = useDeferredRows(participants, INITIAL_PARTICIPANT_COUNT);
   const { shares, error } = parseSplit(values);
   const split = {
     amountMinor: parseAmount(values.amount, currency) ?? 0,
@@ -63,7 +60,7 @@ export function SplitFields({ onFocusAmount }: { onFocusAmount(memberId: string)
       {error && !error.memberId && <FieldError message={error.message} />}
       {splitMode !== "equal" && split.amountMinor > 0 && <SplitStatus split={split} />}
       <RowGroup>
-        {renderedParticipants.map((participant) => {
+        {participants.map((participant) => {
           const { memberId } = participant;
           const hasError = error?.memberId === memberId;
           return (
