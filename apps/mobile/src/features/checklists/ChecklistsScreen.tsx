@@ -4,21 +4,16 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, EmptyState, QueryView } from "@/components";
-import { checklistItems, checklists } from "@/data/database";
 import { useLocalQuery } from "@/data/queries";
-import { listChecklists } from "@/data/repositories/checklists";
 import { useCurrentTrip } from "@/features/trips";
 
 import { ChecklistAccordion } from "./ChecklistAccordion";
+import { buildChecklistsQuery } from "./queries";
 
 export function ChecklistsScreen(): ReactNode {
   const { t } = useTranslation();
   const { trip, isReadOnly } = useCurrentTrip();
-  const query = useLocalQuery({
-    queryKey: ["checklists", trip.id],
-    tables: [checklists, checklistItems],
-    read: (db) => listChecklists(db, trip.id),
-  });
+  const query = useLocalQuery(buildChecklistsQuery(trip.id));
   const openListForm = (): void => router.push(`/trips/${trip.id}/checklist/new`);
 
   return (

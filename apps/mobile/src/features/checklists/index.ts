@@ -1,2 +1,3 @@
 export { ChecklistsScreen } from "./ChecklistsScreen";
 export { NewChecklistScreen } from "./NewChecklistScreen";
+export { buildChecklistsQuery } from "./queries";

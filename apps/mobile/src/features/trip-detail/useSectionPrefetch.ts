@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 
 import { prefetchLocalQuery } from "@/data/queries";
+import { buildChecklistsQuery } from "@/features/checklists";
 import { prefetchLedger } from "@/features/expenses";
 import { buildItineraryQuery, useCurrentTrip } from "@/features/trips";
 import { useServices } from "@/services";
@@ -13,6 +14,7 @@ export function useSectionPrefetch(): void {
     const timeout = setTimeout(() => {
       void prefetchLocalQuery(services, buildItineraryQuery(tripId));
       prefetchLedger(services, tripId);
+      void prefetchLocalQuery(services, buildChecklistsQuery(tripId));
     });
     return () => clearTimeout(timeout);
   }, [services, tripId]);
