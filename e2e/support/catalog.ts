@@ -1,7 +1,7 @@
 import type { ClassicRoute, Page } from "@/data/content/types";
 import { addDays } from "@/domain/dates";
-import { createDestinationRef } from "@/domain/itinerary";
-import type { ValidationInput } from "@/domain/trip-validation";
+import { createDestinationRef, type Itinerary } from "@/domain/itinerary";
+import { buildPlan, type ValidationInput } from "@/domain/trip-validation";
 
 export async function fetchContent(path: string) {
   const response = await fetch(`${process.env.API_URL}/content/${path}`);
@@ -17,8 +17,7 @@ export async function fetchDestination(id: string) {
   return createDestinationRef((await fetchContent(`destinations/${id}`)).destination);
 }
 
-/** Returns the trip check's input for catalog days that start on `startDate`, on a device with no content. */
-export function buildValidationInput(routeDays: ClassicRoute["days"], startDate: string): ValidationInput {
+export function buildItinerary(routeDays: ClassicRoute["days"], startDate: string): Itinerary {
   const days = routeDays.map((day, index) => ({ ...day, id: addDays(startDate, index) }));
   const items = days.flatMap((day) =>
     day.items.map((item, index) => ({
@@ -29,10 +28,16 @@ export function buildValidationInput(routeDays: ClassicRoute["days"], startDate:
       documentId: null,
     })),
   );
+  return { days, items };
+}
+
+/** Returns the trip check's input on a device with no content. */
+export function buildValidationInput(itinerary: Itinerary): ValidationInput {
+  const trip = { startDate: itinerary.days[0].id, endDate: itinerary.days.at(-1).id, countries: [] };
   return {
-    trip: { startDate, endDate: days.at(-1).id, countries: [] },
-    itinerary: { days, items },
-    today: startDate,
+    trip,
+    plan: buildPlan(trip, itinerary),
+    today: trip.startDate,
     passportCountry: "GB",
     passports: [],
     guides: [],

@@ -1,6 +1,6 @@
 import { validateTrip } from "@/domain/trip-validation";
 
-import { buildValidationInput, fetchClassicRoutes } from "../support/catalog";
+import { buildItinerary, buildValidationInput, fetchClassicRoutes } from "../support/catalog";
 import type { Device } from "../support/device";
 import { expect, test } from "../support/fixtures";
 
@@ -19,7 +19,7 @@ test("no classic route lacks a ride or a bed, or has overlapping legs", async ()
   const routes = await fetchClassicRoutes();
 
   const findingIds = routes.flatMap((route) =>
-    validateTrip(buildValidationInput(route.days, "2027-06-01"))
+    validateTrip(buildValidationInput(buildItinerary(route.days, "2027-06-01")))
       .findings.filter(({ type }) => PLAN_FINDING_TYPES.includes(type))
       .map(({ id }) => `${route.id} ${id}`),
   );

@@ -8,6 +8,7 @@ import {
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { getTableName, type Table } from "drizzle-orm";
+import { useDeferredValue } from "react";
 
 import { memoizePerServices, useServices, type Services } from "@/services";
 
@@ -69,6 +70,10 @@ function buildQueryOptions<Data>(
   };
 }
 
+export function fetchLocalQuery<Data>(services: Services, query: LocalQuery<Data>): Promise<Data> {
+  return getQueryClient(services).fetchQuery(buildQueryOptions(services, query));
+}
+
 /** Resolves once `query` is cached or has failed. */
 export function prefetchLocalQuery<Data>(services: Services, query: LocalQuery<Data>): Promise<void> {
   return getQueryClient(services).prefetchQuery(buildQueryOptions(services, query));
@@ -81,4 +86,9 @@ export function useLocalQuery<Data, Selection = Data>({
   ...query
 }: LocalQuery<Data> & ObserverOptions<Data, Selection>): UseQueryResult<Selection> {
   return useQuery({ ...buildQueryOptions(useServices(), query), select, enabled, notifyOnChangeProps });
+}
+
+/** Returns a query's first result at once, and each later result from a background render. */
+export function useDeferredData<Data>(data: Data | undefined): Data | undefined {
+  return useDeferredValue(data) ?? data;
 }

@@ -13,7 +13,7 @@ export {
 } from "./pack-hooks";
 export { useRateTable } from "./rates";
 export { useContentRefresh } from "./refresh";
-export { loadSavedContent, useSavedContent } from "./saved-content";
+export { loadSavedContent, prefetchSavedContent, useSavedContent } from "./saved-content";
 export { searchDestinations } from "./search";
 export type * from "./types";
 export { useCountryOptions, type CountryOption } from "./useCountryOptions";

@@ -1,9 +1,10 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useQuery, type FetchQueryOptions, type UseQueryResult } from "@tanstack/react-query";
 import { getTableName } from "drizzle-orm";
 
 import { memoizePerServices, useServices, type Services } from "@/services";
 
 import { countryPacks, getDatabase, type Connection } from "../database";
+import { getQueryClient } from "../queries";
 import { getPack, listPackSummaries } from "../repositories/country-packs";
 import { findEndpoint } from "./endpoints";
 import { mergeSources, type ContentSource } from "./merge";
@@ -62,29 +63,38 @@ export function loadSavedContent(services: Services): Promise<SavedContent> {
   return getContentLoader(services)();
 }
 
-interface SavedQueryOptions<Data> {
+interface SavedQuery<Data> {
   /** Identifies the result of `selectData`. */
   key: string;
   selectData(content: SavedContent): Data;
-  enabled?: boolean;
 }
 
-export function useSavedQuery<Data>({
-  key,
-  selectData,
-  enabled,
-}: SavedQueryOptions<Data>): UseQueryResult<Data> {
-  const services = useServices();
-  return useQuery({
+const ALL_CONTENT_QUERY: SavedQuery<SavedContent> = { key: "all", selectData: (content) => content };
+
+function buildQueryOptions<Data>(
+  services: Services,
+  { key, selectData }: SavedQuery<Data>,
+): FetchQueryOptions<Data> {
+  return {
     queryKey: [SAVED_CONTENT_KEY, key],
     queryFn: async () => selectData(await loadSavedContent(services)),
     meta: { tableNames: [getTableName(countryPacks)] },
     staleTime: Infinity,
-    enabled,
-  });
+  };
+}
+
+export function useSavedQuery<Data>({
+  enabled,
+  ...query
+}: SavedQuery<Data> & { enabled?: boolean }): UseQueryResult<Data> {
+  return useQuery({ ...buildQueryOptions(useServices(), query), enabled });
+}
+
+export function prefetchSavedContent(services: Services): Promise<void> {
+  return getQueryClient(services).prefetchQuery(buildQueryOptions(services, ALL_CONTENT_QUERY));
 }
 
 /** Reads only what is on the phone, and sends no request. */
 export function useSavedContent(): UseQueryResult<SavedContent> {
-  return useSavedQuery({ key: "all", selectData: (content) => content });
+  return useSavedQuery(ALL_CONTENT_QUERY);
 }

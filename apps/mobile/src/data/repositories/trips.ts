@@ -26,8 +26,12 @@ export async function listAllTrips(db: Connection): Promise<TripWithMembers[]> {
   return Promise.all(rows.map(async (trip) => ({ trip, members: await listMembers(db, trip.id) })));
 }
 
+export function filterVisibleTrips(entries: TripWithMembers[], accountId: string | null): TripWithMembers[] {
+  return entries.filter(({ trip }) => isTripVisible(trip, accountId));
+}
+
 export async function listTrips(db: Connection, accountId: string | null): Promise<TripWithMembers[]> {
-  return (await listAllTrips(db)).filter(({ trip }) => isTripVisible(trip, accountId));
+  return filterVisibleTrips(await listAllTrips(db), accountId);
 }
 
 /** Creates the trip with its owner as the only member, and returns the stored row. */

@@ -1,7 +1,8 @@
 import type { BorderProblem, CrossingRules, EntryKind } from "../borders";
 import type { DateRange } from "../dates";
-import type { DestinationRef, ItemLeg, Itinerary, ItineraryItem } from "../itinerary";
+import type { DestinationRef, ItemLeg, ItineraryItem } from "../itinerary";
 import type { HolidayCalendar, MajorHoliday } from "../holidays";
+import type { Plan } from "./plan";
 
 export interface TripOutline extends DateRange {
   countries: string[];
@@ -51,7 +52,7 @@ export interface VisaInput {
 
 export interface ValidationInput extends VisaInput {
   trip: TripOutline;
-  itinerary: Itinerary;
+  plan: Plan;
   today: string;
   passports: readonly Passport[];
   borderCrossings: readonly CrossingRules[];

@@ -3,7 +3,7 @@ export { useAddDocument } from "./add/useAddDocument";
 export { DOCUMENT_TYPE_VISUALS, formatPercentage } from "./format";
 export { DocumentsScreen } from "./list/DocumentsScreen";
 export { openDocument } from "./navigation";
-export { buildDocumentsQuery, useTripDocuments, useVaultItems } from "./queries";
+export { buildDocumentsQuery, buildVaultQuery, useTripDocuments, useVaultItems } from "./queries";
 export { useFileCleanup } from "./useFileCleanup";
 export { VaultItemScreen } from "./vault/VaultItemScreen";
 export { VaultRow } from "./vault/VaultRow";

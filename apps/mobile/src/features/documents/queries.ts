@@ -18,11 +18,14 @@ export function useTripDocuments(tripId: string): UseQueryResult<TripDocument[]>
   return useLocalQuery(buildDocumentsQuery(tripId));
 }
 
-export function useVaultItems(): UseQueryResult<LinkedVaultItem[]> {
-  const accountId = useAccountId();
-  return useLocalQuery({
+export function buildVaultQuery(accountId: string | null): LocalQuery<LinkedVaultItem[]> {
+  return {
     queryKey: ["vault", accountId],
     tables: [vaultItems, documents, trips],
     read: (db) => listLinkedVaultItems(db, accountId),
-  });
+  };
+}
+
+export function useVaultItems(): UseQueryResult<LinkedVaultItem[]> {
+  return useLocalQuery(buildVaultQuery(useAccountId()));
 }

@@ -1,9 +1,15 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 
 import type { QueryViewProps } from "@/components";
 import { expenses, settlements } from "@/data/database";
-import { getQueryClient, prefetchLocalQuery, useLocalQuery, type LocalQuery } from "@/data/queries";
+import {
+  getQueryClient,
+  prefetchLocalQuery,
+  useDeferredData,
+  useLocalQuery,
+  type LocalQuery,
+} from "@/data/queries";
 import { listExpenses, type StoredExpense } from "@/data/repositories/expenses";
 import { listSettlements, type StoredSettlement } from "@/data/repositories/settlements";
 import type { Trip } from "@/data/repositories/trips";
@@ -11,7 +17,7 @@ import { computeSpending, summarizeBudget, type Ledger } from "@/domain/money";
 import { useCurrentTrip } from "@/features/trips";
 import { useToday, type Services } from "@/services";
 
-function buildExpensesQuery(tripId: string): LocalQuery<StoredExpense[]> {
+export function buildExpensesQuery(tripId: string): LocalQuery<StoredExpense[]> {
   return {
     queryKey: ["expenses", tripId],
     tables: [expenses],
@@ -93,7 +99,7 @@ export interface TodayBudget {
 export function useTodayBudget(trip: Trip): TodayBudget | undefined {
   const today = useToday();
   // The trip list is behind the expense form when an expense is saved, and must not delay it.
-  const data = useDeferredValue(useExpenses(trip.id).data);
+  const data = useDeferredData(useExpenses(trip.id).data);
   return useMemo(() => {
     if (!data) return undefined;
     const spending = computeSpending({ baseCurrency: trip.baseCurrency, expenses: data }, trip.selfMemberId);

@@ -8,7 +8,7 @@ import type { Trip } from "@/data/repositories/trips";
 import { getDayOffset } from "@/domain/dates";
 import { formatAmount } from "@/domain/money";
 import { findCurrentStay, type VisaStay } from "@/domain/trip-validation";
-import type { TodayBudget } from "@/features/expenses";
+import { useTodayBudget, type TodayBudget } from "@/features/expenses";
 import { openTripCheck } from "@/features/trip-validation";
 import { useToday } from "@/services";
 
@@ -61,17 +61,9 @@ function FigureButton({ testID, figure, onPress }: FigureButtonProps): ReactNode
   );
 }
 
-/** `budget` is undefined while loading. */
-export function TodayFigures({
-  trip,
-  budget,
-  visaStays,
-}: {
-  trip: Trip;
-  budget: TodayBudget | undefined;
-  visaStays: VisaStay[];
-}): ReactNode {
+export function TodayFigures({ trip, visaStays }: { trip: Trip; visaStays: VisaStay[] }): ReactNode {
   const today = useToday();
+  const budget = useTodayBudget(trip);
   return (
     <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-2 px-3.5 py-2.5">
       <FigureButton

@@ -4,7 +4,6 @@ import { View } from "react-native";
 
 import { Banner, Divider } from "@/components";
 import type { Trip } from "@/data/repositories/trips";
-import { useTodayBudget } from "@/features/expenses";
 import { useTripCheck } from "@/features/trip-validation";
 import { useToday } from "@/services";
 
@@ -16,7 +15,6 @@ import { TodaySkeleton } from "./TodaySkeleton";
 /** The lower part of the featured trip's card: today's essentials, or readiness before departure. */
 export function TodayPanel({ trip }: { trip: Trip }): ReactNode {
   const today = useToday();
-  const budget = useTodayBudget(trip);
   const { data: check, isError, refetch } = useTripCheck(trip);
 
   if (isError && !check) {
@@ -38,7 +36,7 @@ export function TodayPanel({ trip }: { trip: Trip }): ReactNode {
     <>
       <NextItems trip={trip} />
       <Divider />
-      <TodayFigures trip={trip} budget={budget} visaStays={check.visaStays} />
+      <TodayFigures trip={trip} visaStays={check.visaStays} />
     </>
   );
 }

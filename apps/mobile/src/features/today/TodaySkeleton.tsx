@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Divider, Skeleton, SkeletonBlock } from "@/components";
@@ -15,7 +15,8 @@ function RowSkeleton(): ReactNode {
   );
 }
 
-export function TodaySkeleton(): ReactNode {
+/** Memoized, because its parent renders for each query that finishes. */
+export const TodaySkeleton = memo(function TodaySkeleton(): ReactNode {
   return (
     <Skeleton>
       <RowSkeleton />
@@ -23,4 +24,4 @@ export function TodaySkeleton(): ReactNode {
       <RowSkeleton />
     </Skeleton>
   );
-}
+});

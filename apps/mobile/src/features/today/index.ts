@@ -1,1 +1,2 @@
+export { prefetchToday } from "./prefetch";
 export { TodayPanel } from "./TodayPanel";

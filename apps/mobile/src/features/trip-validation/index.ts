@@ -1,4 +1,5 @@
 export { formatMissingDownloads } from "./describe-finding";
+export { prefetchCheckInputs } from "./inputs";
 export { openTripCheck } from "./navigation";
 export { TripCheckBanner } from "./TripCheckBanner";
 export { TripCheckScreen } from "./TripCheckScreen";

@@ -3,15 +3,15 @@ import { t } from "i18next";
 import { useMemo } from "react";
 
 import type { QueryViewProps } from "@/components";
-import { useAuthState } from "@/data/auth-store";
+import { getAccountId, useAuthState } from "@/data/auth-store";
 import { days, items, members, memberships, trips } from "@/data/database";
-import { useLocalQuery, type LocalQuery } from "@/data/queries";
+import { fetchLocalQuery, useLocalQuery, type LocalQuery } from "@/data/queries";
 import { getItinerary } from "@/data/repositories/itinerary";
-import { isTripVisible, listAllTrips, type Trip, type TripWithMembers } from "@/data/repositories/trips";
+import { filterVisibleTrips, listAllTrips, type Trip, type TripWithMembers } from "@/data/repositories/trips";
 import { clipItinerary, type Itinerary } from "@/domain/itinerary";
 import { listTripStops, type TripStop } from "@/domain/trip-route";
 import { findFeaturedTrip } from "@/domain/trips";
-import { useToday } from "@/services";
+import { useToday, type Services } from "@/services";
 
 export function useAccountId(): string | null {
   return useAuthState(({ account }) => account?.id ?? null);
@@ -22,15 +22,23 @@ export function useOwnerName(): string {
   return useAuthState(({ account }) => account?.displayName) ?? t("trips.ownerName");
 }
 
-/** Every trip hook shares one query, so opening a trip or signing in waits for no read. */
+/** Every trip hook shares this query, so opening a trip or signing in waits for no read. */
+const TRIPS_QUERY: LocalQuery<TripWithMembers[]> = {
+  queryKey: ["trips"],
+  tables: [trips, members, memberships],
+  read: listAllTrips,
+};
+
 function useVisibleTrips<Data>(selectData: (entries: TripWithMembers[]) => Data): UseQueryResult<Data> {
   const accountId = useAccountId();
   return useLocalQuery({
-    queryKey: ["trips"],
-    tables: [trips, members, memberships],
-    read: listAllTrips,
-    select: (entries) => selectData(entries.filter(({ trip }) => isTripVisible(trip, accountId))),
+    ...TRIPS_QUERY,
+    select: (entries) => selectData(filterVisibleTrips(entries, accountId)),
   });
+}
+
+export async function fetchTrips(services: Services): Promise<TripWithMembers[]> {
+  return filterVisibleTrips(await fetchLocalQuery(services, TRIPS_QUERY), getAccountId(services));
 }
 
 export function useTrips(): UseQueryResult<TripWithMembers[]> {

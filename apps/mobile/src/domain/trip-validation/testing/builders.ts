@@ -1,5 +1,6 @@
 import { buildItem, buildLeg as buildItemLeg } from "../../itinerary/testing/builders";
 import { createRuleContext } from "../context";
+import { buildPlan } from "../plan";
 
 const COUNTRIES = {
   hanoi: "VN",
@@ -76,9 +77,10 @@ export function buildCrossing(countries, { id = "bridge", status = "open", ...en
 
 /** Defaults to an empty trip on 1-5 March, checked a month ahead for a UK passport. */
 export function buildInput({ trip = {}, days = {}, items = [], ...fields } = {}) {
+  const outline = { startDate: "2027-03-01", endDate: "2027-03-05", countries: [], ...trip };
   return {
-    trip: { startDate: "2027-03-01", endDate: "2027-03-05", countries: [], ...trip },
-    itinerary: { days: buildDays(days), items },
+    trip: outline,
+    plan: buildPlan(outline, { days: buildDays(days), items }),
     today: "2027-02-01",
     passportCountry: "GB",
     guides: [],
