@@ -66,10 +66,11 @@ def build_document(record_id="document-1", updated_at=1, **data):
     return build_record("document", record_id, updated_at, defaults | data)
 
 
-def build_note(text, edited_by, updated_at, base_updated_at=None):
+def build_note(text, edited_by, updated_at, base_updated_at=None, installation_id="phone-1"):
     data = {
         "text": text,
         "editedBy": edited_by,
+        "installationId": installation_id,
         "baseUpdatedAt": base_updated_at,
         "isConflictCopy": False,
         "createdAt": 1,

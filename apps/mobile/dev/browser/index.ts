@@ -20,6 +20,13 @@ async function openPopup(url: string): Promise<void> {
   while (!popup.closed) await new Promise((resolve) => setTimeout(resolve, POPUP_POLL_INTERVAL_MS));
 }
 
+function getInstallationId(): string {
+  const storage = createBrowserStorage("installation");
+  const id = storage.getItem("id") ?? crypto.randomUUID();
+  storage.setItem("id", id);
+  return id;
+}
+
 export function createBrowserServices(): Services {
   return {
     executeSql: openBrowserSqlite(),
@@ -32,6 +39,7 @@ export function createBrowserServices(): Services {
     DateTimePicker: DateTimePickerStandIn,
     getCurrentTime: () => new Date(Date.now() + devSettings.getState().clockOffsetMs),
     createId: () => crypto.randomUUID(),
+    getInstallationId,
     getRegionCode: () => new Intl.Locale(navigator.language).region ?? null,
     setNativeAppearance(appearance) {
       document.documentElement.style.colorScheme = appearance === "system" ? "light dark" : appearance;

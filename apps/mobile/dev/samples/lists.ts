@@ -46,6 +46,7 @@ export async function addSampleLists({ services, kind, trip, members }: SampleCo
           tripId: trip.id,
           text,
           editedBy: members[index % members.length].id,
+          installationId: services.getInstallationId(),
           previous: null,
         });
       }

@@ -19,6 +19,7 @@ export type TestServices = Services &
   ReturnType<typeof createTestSyncServices> & { setOnline(isOnline: boolean): void };
 
 let idCount = 0;
+let installationCount = 0;
 
 function createMemoryStorage(): KeyValueStorage {
   const values = new Map<string, string>();
@@ -40,6 +41,7 @@ export async function openMemorySqlite(): Promise<ExecuteSql> {
 /** Creates one device for Jest. This module imports no component, so data tests load quickly. */
 export async function createTestServices(overrides: Partial<Services> = {}): Promise<TestServices> {
   const onlineStore = createStore<boolean>(() => true);
+  const installationId = `installation-${++installationCount}`;
   const services: TestServices = {
     executeSql: await openMemorySqlite(),
     settingsStorage: createMemoryStorage(),
@@ -53,6 +55,7 @@ export async function createTestServices(overrides: Partial<Services> = {}): Pro
       jest.requireActual("../stand-ins/DateTimePickerStandIn").DateTimePickerStandIn(props),
     getCurrentTime: () => new Date(TEST_TIME),
     createId: () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, "0")}`,
+    getInstallationId: () => installationId,
     getRegionCode: () => "US",
     setNativeAppearance: jest.fn(),
     interceptBackButton: jest.fn(() => () => {}),

@@ -40,6 +40,8 @@ export interface CoreServices {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   getCurrentTime(): Date;
   createId(): string;
+  /** Identifies this installation of the app. No backup copies it to another phone. */
+  getInstallationId(): string;
   getRegionCode(): string | null;
   /** Applies `appearance` to native UI: keyboard, pickers and share sheet. */
   setNativeAppearance(appearance: Appearance): void;

@@ -55,20 +55,25 @@ def should_store(change: Record, stored: Record | None) -> bool:
     return change.data is None or change.updated_at > stored.updated_at
 
 
+def get_editor_id(note_data: dict[str, Any]) -> str:
+    """Identify the member and the installation that made an edit."""
+    return f"{note_data['editedBy']}:{note_data.get('installationId')}"
+
+
 def get_revision_id(note: Record) -> str:
     """Return a deterministic id for one edit of `note`."""
-    edited_by = note.data["editedBy"] if note.data else ""
-    return str(uuid5(NAMESPACE_OID, f"{note.id}:{note.updated_at}:{edited_by}"))
+    editor_id = get_editor_id(note.data) if note.data else ""
+    return str(uuid5(NAMESPACE_OID, f"{note.id}:{note.updated_at}:{editor_id}"))
 
 
 def build_conflict_copy(change: Record, stored: Record | None) -> Record | None:
-    """Return a note with the losing text if two members edited one note concurrently."""
+    """Return a note with the losing text if two editors changed one note concurrently."""
     if stored is None or stored.data is None or change.data is None:
         return None
     if change.data["baseUpdatedAt"] == stored.updated_at:
         return None
-    # After a lost response, a member's next edit has a stale base but follows their own text.
-    if change.data["editedBy"] == stored.data["editedBy"]:
+    # After a lost response, an editor's next edit has a stale base but follows its own text.
+    if get_editor_id(change.data) == get_editor_id(stored.data):
         return None
 
     if should_store(change, stored):

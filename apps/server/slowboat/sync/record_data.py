@@ -203,6 +203,9 @@ class ChecklistItemData(RecordData):
 class NoteData(RecordData):
     text: Annotated[str, constrain_text(20_000, min_length=0)]
     edited_by: EntityId
+    installation_id: EntityId | None = Field(
+        default=None, description="The app installation on which this edit was made."
+    )
     base_updated_at: UnsignedInteger | None = Field(
         description="The `updatedAt` of the synced version on which this edit was made."
     )

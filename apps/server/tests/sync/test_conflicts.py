@@ -105,6 +105,22 @@ async def test_note_edits_with_equal_timestamps_keep_both_texts(owner, member):
     assert await pull_notes(owner) == [("Meet at 8", False), ("Meet at 9", True)]
 
 
+async def test_concurrent_note_edits_on_two_installations_of_one_member_keep_both_texts(owner):
+    await owner.sync(build_note("Meet at 8", "owner", 2, 1, installation_id="phone-1"))
+
+    await owner.sync(build_note("Meet at 9", "owner", 3, 1, installation_id="phone-2"))
+
+    assert await pull_notes(owner) == [("Meet at 8", True), ("Meet at 9", False)]
+
+
+async def test_equal_timestamp_from_another_installation_is_not_a_retry(owner):
+    await owner.sync(build_note("Meet at 8", "owner", 2, 1, installation_id="phone-1"))
+
+    await owner.sync(build_note("Meet at 9", "owner", 2, 1, installation_id="phone-2"))
+
+    assert await pull_notes(owner) == [("Meet at 8", False), ("Meet at 9", True)]
+
+
 async def test_sequential_note_edits_make_no_copy(owner, member):
     await owner.sync(build_note("Meet at 8", "owner", 1))
 

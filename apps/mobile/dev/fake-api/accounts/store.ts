@@ -12,6 +12,8 @@ export interface FakeTrip {
   version: number;
   isDeleted: boolean;
   records: Map<string, { record: SyncRecord; version: number; privateUserId: string | null }>;
+  /** The note edits received, which distinguish a retried push from a concurrent edit. */
+  noteRevisionIds: Set<string>;
   memberships: Membership[];
   invite: ApiSchemas["InviteResponse"] | null;
 }

@@ -1,6 +1,7 @@
 import type { ApiSchemas } from "@/data/api";
 
 import type { FakeRoute } from "../router";
+import { storeConflictCopy } from "./note-conflicts";
 import {
   addMembership,
   authenticateUser,
@@ -28,6 +29,7 @@ function createTrip(store: FakeStore, id: string, memberId: string, user: User):
     version: 0,
     isDeleted: false,
     records: new Map(),
+    noteRevisionIds: new Set(),
     memberships: [],
     invite: null,
   };
@@ -37,6 +39,7 @@ function createTrip(store: FakeStore, id: string, memberId: string, user: User):
 
 function pushChanges(trip: FakeTrip, { changes, removedMemberIds = [] }: TripRequest, user: User): void {
   for (const change of changes) {
+    if (change.type === "note") storeConflictCopy(trip, change);
     if (!shouldStore(change, trip.records.get(change.id)?.record)) continue;
     storeRecord(trip, change, change.type.startsWith("personal") ? user.id : null);
     if (change.type === "member" && !trip.memberships.some(({ memberId }) => memberId === change.id)) {
@@ -79,7 +82,7 @@ function syncTrip(
   };
 }
 
-/** Has no validation, paging or conflict copies; tests of those use the real server. */
+/** Has no validation or paging; tests of those use the real server. */
 export function createSyncRoutes(store: FakeStore): FakeRoute[] {
   return [
     {

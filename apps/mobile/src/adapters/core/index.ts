@@ -9,6 +9,7 @@ import { Appearance, AppState, BackHandler } from "react-native";
 import type { CoreServices } from "@/services";
 
 import { openBrowser } from "./browser";
+import { getInstallationId } from "./installation";
 import { NativeDateTimePicker } from "./NativeDateTimePicker";
 import { createNetwork } from "./network";
 import { shareText, shareTextFile } from "./sharing";
@@ -38,6 +39,7 @@ export function createNativeCoreServices(): CoreServices {
     DateTimePicker: NativeDateTimePicker,
     getCurrentTime: () => new Date(),
     createId: randomUUID,
+    getInstallationId,
     getRegionCode: () => getLocales()[0].regionCode,
     setNativeAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),

@@ -5,16 +5,18 @@ import { checklistItems, days, documents, expenses, items, notes, settlements } 
 import { createChecklist } from "../repositories/checklists";
 import { createExpense, updateExpense } from "../repositories/expenses";
 import { insertMember, listMembers } from "../repositories/members";
-import { saveNote } from "../repositories/notes";
 import { updateTrip } from "../repositories/trips";
 import { discardRejectedChange, listRejectedChanges, retryRejectedChange } from "./rejections";
 import {
   buildExpense,
+  createFakeServer,
   createGroup,
+  createNetworkError,
   createOwner,
   createSecondPhone,
   createSignedInDevice,
   createTitles,
+  runDuringNextRequest,
   syncInOrder,
 } from "./testing/device";
 import { SERVER_STARTUP_TIMEOUT_MS, startRealServer } from "./testing/real-server";
@@ -141,22 +143,82 @@ test("discarding one rejected change keeps another", async () => {
   expect(await owner.listTitles()).toEqual([OVERLONG_TITLE, "Q"]);
 });
 
-test("a note edited on two phones at once keeps both texts", async () => {
-  const { owner, member } = await createGroup([], server);
+describe.each(["real", "fake"])("note conflicts on the %s server", (serverKind) => {
+  let owner;
+  let member;
+
   async function editNote(device, text) {
-    const [previous = null] = await device.listRows(notes);
-    const { id: tripId, selfMemberId: editedBy } = await device.getTrip();
-    await device.write((context) => saveNote(context, { tripId, text, editedBy, previous }));
+    await device.saveNote(text, (await device.listRows(notes))[0]);
   }
-  await editNote(owner, "Meet");
-  await syncInOrder(owner, member);
 
-  await editNote(owner, "Meet at 8");
-  await editNote(member, "Meet at 9");
-  await syncInOrder(owner, member, owner);
+  async function readCopyFlagsByText(device) {
+    return Object.fromEntries((await device.listRows(notes)).map((note) => [note.text, note.isConflictCopy]));
+  }
 
-  const copyFlagsByText = (await owner.listRows(notes)).map((note) => [note.text, note.isConflictCopy]);
-  expect(Object.fromEntries(copyFlagsByText)).toEqual({ "Meet at 8": false, "Meet at 9": true });
+  async function restoreOnSecondPhone() {
+    await shareBackup(owner.services, () => {});
+    const secondPhone = await createSecondPhone(owner);
+    const archive = createSourceFile("backup.zip", owner.services.sharedFiles[0].bytes);
+    await restoreBackup(secondPhone.services, archive, () => {});
+    return secondPhone;
+  }
+
+  async function syncWithLostResponse(device) {
+    runDuringNextRequest(device, () => Promise.reject(createNetworkError()));
+    await expect(device.sync()).rejects.toMatchObject({ kind: "offline" });
+  }
+
+  beforeEach(async () => {
+    ({ owner, member } = await createGroup([], serverKind === "real" ? server : createFakeServer()));
+    await owner.saveNote("Meet", null);
+    await syncInOrder(owner, member);
+  });
+
+  test.each([
+    ["another member's phone", () => member],
+    ["the same member's second phone", () => createSecondPhone(owner)],
+    ["a phone that restored the first one's backup", restoreOnSecondPhone],
+  ])("a concurrent edit on %s keeps both texts", async (_description, getOtherPhone) => {
+    const otherPhone = await getOtherPhone();
+    await otherPhone.sync();
+
+    await editNote(owner, "Meet at 8");
+    await editNote(otherPhone, "Meet at 9");
+    await syncInOrder(owner, otherPhone, owner);
+
+    expect(await readCopyFlagsByText(owner)).toEqual({ "Meet at 8": false, "Meet at 9": true });
+  });
+
+  test("an edit after a lost response makes no copy", async () => {
+    await editNote(owner, "Meet at 8");
+    await syncWithLostResponse(owner);
+
+    await editNote(owner, "Meet at 9");
+    await owner.sync();
+
+    expect(await readCopyFlagsByText(owner)).toEqual({ "Meet at 9": false });
+  });
+
+  test("a retry after another member's later edit makes no copy", async () => {
+    await editNote(owner, "Meet at 8");
+    await syncWithLostResponse(owner);
+    await member.sync();
+
+    await editNote(member, "Meet at 9");
+    await syncInOrder(member, owner);
+
+    expect(await readCopyFlagsByText(owner)).toEqual({ "Meet at 9": false });
+  });
+
+  test("a backup's unsent edit makes no copy once its own phone has replaced it", async () => {
+    await editNote(owner, "Meet at 8");
+    const secondPhone = await restoreOnSecondPhone();
+
+    await editNote(owner, "Meet at 9");
+    await syncInOrder(owner, secondPhone);
+
+    expect(await readCopyFlagsByText(secondPhone)).toEqual({ "Meet at 9": false });
+  });
 });
 
 test("another member receives nothing of a personal expense or an Only me list", async () => {

@@ -8,6 +8,8 @@ import { runSimulation } from "./testing/simulation";
 
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 3);
 const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => index + 1);
+/** The account of each device. The owner has two phones. */
+const ACCOUNT_INDEXES = [0, 1, 0];
 
 const isPrivate = (record) => record.scope === "personal" || Boolean(record.isPrivate);
 const listLiveRecords = (records) => [...records.values()].filter(({ deleted }) => !deleted);
@@ -28,8 +30,8 @@ let authStates;
 
 beforeAll(async () => {
   server = await startRealServer();
-  const devices = await Promise.all([0, 1, 2].map(() => createSignedInDevice(server)));
-  authStates = devices.map(({ authStore }) => authStore.getState());
+  const devices = await Promise.all([0, 1].map(() => createSignedInDevice(server)));
+  authStates = ACCOUNT_INDEXES.map((index) => devices[index].authStore.getState());
 }, SERVER_STARTUP_TIMEOUT_MS);
 
 afterAll(() => server?.stop());
@@ -73,8 +75,12 @@ describe.each(SEEDS)("seed %i", (seed) => {
 
   test("a private record reaches no other traveller", () => {
     const leakedWrites = result.writes.filter(
-      ({ record }) =>
-        isPrivate(record) && result.recordsByDevice.filter((records) => records.has(record.id)).length > 1,
+      ({ record, deviceIndex }) =>
+        isPrivate(record) &&
+        result.recordsByDevice.some(
+          (records, index) =>
+            ACCOUNT_INDEXES[index] !== ACCOUNT_INDEXES[deviceIndex] && records.has(record.id),
+        ),
     );
 
     expect(leakedWrites).toEqual([]);

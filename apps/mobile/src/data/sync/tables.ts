@@ -180,7 +180,14 @@ export const SYNC_TABLES: SyncTable[] = [
     matchTrip: (tripId) => eq(notes.tripId, tripId),
     serializeRow: (row) => ({
       type: "note",
-      ...serializeDeletable(row, ["text", "editedBy", "baseUpdatedAt", "isConflictCopy", "createdAt"]),
+      ...serializeDeletable(row, [
+        "text",
+        "editedBy",
+        "installationId",
+        "baseUpdatedAt",
+        "isConflictCopy",
+        "createdAt",
+      ]),
     }),
   }),
 ];

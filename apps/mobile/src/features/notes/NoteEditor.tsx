@@ -20,8 +20,9 @@ import {
 } from "@/components";
 import { deleteRecords, notes } from "@/data/database";
 import { useLocalMutation } from "@/data/mutations";
-import { MAX_NOTE_LENGTH, saveNote, type Note } from "@/data/repositories/notes";
+import { MAX_NOTE_LENGTH, saveNote, type Note, type NoteEdit } from "@/data/repositories/notes";
 import { useCurrentTrip } from "@/features/trips";
+import { useServices } from "@/services";
 
 import { createNoteDraft } from "./note-draft";
 import { splitNoteText } from "./note-text";
@@ -30,7 +31,10 @@ export function NoteEditor({ note }: { note: Note | null }): ReactNode {
   const { trip, isReadOnly } = useCurrentTrip();
   const dialogs = useDialogs();
   const keyboardOverlap = useKeyboardOverlap();
-  const saving = useLocalMutation(saveNote);
+  const { getInstallationId } = useServices();
+  const saving = useLocalMutation((context, edit: Omit<NoteEdit, "installationId">) =>
+    saveNote(context, { ...edit, installationId: getInstallationId() }),
+  );
   const deletion = useLocalMutation((context, id: string) => deleteRecords(context, notes, trip.id, [id]));
   const author = { tripId: trip.id, editedBy: trip.selfMemberId };
   const [draft] = useState(() =>

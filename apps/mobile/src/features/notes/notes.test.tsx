@@ -23,6 +23,17 @@ test("saves one note while typing", async () => {
   expect(await readTexts()).toEqual(["Door code 4821"]);
 });
 
+test("records the installation on which a note was edited", async () => {
+  const { services, trip } = await renderTrip("notes");
+  await pressTestId("new-note");
+
+  await enterText("note-text", "Door code");
+  await flushUpdates(500);
+
+  const [note] = await getDatabase(services).read((db) => listNotes(db, trip.id));
+  expect(note.installationId).toBe(services.getInstallationId());
+});
+
 test("saves at once when the app leaves the foreground", async () => {
   const readTexts = await typeNewNote("Door code");
 

@@ -9,6 +9,8 @@ export const notes = sqliteTable(
     ...recordColumns,
     text: text().notNull(),
     editedBy: text().notNull(),
+    /** The installation that made the edit, which distinguishes two phones of one member. */
+    installationId: text(),
     /** The `updatedAt` of the synced version that the edit started from; the server detects concurrent edits by it. */
     baseUpdatedAt: integer(),
     isConflictCopy: integer({ mode: "boolean" }).notNull().default(false),

@@ -13,6 +13,7 @@ import { importFile, prepareFile } from "../../documents/import-file";
 import { insertDocument } from "../../repositories/documents";
 import { appendItems, getItinerary } from "../../repositories/itinerary";
 import { moveItem } from "../../repositories/itinerary-items";
+import { saveNote } from "../../repositories/notes";
 import { listTrips } from "../../repositories/trips";
 import { countUnsent } from "../counts";
 import { syncTrips } from "../engine";
@@ -159,6 +160,13 @@ export class Device {
   async deleteItem(title) {
     const { id } = await this.getItem(title);
     await this.write((context) => deleteRecords(context, items, this.tripId, [id]));
+  }
+
+  /** Replaces the text of `previous`, or creates a note if it is null. */
+  async saveNote(text, previous) {
+    const { id: tripId, selfMemberId: editedBy } = await this.getTrip();
+    const installationId = this.services.getInstallationId();
+    await this.write((context) => saveNote(context, { tripId, text, editedBy, installationId, previous }));
   }
 
   async addDocument(source = createSourceFile("ticket.pdf"), fields = {}) {

@@ -21,7 +21,6 @@ import { createChecklist } from "../../repositories/checklists";
 import { createExpense } from "../../repositories/expenses";
 import { saveDay } from "../../repositories/itinerary";
 import { moveItem } from "../../repositories/itinerary-items";
-import { saveNote } from "../../repositories/notes";
 import { createSettlement } from "../../repositories/settlements";
 import { ApiError } from "../../api";
 import { buildExpense, createNetworkError, DAY_ID, Device, syncInOrder } from "./device";
@@ -49,7 +48,7 @@ async function readRecords(device) {
   return new Map(rows.map(([id, json]) => [id, JSON.parse(json)]));
 }
 
-/** Three travellers edit one trip over a faulty network. Steps run one at a time, so a seed replays exactly. */
+/** Several devices edit one trip over a faulty network. Steps run one at a time, so a seed replays exactly. */
 class Simulation {
   devices = [];
   /** Every version that a device stored through a repository. */
@@ -67,11 +66,9 @@ class Simulation {
     return rows.length > 0 ? this.random.drawElement(rows) : null;
   }
 
-  async editNote(device, trip, text) {
+  async editNote(device, text) {
     const previous = this.random.drawInteger(0, 5) > 0 ? await this.drawRow(device, notes) : null;
-    await device.write((context) =>
-      saveNote(context, { tripId: trip.id, text, editedBy: trip.selfMemberId, previous }),
-    );
+    await device.saveNote(text, previous);
     this.unreplacedNoteTexts.delete(previous?.text);
     this.unreplacedNoteTexts.add(text);
   }
@@ -109,8 +106,8 @@ class Simulation {
       () => renameRow(items),
       () => renameRow(expenses),
       () => deleteRow(drawElement([items, expenses, settlements, checklistItems])),
-      () => this.editNote(device, trip, text),
-      () => this.editNote(device, trip, text),
+      () => this.editNote(device, text),
+      () => this.editNote(device, text),
     ];
   }
 
