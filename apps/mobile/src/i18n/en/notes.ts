@@ -10,7 +10,7 @@ export const notes = {
   delete: "Delete note",
   edited: "{{name}} · {{date}}",
   conflictCopy: "Conflict copy",
-  conflictMessage: "Two people edited this note at once. This is the other version.",
+  conflictMessage: "This note was edited on two phones at once. This is the other version.",
   statuses: { idle: "Saves as you type", saving: "Saving…", saved: "Saved on this phone" },
   saveFailed: "Not saved yet. Tap to try again.",
   tooLong: "Not saved: a note holds 20,000 characters. Remove {{count}} to save it.",
