@@ -1,8 +1,14 @@
 import { and, eq, ne } from "drizzle-orm";
 
 import { pickChangedFields } from "@/domain/edits";
-import { findInsertionIndex, type ItemMove, type ItineraryItem, type NewItem } from "@/domain/itinerary";
-import { computeMoveKeys } from "@/domain/ordering";
+import {
+  findInsertionIndex,
+  isInTimeOrder,
+  type ItemMove,
+  type ItineraryItem,
+  type NewItem,
+} from "@/domain/itinerary";
+import { compareStrings, computeMoveKeys } from "@/domain/ordering";
 
 import {
   items,
@@ -52,6 +58,21 @@ export async function moveItemToDay(
   await moveItem(context, key.tripId, { itemId: key.id, dayId, index });
 }
 
+/** Moves `item` within its day if its `time` is out of order. Otherwise the traveller's manual order stays. */
+export async function restoreTimeOrder(
+  context: WriteContext,
+  tripId: string,
+  item: ItineraryItem,
+): Promise<void> {
+  if (!item.time) return;
+  const key = { tripId, id: item.id };
+  const siblings = await listSiblings(context.db, key, item.dayId);
+  const index = siblings.filter(
+    ({ orderKey, id }) => (compareStrings(orderKey, item.orderKey) || compareStrings(id, item.id)) < 0,
+  ).length;
+  if (!isInTimeOrder(siblings, index, item.time)) await moveItemToDay(context, key, item);
+}
+
 /** Adds `item` to its day in time order, and returns its id. */
 export async function insertItem(context: WriteContext, tripId: string, item: NewItem): Promise<string> {
   const [id] = await appendItems(context, tripId, [item]);
@@ -75,5 +96,6 @@ export async function saveItem(
   const item = { ...storedItem, ...changes };
   await updateRecord(context, items, key, { ...changes, ...key, orderKey: storedItem.orderKey });
   if (item.dayId !== storedItem.dayId) await moveItemToDay(context, key, item);
+  else if (item.time !== storedItem.time) await restoreTimeOrder(context, key.tripId, item);
   return key.id;
 }

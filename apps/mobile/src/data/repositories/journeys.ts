@@ -3,7 +3,7 @@ import { and, eq } from "drizzle-orm";
 import type { NewItem } from "@/domain/itinerary";
 
 import { items, matchLiveRecords, updateRecord, type WriteContext } from "../database";
-import { insertItem } from "./itinerary-items";
+import { insertItem, restoreTimeOrder } from "./itinerary-items";
 
 /** Adds a ride to the plan. If its day already has a ride on the same route, that one gets the new times instead. */
 export async function saveRide(context: WriteContext, tripId: string, ride: NewItem): Promise<void> {
@@ -22,4 +22,6 @@ export async function saveRide(context: WriteContext, tripId: string, ride: NewI
     ...times,
     documentId: ride.documentId ?? storedRide.documentId,
   });
+  if (ride.time && ride.time !== storedRide.time)
+    await restoreTimeOrder(context, tripId, { ...storedRide, time: ride.time });
 }

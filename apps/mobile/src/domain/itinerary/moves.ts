@@ -17,6 +17,18 @@ export function findInsertionIndex(
   return laterIndex === -1 ? siblings.length : laterIndex;
 }
 
+/** Returns true if `time`, at `index` among `siblings`, is between the nearest times before and after it. */
+export function isInTimeOrder(
+  siblings: readonly Pick<ItineraryItem, "time">[],
+  index: number,
+  time: string,
+): boolean {
+  const times = siblings.map((sibling) => sibling.time);
+  const previousTime = times.slice(0, index).findLast(Boolean) ?? time;
+  const nextTime = times.slice(index).find(Boolean) ?? time;
+  return previousTime <= time && time <= nextTime;
+}
+
 /** Returns `items` in their sequence after `move`, for display while it is written. Order keys are not updated. */
 export function previewMove(items: ItineraryItem[], { itemId, dayId, index }: ItemMove): ItineraryItem[] {
   const movedItem = items.find((item) => item.id === itemId);
