@@ -78,6 +78,7 @@ test("three travellers plan, spend and settle a trip on two devices", async ({
     await expect(alex.getByTestId("passengers")).toHaveText("3 travellers");
     const popup = alex.page.waitForEvent("popup");
     await alex.pressTestId("book-journey");
+    await alex.pressTestId("option-earlier");
     await (await popup).close();
     await alex.pressTestId("confirm");
     await alex.pressTestId("booked-ticket");

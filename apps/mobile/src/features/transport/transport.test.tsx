@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { loadSampleTrip } from "@dev/samples";
+import { getSampleDestination } from "@dev/samples/itinerary-catalog";
 import { pickDateTime, pressTestId, renderApp } from "@dev/testing/render-app";
 import { createTestServices } from "@dev/testing/services";
 import { getDatabase } from "@/data/database";
@@ -12,6 +13,10 @@ async function openJourney(modes, overrides = {}) {
   const services = await createTestServices(overrides);
   const trip = await loadSampleTrip(services, { memberNames: ["A", "B", "C"] });
   await renderApp(SEARCH_URL, services);
+  return selectJourney(modes, { services, trip });
+}
+
+async function selectJourney(modes, { services, trip }) {
   const titles = await screen.findAllByTestId("journey-modes");
   fireEvent.press(titles.find((title) => title.props.children === modes));
   await screen.findByTestId("journey-screen");
@@ -123,4 +128,63 @@ test("stays on the route when the browser fails to open", async () => {
 
   expect(screen.getByText("12Go didn't open. Try again.")).toBeOnTheScreen();
   expect(screen.getByTestId("add-journey")).toBeEnabled();
+});
+
+describe("a night bus that is searched on the planned arrival day", () => {
+  async function openNightBus(plannedArrivalDate = "2027-03-07") {
+    const services = await createTestServices();
+    const trip = await loadSampleTrip(services, {
+      trip: { endDate: "2027-03-10" },
+      days: [
+        { id: "2027-03-01", title: null, destination: getSampleDestination("hanoi") },
+        { id: plannedArrivalDate, title: null, destination: getSampleDestination("sa-pa") },
+      ],
+    });
+    await renderApp(`${SEARCH_URL}&date=${plannedArrivalDate}&tripId=${trip.id}`, services);
+    return selectJourney("Sleeper bus", { services, trip });
+  }
+
+  test("is added with the departure that arrives on the planned day", async () => {
+    const { readItems } = await openNightBus();
+
+    for (const testID of ["add-journey", "option-earlier"]) await pressTestId(testID);
+
+    expect(await readItems()).toMatchObject([{ dayId: "2027-03-06", leg: { arrivalDayOffset: 1 } }]);
+  });
+
+  test("is added on the searched day if the traveller keeps it", async () => {
+    const { readItems } = await openNightBus();
+
+    for (const testID of ["add-journey", "option-selected"]) await pressTestId(testID);
+
+    expect(await readItems()).toMatchObject([{ dayId: "2027-03-07", leg: { arrivalDayOffset: 1 } }]);
+  });
+
+  test("is not added if the question is dismissed", async () => {
+    const { readItems } = await openNightBus();
+
+    for (const testID of ["add-journey", "sheet-close"]) await pressTestId(testID);
+
+    expect(await readItems()).toEqual([]);
+  });
+
+  test.each([
+    ["Book", ["book-journey", "option-earlier"]],
+    ["Add to itinerary", ["add-journey", "option-earlier", "book-journey"]],
+  ])("is booked for the earlier day that was chosen at %s", async (_description, testIDs) => {
+    const { services } = await openNightBus();
+
+    for (const testID of testIDs) await pressTestId(testID);
+
+    expect(services.openBrowser).toHaveBeenCalledWith(expect.stringContaining("date=2027-03-06"));
+  });
+
+  test("only warns if the earlier departure has passed", async () => {
+    await openNightBus("2027-03-04");
+
+    await pressTestId("add-journey");
+
+    expect(screen.getByText("This arrives later than planned")).toBeOnTheScreen();
+    expect(screen.queryByTestId("option-earlier")).toBeNull();
+  });
 });

@@ -66,6 +66,12 @@ export const transport = {
     itemTitle: "{{mode}} to {{name}}",
     whichDay: "{{date}} is outside this trip. Which day?",
   },
+  lateArrival: {
+    title: "This arrives later than planned",
+    message: "Your plan has you in {{name}} on {{date}}.",
+    earlier: { label: "Leave {{date}} instead", description: "Arrives {{date}}, as planned" },
+    selected: { label: "Leave {{date}} anyway", description: "Arrives {{date}}" },
+  },
   booking: {
     whichLeg: "Book which ride?",
     offline: "Booking on 12Go needs a connection. You can still add this to your itinerary.",

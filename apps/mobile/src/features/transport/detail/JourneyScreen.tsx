@@ -25,7 +25,7 @@ import {
 import { useGuides, useRouteNetwork, type RouteNetwork } from "@/data/content";
 import { isDateInRange } from "@/domain/dates";
 import { findMajorHoliday } from "@/domain/holidays";
-import { listJourneys, MAX_PASSENGERS, resolvePath, type Edge } from "@/domain/journeys";
+import { listJourneys, MAX_PASSENGERS, resolvePath, type Edge, type Journey } from "@/domain/journeys";
 import { compareStrings } from "@/domain/ordering";
 import { filterActiveMembers } from "@/domain/trips";
 import { useFeaturedTrip, useTrip } from "@/features/trips";
@@ -39,6 +39,7 @@ import { useGraph } from "../useGraph";
 import { LegNotes } from "./LegNotes";
 import { Timeline } from "./Timeline";
 import { useAddJourney } from "./useAddJourney";
+import { useLateArrivalPrompt } from "./useLateArrivalPrompt";
 
 const MAP_HEIGHT = 260;
 /** Keeps the pins below the toolbar's buttons. */
@@ -60,16 +61,21 @@ function JourneyDetail({
   const { getCurrentTime, shareText } = useServices();
   const { top } = useSafeAreaInsets();
   const { data: tripEntry } = useTrip(params.tripId ?? "");
-  const [journeys] = useState(() =>
-    listJourneys(path, { date: params.date, now: getCurrentTime().getTime() }),
-  );
-  const [journey, setJourney] = useState(journeys[Number(params.departureIndex)] ?? journeys[0]);
+  const [travelDate, setTravelDate] = useState(() => ({
+    date: params.date,
+    now: getCurrentTime().getTime(),
+  }));
+  const [selectedIndex, setSelectedIndex] = useState(Number(params.departureIndex));
+  const journeys = listJourneys(path, travelDate);
+  const departureIndex = selectedIndex in journeys ? selectedIndex : 0;
+  const journey = journeys[departureIndex];
   const { data: featuredEntry } = useFeaturedTrip();
   const group =
     tripEntry ?? (featuredEntry && isDateInRange(params.date, featuredEntry.trip) ? featuredEntry : null);
   const [passengerCount, setPassengerCount] = useState(
     group ? Math.min(filterActiveMembers(group.members).length, MAX_PASSENGERS) : 1,
   );
+  const promptLateArrival = useLateArrivalPrompt(group?.trip);
   const addJourney = useAddJourney(tripEntry?.trip);
   const bookJourney = useBooking(tripEntry?.trip);
 
@@ -90,6 +96,23 @@ function JourneyDetail({
   const sortedJourneys = [...journeys].sort((first, second) =>
     compareStrings(first.legs[0].departure.date, second.legs[0].departure.date),
   );
+
+  async function confirmJourney(): Promise<Journey | undefined> {
+    const confirmedJourney = await promptLateArrival(journey, departureIndex);
+    if (confirmedJourney && confirmedJourney !== journey)
+      setTravelDate({ ...travelDate, date: confirmedJourney.legs[0].departure.date });
+    return confirmedJourney;
+  }
+
+  async function confirmAndAddJourney(): Promise<void> {
+    const confirmedJourney = await confirmJourney();
+    if (confirmedJourney) await addJourney(confirmedJourney, departureIndex);
+  }
+
+  async function confirmAndBookJourney(): Promise<void> {
+    const confirmedJourney = await confirmJourney();
+    if (confirmedJourney) await bookJourney(confirmedJourney.legs, passengerCount);
+  }
 
   return (
     <View testID="journey-screen" className="flex-1 bg-screen">
@@ -146,9 +169,9 @@ function JourneyDetail({
                     <Chip
                       key={index}
                       testID={`departure-${time}`}
-                      label={date === params.date ? `${time}` : `${formatDate(date, "weekday")} ${time}`}
+                      label={date === travelDate.date ? `${time}` : `${formatDate(date, "weekday")} ${time}`}
                       isSelected={option === journey}
-                      onPress={() => setJourney(option)}
+                      onPress={() => setSelectedIndex(journeys.indexOf(option))}
                     />
                   );
                 })}
@@ -181,7 +204,7 @@ function JourneyDetail({
           testID="add-journey"
           variant={isBookable ? "secondary" : "primary"}
           title={t("transport.detail.addToItinerary")}
-          onPress={() => addJourney(journey, journeys.indexOf(journey))}
+          onPress={confirmAndAddJourney}
           className="shrink grow"
         />
         {isBookable && (
@@ -189,7 +212,7 @@ function JourneyDetail({
             testID="book-journey"
             icon="open-outline"
             title={t("transport.detail.book")}
-            onPress={() => bookJourney(legs, passengerCount)}
+            onPress={confirmAndBookJourney}
             className="grow"
           />
         )}
