@@ -11,7 +11,11 @@ export function openSqlite(databaseName: string): ExecuteSql {
   const idleStatements = new Map<string, SQLiteStatement>();
 
   return async (sql, params) => {
-    connection ??= openDatabaseAsync(databaseName);
+    connection ??= openDatabaseAsync(databaseName).catch((error: unknown) => {
+      // The next statement attempts to open the database again.
+      connection = undefined;
+      throw error;
+    });
     const statement = idleStatements.get(sql) ?? (await (await connection).prepareAsync(sql));
     idleStatements.delete(sql);
     try {
