@@ -12,7 +12,7 @@ import type { Country } from "./types";
 
 export interface PackStatus {
   /** A failed update is `outdated`, because the previous pack is still usable. */
-  state: "missing" | "downloading" | "failed" | "saved" | "outdated";
+  state: "loading" | "missing" | "downloading" | "failed" | "saved" | "outdated";
   /** The downloaded fraction, from 0 to 1. */
   ratio: number;
   /** The size on the phone; null if the pack is missing and the server has never been reached. */
@@ -32,7 +32,8 @@ export function usePackStatus(countryCode: string): PackStatus {
     getPackDownloads(useServices()).transferStore,
     (transfers) => transfers[countryCode],
   );
-  const pack = usePacks().data?.find((summary) => summary.country === countryCode);
+  const { data: packs, isPending } = usePacks();
+  const pack = packs?.find((summary) => summary.country === countryCode);
   const country = useCountries().data?.find(({ code }) => code === countryCode);
   const sizeBytes = pack?.sizeBytes ?? country?.packSizeBytes ?? null;
 
@@ -40,6 +41,7 @@ export function usePackStatus(countryCode: string): PackStatus {
     const ratio = country ? Math.min(1, transfer.loadedBytes / country.packSizeBytes) : 0;
     return { state: "downloading", ratio, sizeBytes };
   }
+  if (isPending) return { state: "loading", ratio: 0, sizeBytes };
   if (!pack) return { state: transfer ? "failed" : "missing", ratio: 0, sizeBytes };
   return { state: isPackCurrent(pack, country) ? "saved" : "outdated", ratio: 1, sizeBytes };
 }

@@ -6,7 +6,7 @@ import { enterText, pressTestId, renderApp } from "@dev/testing/render-app";
 import { createTestServices } from "@dev/testing/services";
 import { getDatabase } from "@/data/database";
 import { getPreferencesStore } from "@/data/preferences";
-import { savePack } from "@/data/repositories/country-packs";
+import { listPackSummaries, savePack } from "@/data/repositories/country-packs";
 
 async function renderVietnamGuide(passportCountry) {
   const services = await createTestServices();
@@ -40,6 +40,17 @@ test("updates an outdated pack from its card", async () => {
   await pressTestId("pack-VN");
 
   expect(await screen.findByText("Saved offline")).toBeOnTheScreen();
+});
+
+test("shows a guide's pack button as disabled while the packs load", async () => {
+  const services = await createTestServices();
+  const database = getDatabase(services);
+  const { read } = database;
+  database.read = (task) => (task === listPackSummaries ? new Promise(() => {}) : read(task));
+
+  await renderApp("/guides/VN", services);
+
+  expect(await screen.findByLabelText("Checking whether Vietnam is saved")).toBeDisabled();
 });
 
 test("dials an emergency number of the trip's country", async () => {

@@ -23,6 +23,7 @@ export const handbook = {
   },
   pack: {
     states: {
+      loading: "Checking…",
       missing: "Not saved",
       downloading: "Saving · {{percentage}}%",
       failed: "Didn't save",
@@ -30,6 +31,7 @@ export const handbook = {
       outdated: "Update ready",
     },
     actions: {
+      loading: "Checking whether {{name}} is saved",
       missing: "Save {{name}} offline",
       downloading: "Stop saving {{name}}",
       failed: "Try saving {{name}} again",

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { CoverHeader, IconButton, TabStrip, Text } from "@/components";
-import { usePacks, type Guide } from "@/data/content";
+import type { Guide } from "@/data/content";
 import { GUIDE_SECTIONS, type GuideSection } from "@/domain/guides";
 
 import { PackButton, PackIndicator } from "../packs/PackButton";
@@ -18,22 +18,19 @@ export const COLLAPSE_OFFSET = EXPANDED_HEIGHT - COMPACT_HEIGHT;
 
 function GuideTitle({ guide }: { guide: Guide }): ReactNode {
   const control = usePackControl(guide.country, guide.name);
-  const { isPending } = usePacks();
   return (
     <View className="min-h-touch flex-row flex-wrap-reverse items-center justify-between gap-x-2">
       <Text role="heading" variant="display" color="onCover">
         {guide.name}
       </Text>
-      {!isPending && (
-        <PackButton control={control}>
-          <View className="flex-row items-center gap-1.5 rounded-pill bg-scrim/70 p-1 pr-3">
-            <PackIndicator state={control.state} ratio={control.ratio} />
-            <Text variant="badge" color="onCover">
-              {control.state === "missing" ? t("handbook.pack.save") : control.stateLabel}
-            </Text>
-          </View>
-        </PackButton>
-      )}
+      <PackButton control={control}>
+        <View className="flex-row items-center gap-1.5 rounded-pill bg-scrim/70 p-1 pr-3">
+          <PackIndicator state={control.state} ratio={control.ratio} />
+          <Text variant="badge" color="onCover">
+            {control.state === "missing" ? t("handbook.pack.save") : control.stateLabel}
+          </Text>
+        </View>
+      </PackButton>
     </View>
   );
 }

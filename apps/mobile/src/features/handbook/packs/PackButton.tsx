@@ -13,6 +13,7 @@ const RING_RADIUS = 12;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
 const STATE_STYLES = {
+  loading: { icon: "ellipsis-horizontal", className: "bg-inset", color: "textSecondary" },
   missing: { icon: "arrow-down", className: "bg-primary-subtle", color: "primary" },
   failed: { icon: "refresh", className: "bg-danger", color: "surface" },
   saved: { icon: "checkmark", className: "bg-success", color: "surface" },
@@ -56,6 +57,7 @@ export function PackButton({ control, children }: { control: PackControl; childr
       testID={`pack-${control.country}`}
       role="button"
       aria-label={control.actionLabel}
+      disabled={control.state === "loading"}
       onPress={control.runAction}
       className="min-h-touch min-w-touch items-center justify-center active:opacity-70"
     >
