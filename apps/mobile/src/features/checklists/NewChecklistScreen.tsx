@@ -18,11 +18,12 @@ import {
   SegmentedControl,
   SwitchRow,
 } from "@/components";
-import { useLocalMutation } from "@/data/mutations";
+import { getDatabase } from "@/data/database";
 import { createChecklist, MAX_CHECKLIST_TITLE_LENGTH } from "@/data/repositories/checklists";
 import { useCurrentTrip } from "@/features/trips";
-
 import { joinParts } from "@/i18n";
+import { useServices } from "@/services";
+
 import { listTemplates, useOtherTripLists, type ChecklistSource } from "./sources";
 import { useExpandedList } from "./useExpandedList";
 
@@ -46,12 +47,19 @@ export function NewChecklistScreen(): ReactNode {
   const { data: otherTripLists = [] } = useOtherTripLists(trip.id);
   const [source, setSource] = useState<ChecklistSource | null>(null);
   const [, setExpandedId] = useExpandedList(trip.id);
-  const creation = useLocalMutation(createChecklist, { onSuccess: setExpandedId });
+  const database = getDatabase(useServices());
   const form = useForm({
     resolver: zodResolver(checklistSchema),
     defaultValues: { title: "", kind: "packing" as const, isPrivate: false },
   });
   const items = source?.itemTexts.map((text) => ({ text, isDone: false })) ?? [];
+
+  async function writeChecklist(values: z.output<typeof checklistSchema>): Promise<void> {
+    const listId = await database.write((context) =>
+      createChecklist(context, { ...values, tripId: trip.id, items }),
+    );
+    setExpandedId(listId);
+  }
 
   function selectSource(nextSource: ChecklistSource | null): void {
     const hasCustomTitle = !["", source?.title].includes(form.getValues("title"));
@@ -82,13 +90,7 @@ export function NewChecklistScreen(): ReactNode {
     <FormScreen
       testID="checklist-form-screen"
       title={t("checklists.newList")}
-      submitButton={
-        <SaveButton
-          title={t("checklists.create")}
-          form={form}
-          save={(values) => creation.mutateAsync({ ...values, tripId: trip.id, items })}
-        />
-      }
+      submitButton={<SaveButton title={t("checklists.create")} form={form} save={writeChecklist} />}
     >
       <Controller
         control={form.control}

@@ -3,6 +3,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { loadSampleTrip } from "@dev/samples";
 import { enterText, pressTestId, renderApp, renderTrip } from "@dev/testing/render-app";
 import { createTestServices } from "@dev/testing/services";
+import { recordToasts } from "@dev/testing/toasts";
 import { getDatabase } from "@/data/database";
 import { createChecklist } from "@/data/repositories/checklists";
 
@@ -35,6 +36,18 @@ test("creates a list from a template", async () => {
   await pressTestId("form-submit");
 
   expect(await screen.findByText("0 of 11 done")).toBeOnTheScreen();
+});
+
+test("reports a failed creation once", async () => {
+  const { services } = await renderTrip("checklists");
+  await pressTestId("new-checklist");
+  await pressTestId("source-beforeFlight");
+  await services.executeSql("PRAGMA query_only = ON", []);
+  const toasts = recordToasts(services);
+
+  await pressTestId("form-submit");
+
+  expect(toasts).toEqual(["That didn't work, and nothing was changed. Try again."]);
 });
 
 test("copies another trip's private list as private and unticked", async () => {

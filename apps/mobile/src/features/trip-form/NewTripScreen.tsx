@@ -2,12 +2,12 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useLocalMutation } from "@/data/mutations";
+import { getDatabase } from "@/data/database";
 import { useDefaultCurrency } from "@/data/preferences";
 import { createTrip } from "@/data/repositories/trips";
 import { addDays } from "@/domain/dates";
 import { useOwnerName } from "@/features/trips";
-import { useToday } from "@/services";
+import { useServices, useToday } from "@/services";
 import { DEFAULT_COVER } from "@/theme";
 
 import { TripForm } from "./TripForm";
@@ -19,7 +19,7 @@ export function NewTripScreen(): ReactNode {
   const today = useToday();
   const baseCurrency = useDefaultCurrency();
   const ownerName = useOwnerName();
-  const creation = useLocalMutation(createTrip);
+  const database = getDatabase(useServices());
 
   return (
     <TripForm
@@ -34,7 +34,7 @@ export function NewTripScreen(): ReactNode {
         budget: "",
         cover: DEFAULT_COVER,
       }}
-      save={(fields) => creation.mutateAsync({ ...fields, ownerName })}
+      save={(fields) => database.write((context) => createTrip(context, { ...fields, ownerName }))}
       onSaved={(trip) => router.replace(`/trips/${trip.id}/itinerary`)}
     />
   );

@@ -3,6 +3,7 @@ import { act, screen } from "expo-router/testing-library";
 import { loadSampleTrip } from "@dev/samples";
 import { enterText, pickDateTime, pressTestId, renderApp, renderTrip } from "@dev/testing/render-app";
 import { createTestServices } from "@dev/testing/services";
+import { recordToasts } from "@dev/testing/toasts";
 import { getAuthStore } from "@/data/auth-store";
 import { getDatabase, trips } from "@/data/database";
 import { getItinerary } from "@/data/repositories/itinerary";
@@ -59,6 +60,21 @@ test("keeps the form and stores nothing when a write fails part-way", async () =
   expect(screen.getByText("That didn't work, and nothing was changed. Try again.")).toBeOnTheScreen();
   expect(screen.getByTestId("trip-name")).toHaveDisplayValue("Hanoi loop");
   expect(await readTrips(services)).toEqual([]);
+});
+
+test.each([
+  ["creation", () => "/trips/new"],
+  ["edit", (trip) => `/trips/${trip.id}/edit`],
+])("reports a failed %s once", async (_description, getUrl) => {
+  const services = await createTestServices();
+  await renderApp(getUrl(await loadSampleTrip(services)), services);
+  await enterText("trip-name", "Hanoi loop");
+  await services.executeSql("PRAGMA query_only = ON", []);
+  const toasts = recordToasts(services);
+
+  await pressTestId("form-submit");
+
+  expect(toasts).toEqual(["That didn't work, and nothing was changed. Try again."]);
 });
 
 test("defaults the currency from the device region", async () => {

@@ -1,10 +1,11 @@
 import { useState } from "react";
 
-import { useLocalMutation } from "@/data/mutations";
+import { getDatabase } from "@/data/database";
 import { changeTripDates, type DateChange } from "@/data/repositories/trip-dates";
 import { updateTrip, type TripFields } from "@/data/repositories/trips";
 import { pickChangedFields } from "@/domain/edits";
 import { useCurrentTrip } from "@/features/trips";
+import { useServices } from "@/services";
 
 import { useDateChangePrompt } from "./useDateChangePrompt";
 
@@ -13,18 +14,19 @@ export function useSaveTrip(): (fields: TripFields) => Promise<void | null> {
   const { trip } = useCurrentTrip();
   const [initialTrip] = useState(trip);
   const promptDateChange = useDateChangePrompt();
-  const update = useLocalMutation(
-    async (context, { dateChange, ...fields }: Partial<TripFields> & { dateChange?: DateChange }) => {
+  const database = getDatabase(useServices());
+
+  function writeTrip(fields: Partial<TripFields>, dateChange?: DateChange): Promise<void> {
+    return database.write(async (context) => {
       if (dateChange) await changeTripDates(context, trip.id, dateChange);
       await updateTrip(context, trip.id, fields);
-    },
-  );
+    });
+  }
 
   return async ({ startDate, endDate, ...otherFields }) => {
     const fields = pickChangedFields(otherFields, initialTrip);
-    if (startDate === initialTrip.startDate && endDate === initialTrip.endDate)
-      return update.mutateAsync(fields);
+    if (startDate === initialTrip.startDate && endDate === initialTrip.endDate) return writeTrip(fields);
     const dateChange = await promptDateChange({ startDate, endDate });
-    return dateChange && update.mutateAsync({ ...fields, dateChange });
+    return dateChange && writeTrip(fields, dateChange);
   };
 }
