@@ -33,8 +33,8 @@ function createMemoryStorage(): KeyValueStorage {
 export async function openMemorySqlite(): Promise<ExecuteSql> {
   const { Database } = await initSqlJs();
   const database = new Database();
-  // sql.js emulates a file, and by default locks and journals it for each statement.
-  database.exec("PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF");
+  // sql.js emulates a file, and by default flushes it at each commit.
+  database.exec("PRAGMA synchronous = OFF");
   return async (sql, params) => database.exec(sql, params)[0]?.values ?? [];
 }
 
