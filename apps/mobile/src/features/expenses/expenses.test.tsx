@@ -233,10 +233,19 @@ test("explains why the form closes when its trip becomes read-only", async () =>
   expect(await screen.findByTestId("expense-row")).toBeOnTheScreen();
 });
 
-test("shows the budget before the first expense", async () => {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+describe.each([844, 568])("before the first expense, in a window of height %i", (height) => {
+  beforeEach(async () => {
+    Dimensions.set({ window: { width: 390, height, scale: 3, fontScale: 1 } });
+    await renderTrip("expenses", { trip: { budgetMinor: 100_000 } });
+  });
 
-  await renderTrip("expenses", { trip: { budgetMinor: 100_000 } });
+  test("shows the budget", async () => {
+    expect(await screen.findByText("of $1,000 per person")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText("of $1,000 per person")).toBeOnTheScreen();
+  test("opens the expense form", async () => {
+    await pressTestId("add-expense");
+
+    expect(await screen.findByTestId("expense-form-screen")).toBeOnTheScreen();
+  });
 });

@@ -1,9 +1,8 @@
 import { router } from "expo-router";
 import { t } from "i18next";
 import { memo, useDeferredValue, type ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 
-import { Button, Card, Divider, EmptyState, FloatingButton } from "@/components";
+import { Card, Divider, FloatingButton } from "@/components";
 import type { StoredExpense } from "@/data/repositories/expenses";
 import type { Spending } from "@/domain/money";
 import { useCurrentTrip } from "@/features/trips";
@@ -11,12 +10,11 @@ import { useCurrentTrip } from "@/features/trips";
 import { BudgetOverview } from "./BudgetOverview";
 import { CategoryChart } from "./CategoryChart";
 import { ExpenseList } from "./ExpenseList";
+import { NoExpenses } from "./NoExpenses";
 import { useSpending } from "./useSpending";
 
 /** In a list this long, a saved expense's row appears first and the totals follow from a background render. */
 const MIN_DEFERRED_COUNT = 100;
-/** On a shorter window, the budget would push the empty state's button out of view. */
-const MIN_EMPTY_BUDGET_WINDOW_HEIGHT = 750;
 
 const SpendingSummary = memo(function SpendingSummary({
   spending,
@@ -37,7 +35,6 @@ const SpendingSummary = memo(function SpendingSummary({
 
 export function SpendingView({ expenses }: { expenses: StoredExpense[] }): ReactNode {
   const { trip, isReadOnly } = useCurrentTrip();
-  const { height, fontScale } = useWindowDimensions();
   const deferredExpenses = useDeferredValue(expenses);
   const summedExpenses = deferredExpenses.length >= MIN_DEFERRED_COUNT ? deferredExpenses : expenses;
   const spending = useSpending(summedExpenses);
@@ -47,24 +44,7 @@ export function SpendingView({ expenses }: { expenses: StoredExpense[] }): React
     onPress: () => router.push(`/trips/${trip.id}/expense/new`),
   };
 
-  if (expenses.length === 0) {
-    return (
-      <>
-        {Boolean(trip.budgetMinor) && height / fontScale >= MIN_EMPTY_BUDGET_WINDOW_HEIGHT && (
-          <Card className="mx-gutter p-4">
-            <BudgetOverview spending={spending} />
-          </Card>
-        )}
-        <EmptyState
-          illustration="no-expenses"
-          title={t("expenses.empty.title")}
-          message={t(isReadOnly ? "expenses.empty.readOnlyMessage" : "expenses.empty.message")}
-        >
-          {!isReadOnly && <Button icon="add" {...addButtonProps} />}
-        </EmptyState>
-      </>
-    );
-  }
+  if (expenses.length === 0) return <NoExpenses spending={spending} addButtonProps={addButtonProps} />;
 
   return (
     <>

@@ -1,0 +1,58 @@
+import { t } from "i18next";
+import type { ComponentProps, ReactNode } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+
+import { Button, Card, EmptyState, FloatingButton, Text, useListBottomPadding } from "@/components";
+import type { Spending } from "@/domain/money";
+import { useCurrentTrip } from "@/features/trips";
+
+import { BudgetOverview } from "./BudgetOverview";
+
+/** A shorter window cannot fit the budget above the illustration and its button, so the button floats instead. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 750;
+
+interface NoExpensesProps {
+  spending: Spending;
+  addButtonProps: ComponentProps<typeof FloatingButton>;
+}
+
+export function NoExpenses({ spending, addButtonProps }: NoExpensesProps): ReactNode {
+  const { trip, isReadOnly } = useCurrentTrip();
+  const { height, fontScale } = useWindowDimensions();
+  const paddingBottom = useListBottomPadding();
+  const title = t("expenses.empty.title");
+  const message = t(isReadOnly ? "expenses.empty.readOnlyMessage" : "expenses.empty.message");
+  const budgetCard = Boolean(trip.budgetMinor) && (
+    <Card className="mx-gutter p-4">
+      <BudgetOverview spending={spending} />
+    </Card>
+  );
+
+  if (budgetCard && height / fontScale < MIN_ILLUSTRATED_WINDOW_HEIGHT) {
+    return (
+      <>
+        <ScrollView contentContainerStyle={{ paddingBottom }}>
+          {budgetCard}
+          <View className="gap-2 px-9 pt-5">
+            <Text role="heading" variant="heading" className="text-center">
+              {title}
+            </Text>
+            <Text color="textSecondary" className="text-center">
+              {message}
+            </Text>
+          </View>
+        </ScrollView>
+        {!isReadOnly && <FloatingButton {...addButtonProps} />}
+      </>
+    );
+  }
+
+  return (
+    <>
+      {budgetCard}
+      <EmptyState illustration="no-expenses" title={title} message={message}>
+        {!isReadOnly && <Button icon="add" {...addButtonProps} />}
+      </EmptyState>
+    </>
+  );
+}
