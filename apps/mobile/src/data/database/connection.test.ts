@@ -1,6 +1,10 @@
+import { Platform } from "react-native";
+
 import { openMemorySqlite } from "@dev/testing/services";
 
 import { enableWriteAheadLog } from "./connection";
+
+afterEach(() => jest.restoreAllMocks());
 
 test.each([
   ["locking_mode", "normal", "exclusive"],
@@ -12,4 +16,13 @@ test.each([
   await enableWriteAheadLog(executeSql);
 
   expect(await executeSql(`PRAGMA ${pragma}`, [])).toEqual([[expectedValue]]);
+});
+
+test("an Android development build takes no exclusive lock", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  const executeSql = await openMemorySqlite();
+
+  await enableWriteAheadLog(executeSql);
+
+  expect(await executeSql("PRAGMA locking_mode", [])).toEqual([["normal"]]);
 });

@@ -1,4 +1,5 @@
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import { Platform } from "react-native";
 
 import type { ExecuteSql } from "@/services";
 
@@ -9,8 +10,10 @@ const CHECKPOINT_PAGE_COUNT = 100;
 
 /** A commit to the write-ahead log needs one flush to storage, where a rollback journal needs several. */
 export async function enableWriteAheadLog(executeSql: ExecuteSql): Promise<void> {
+  // On Android, expo-sqlite leaves a connection open across a JavaScript reload, and its lock would block the next.
+  const canLeakConnection = __DEV__ && Platform.OS === "android";
   // In any other mode the log needs a shared-memory file, which SQLite cannot create on a full disk.
-  await executeSql("PRAGMA locking_mode = EXCLUSIVE", []);
+  if (!canLeakConnection) await executeSql("PRAGMA locking_mode = EXCLUSIVE", []);
   await executeSql("PRAGMA journal_mode = WAL", []);
   await executeSql(`PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`, []);
   // This empties the previous launch's log. It fails on a full disk, where the data must remain readable.
