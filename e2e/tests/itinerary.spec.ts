@@ -146,3 +146,18 @@ test("the list stays on its day after an item is deleted in its form", async ({ 
   await expect(device.getByText("Cat Cat Village")).toBeInViewport();
   await expect(getSelectedTab(device)).toHaveAccessibleName("Day 5, Fri 5 Mar");
 });
+
+test("a list that opened on day 1 keeps its offset when its height changes", async ({ device }) => {
+  const items = Array.from({ length: 30 }, (_, index) => buildItem(`Stop ${index}`, "2027-03-02"));
+  await device.openSampleTrip("itinerary?date=2027-03-01", { trip: MARCH_TRIP, items });
+  await device.getByTestId("itinerary-list").hover();
+  await device.page.mouse.wheel(0, 900);
+  await expect(getSelectedTab(device)).toHaveAccessibleName("Day 2, Tue 2 Mar");
+
+  await device.page.getByRole("button", { name: "Move Stop 12" }).click();
+  await device.pressTestId("menu-delete");
+
+  await expect(device.getByText("Stop 12")).toBeHidden();
+  await expect(device.getByTestId("sheet")).toBeHidden();
+  await expect(device.getByText("Stop 11")).toBeInViewport();
+});

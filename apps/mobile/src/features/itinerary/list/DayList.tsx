@@ -56,12 +56,13 @@ export function DayList({
   );
   const drag = useRowDrag(currentRows, (dragRows, from, to) => onMove(resolveDrop(dragRows, from, to)));
   const rows = drag.frozenRows ?? currentRows;
-  const selectedIndex = rows.findIndex((row) => row.id === selectedDate);
+  // The list scrolls as soon as this index first exceeds 0, so it must not follow the selected day.
+  const [initialIndex] = useState(() => rows.findIndex((row) => row.id === initialDate));
   const [initialRowCount] = useState(
     () =>
       rows
-        .slice(selectedIndex)
-        .filter((row) => row.offset < rows[selectedIndex].offset + height * INITIAL_HEIGHT_RATIO).length,
+        .slice(initialIndex)
+        .filter((row) => row.offset < rows[initialIndex].offset + height * INITIAL_HEIGHT_RATIO).length,
   );
   const list = useListScroll(ref, { rows, initialDate, visibleHeight: height - bottomPadding });
   const handleScroll = useVisibleDay({
@@ -115,7 +116,7 @@ export function DayList({
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemLayout={getRowLayout}
-      initialScrollIndex={selectedIndex}
+      initialScrollIndex={Math.min(initialIndex, rows.length - 1)}
       initialNumToRender={initialRowCount}
       {...LIST_WINDOWING_PROPS}
       contentContainerStyle={contentStyle}

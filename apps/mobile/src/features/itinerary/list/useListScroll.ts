@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 import { useServices } from "@/services";
 
 import { getSavedItemStore } from "../saved-item-store";
+import { jumpToOffset } from "./jump-to-offset";
 import type { Row } from "./rows";
 
 export interface DayListHandle {
@@ -40,7 +41,7 @@ export function useListScroll(
     if (!row) return;
     // The day's heading stays in view if the item fits below it.
     const offset = Math.max(getDayRowOffset(rows, row.dayId), row.offset + row.length - visibleHeight);
-    list.current?.scrollToOffset({ offset, animated: false });
+    jumpToOffset(list, offset);
     savedItemStore.setState({ itemId: null });
   }, [isFocused, rows, savedItemId, savedItemStore, visibleHeight]);
 

@@ -5,6 +5,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { useStableCallback } from "@/components";
 
+import { jumpToOffset } from "./jump-to-offset";
 import { computeAnchorShift, findDayRow, type Row } from "./rows";
 
 /** A day becomes the visible one when its heading is this near the top. */
@@ -30,7 +31,7 @@ export function useVisibleDay({
   useLayoutEffect(() => {
     const { offset } = position.current;
     const shift = previousRows.current ? computeAnchorShift(previousRows.current, rows, offset) : 0;
-    if (shift !== 0) list.current?.scrollToOffset({ offset: offset + shift, animated: false });
+    if (shift !== 0) jumpToOffset(list, offset + shift);
     position.current.offset += shift;
     // After a drop, the rows are already drawn at their new offsets.
     previousRows.current = isDragging ? null : rows;
