@@ -54,12 +54,10 @@ export function ExpenseForm<Result>({
   const [importedReceiptId, setImportedReceiptId] = useState<string>();
 
   async function writeExpense(context: WriteContext, fields: ExpenseFields): Promise<Result> {
-    const result = await write(context, fields);
-    // Sharing can change the document's id, and only links that are already stored follow it.
-    if (fields.scope === "trip" && fields.receiptDocumentId === importedReceiptId) {
-      await shareImportedReceipt(context, { tripId: trip.id, id: importedReceiptId });
-    }
-    return result;
+    if (fields.scope !== "trip" || fields.receiptDocumentId !== importedReceiptId)
+      return write(context, fields);
+    const receiptDocumentId = await shareImportedReceipt(context, { tripId: trip.id, id: importedReceiptId });
+    return write(context, { ...fields, receiptDocumentId });
   }
 
   return (

@@ -48,8 +48,7 @@ export function NewExpenseScreen({ searchParams }: { searchParams: Record<string
   const stopsQuery = useTripStops(trip);
 
   function showNewExpense(expense: StoredExpense): void {
-    // Sharing a receipt can change its id after `expense` was built.
-    if (expense.receiptDocumentId === null) cacheNewExpense(services, expense);
+    cacheNewExpense(services, expense);
     const amount = formatAmount(expense.amountMinor, expense.currency);
     dialogs.showToast(t("expenses.form.added", { amount, title: getExpenseTitle(expense) }));
   }
