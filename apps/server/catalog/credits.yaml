@@ -40,3 +40,6 @@
 - name: Operators, booking sites, governments and public travel projects
   usage: Times, fares, entry rules and border facts, each credited where it is shown
   licence: None stated; individual facts only
+- name: Travel blogs and news sites
+  usage: Prices and details of some stays and tours
+  licence: None stated; individual facts only

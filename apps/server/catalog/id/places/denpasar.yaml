@@ -40,3 +40,16 @@
   address: Jalan Belanjong No. 17
   sourceId: osm:n14060452047
   summary: At the southern end of Sanur; allow for a 4 km ride to the Nusa Penida boats.
+
+- id: denpasar-nine-dollar-hostel
+  name: "Nine Dollar Hostel"
+  category: stay
+  kind: Hostel
+  lat: -8.71194
+  lon: 115.175
+  address: "Jalan Pattimura 9, Legian"
+  # priceHint source: https://www.hijabtraveler.com/2018/07/12/nginep-seru-rp70-000-doang-di-nine-dollar-hostel-bali/
+  priceHint: "Rp70,000 (2018)"
+  sourceId: "osm:n4921633022"
+  summary: "Capsule beds in the busy resort area of Legian rather than in the city."
+  cover: hostel-dorm

@@ -173,3 +173,16 @@
   sourceId: osm:n6383115785
   summary: Ask here about a sunrise volcano climb, and expect to be collected in the middle of the night.
   cover: volcano
+
+- id: ubud-puri-garden-hotel-hostel
+  name: "Puri Garden Hotel & Hostel"
+  category: stay
+  kind: Hostel
+  lat: -8.52093
+  lon: 115.26309
+  address: "Ubud"
+  # priceHint source: https://tomjlewington.medium.com/the-nicest-hostel-ive-stayed-at-in-ubud-c99cd3ff70b9
+  priceHint: "about US$20 (undated)"
+  sourceId: "osm:n14161875701"
+  summary: "Dorms with double-width bunks south of the centre, at a higher price than most Bali hostels."
+  cover: hostel-dorm

@@ -226,3 +226,16 @@
   address: Taman Sari
   sourceId: osm:n5669763821
   summary: The tallest ruin of the water palace once stood on an artificial island; find it in the lanes north of the pools.
+
+- id: yogyakarta-deep-purple-homestay
+  name: "Deep Purple Homestay"
+  category: stay
+  kind: Guesthouse
+  lat: -7.81402
+  lon: 110.35314
+  address: "Yogyakarta"
+  # priceHint source: https://www.yogyes.com/id/yogyakarta-travel-guide/staying-at-the-cheapest-homestay-in-jogja/
+  priceHint: "Rp50,000 (2021)"
+  sourceId: "osm:w612892364"
+  summary: "Very cheap private rooms south-west of the palace. Tell the owner when you will arrive."
+  cover: guesthouse

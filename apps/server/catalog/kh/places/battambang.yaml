@@ -49,3 +49,15 @@
   sourceId: "osm:n13673675457"
   summary: About 500 m from the bus offices and an easy walk from the old streets by the river.
   cover: hostel-dorm
+
+- id: battambang-the-real-place-hostel
+  name: "The Real Place Hostel"
+  category: stay
+  kind: Hostel
+  lat: 13.10067
+  lon: 103.19793
+  address: "Street 2.5, Battambang"
+  priceHint: "from US$2 (2024)"
+  sourceId: "wikivoyage:wv-kh-e5f4abcb67"
+  summary: "Very cheap beds in the grid of numbered streets at the centre of town."
+  cover: hostel-dorm

@@ -62,3 +62,15 @@
   sourceId: "osm:w1056873814"
   summary: Nearly 2 km north of the centre on the way upriver, so count on a bicycle or tuk-tuk.
   cover: hostel-dorm
+
+- id: kampot-birds-nest-bar-backpackers
+  name: "Birds Nest Bar & Backpackers"
+  category: stay
+  kind: Hostel
+  lat: 10.60807
+  lon: 104.17932
+  address: "Old Market Street, Kampot"
+  priceHint: "dorms US$3 (2017)"
+  sourceId: "wikivoyage:wv-kh-6c3147216a"
+  summary: "A bar with dorms and double rooms in the old centre; confirm that it is open before you count on it."
+  cover: hostel-dorm

@@ -31,3 +31,15 @@
   sourceId: "osm:n11534029169"
   summary: The bus stop, beach and crab market are each under 1 km away, which is rare in this spread-out town.
   cover: guesthouse
+
+- id: kep-bird-of-paradise-bungalows
+  name: "Bird of Paradise Bungalows"
+  category: stay
+  kind: Guesthouse
+  lat: 10.49075
+  lon: 104.29213
+  address: "Kep"
+  priceHint: "from about US$20 (2020)"
+  sourceId: "wikivoyage:wv-kh-f54a1adf0f"
+  summary: "Private bungalows set back from the shore, best split between two."
+  cover: guesthouse

@@ -41,3 +41,15 @@
   sourceId: "osm:n9868103517"
   summary: Close enough to the main pier to carry your bag along the sand.
   cover: bungalow
+
+- id: koh-rong-coconut-beach-bungalows
+  name: "Coconut Beach Bungalows"
+  category: stay
+  kind: Guesthouse
+  lat: 10.7039
+  lon: 103.3133
+  address: "Coconut Beach, Koh Rong"
+  priceHint: "from US$7 each (2018)"
+  sourceId: "wikivoyage:wv-kh-5f49ce001d"
+  summary: "On the east side of the island, about 6 km from the main village, so check which pier your ferry uses."
+  cover: guesthouse

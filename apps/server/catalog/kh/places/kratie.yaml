@@ -41,3 +41,15 @@
   sourceId: "osm:n11897000769"
   summary: Near the river about 1 km from the bus station, on the side of town that leads to Kampi.
   cover: guesthouse
+
+- id: kratie-morokot-guest-house
+  name: "Morokot Guest House"
+  category: stay
+  kind: Guesthouse
+  lat: 12.48381
+  lon: 106.01754
+  address: "Kratie"
+  priceHint: "US$5 (2023)"
+  sourceId: "wikivoyage:wv-kh-14c35bd195"
+  summary: "Low-priced rooms in the town centre, a short walk from the Mekong."
+  cover: guesthouse

@@ -202,3 +202,15 @@
   sourceId: "osm:n4160830791"
   summary: Between Central Market and the National Museum, each under ten minutes on foot.
   cover: hostel-dorm
+
+- id: phnom-penh-dragon-guesthouse
+  name: "Dragon Guesthouse"
+  category: stay
+  kind: Guesthouse
+  lat: 11.5615
+  lon: 104.91865
+  address: "Street 107, Phnom Penh"
+  priceHint: "from US$7 (2023)"
+  sourceId: "wikivoyage:wv-kh-ed9eba638e"
+  summary: "Rooms for about the price of a dorm bed, inland from the riverside strip."
+  cover: guesthouse

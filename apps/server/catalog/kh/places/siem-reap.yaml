@@ -237,3 +237,15 @@
   sourceId: "osm:n11078323996"
   summary: "Roughly 450 m from Pub Street: close enough to walk home, without being on top of it."
   cover: hostel-dorm
+
+- id: siem-reap-riversoul-residence
+  name: "Riversoul Residence"
+  category: stay
+  kind: Hostel
+  lat: 13.35847
+  lon: 103.85979
+  address: "Street 21, Wat Bo, Siem Reap"
+  priceHint: "US$4–10 (2023)"
+  sourceId: "wikivoyage:wv-kh-fff4e19152"
+  summary: "In the Wat Bo neighbourhood, on the other side of the river from Pub Street."
+  cover: hostel-dorm

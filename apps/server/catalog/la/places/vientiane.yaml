@@ -140,6 +140,8 @@
   lat: 17.96825
   lon: 102.60038
   address: Sihome, Vientiane
+  # priceHint source: http://tysongibb.net/?p=282 (LAK 45,000 at its stated 8,000 per USD)
+  priceHint: "about US$6 (undated)"
   sourceId: "osm:n4078248319"
   summary: On the west side of the centre, 300 m from Wat Inpeng and walkable to the riverfront.
   cover: hostel-dorm

@@ -104,3 +104,16 @@
   address: Malacca
   sourceId: osm:n12633499162
   summary: In the heart of the old town, a few minutes from both Jonker Walk and the Stadthuys.
+
+- id: malacca-jalan-jalan-guest-house
+  name: "Jalan Jalan Guest House"
+  category: stay
+  kind: Guesthouse
+  lat: 2.19656
+  lon: 102.24802
+  address: "8 Jalan Tukang Emas, Malacca"
+  # priceHint source: http://ranselahok.com/2015/10/jalan-jalan-guesthouse-murah-di-malaka.html
+  priceHint: "dorms RM18–22 (2015)"
+  sourceId: "osm:n4550175392"
+  summary: "Fan and air-conditioned dorms a street away from Jonker Walk."
+  cover: guesthouse

@@ -18,3 +18,13 @@
   address: Jalan Arked Pasar
   sourceId: wikivoyage:ac72f801e2
   summary: The border bazaar is the place to buy snacks and use up your last ringgit.
+
+- id: padang-besar-station-resort
+  name: "Station Resort"
+  category: stay
+  kind: Hotel
+  lat: 6.66804
+  lon: 100.32352
+  address: "Padang Besar, Thailand"
+  sourceId: "osm:n3316505082"
+  summary: "On the Thai side of the border, so it only works before you enter Malaysia or after you leave."

@@ -122,6 +122,8 @@
   lat: 5.42147
   lon: 100.33107
   address: Jalan Argyll No. 106
+  # priceHint source: https://triptofun.id/tido-hostel-penang
+  priceHint: "dorms RM30 (2019)"
   sourceId: osm:n13686008601
   summary: On Jalan Argyll, outside the busiest heritage streets but a short walk from Red Garden's stalls.
 

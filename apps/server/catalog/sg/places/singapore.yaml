@@ -230,3 +230,16 @@
   sourceId: osm:w46595390
   summary: See the cargo of a ninth-century shipwreck beside the river; it stays open until 21:00 on Fridays.
   cover: museum
+
+- id: singapore-galaxy-pods-chinatown
+  name: "Galaxy Pods Chinatown"
+  category: stay
+  kind: Hostel
+  lat: 1.28345
+  lon: 103.84553
+  address: "27 Mosque Street, Singapore"
+  # priceHint source: https://news.yahoo.com/paid-45-stay-capsule-hostel-042332705.html
+  priceHint: "double pod US$45 (2022)"
+  sourceId: "osm:n6211090286"
+  summary: "Space-themed capsules five minutes from Chinatown station. A double pod is a squeeze for two."
+  cover: hostel-dorm

@@ -65,3 +65,15 @@
   sourceId: "osm:n11297459069"
   summary: Close enough to the central ruins to walk there before the day trips arrive.
   cover: hostel-dorm
+
+- id: ayutthaya-baan-lotus
+  name: "Baan Lotus"
+  category: stay
+  kind: Guesthouse
+  lat: 14.36156
+  lon: 100.57556
+  address: "20 Pa Maphrao Rd, Ayutthaya"
+  priceHint: "฿500–600 (undated)"
+  sourceId: "wikivoyage:wv-th-c580b8b45e"
+  summary: "Fan or air-conditioned rooms within walking distance of Wat Mahathat."
+  cover: guesthouse

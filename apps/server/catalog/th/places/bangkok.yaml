@@ -255,3 +255,15 @@
   sourceId: "osm:w138947233"
   summary: Sleep by Saranrom Park and you can walk to Wat Pho for opening time, well away from the party streets.
   cover: hostel-dorm
+
+- id: bangkok-jam-hostel
+  name: "Jam Hostel"
+  category: stay
+  kind: Hostel
+  lat: 13.7633
+  lon: 100.4969
+  address: "9 Phra Sumen Rd, Phra Nakhon, Bangkok"
+  priceHint: "dorms ฿380 (2020)"
+  sourceId: "wikivoyage:wv-th-3b7ca4699a"
+  summary: "Dorms and private rooms a few streets north of Khao San Road."
+  cover: hostel-dorm

@@ -20,3 +20,15 @@
   sourceId: "osm:w547058929"
   summary: On the river side of town; arrange a tuk-tuk to the border bridge the night before.
   cover: guesthouse
+
+- id: chiang-khong-baan-rimtaling-cafe-stay
+  name: "Baan Rimtaling Cafe & Stay"
+  category: stay
+  kind: Guesthouse
+  lat: 20.2554
+  lon: 100.4105
+  address: "99/4 Moo 3, Chiang Khong"
+  priceHint: "฿100–450 (2022)"
+  sourceId: "wikivoyage:wv-th-7031550cb8"
+  summary: "A guesthouse and cafe south of the centre, for the night before you cross to Laos."
+  cover: guesthouse

@@ -224,3 +224,15 @@
   sourceId: "osm:n5578051621"
   summary: Just outside the south moat, close to the Saturday market and the Chiang Mai Gate food stalls.
   cover: hostel-dorm
+
+- id: chiang-mai-baan-na-na
+  name: "Baan Na Na"
+  category: stay
+  kind: Hostel
+  lat: 18.7825
+  lon: 98.98973
+  address: "11/2 Ratchaphakhinai Rd, Chiang Mai"
+  priceHint: "฿100–350 (2015)"
+  sourceId: "wikivoyage:wv-th-a280fb5337"
+  summary: "A cheap bed inside the moat, on the south side of the old city."
+  cover: hostel-dorm

@@ -65,3 +65,15 @@
   address: Chiang Rai
   sourceId: osm:n11734326885
   summary: An office within a walk of the centre, to ask about the sights outside town.
+
+- id: chiang-rai-mercy-hostel
+  name: "Mercy Hostel"
+  category: stay
+  kind: Hostel
+  lat: 19.90461
+  lon: 99.83049
+  address: "1005/22 Jet Yod Rd, Chiang Rai"
+  priceHint: "฿250 (2016)"
+  sourceId: "wikivoyage:wv-th-f344b51985"
+  summary: "Just off Jet Yod Road, within walking distance of the night bazaar."
+  cover: hostel-dorm

@@ -41,3 +41,14 @@
   sourceId: "osm:n5234321613"
   summary: Round the corner from the nightly street market and about 600 m from the trains.
   cover: hostel-dorm
+
+- id: hua-hin-at-home-hotel
+  name: "At Home Hotel"
+  category: stay
+  kind: Hotel
+  lat: 12.5656
+  lon: 99.95846
+  address: "178/201 Soi 80, Hua Hin"
+  priceHint: "฿600–700 (2023)"
+  sourceId: "wikivoyage:wv-th-fc06a7af86"
+  summary: "A town hotel that also lets rooms by the month, with electricity charged on top of the monthly rate."

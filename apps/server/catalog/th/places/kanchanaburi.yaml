@@ -75,3 +75,15 @@
   address: Kanchanaburi
   sourceId: osm:n13354780101
   summary: Ask here about time on the water; the office is nearly 4 km from the centre.
+
+- id: kanchanaburi-tamarind-guesthouse
+  name: "Tamarind Guesthouse"
+  category: stay
+  kind: Guesthouse
+  lat: 14.03226
+  lon: 99.51982
+  address: "29/1 Thamakham Rd, Kanchanaburi"
+  priceHint: "฿350–500 (undated)"
+  sourceId: "wikivoyage:wv-th-f6af3aeecb"
+  summary: "Doubles between the town centre and the railway bridge; the lower rate gets a fan instead of air conditioning."
+  cover: guesthouse

@@ -51,3 +51,15 @@
   sourceId: osm:n7205462213
   summary: A trekking office near the park headquarters; check whether the park fee is in the price.
   cover: jungle-waterfall
+
+- id: khao-sok-palm-view
+  name: "Palm View"
+  category: stay
+  kind: Guesthouse
+  lat: 8.91342
+  lon: 98.53088
+  address: "234 Khlong Sok, Phanom"
+  priceHint: "from ฿700 (2022)"
+  sourceId: "wikivoyage:wv-th-2b8a61e43b"
+  summary: "In the village outside the park entrance, which suits the trails better than the lake."
+  cover: guesthouse

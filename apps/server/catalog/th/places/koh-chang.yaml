@@ -41,3 +41,15 @@
   sourceId: "osm:n13340888156"
   summary: In the middle of the village, about 600 m from the sand and close to the late-night bars.
   cover: hostel-dorm
+
+- id: koh-chang-kachapura-resort
+  name: "Kachapura Resort"
+  category: stay
+  kind: Guesthouse
+  lat: 12.00006
+  lon: 102.29688
+  address: "4/20 Moo 1, Koh Chang Tai"
+  priceHint: "฿500–700 (undated)"
+  sourceId: "wikivoyage:wv-th-98dbf304e4"
+  summary: "A low-priced resort on the island's south-west coast, by Lonely Beach."
+  cover: guesthouse

@@ -43,3 +43,15 @@
   sourceId: "osm:n4643733089"
   summary: A hostel on the sunset side of the island; ask the van from Krabi to drop you here and not at Saladan.
   cover: hostel-dorm
+
+- id: koh-lanta-blue-andaman-lanta-resort
+  name: "Blue Andaman Lanta Resort"
+  category: stay
+  kind: Guesthouse
+  lat: 7.58137
+  lon: 99.03168
+  address: "251 Moo 2, Saladan, Koh Lanta"
+  priceHint: "from ฿600 (2022)"
+  sourceId: "wikivoyage:wv-th-68d00e3ab0"
+  summary: "About 8 km down the west coast from Saladan, so plan on a ride from the pier."
+  cover: guesthouse

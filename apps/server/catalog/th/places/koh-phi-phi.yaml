@@ -54,3 +54,15 @@
   sourceId: "osm:n12407913101"
   summary: About 800 m on foot from the pier and near the beach bars, so pack earplugs.
   cover: hostel-dorm
+
+- id: koh-phi-phi-cocos
+  name: "Coco's"
+  category: stay
+  kind: Guesthouse
+  lat: 7.74068
+  lon: 98.77676
+  address: "224 Moo 7, Koh Phi Phi"
+  priceHint: "from ฿500 (undated)"
+  sourceId: "wikivoyage:wv-th-cd3c9914af"
+  summary: "On the east side of Tonsai village. Rates vary widely, so ask for the cheapest room."
+  cover: guesthouse

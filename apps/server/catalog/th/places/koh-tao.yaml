@@ -86,3 +86,15 @@
   sourceId: "osm:n4382256399"
   summary: Rooms and a dive school together at the north end of Sairee; ask whether a course includes your bed.
   cover: bungalow
+
+- id: koh-tao-summer-guesthouse-and-hostel
+  name: "Summer Guesthouse and Hostel"
+  category: stay
+  kind: Hostel
+  lat: 10.09782
+  lon: 99.83515
+  address: "52/1 Moo 1, Sairee, Koh Tao"
+  priceHint: "from ฿300 (2017)"
+  sourceId: "wikivoyage:wv-th-be9ae54dbb"
+  summary: "On the inland side of Sairee, still within walking distance of the beach."
+  cover: hostel-dorm

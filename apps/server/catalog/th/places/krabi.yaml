@@ -139,6 +139,8 @@
   lat: 8.06259
   lon: 98.918
   address: Pak Nam, Krabi Town
+  # priceHint source: wikivoyage:wv-th-325b8ebe8c
+  priceHint: "฿300–800 (2024)"
   sourceId: "osm:n1178820127"
   summary: A guesthouse a block from the riverfront, for a night away from dorms.
   cover: guesthouse

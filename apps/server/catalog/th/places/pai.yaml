@@ -84,3 +84,15 @@
   address: 135 Moo 3, Walking Street, Pai
   sourceId: osm:n11405542251
   summary: Open until 22:00 on Walking Street; ask about a day trip if you would rather not ride a scooter.
+
+- id: pai-ever-green-guest-house
+  name: "Ever Green Guest House"
+  category: stay
+  kind: Guesthouse
+  lat: 19.35805
+  lon: 98.44146
+  address: "220 Moo 4, Wanchalerm Rd, Pai"
+  priceHint: "฿200–350 (2017)"
+  sourceId: "wikivoyage:wv-th-4e185c2db1"
+  summary: "Singles and doubles in town, so you need no scooter to get home at night."
+  cover: guesthouse

@@ -43,3 +43,14 @@
   sourceId: "osm:w259504173"
   summary: About 1.5 km from the Bangkok bus terminal, at the opposite end of the bay from Walking Street.
   cover: hostel-dorm
+
+- id: pattaya-malee-house
+  name: "Malee House"
+  category: stay
+  kind: Hotel
+  lat: 12.92834
+  lon: 100.88587
+  address: "312/51-52 Moo 9, Soi Leng Kee 1, Pattaya"
+  priceHint: "฿400 (2016)"
+  sourceId: "wikivoyage:wv-th-583693cf8a"
+  summary: "Budget rooms off Third Road, several blocks back from the beach."

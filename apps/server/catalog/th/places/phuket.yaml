@@ -52,3 +52,14 @@
   address: 5/55 Mae Luan Road, Phuket Town
   sourceId: osm:n11424060762
   summary: An agency in Phuket Town; for a boat trip, ask whether the pier transfer and park fees are included.
+
+- id: phuket-anchalee-inn
+  name: "Anchalee Inn"
+  category: stay
+  kind: Hotel
+  lat: 7.88419
+  lon: 98.29308
+  address: "Patong, Phuket"
+  priceHint: "from ฿600 (undated)"
+  sourceId: "wikivoyage:wv-th-47dbc5450d"
+  summary: "At the south end of Patong, across the island from Phuket Town."

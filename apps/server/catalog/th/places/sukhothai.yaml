@@ -42,3 +42,15 @@
   sourceId: "osm:n4500048790"
   summary: Next to the night market and under 1 km from the bus terminal; the ruins are 12 km away.
   cover: hostel-dorm
+
+- id: sukhothai-4t-guesthouse
+  name: "4T Guesthouse"
+  category: stay
+  kind: Guesthouse
+  lat: 17.01135
+  lon: 99.81428
+  address: "122/7 Soi Mae Ramphan, Sukhothai"
+  priceHint: "฿400–500 (2020)"
+  sourceId: "wikivoyage:wv-th-32705d851c"
+  summary: "In the new town, so allow for the ride out to the historical park."
+  cover: guesthouse

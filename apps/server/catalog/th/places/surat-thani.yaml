@@ -31,3 +31,14 @@
   sourceId: "osm:n11034086574"
   summary: Under 300 m from the night boat pier, in the town centre and not near the railway station.
   cover: hostel-dorm
+
+- id: surat-thani-ban-don-hotel
+  name: "Ban Don Hotel"
+  category: stay
+  kind: Hotel
+  lat: 9.14211
+  lon: 99.3238
+  address: "268/2 Na Muang Rd, Surat Thani"
+  priceHint: "฿250–350 (undated)"
+  sourceId: "wikivoyage:wv-th-3c1b6184ae"
+  summary: "A cheap downtown room for a night between a bus and a ferry."

@@ -98,3 +98,14 @@
   address: "Can Tho"
   sourceId: "osm:n11632589169"
   summary: "Cycling reaches the canal paths and orchards that the market boats pass by."
+
+- id: can-tho-hotel-31
+  name: "Hotel 31"
+  category: stay
+  kind: Hotel
+  lat: 10.03021
+  lon: 105.78694
+  address: "31 Ngô Đức Kế, Can Tho"
+  priceHint: "₫150,000 (2017)"
+  sourceId: "wikivoyage:wv-vn-d551fbda90"
+  summary: "Cheap rooms close to the riverfront, which helps when a floating-market boat leaves before dawn."

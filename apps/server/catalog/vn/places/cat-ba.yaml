@@ -141,3 +141,14 @@
   sourceId: "osm:n12309017553"
   summary: "The place to ask about the island's limestone crags; the office keeps short hours, so call in early."
   cover: karst-bay
+
+- id: cat-ba-song-chanh-hotel
+  name: "Song Chanh Hotel"
+  category: stay
+  kind: Hotel
+  lat: 20.72587
+  lon: 107.05086
+  address: "Cat Ba town"
+  priceHint: "US$10–15 (2015)"
+  sourceId: "wikivoyage:wv-vn-a5505261fe"
+  summary: "Double and twin rooms in the middle of town; the higher rate is for high season."

@@ -236,6 +236,8 @@
   lat: 16.04844
   lon: 108.2466
   address: "47 Đường An Thượng 4, Da Nang"
+  # priceHint source: wikivoyage:wv-vn-dbbff148cb
+  priceHint: "dorms US$12 (2018)"
   sourceId: "osm:n10747827206"
   summary: "In An Thuong, the cafe and bar quarter a few blocks from My Khe Beach."
   cover: hostel-dorm

@@ -107,3 +107,14 @@
   sourceId: "osm:n5025728122"
   summary: An agency in town, useful for a quote to set against the hostels' group tours.
   cover: mountain-pass
+
+- id: ha-giang-huong-tra-hotel
+  name: "Huong Tra Hotel"
+  category: stay
+  kind: Hotel
+  lat: 22.6968
+  lon: 104.9695
+  address: "Km 17, Vị Xuyên"
+  priceHint: "from ₫250,000 (2016)"
+  sourceId: "wikivoyage:wv-vn-562e2aed76"
+  summary: "Well south of Ha Giang city, so it only suits riders with their own bike. Confirm that it is open first."

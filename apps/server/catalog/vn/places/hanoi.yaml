@@ -390,3 +390,14 @@
   sourceId: "osm:n13415760108"
   summary: "Cooking classes about 3 km from the Old Quarter, so ask whether pickup is included."
   cover: noodle-bowl
+
+- id: hanoi-especen-hotel
+  name: "Especen Hotel"
+  category: stay
+  kind: Hotel
+  lat: 21.02909
+  lon: 105.84851
+  address: "28 Thọ Xương, Hoàn Kiếm, Hanoi"
+  priceHint: "from ₫300,000 (2018)"
+  sourceId: "wikivoyage:wv-vn-52b0ae4850"
+  summary: "Budget doubles in the lanes beside St Joseph's Cathedral, for two people who would rather not take dorm beds."

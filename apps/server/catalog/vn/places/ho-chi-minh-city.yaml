@@ -288,3 +288,15 @@
   sourceId: "osm:n11072645371"
   summary: "Runs its tours on the Saigon River, an alternative to spending the morning in road traffic."
   cover: river-slowboat
+
+- id: ho-chi-minh-city-pp-backpackers
+  name: "PP Backpackers"
+  category: stay
+  kind: Hostel
+  lat: 10.76705
+  lon: 106.69084
+  address: "283/41 Phạm Ngũ Lão, Ho Chi Minh City"
+  priceHint: "dorms US$6 (undated)"
+  sourceId: "wikivoyage:wv-vn-f51ae40e76"
+  summary: "Dorm beds down an alley off Pham Ngu Lao, in the backpacker quarter."
+  cover: hostel-dorm

@@ -253,3 +253,14 @@
   sourceId: "osm:n6873083991"
   summary: "Ask here about crossing the Hai Van Pass one way, and whether your pack can be sent ahead."
   cover: mountain-pass
+
+- id: hue-homeland-hotel
+  name: "Homeland Hotel"
+  category: stay
+  kind: Hotel
+  lat: 16.46974
+  lon: 107.59709
+  address: "35/42 Nguyễn Công Trứ, Hue"
+  priceHint: "₫325,000 (2015)"
+  sourceId: "wikivoyage:wv-vn-fec83d3af9"
+  summary: "A budget hotel in the same south-bank lanes as the hostels, for when you want a room of your own."

@@ -217,3 +217,14 @@
   address: "130 Hùng Vương, Nha Trang"
   sourceId: "osm:n5348046834"
   summary: A daytime office on Hung Vuong, at which to ask about day trips and onward buses.
+
+- id: nha-trang-azura-gold-hotel
+  name: "Azura Gold Hotel"
+  category: stay
+  kind: Hotel
+  lat: 12.23535
+  lon: 109.1967
+  address: "64/2 Trần Phú, Nha Trang"
+  priceHint: "US$20–25 (2022)"
+  sourceId: "wikivoyage:wv-vn-6c11d8f3a0"
+  summary: "In a lane off the seafront road, so the beach is a short walk away."

@@ -190,6 +190,8 @@
   lat: 20.21745
   lon: 105.93691
   address: "Thai Vi, Tam Cốc, Ninh Binh"
+  # priceHint source: https://www.vietnam.vn/hi/4-nha-nghi-gia-re-tai-viet-nam-duoc-khach-tay-yeu-thich
+  priceHint: "from ₫165,000 (undated)"
   sourceId: "osm:n11896714869"
   summary: "On the lane to Thai Vi temple, a few minutes' walk from the Tam Coc boat dock."
   cover: hostel-dorm

@@ -139,3 +139,15 @@
   sourceId: "osm:n6297199585"
   summary: "Guided wildlife and jungle walks, for a day in the park above ground."
   cover: jungle-waterfall
+
+- id: phong-nha-thien-thanh-hotel
+  name: "Thien Thanh Hotel"
+  category: stay
+  kind: Hotel
+  lat: 17.61001
+  lon: 106.31016
+  address: "Sơn Trạch, Phong Nha"
+  # priceHint source: http://noddysasianadventures.blogspot.com/2014/02/hoi-to-phong-nha-by-scooter-they-spoke.html
+  priceHint: "US$10 (2014)"
+  sourceId: "osm:n13272469056"
+  summary: "Private rooms in the village itself, as an alternative to its dorms and the farmstays further out."

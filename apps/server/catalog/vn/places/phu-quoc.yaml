@@ -131,3 +131,14 @@
   sourceId: "osm:n12345190748"
   summary: "A way to put the island's fish sauce and pepper to use on a day off from the beach."
   cover: rice-plate
+
+- id: phu-quoc-paris-beach-resort
+  name: "Paris Beach Resort"
+  category: stay
+  kind: Hotel
+  lat: 10.18491
+  lon: 103.96661
+  address: "Cửa Lấp, Dương Tơ, Phu Quoc"
+  priceHint: "US$20–40 (undated)"
+  sourceId: "wikivoyage:wv-vn-b00bac7db3"
+  summary: "One of the cheaper resorts on the west coast, south of Duong Dong town."

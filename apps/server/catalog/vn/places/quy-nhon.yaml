@@ -99,3 +99,15 @@
   sourceId: "osm:n4747179692"
   summary: "A place to sleep in Bai Xep itself, if you want the fishing cove and not the city."
   cover: bungalow
+
+- id: quy-nhon-phuong-mai-hotel
+  name: "Phuong Mai Hotel"
+  category: stay
+  kind: Guesthouse
+  lat: 13.7542
+  lon: 109.2119
+  address: "254 Nguyễn Thị Định, Quy Nhon"
+  priceHint: "from ₫150,000 (2026)"
+  sourceId: "wikivoyage:wv-vn-612421e451"
+  summary: "Double rooms at about the price of a dorm bed, a few minutes on foot from the bus station."
+  cover: guesthouse

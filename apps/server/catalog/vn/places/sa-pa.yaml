@@ -253,3 +253,15 @@
   sourceId: "osm:n5297289721"
   summary: Describes its work as sustainable tourism; call in before 18:00 to ask about treks and village stays.
   cover: rice-terraces
+
+- id: sa-pa-little-view-homestay
+  name: "Little View Homestay"
+  category: stay
+  kind: Guesthouse
+  lat: 22.33214
+  lon: 103.84278
+  address: "42 Cầu Mây alley, Sa Pa"
+  priceHint: "US$17 (2017)"
+  sourceId: "wikivoyage:wv-vn-951315e2ba"
+  summary: "A homestay in town rather than in the valley, down an alley off Cau May street."
+  cover: guesthouse
