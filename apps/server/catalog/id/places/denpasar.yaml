@@ -53,3 +53,13 @@
   sourceId: "osm:n4921633022"
   summary: "Capsule beds in the busy resort area of Legian rather than in the city."
   cover: hostel-dorm
+
+- id: denpasar-aquamarine-diving-bali
+  name: "Aquamarine Diving Bali"
+  category: tour
+  kind: Dive centre
+  lat: -8.67227
+  lon: 115.16394
+  address: "Jalan Petitenget"
+  sourceId: "osm:n13992623201"
+  summary: "Its office is about 6 km west of the city centre, so ask about pick-up before you travel there."

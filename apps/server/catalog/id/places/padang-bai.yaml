@@ -29,3 +29,14 @@
   address: Padang Bai
   sourceId: osm:n11405020269
   summary: Close enough to the pier to walk to a morning boat.
+
+- id: padang-bai-geko-dive-bali
+  name: "Geko Dive Bali"
+  category: tour
+  kind: Dive centre
+  lat: -8.53028
+  lon: 115.511
+  address: "Jalan Pantai Silayukti, Padang Bai"
+  priceHint: "2 dives US$100 (undated)"
+  sourceId: "wikivoyage:159ccd12c4"
+  summary: "One of three neighbouring dive centres on the beach road, which makes prices easy to compare."

@@ -18,3 +18,13 @@
   address: Jalan Ikan Kerapu No. 26
   sourceId: osm:n6780739085
   summary: Close to the railway station, for when you arrive too late to share a van to Bromo.
+
+- id: probolinggo-bromo-sunrise-shuttle-service
+  name: "Bromo Sunrise Shuttle Service"
+  category: tour
+  kind: Tour agency
+  lat: -7.74641
+  lon: 113.21103
+  address: "Jalan R.A. Kartini 69, Probolinggo"
+  sourceId: "osm:n5634430921"
+  summary: "An agency in the town centre. Get in writing whether its Bromo price covers the jeep and the park ticket."

@@ -43,3 +43,13 @@
   sourceId: "wikivoyage:wv-kh-f54a1adf0f"
   summary: "Private bungalows set back from the shore, best split between two."
   cover: guesthouse
+
+- id: kep-anna-tour
+  name: "Anna Tour"
+  category: tour
+  kind: Tour agency
+  lat: 10.4802
+  lon: 104.29398
+  address: "Kep"
+  sourceId: "osm:n4624472490"
+  summary: "An agency by the bus stop; ask about trips to Rabbit Island or a pepper farm."

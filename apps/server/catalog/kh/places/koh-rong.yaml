@@ -53,3 +53,13 @@
   sourceId: "wikivoyage:wv-kh-5f49ce001d"
   summary: "On the east side of the island, about 6 km from the main village, so check which pier your ferry uses."
   cover: guesthouse
+
+- id: koh-rong-bubbles-up-dive-center
+  name: "Bubbles Up Dive Center"
+  category: tour
+  kind: Dive centre
+  lat: 10.6214
+  lon: 103.293
+  address: "M'Pai Bay, Koh Rong Sanloem"
+  sourceId: "wikivoyage:6da6b7e1b9"
+  summary: "On the neighbouring island of Koh Rong Sanloem, so check the boat times before you book a dive."

@@ -20,3 +20,13 @@
   sourceId: "wikivoyage:wv-kh-d648391565"
   summary: One of the few hostels in a city of casino hotels; confirm that it is open before you count on it.
   cover: hostel-dorm
+
+- id: sihanoukville-wonderful-travel-tours
+  name: "Wonderful Travel & Tours"
+  category: tour
+  kind: Tour agency
+  lat: 10.60881
+  lon: 103.52249
+  address: "Sihanoukville"
+  sourceId: "osm:n3939763850"
+  summary: "Ask here about island day trips, but confirm that it is open: businesses in this city change fast."

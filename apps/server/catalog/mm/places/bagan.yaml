@@ -19,3 +19,14 @@
   sourceId: "wikivoyage:75966e680f"
   summary: The model for Myanmar's golden stupas stands by the Ayeyarwady, whose far bank has seen fighting; check official advice.
   cover: golden-temple
+
+- id: bagan-lacquerware-workshop-tour
+  name: "Lacquerware Workshop Tour"
+  category: tour
+  kind: Workshop tour
+  lat: 21.15412
+  lon: 94.85828
+  address: "Bagan"
+  priceHint: "Free"
+  sourceId: "wikivoyage:322ef61c9d"
+  summary: "Shows how lacquerware is made. Read current travel warnings and confirm that it still takes visitors."

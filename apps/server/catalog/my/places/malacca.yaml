@@ -117,3 +117,14 @@
   sourceId: "osm:n4550175392"
   summary: "Fan and air-conditioned dorms a street away from Jonker Walk."
   cover: guesthouse
+
+- id: malacca-duck-tour
+  name: "Duck Tour"
+  category: tour
+  kind: City tour
+  lat: 2.19084
+  lon: 102.24746
+  address: "Jalan Merdeka, Malacca"
+  priceHint: "RM30–40 (2026)"
+  sourceId: "wikivoyage:9f9e9543d3"
+  summary: "A sightseeing ride that starts on Jalan Merdeka, a short walk from A Famosa."

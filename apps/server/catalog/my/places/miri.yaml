@@ -29,3 +29,13 @@
   address: Jalan Merpati No. 15
   sourceId: osm:w1238353924
   summary: A central stop for the night between a Kuching bus and a van to Brunei.
+
+- id: miri-borneo-dive-network
+  name: "Borneo Dive Network"
+  category: tour
+  kind: Dive centre
+  lat: 4.39935
+  lon: 113.98629
+  address: "Jalan Pala, Miri"
+  sourceId: "osm:w1304233716"
+  summary: "Ask here about trips to the offshore reefs. The shop is listed as closed on Sundays."

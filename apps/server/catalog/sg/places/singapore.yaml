@@ -243,3 +243,13 @@
   sourceId: "osm:n6211090286"
   summary: "Space-themed capsules five minutes from Chinatown station. A double pod is a squeeze for two."
   cover: hostel-dorm
+
+- id: singapore-rmg-tours
+  name: "RMG Tours"
+  category: tour
+  kind: Tour agency
+  lat: 1.28192
+  lon: 103.84759
+  address: "109 Amoy Street, Singapore"
+  sourceId: "osm:n3758967896"
+  summary: "An agency near Thian Hock Keng Temple; ask what guided trips it has that week."

@@ -77,3 +77,13 @@
   sourceId: "wikivoyage:wv-th-c580b8b45e"
   summary: "Fan or air-conditioned rooms within walking distance of Wat Mahathat."
   cover: guesthouse
+
+- id: ayutthaya-ayutthaya-boat-travel
+  name: "Ayutthaya Boat & Travel"
+  category: tour
+  kind: Boat tour
+  lat: 14.35557
+  lon: 100.58034
+  address: "Ayutthaya"
+  sourceId: "osm:n4556957889"
+  summary: "The boarding point for its river cruises, on the east side of the old city. Confirm the pier when you book."

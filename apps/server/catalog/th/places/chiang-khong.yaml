@@ -32,3 +32,13 @@
   sourceId: "wikivoyage:wv-th-7031550cb8"
   summary: "A guesthouse and cafe south of the centre, for the night before you cross to Laos."
   cover: guesthouse
+
+- id: chiang-khong-anntour
+  name: "Anntour"
+  category: tour
+  kind: Travel agency
+  lat: 20.26832
+  lon: 100.40544
+  address: "Chiang Khong"
+  sourceId: "osm:n7011315685"
+  summary: "An agency in the town centre. Compare any Laos package with buying the slow-boat ticket yourself."

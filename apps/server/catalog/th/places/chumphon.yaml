@@ -33,3 +33,13 @@
   sourceId: "wikivoyage:wv-th-7ae4851738"
   summary: Air-conditioned six-bed dorms within walking distance of the station, for the night before an early ferry.
   cover: hostel-dorm
+
+- id: chumphon-fame-tour-and-service
+  name: "Fame Tour and Service"
+  category: tour
+  kind: Tour agency
+  lat: 10.50008
+  lon: 99.17725
+  address: "Chumphon"
+  sourceId: "osm:n2576560942"
+  summary: "Listed as open from 05:30 until 20:00, which helps if your train arrives at dawn."

@@ -31,3 +31,13 @@
   sourceId: "osm:n4270887092"
   summary: About 400 m from Hat Yai Junction, for the morning train to Padang Besar.
   cover: hostel-dorm
+
+- id: hat-yai-sunny-tours
+  name: "Sunny Tours"
+  category: tour
+  kind: Travel agency
+  lat: 7.00361
+  lon: 100.46837
+  address: "Hat Yai"
+  sourceId: "osm:n3349814593"
+  summary: "Beside the railway station, so you can ask about day trips between trains."

@@ -66,3 +66,13 @@
   sourceId: "wikivoyage:wv-th-cd3c9914af"
   summary: "On the east side of Tonsai village. Rates vary widely, so ask for the cheapest room."
   cover: guesthouse
+
+- id: koh-phi-phi-island-divers
+  name: "Island Divers"
+  category: tour
+  kind: Dive centre
+  lat: 7.73808
+  lon: 98.77301
+  address: "Tonsai village, Koh Phi Phi"
+  sourceId: "osm:n5013870622"
+  summary: "A short walk from the ferry pier. Ask whether its price includes the national park fee."

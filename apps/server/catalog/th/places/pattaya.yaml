@@ -54,3 +54,13 @@
   priceHint: "฿400 (2016)"
   sourceId: "wikivoyage:wv-th-583693cf8a"
   summary: "Budget rooms off Third Road, several blocks back from the beach."
+
+- id: pattaya-adventure-divers
+  name: "Adventure Divers"
+  category: tour
+  kind: Dive centre
+  lat: 12.91358
+  lon: 100.87081
+  address: "Pattaya"
+  sourceId: "osm:n3558985681"
+  summary: "A dive centre at the south end of town; ask which islands its boat is visiting that day."

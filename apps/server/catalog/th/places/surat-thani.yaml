@@ -42,3 +42,13 @@
   priceHint: "฿250–350 (undated)"
   sourceId: "wikivoyage:wv-th-3c1b6184ae"
   summary: "A cheap downtown room for a night between a bus and a ferry."
+
+- id: surat-thani-phantip-travel
+  name: "Phantip Travel"
+  category: tour
+  kind: Travel agency
+  lat: 9.14453
+  lon: 99.32891
+  address: "293/6-8 Talat Mai Rd, Surat Thani"
+  sourceId: "osm:n10839182805"
+  summary: "A downtown agency open daily from 06:00 until 18:00; ask about Khao Sok and the Gulf islands."

@@ -65,3 +65,14 @@
   sourceId: "osm:n4133408404"
   summary: "Down an alley about a kilometre from the centre, and listed as open at all hours."
   cover: hostel-dorm
+
+- id: buon-ma-thuot-yok-don-elephant-walk
+  name: "Yok Don Elephant Walk"
+  category: tour
+  kind: Wildlife tour
+  lat: 12.94505
+  lon: 107.64788
+  address: "Yok Don National Park, Krông Na, Buôn Đôn"
+  # summary source: https://moitruongdulich.vn/en/index.php/item/16879
+  sourceId: "osm:r15882231"
+  summary: "A guide leads you into the forest to watch former riding elephants feed and bathe. The pin marks the park, not its office, so ask where to meet."

@@ -50,3 +50,13 @@
   sourceId: "osm:n11002829005"
   summary: "A rare hostel this far west, and a good place to ask for recent news of the Tay Trang border."
   cover: hostel-dorm
+
+- id: dien-bien-phu-tam-tam-travel
+  name: "Tam Tam Travel"
+  category: tour
+  kind: Travel agency
+  lat: 21.40251
+  lon: 103.02397
+  address: "Võ Nguyên Giáp, Dien Bien Phu"
+  sourceId: "osm:n4487124289"
+  summary: "A place to ask about a guide or driver for the battlefield sites. Its listing dates from 2016, so confirm that it is still open."

@@ -61,3 +61,14 @@
   sourceId: "osm:n4714980122"
   summary: A hotel on the main north–south road, in a town with few backpacker beds.
   cover: guesthouse
+
+- id: dong-ha-tams-cafe
+  name: "Tam's Cafe"
+  category: tour
+  kind: DMZ tours
+  lat: 16.82859
+  lon: 107.08672
+  address: "Dong Ha"
+  # summary source: https://intandemwetravel.com/2016/04/05/vietnam-by-moto-days-20-22-dmz-remnant-tour-to-khe-sanh/
+  sourceId: "osm:n4827989021"
+  summary: "Has arranged local guides for the DMZ sites. Reports date from 2016, so confirm that it is still open."

@@ -6,6 +6,8 @@
   lat: 23.23732
   lon: 105.41842
   address: "8 km north of Meo Vac"
+  # priceHint source: https://tuoitrenews.vn/news/ttnewsstyle/20230918/vietnams-ha-giang-halts-tourist-boat-service-on-famous-nho-que-river/75648.html
+  priceHint: "₫100,000 (2023)"
   sourceId: "osm:n264318945"
   summary: "Boats run along the green water into Tu San gorge; allow half a day with the steep descent from the road."
 
