@@ -7,8 +7,11 @@ from typing import Annotated, Any, cast
 import orjson
 from fastapi import Depends, Request
 from psycopg import AsyncConnection, AsyncCursor, sql
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, TableValuedAlias, make_url
+from sqlalchemy.dialects.postgresql import JSON
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlalchemy.orm import class_mapper
+from sqlmodel import SQLModel, Text, bindparam, column, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 POOL_SIZE = 10
@@ -42,6 +45,16 @@ async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
         yield async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
     finally:
         await engine.dispose()
+
+
+def bind_json_rows(model: type[SQLModel], parameter_name: str) -> TableValuedAlias:
+    """Return a table with the columns of `model`, read from the text of a JSON array of objects.
+
+    The driver binds one value instead of one per cell, and one statement serves any row count.
+    """
+    rows_json = bindparam(parameter_name, type_=Text).cast(JSON)
+    columns = [column(source.name, source.type) for source in class_mapper(model).columns]
+    return func.json_to_recordset(rows_json).table_valued(*columns).render_derived(with_types=True)
 
 
 async def execute_sql(

@@ -13,9 +13,9 @@ from slowboat.documents.storage import delete_files, delete_uploads
 from slowboat.sync.events import notify_users
 from slowboat.sync.repository import list_records, store_member_name, store_records
 from slowboat.trips.access import TripAccess
-from slowboat.trips.models import MemberRole, MembershipRow
+from slowboat.trips.models import MemberRole, Membership
 from slowboat.trips.service import erase_trip, replace_owner
-from slowboat.trips.state import load_trip_state, store_membership
+from slowboat.trips.state import load_trip_state
 
 DELETED_MEMBER_NAME = "Former traveller"
 PERSONAL_DOCUMENT_TYPES = frozenset({"passport", "insurance"})
@@ -24,9 +24,7 @@ PERSONAL_DOCUMENT_TYPES = frozenset({"passport", "insurance"})
 async def lock_user_trips(session: AsyncSession, user_id: UUID) -> list[TripAccess]:
     """Lock each live trip that the user is or was in. Locking in id order prevents deadlock."""
     trip_ids = await session.exec(
-        select(MembershipRow.trip_id)
-        .where(MembershipRow.user_id == user_id)
-        .order_by(MembershipRow.trip_id)
+        select(Membership.trip_id).where(Membership.user_id == user_id).order_by(Membership.trip_id)
     )
     trips = []
     for trip_id in trip_ids.all():
@@ -71,11 +69,10 @@ async def anonymize_member(
         successor = next((member for member in candidates if member is not caller), None)
         if successor is None:
             return await erase_trip(session, access, now=now)
-        await replace_owner(session, caller, successor)
+        replace_owner(caller, successor)
 
     await notify_users(session, access.active_user_ids)
     caller.removed_at = caller.removed_at or now
-    await store_membership(session, caller)
     await store_member_name(session, access, caller.member_id, DELETED_MEMBER_NAME, now=now)
     return await delete_personal_documents(session, access)
 

@@ -5,13 +5,13 @@ import secrets
 from datetime import datetime, timedelta
 
 from pydantic import SecretStr
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.auth.mailer import Mailer
 from slowboat.auth.models import EmailCode, User
 from slowboat.auth.schemas import CODE_LENGTH
-from slowboat.database import execute_sql
 from slowboat.errors import ApiError
 from slowboat.rate_limits.service import RateLimit, count_request
 
@@ -22,13 +22,6 @@ MAX_ATTEMPT_COUNT = 5
 CODES_PER_IP = RateLimit("codes_per_ip", 300, timedelta(hours=1))
 CODES_PER_EMAIL = RateLimit("codes_per_email", 5, timedelta(minutes=10))
 DAILY_CODES_PER_EMAIL = RateLimit("daily_codes_per_email", 20, timedelta(days=1))
-
-UPSERT_EMAIL_CODE = """
-    INSERT INTO email_code (email, code_hash, attempt_count, expires_at)
-    VALUES (%(email)s, %(code_hash)s, 0, %(expires_at)s)
-    ON CONFLICT (email) DO UPDATE
-    SET code_hash = excluded.code_hash, attempt_count = 0, expires_at = excluded.expires_at
-"""
 
 
 class CodeInvalidError(ApiError):
@@ -60,12 +53,15 @@ async def send_email_code(
     await count_request(session, CODES_PER_EMAIL, email, now=now)
 
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
-    await execute_sql(
-        session,
-        UPSERT_EMAIL_CODE,
-        email=email,
-        code_hash=hash_code(email, code, secret),
-        expires_at=now + CODE_LIFETIME,
+    values = {
+        "code_hash": hash_code(email, code, secret),
+        "attempt_count": 0,
+        "expires_at": now + CODE_LIFETIME,
+    }
+    await session.exec(
+        insert(EmailCode)
+        .values(email=email, **values)
+        .on_conflict_do_update(index_elements=[EmailCode.email], set_=values)
     )
     await session.commit()
     await mailer.send_code(email, code, CODE_LIFETIME)

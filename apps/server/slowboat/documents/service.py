@@ -18,7 +18,7 @@ from slowboat.errors import ApiError, NotFoundError
 from slowboat.sync.record_data import DocumentData
 from slowboat.sync.repository import get_records, store_records
 from slowboat.trips.access import TripAccess, authorize_member
-from slowboat.trips.models import MembershipRow
+from slowboat.trips.models import Membership
 
 MAX_DOCUMENT_BYTES = 20 * 1024 * 1024
 MAX_UPLOAD_BODY_BYTES = MAX_DOCUMENT_BYTES + 64 * 1024
@@ -130,11 +130,11 @@ async def get_download(
 ) -> Download:
     uploads = await session.exec(
         select(Upload)
-        .join(MembershipRow, col(MembershipRow.trip_id) == Upload.trip_id)
+        .join(Membership, col(Membership.trip_id) == Upload.trip_id)
         .where(
             Upload.document_id == document_id,
-            MembershipRow.user_id == user_id,
-            col(MembershipRow.removed_at).is_(None),
+            Membership.user_id == user_id,
+            col(Membership.removed_at).is_(None),
         )
         .order_by(col(Upload.created_at))
     )

@@ -15,13 +15,8 @@ from slowboat.rate_limits.service import RateLimit, count_request
 from slowboat.sync.events import notify_users
 from slowboat.sync.record_data import MAX_DISPLAY_NAME_LENGTH, MemberData, TripData
 from slowboat.sync.repository import get_records, store_member_name
-from slowboat.trips.state import (
-    MAX_MEMBER_COUNT,
-    Membership,
-    TripState,
-    load_trip_state,
-    store_membership,
-)
+from slowboat.trips.models import Membership
+from slowboat.trips.state import MAX_MEMBER_COUNT, TripState, load_trip_state
 
 # No 0, O, 1, I or L.
 CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
@@ -136,7 +131,7 @@ async def claim_member(
     if former_membership := state.find_by_user(user.id):
         former_membership.user_id = None
         # A user has one membership per trip, so this update must precede the next.
-        await store_membership(session, former_membership)
+        await session.flush()
     membership.user_id = user.id
     return membership
 
@@ -157,6 +152,7 @@ async def add_member(
         user_id=user.id,
         joined_at=state.get_next_join_time(now),
     )
+    session.add(membership)
     display_name = user.display_name or user.email.partition("@")[0][:MAX_DISPLAY_NAME_LENGTH]
     await store_member_name(session, state, membership.member_id, display_name, now=now)
     return membership
@@ -180,7 +176,6 @@ async def join_trip(
         membership = await add_member(session, state, user, now=now)
     else:
         membership = await claim_member(session, state, user, member_id)
-    await store_membership(session, membership)
     await notify_users(session, {user.id, *state.active_user_ids})
     await session.commit()
     return membership

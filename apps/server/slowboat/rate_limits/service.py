@@ -8,24 +8,24 @@ from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlmodel import col, delete
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import bindparam, case, col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from slowboat.database import fetch_rows
 from slowboat.errors import ApiError
 from slowboat.rate_limits.models import RateLimitCounter
 
-# SQLAlchemy does not cache an ON CONFLICT statement, and would compile it for each request.
-INCREMENT_COUNTER = """
-    INSERT INTO rate_limit_counter AS counter (key, request_count, expires_at)
-    VALUES (%(key)s, 1, %(expires_at)s)
-    ON CONFLICT (key) DO UPDATE SET
-        request_count = CASE WHEN counter.expires_at <= %(now)s
-            THEN 1 ELSE counter.request_count + 1 END,
-        expires_at = CASE WHEN counter.expires_at <= %(now)s
-            THEN excluded.expires_at ELSE counter.expires_at END
-    RETURNING request_count, expires_at
-"""
+IS_EXPIRED = col(RateLimitCounter.expires_at) <= bindparam("now")
+INSERT_COUNTER = insert(RateLimitCounter).values(request_count=1)
+INCREMENT_COUNTER = INSERT_COUNTER.on_conflict_do_update(
+    index_elements=[RateLimitCounter.key],
+    set_={
+        "request_count": case((IS_EXPIRED, 1), else_=RateLimitCounter.request_count + 1),
+        "expires_at": case(
+            (IS_EXPIRED, INSERT_COUNTER.excluded.expires_at), else_=RateLimitCounter.expires_at
+        ),
+    },
+).returning(col(RateLimitCounter.request_count), col(RateLimitCounter.expires_at))
 
 
 @dataclass(frozen=True)
@@ -60,9 +60,9 @@ async def count_request(
     concurrent requests cannot pass the limit together.
     """
     key = hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()
-    [(request_count, expires_at)] = await fetch_rows(
-        session, INCREMENT_COUNTER, key=key, now=now, expires_at=now + limit.window
-    )
+    connection = await session.connection()
+    parameters = {"key": key, "now": now, "expires_at": now + limit.window}
+    request_count, expires_at = (await connection.execute(INCREMENT_COUNTER, parameters)).one()
     if request_count > limit.max_request_count:
         raise RateLimitedError(limit, retry_after=expires_at - now)
 

@@ -5,17 +5,24 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
+from sqlmodel import bindparam, col, func, select
 
 from slowboat.auth.dependencies import TokenSubject, UnknownUserError
-from slowboat.database import DatabaseSession, fetch_rows
+from slowboat.auth.models import User
+from slowboat.database import DatabaseSession
+from slowboat.trips.models import Membership, Trip
 
-SELECT_CALLER = """
-    SELECT id, ARRAY(
-        SELECT trip.id FROM trip JOIN membership ON membership.trip_id = trip.id
-        WHERE user_id = user_account.id AND removed_at IS NULL AND deleted_at IS NULL
+ACTIVE_TRIP_IDS = (
+    select(Trip.id)
+    .join(Membership)
+    .where(
+        Membership.user_id == User.id,
+        col(Membership.removed_at).is_(None),
+        col(Trip.deleted_at).is_(None),
     )
-    FROM user_account WHERE id = %(user_id)s
-"""
+    .scalar_subquery()
+)
+SELECT_CALLER = select(User.id, func.array(ACTIVE_TRIP_IDS)).where(User.id == bindparam("user_id"))
 
 
 @dataclass(frozen=True)
@@ -26,10 +33,10 @@ class Caller:
 
 
 async def get_caller(user_id: TokenSubject, session: DatabaseSession) -> Caller:
-    rows = await fetch_rows(session, SELECT_CALLER, user_id=user_id)
-    if not rows:
+    row = (await session.exec(SELECT_CALLER, params={"user_id": user_id})).first()
+    if row is None:
         raise UnknownUserError(user_id)
-    return Caller(*rows[0])
+    return Caller(*row)
 
 
 SyncCaller = Annotated[Caller, Depends(get_caller)]

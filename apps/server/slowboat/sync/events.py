@@ -8,15 +8,16 @@ from contextlib import asynccontextmanager
 from uuid import UUID
 
 import psycopg
+from sqlmodel import bindparam, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sse_starlette import ServerSentEvent
 
-from slowboat.database import build_libpq_url, execute_sql
+from slowboat.database import build_libpq_url
 
 logger = logging.getLogger(__name__)
 
 CHANNEL = "trip_changed"
-NOTIFY_USERS = f"SELECT pg_notify('{CHANNEL}', %(payload)s)"
+NOTIFY_USERS = select(func.pg_notify(CHANNEL, bindparam("payload")))
 RECONNECT_DELAY_SECONDS = 1
 KEEPALIVE_IDLE_SECONDS = 30
 # react-native-sse splits events on "\n\n" and drops an event that has no data.
@@ -30,7 +31,7 @@ def build_notification_payload(user_ids: Collection[UUID]) -> str:
 
 async def notify_users(session: AsyncSession, user_ids: Collection[UUID]) -> None:
     """Wake the streams of `user_ids` when the session's transaction commits."""
-    await execute_sql(session, NOTIFY_USERS, payload=build_notification_payload(user_ids))
+    await session.exec(NOTIFY_USERS, params={"payload": build_notification_payload(user_ids)})
 
 
 class EventBroker:

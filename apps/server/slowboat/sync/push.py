@@ -18,7 +18,8 @@ from slowboat.sync.conflicts import (
 from slowboat.sync.record_schemas import SyncRecord
 from slowboat.sync.repository import get_records, register_note_revision, store_records
 from slowboat.sync.schemas import Rejection, TripSyncRequest
-from slowboat.trips.state import Membership, TripState, store_membership
+from slowboat.trips.models import Membership
+from slowboat.trips.state import TripState
 
 
 @dataclass
@@ -85,7 +86,7 @@ async def resolve_changes(
     return result
 
 
-async def add_name_only_member(
+def add_name_only_member(
     session: AsyncSession, state: TripState, member_id: str, *, is_removed: bool, now: datetime
 ) -> None:
     # A companion added offline beyond the limit is stored as removed, so their expenses balance.
@@ -95,7 +96,7 @@ async def add_name_only_member(
         joined_at=state.get_next_join_time(now),
         removed_at=now if is_removed or state.is_full else None,
     )
-    await store_membership(session, membership)
+    session.add(membership)
     state.memberships.append(membership)
 
 
@@ -108,5 +109,5 @@ async def push_changes(
     for record in records:
         if record.type == "member" and state.find_by_member(record.id) is None:
             is_removed = record.id in request.removed_member_ids
-            await add_name_only_member(session, state, record.id, is_removed=is_removed, now=now)
+            add_name_only_member(session, state, record.id, is_removed=is_removed, now=now)
     return result

@@ -8,52 +8,95 @@ from itertools import starmap
 from uuid import UUID
 
 import orjson
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete
+from sqlalchemy import select
+from sqlalchemy.dialects import postgresql
+from sqlalchemy.orm.attributes import set_committed_value
+from sqlmodel import ARRAY, Text, any_, bindparam, cast, col, delete, insert, or_, update
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from slowboat.clock import to_epoch_ms
-from slowboat.database import execute_sql, fetch_rows
+from slowboat.database import bind_json_rows
 from slowboat.sync.conflicts import Record
 from slowboat.sync.events import NOTIFY_USERS, build_notification_payload
 from slowboat.sync.models import NoteRevision, RecordRow, TripCommit
 from slowboat.sync.record_data import MAX_SAFE_INTEGER
-from slowboat.trips.state import Trip, TripState
+from slowboat.trips.models import Trip
+from slowboat.trips.state import TripState
 
 PAGE_SIZE = 1000
 
-SELECT_RECORDS = """
-    SELECT type, id, updated_at, data, private_user_id FROM trip_record WHERE trip_id = %(trip_id)s
-"""
-SELECT_RECORDS_BY_ID = f"{SELECT_RECORDS} AND id = ANY(%(ids)s)"
-SELECT_RECORDS_BY_TYPE = f"{SELECT_RECORDS} AND type = %(type)s"
+SELECT_RECORDS = select(
+    col(RecordRow.type),
+    col(RecordRow.id),
+    col(RecordRow.updated_at),
+    col(RecordRow.data),
+    col(RecordRow.private_user_id),
+).where(col(RecordRow.trip_id) == bindparam("trip_id"))
+HAS_RECORD_ID = col(RecordRow.id) == any_(bindparam("record_ids", type_=ARRAY(Text)))
+SELECT_RECORDS_BY_ID = SELECT_RECORDS.where(HAS_RECORD_ID)
+SELECT_RECORDS_BY_TYPE = SELECT_RECORDS.where(col(RecordRow.type) == bindparam("type"))
 
-# A reader holds no lock, so versions above `trip_version` belong to a commit that it has not seen.
-SELECT_PAGE = """
-    SELECT type, id, updated_at, data::text, version
-    FROM trip_record
-    WHERE trip_id = %(trip_id)s
-      AND version > %(after_version)s
-      AND version <= %(trip_version)s
-      AND (private_user_id IS NULL OR private_user_id = %(user_id)s)
-    ORDER BY version
-    LIMIT %(row_limit)s
-"""
-
-STORE_COMMIT = f"""
-    WITH stored_records AS (
-        INSERT INTO trip_record
-        SELECT * FROM jsonb_populate_recordset(NULL::trip_record, %(rows_json)s::jsonb)
-        ON CONFLICT (trip_id, id) DO UPDATE
-        SET data = excluded.data, updated_at = excluded.updated_at, version = excluded.version
-    ), stored_trip AS (
-        UPDATE trip SET version = %(version)s, commit_id = %(commit_id)s WHERE id = %(trip_id)s
-        RETURNING id, commit_id
-    ), stored_commit AS (
-        INSERT INTO trip_commit (trip_id, id) SELECT id, commit_id FROM stored_trip
+SELECT_PAGE = (
+    select(
+        col(RecordRow.type),
+        col(RecordRow.id),
+        col(RecordRow.updated_at),
+        cast(RecordRow.data, Text),
+        col(RecordRow.version),
     )
-    {NOTIFY_USERS}
-"""
+    .where(
+        col(RecordRow.trip_id) == bindparam("trip_id"),
+        col(RecordRow.version) > bindparam("after_version"),
+        # A reader holds no lock, so a greater version belongs to a commit that it has not seen.
+        col(RecordRow.version) <= bindparam("trip_version"),
+        or_(
+            col(RecordRow.private_user_id).is_(None),
+            col(RecordRow.private_user_id) == bindparam("user_id"),
+        ),
+    )
+    .order_by(col(RecordRow.version))
+    .limit(bindparam("row_limit"))
+)
+
+
+def build_commit_statement() -> SelectOfScalar[None]:
+    """Return one statement that stores records, advances their trip and notifies its users.
+
+    SQLAlchemy compiles an ON CONFLICT statement at each execution. UPDATE and INSERT are cached,
+    and under the trip's row lock they have the same effect.
+    """
+    # In an UPDATE or INSERT, SQLAlchemy reserves the parameters that are named after columns.
+    trip_id = bindparam("locked_trip_id", type_=Text)
+    rows = bind_json_rows(RecordRow, "rows_json").select().cte("pushed_records")
+    updated_records = (
+        update(RecordRow)
+        # Without HAS_RECORD_ID, the planner can join by reading every record of the trip.
+        .where(col(RecordRow.trip_id) == trip_id, HAS_RECORD_ID, col(RecordRow.id) == rows.c.id)
+        .values(data=rows.c.data, updated_at=rows.c.updated_at, version=rows.c.version)
+        .returning(col(RecordRow.id))
+        .cte("updated_records")
+    )
+    new_rows = rows.select().where(rows.c.id.not_in(updated_records.select()))
+    inserted_records = (
+        insert(RecordRow).from_select(rows.c.keys(), new_rows).cte("inserted_records")
+    )
+    updated_trip = (
+        update(Trip)
+        .where(col(Trip.id) == trip_id)
+        .values(version=bindparam("new_version"), commit_id=bindparam("new_commit_id"))
+        .returning(col(Trip.id), col(Trip.commit_id))
+        .cte("updated_trip")
+    )
+    inserted_commit = (
+        insert(TripCommit)
+        .from_select(["trip_id", "id"], updated_trip.select())
+        .cte("inserted_commit")
+    )
+    return NOTIFY_USERS.add_cte(inserted_records, inserted_commit)
+
+
+STORE_COMMIT = build_commit_statement()
 
 
 @dataclass(frozen=True)
@@ -89,12 +132,16 @@ async def get_records(
     """Return the stored records among `record_ids` by id, private ones included."""
     if not record_ids:
         return {}
-    rows = await fetch_rows(session, SELECT_RECORDS_BY_ID, trip_id=trip_id, ids=list(record_ids))
+    parameters = {"trip_id": trip_id, "record_ids": list(record_ids)}
+    connection = await session.connection()
+    rows = await connection.execute(SELECT_RECORDS_BY_ID, parameters)
     return {record.id: record for record in starmap(Record, rows)}
 
 
 async def list_records(session: AsyncSession, trip_id: str, record_type: str) -> list[Record]:
-    rows = await fetch_rows(session, SELECT_RECORDS_BY_TYPE, trip_id=trip_id, type=record_type)
+    parameters = {"trip_id": trip_id, "type": record_type}
+    connection = await session.connection()
+    rows = await connection.execute(SELECT_RECORDS_BY_TYPE, parameters)
     return [Record(*row) for row in rows]
 
 
@@ -102,15 +149,15 @@ async def get_page(session: AsyncSession, trip: Trip, user_id: UUID, after_versi
     """Return the records after `after_version` that `user_id` may see, in version order."""
     if after_version >= trip.version:
         return Page([], trip.version, has_more=False)
-    rows = await fetch_rows(
-        session,
-        SELECT_PAGE,
-        trip_id=trip.id,
-        after_version=after_version,
-        trip_version=trip.version,
-        user_id=user_id,
-        row_limit=PAGE_SIZE + 1,
-    )
+    parameters = {
+        "trip_id": trip.id,
+        "after_version": after_version,
+        "trip_version": trip.version,
+        "user_id": user_id,
+        "row_limit": PAGE_SIZE + 1,
+    }
+    connection = await session.connection()
+    rows = (await connection.execute(SELECT_PAGE, parameters)).all()
     has_more = len(rows) > PAGE_SIZE
     return Page(
         records=[EncodedRecord(*row[:-1]) for row in rows[:PAGE_SIZE]],
@@ -136,17 +183,19 @@ async def store_records(
     user_ids = {record.private_user_id for record in records if record.private_user_id}
     if any(record.private_user_id is None for record in records):
         user_ids.update(state.active_user_ids)
-    trip.version += len(records)
-    trip.commit_id = generate_commit_id()
-    await execute_sql(
-        session,
-        STORE_COMMIT,
-        rows_json=orjson.dumps(rows).decode(),
-        trip_id=trip.id,
-        version=trip.version,
-        commit_id=trip.commit_id,
-        payload=build_notification_payload(user_ids),
-    )
+    version, commit_id = trip.version + len(records), generate_commit_id()
+    parameters = {
+        "locked_trip_id": trip.id,
+        "rows_json": orjson.dumps(rows).decode(),
+        "record_ids": [record.id for record in records],
+        "new_version": version,
+        "new_commit_id": commit_id,
+        "payload": build_notification_payload(user_ids),
+    }
+    await session.exec(STORE_COMMIT, params=parameters)
+    # An assignment would make the session repeat the statement's UPDATE of the trip.
+    set_committed_value(trip, "version", version)
+    set_committed_value(trip, "commit_id", commit_id)
 
 
 async def store_member_name(
@@ -166,7 +215,7 @@ async def store_member_name(
 async def register_note_revision(session: AsyncSession, trip_id: str, revision_id: str) -> bool:
     """Record `revision_id` and return whether it is new."""
     result = await session.exec(
-        insert(NoteRevision)
+        postgresql.insert(NoteRevision)
         .values(trip_id=trip_id, id=revision_id)
         .on_conflict_do_nothing()
         .returning(col(NoteRevision.id))

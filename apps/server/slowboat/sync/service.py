@@ -22,8 +22,8 @@ from slowboat.sync.schemas import (
     TripSyncRequest,
     TripSyncSuccess,
 )
-from slowboat.trips.models import MemberRole, TripRow
-from slowboat.trips.state import Membership, load_trip_state, store_membership
+from slowboat.trips.models import MemberRole, Membership, Trip
+from slowboat.trips.state import load_trip_state
 
 
 async def create_trip_if_unknown(
@@ -31,16 +31,23 @@ async def create_trip_if_unknown(
 ) -> None:
     commit_id = generate_commit_id()
     inserted = await session.exec(
-        insert(TripRow)
+        insert(Trip)
         .values(id=trip_id, version=0, commit_id=commit_id)
         .on_conflict_do_nothing()
-        .returning(col(TripRow.id))
+        .returning(col(Trip.id))
     )
     if inserted.first() is None:
         return
-    await session.exec(insert(TripCommit).values(trip_id=trip_id, id=commit_id))
-    owner = Membership(trip_id, owner_member_id, now, user_id, MemberRole.OWNER)
-    await store_membership(session, owner)
+    session.add(TripCommit(trip_id=trip_id, id=commit_id))
+    session.add(
+        Membership(
+            trip_id=trip_id,
+            member_id=owner_member_id,
+            user_id=user_id,
+            role=MemberRole.OWNER,
+            joined_at=now,
+        )
+    )
 
 
 def serialize_membership(membership: Membership) -> SyncMembership:

@@ -12,8 +12,8 @@ from slowboat.auth.dependencies import CurrentUser
 from slowboat.database import DatabaseSession
 from slowboat.errors import ApiError, NotFoundError
 from slowboat.schemas import EntityId
-from slowboat.trips.models import MemberRole
-from slowboat.trips.state import Membership, TripState, load_trip_state
+from slowboat.trips.models import MemberRole, Membership
+from slowboat.trips.state import TripState, load_trip_state
 
 
 class OwnerRequiredError(ApiError):

@@ -11,10 +11,8 @@ class MemberRole(StrEnum):
     MEMBER = "member"
 
 
-class TripRow(SQLModel, table=True):
+class Trip(SQLModel, table=True):
     """The lock and version counter of a trip. Its name and dates are in its `trip` record."""
-
-    __tablename__ = "trip"
 
     id: str = Field(primary_key=True)
     version: int = Field(sa_type=BigInteger)
@@ -22,10 +20,9 @@ class TripRow(SQLModel, table=True):
     deleted_at: datetime | None = None
 
 
-class MembershipRow(SQLModel, table=True):
+class Membership(SQLModel, table=True):
     """Access to a trip. `user_id` is null for a companion who was added by name."""
 
-    __tablename__ = "membership"
     __table_args__ = (UniqueConstraint("user_id", "trip_id"),)
 
     trip_id: str = Field(foreign_key="trip.id", primary_key=True)
@@ -34,3 +31,7 @@ class MembershipRow(SQLModel, table=True):
     role: MemberRole = MemberRole.MEMBER
     joined_at: datetime
     removed_at: datetime | None = None
+
+    @property
+    def is_active(self) -> bool:
+        return self.removed_at is None

@@ -4,7 +4,6 @@ from datetime import datetime
 from pathlib import Path
 from uuid import UUID
 
-from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.documents.storage import delete_files, delete_uploads
@@ -13,8 +12,8 @@ from slowboat.invites.service import delete_invite
 from slowboat.sync.events import notify_users
 from slowboat.sync.repository import delete_trip_history
 from slowboat.trips.access import TripAccess
-from slowboat.trips.models import MemberRole, TripRow
-from slowboat.trips.state import Membership, TripState, store_membership
+from slowboat.trips.models import MemberRole, Membership
+from slowboat.trips.state import TripState
 
 
 class MemberNotFoundError(NotFoundError):
@@ -38,7 +37,6 @@ async def end_membership(
         )
     await notify_users(session, state.active_user_ids)
     membership.removed_at = now
-    await store_membership(session, membership)
     await session.commit()
 
 
@@ -56,11 +54,9 @@ async def remove_member(
     await end_membership(session, state, membership, now=now)
 
 
-async def replace_owner(session: AsyncSession, owner: Membership, successor: Membership) -> None:
+def replace_owner(owner: Membership, successor: Membership) -> None:
     owner.role = MemberRole.MEMBER
     successor.role = MemberRole.OWNER
-    await store_membership(session, owner)
-    await store_membership(session, successor)
 
 
 async def transfer_ownership(session: AsyncSession, access: TripAccess, member_id: str) -> None:
@@ -69,7 +65,7 @@ async def transfer_ownership(session: AsyncSession, access: TripAccess, member_i
         raise MemberNotFoundError(f"member_id={member_id} is not an active member")
     if successor.user_id is None:
         raise MemberHasNoAccountError(f"member_id={member_id} has no account")
-    await replace_owner(session, access.caller, successor)
+    replace_owner(access.caller, successor)
     await notify_users(session, access.active_user_ids)
     await session.commit()
 
@@ -79,9 +75,7 @@ async def erase_trip(session: AsyncSession, state: TripState, *, now: datetime) 
 
     The trip and its memberships remain, so another device cannot create the trip again.
     """
-    await session.exec(
-        update(TripRow).where(col(TripRow.id) == state.trip.id).values(deleted_at=now)
-    )
+    state.trip.deleted_at = now
     await delete_trip_history(session, state.trip.id)
     await delete_invite(session, state.trip.id)
     await notify_users(session, state.active_user_ids)
