@@ -2,11 +2,10 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from typing import Annotated, Any, cast
+from typing import Annotated
 
 import orjson
 from fastapi import Depends, Request
-from psycopg import AsyncConnection, AsyncCursor, sql
 from sqlalchemy import URL, TableValuedAlias, make_url
 from sqlalchemy.dialects.postgresql import JSON
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
@@ -55,34 +54,6 @@ def bind_json_rows(model: type[SQLModel], parameter_name: str) -> TableValuedAli
     rows_json = bindparam(parameter_name, type_=Text).cast(JSON)
     columns = [column(source.name, source.type) for source in class_mapper(model).columns]
     return func.json_to_recordset(rows_json).table_valued(*columns).render_derived(with_types=True)
-
-
-async def execute_sql(
-    session: AsyncSession, statement: str | sql.Composed, **parameters: object
-) -> AsyncCursor:
-    """Run `statement` in the session's transaction, without flushing the session.
-
-    For statements on a hot path: psycopg alone takes a third of the time that SQLAlchemy does.
-    """
-    pooled_connection = session.info.get("pooled_connection")
-    # The end of a transaction returns the connection to the pool, which clears `is_valid`.
-    # A nested transaction sends its SAVEPOINT only when `session.connection` is called.
-    if (
-        pooled_connection is None
-        or not pooled_connection.is_valid
-        or session.in_nested_transaction()
-    ):
-        pooled_connection = await (await session.connection()).get_raw_connection()
-        session.info["pooled_connection"] = pooled_connection
-    connection = cast(AsyncConnection, pooled_connection.driver_connection)
-    # With None, psycopg does not read a `%` in a composed literal as a placeholder.
-    return await connection.execute(statement, parameters or None)
-
-
-async def fetch_rows(
-    session: AsyncSession, statement: str | sql.Composed, **parameters: object
-) -> list[tuple[Any, ...]]:
-    return await (await execute_sql(session, statement, **parameters)).fetchall()
 
 
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:

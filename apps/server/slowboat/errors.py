@@ -4,7 +4,6 @@ import logging
 from collections.abc import Mapping
 from http import HTTPStatus
 
-import psycopg
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -81,7 +80,6 @@ def register_error_handlers(app: FastAPI) -> None:
         return build_error_response(ApiError.status, ApiError.code, "The body is incomplete")
 
     @app.exception_handler(OperationalError)
-    @app.exception_handler(psycopg.OperationalError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
         logger.error("Database unavailable: %s", error)

@@ -6,14 +6,13 @@ from typing import Any, TypeVar
 import sqlalchemy
 from pydantic import BaseModel
 from sqlalchemy import ColumnElement, Text, cast, inspect, true
-from sqlmodel import SQLModel, col, select
+from sqlmodel import ARRAY, SQLModel, any_, bindparam, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.content.models import Dataset, DatasetId, Destination, FeedItem, Place, SearchableRow
 from slowboat.content.schemas.destinations import DestinationResponse, DestinationSummary
 from slowboat.content.schemas.feed import FeedItemResponse
 from slowboat.content.schemas.places import PlaceResponse
-from slowboat.database import fetch_rows
 from slowboat.errors import NotFoundError
 
 RowT = TypeVar("RowT", bound=SQLModel)
@@ -23,10 +22,11 @@ SchemaT = TypeVar("SchemaT", bound=BaseModel)
 IS_CURATED = col(Place.is_curated) == true()
 IS_PUBLISHED = col(FeedItem.is_published) == true()
 PLACE_COLUMN_NAMES = [name for name in Place.model_fields if name in PlaceResponse.model_fields]
-SELECT_PLACES = sqlalchemy.select(
-    *(inspect(Place).columns[name] for name in PLACE_COLUMN_NAMES)
-).order_by(col(Place.position))
-SELECT_DESTINATIONS_BY_ID = "SELECT id, data::text FROM destination WHERE id = ANY(%(ids)s)"
+PLACE_COLUMNS = [inspect(Place).columns[name] for name in PLACE_COLUMN_NAMES]
+SELECT_PLACES = sqlalchemy.select(*PLACE_COLUMNS).order_by(col(Place.position))
+SELECT_DESTINATIONS_BY_ID = select(Destination.id, cast(col(Destination.data), Text)).where(
+    Destination.id == any_(bindparam("ids", type_=ARRAY(Text)))
+)
 
 
 class RowNotFoundError(NotFoundError):
@@ -88,6 +88,6 @@ async def attach_destinations(
     """Returns the fields of a `PlaceResponse` for each row of PLACE_COLUMN_NAMES."""
     places = [dict(zip(PLACE_COLUMN_NAMES, row, strict=True)) for row in place_rows]
     ids = list({place["destination_id"] for place in places} - {None})
-    rows = await fetch_rows(session, SELECT_DESTINATIONS_BY_ID, ids=ids) if ids else []
+    rows = (await session.exec(SELECT_DESTINATIONS_BY_ID, params={"ids": ids})).all() if ids else []
     destinations = {row_id: DestinationSummary.model_validate_json(data) for row_id, data in rows}
     return [place | {"destination": destinations.get(place["destination_id"])} for place in places]

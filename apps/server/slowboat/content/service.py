@@ -1,8 +1,7 @@
 """Answers the public content requests."""
 
-from psycopg.sql import SQL
 from sqlalchemy import func
-from sqlmodel import col, select
+from sqlmodel import Text, bindparam, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.content import repository
@@ -22,14 +21,19 @@ from slowboat.content.schemas.guides import CountryResponse, GuideResponse, Guid
 from slowboat.content.schemas.queries import CountryQuery, FeedQuery, ListQuery, PlaceQuery
 from slowboat.content.search.places import search_places
 from slowboat.content.search.rows import search_rows
-from slowboat.content.search.statements import build_equality_filters
+from slowboat.content.search.statements import Filters, build_equality_filters
 
 NEARBY_RADIUS_METERS = 1000
 NEARBY_SEARCH_LIMIT = 60
 
+HAS_DESTINATION = col(FeedItem.destination_ids).bool_op("?")(
+    bindparam("destination_id", type_=Text)
+)
+HAS_COUNTRY = col(ClassicRoute.countries).bool_op("?")(bindparam("country", type_=Text))
+
 
 async def list_countries(session: AsyncSession, query: ListQuery) -> Page[CountryResponse]:
-    guides = await search_rows(session, Country, query)
+    guides = await search_rows(session, Country, query, Filters())
     pack_columns = select(
         CountryPack.id,
         CountryPack.version,
@@ -59,8 +63,8 @@ async def get_guide(session: AsyncSession, country_code: str) -> GuideResponse:
 
 
 async def list_destinations(session: AsyncSession, query: CountryQuery) -> Page[str]:
-    filters = build_equality_filters(country=query.country)
-    return await search_rows(session, Destination, query, *filters)
+    filters = build_equality_filters(Destination, country=query.country)
+    return await search_rows(session, Destination, query, filters)
 
 
 async def get_destination(session: AsyncSession, destination_id: str) -> DestinationDetail:
@@ -93,11 +97,12 @@ async def get_place(session: AsyncSession, place_id: str) -> PlaceDetail:
 
 async def list_feed_items(session: AsyncSession, query: FeedQuery) -> Page[str]:
     filters = build_equality_filters(
-        country=query.country, category=query.category, kind=query.kind
+        FeedItem, country=query.country, category=query.category, kind=query.kind
     )
+    filters.add_condition(repository.IS_PUBLISHED)
     if query.destination_id:
-        filters.append(SQL("destination_ids ? {}").format(query.destination_id))
-    return await search_rows(session, FeedItem, query, SQL("is_published"), *filters)
+        filters.add_condition(HAS_DESTINATION, destination_id=query.destination_id)
+    return await search_rows(session, FeedItem, query, filters)
 
 
 async def get_feed_item(session: AsyncSession, item_id: str) -> FeedItemDetail:
@@ -118,8 +123,10 @@ async def get_feed_item(session: AsyncSession, item_id: str) -> FeedItemDetail:
 
 
 async def list_classic_routes(session: AsyncSession, query: CountryQuery) -> Page[str]:
-    filters = [SQL("countries ? {}").format(query.country)] if query.country else []
-    return await search_rows(session, ClassicRoute, query, *filters)
+    filters = Filters()
+    if query.country:
+        filters.add_condition(HAS_COUNTRY, country=query.country)
+    return await search_rows(session, ClassicRoute, query, filters)
 
 
 async def get_classic_route(session: AsyncSession, route_id: str) -> ClassicRouteResponse:

@@ -5,7 +5,8 @@ from concurrent.futures import ThreadPoolExecutor
 
 import orjson
 from sqlalchemy import text
-from sqlmodel import select
+from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlmodel import func, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.content.models import Place
@@ -16,16 +17,9 @@ from slowboat.content.schemas.destinations import DestinationResponse
 from slowboat.content.schemas.places import PlaceFields
 from slowboat.content.search.place_columns import build_place_search_columns
 from slowboat.content.search.spelling import rebuild_tokens
+from slowboat.database import bind_json_rows
 
 BATCH_SIZE = 2000
-
-# A batch is one JSON parameter, so the driver binds one value instead of one per cell.
-UPSERT_STATEMENT = text(f"""
-    INSERT INTO place SELECT * FROM json_populate_recordset(NULL::place, CAST(:rows AS json))
-    ON CONFLICT (id) DO UPDATE
-    SET {", ".join(f"{name} = excluded.{name}" for name in Place.model_fields)}
-    WHERE place IS DISTINCT FROM excluded
-""")
 
 
 async def import_places(
@@ -49,23 +43,42 @@ async def import_places(
 
     connection = await session.connection()
     # With the default of 4 MB, counting the tokens spills to disk.
-    await connection.execute(text("SET LOCAL work_mem = '64MB'"))
+    await _set_local_setting(session, "work_mem", "64MB")
     # Each flush of the pending list rewrites most of the search index; the default is also 4 MB.
-    await connection.execute(text("SET LOCAL gin_pending_list_limit = '16MB'"))
+    await _set_local_setting(session, "gin_pending_list_limit", "16MB")
+    upsert_statement = _build_upsert_statement()
     written_count = 0
     batches = [places[start : start + BATCH_SIZE] for start in range(0, len(places), BATCH_SIZE)]
     # The thread encodes later batches while PostgreSQL indexes the current one.
     with ThreadPoolExecutor(max_workers=1) as executor:
         for batch, rows_json in zip(batches, executor.map(encode_batch, batches), strict=True):
-            result = await connection.execute(UPSERT_STATEMENT, {"rows": rows_json})
+            result = await connection.execute(upsert_statement, {"rows": rows_json})
             written_count += result.rowcount
             report_progress(len(batch))
     await rebuild_tokens(session, is_curated=False)
     # Without these, searches are slow until autovacuum next visits the table.
-    await connection.execute(text("SELECT gin_clean_pending_list('ix_place_search')"))
+    await connection.execute(
+        select(func.gin_clean_pending_list(func.to_regclass("ix_place_search")))
+    )
     await connection.execute(text("ANALYZE place, search_token"))
     await session.commit()
     return written_count
+
+
+async def _set_local_setting(session: AsyncSession, name: str, value: str) -> None:
+    """Sets the PostgreSQL setting `name` until the transaction ends."""
+    await session.exec(select(func.set_config(name, value, True)))
+
+
+def _build_upsert_statement() -> Insert:
+    """The statement writes the new and changed places of the JSON parameter `rows`."""
+    rows = bind_json_rows(Place, "rows")
+    statement = insert(Place).from_select(rows.c.keys(), rows.select())
+    return statement.on_conflict_do_update(
+        index_elements=[Place.id],
+        set_=dict(statement.excluded),
+        where=tuple_(*statement.table.c).is_distinct_from(tuple_(*statement.excluded)),
+    ).execution_options(preserve_rowcount=True)
 
 
 def _build_row(place: PlaceFields, destination: DestinationResponse | None) -> dict[str, object]:

@@ -1,25 +1,36 @@
 """Place search. Exact matches precede typo matches; within each, curated places come first."""
 
-from psycopg.sql import NULL, SQL, Composable
+from sqlalchemy import select
+from sqlmodel import bindparam, col, func, null
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from slowboat.content.repository import PLACE_COLUMN_NAMES, attach_destinations
+from slowboat.content.models import Place
+from slowboat.content.repository import IS_CURATED, PLACE_COLUMNS, attach_destinations
 from slowboat.content.schemas.common import Page
 from slowboat.content.schemas.places import PlaceResult
 from slowboat.content.schemas.queries import PlaceQuery
-from slowboat.content.search.area import build_area_filters, build_distance_meters
+from slowboat.content.search.area import DISTANCE_METERS, add_area_filters
 from slowboat.content.search.matching import TextMatch, build_exact_match, build_typo_match
 from slowboat.content.search.spelling import find_corrections
-from slowboat.content.search.statements import build_equality_filters, build_page_statement
-from slowboat.database import fetch_rows
+from slowboat.content.search.statements import (
+    Condition,
+    build_equality_filters,
+    build_page_statement,
+)
 
-IS_CURATED = SQL("is_curated")
-IS_IMPORTED = SQL("NOT is_curated")
-SELECT_PLACES_BY_ID = f"""
-    SELECT {", ".join(PLACE_COLUMN_NAMES)}
-    FROM string_to_table(%(ids)s, ' ') WITH ORDINALITY AS hit (id) JOIN place USING (id)
-    ORDER BY ordinality
-"""
+IS_IMPORTED = ~col(Place.is_curated)
+SELECT_HITS = select(col(Place.id), null())
+SELECT_HITS_WITH_DISTANCE = select(col(Place.id), DISTANCE_METERS)
+HIT_IDS = (
+    func.string_to_table(bindparam("ids"), " ")
+    .table_valued("id", with_ordinality="ordinality")
+    .render_derived()
+)
+SELECT_PLACES_BY_ID = (
+    select(*PLACE_COLUMNS)
+    .join_from(HIT_IDS, Place, HIT_IDS.c.id == Place.id)
+    .order_by(HIT_IDS.c.ordinality)
+)
 
 
 class HitCollector:
@@ -33,39 +44,40 @@ class HitCollector:
         self.hits: list[tuple[str, int | None]] = []
         self._session = session
         self._max_hit_count = query.offset + query.fetch_count
-        self._filters = build_area_filters(query) + build_equality_filters(
-            country=query.country, category=query.category, destination_id=query.destination_id
+        self._filters = build_equality_filters(
+            Place,
+            country=query.country,
+            category=query.category,
+            destination_id=query.destination_id,
         )
-        self._distance: Composable | None = None
-        if query.lat is not None and query.lon is not None:
-            self._distance = build_distance_meters(query.lat, query.lon)
+        add_area_filters(self._filters, query)
+        self._has_centre = query.lat is not None
 
     @property
     def is_full(self) -> bool:
         return len(self.hits) == self._max_hit_count
 
     async def append_curated(self, match: TextMatch) -> None:
-        await self._append_group(match, IS_CURATED, match.condition)
+        await self._append_group(match, IS_CURATED, match.clauses.condition)
 
     async def append_imported(self, match: TextMatch) -> None:
-        if self._distance is None and match.top_rank_condition is not None:
-            await self._append_group(match, IS_IMPORTED, match.top_rank_condition)
-            has_lower_rank = SQL("NOT {}").format(match.top_rank_condition)
-            await self._append_group(match, IS_IMPORTED, match.condition, has_lower_rank)
-        else:
-            await self._append_group(match, IS_IMPORTED, match.condition)
+        groups = (match.clauses.condition,) if self._has_centre else match.clauses.rank_groups
+        for group in groups:
+            await self._append_group(match, IS_IMPORTED, group)
 
-    async def _append_group(self, match: TextMatch, *conditions: Composable) -> None:
+    async def _append_group(self, match: TextMatch, *conditions: Condition) -> None:
         if self.is_full:
             return
-        order = match.order if self._distance is None else [self._distance]
+        order = (DISTANCE_METERS,) if self._has_centre else match.clauses.order
         statement = build_page_statement(
-            SQL("SELECT id, {} FROM place").format(self._distance or NULL),
-            [*conditions, *self._filters],
-            [*order, SQL("position, id")],
-            limit=self._max_hit_count - len(self.hits),
+            SELECT_HITS_WITH_DISTANCE if self._has_centre else SELECT_HITS,
+            (*conditions, *self._filters.conditions),
+            (*order, col(Place.position), col(Place.id)),
         )
-        self.hits += await fetch_rows(self._session, statement)
+        bounds = {"limit": self._max_hit_count - len(self.hits), "offset": 0}
+        parameters = match.parameters | self._filters.parameters | bounds
+        connection = await self._session.connection()
+        self.hits += (await connection.execute(statement, parameters)).tuples().all()
 
 
 async def search_places(
@@ -73,9 +85,10 @@ async def search_places(
 ) -> Page[PlaceResult]:
     hits = await _rank_hits(session, query, include_imported=include_imported)
     distances = dict(hits[query.offset :])
-    rows = (
-        await fetch_rows(session, SELECT_PLACES_BY_ID, ids=" ".join(distances)) if distances else []
-    )
+    if not distances:
+        return query.build_page([])
+    connection = await session.connection()
+    rows = (await connection.execute(SELECT_PLACES_BY_ID, {"ids": " ".join(distances)})).all()
     return query.build_page(
         [
             PlaceResult.model_validate(fields | {"distance_meters": distances[fields["id"]]})
@@ -88,7 +101,7 @@ async def _rank_hits(
     session: AsyncSession, query: PlaceQuery, *, include_imported: bool
 ) -> list[tuple[str, int | None]]:
     collector = HitCollector(session, query)
-    exact_match = build_exact_match(query.query)
+    exact_match = build_exact_match(Place, query.query)
     await collector.append_curated(exact_match)
     has_curated_hit = bool(collector.hits)
     if include_imported:
@@ -100,8 +113,8 @@ async def _rank_hits(
     corrections = await find_corrections(
         session, query.query, include_imported=include_imported and not collector.hits
     )
-    if typo_match := build_typo_match(query.query, corrections.curated):
+    if typo_match := build_typo_match(Place, query.query, corrections.curated):
         await collector.append_curated(typo_match)
-    if typo_match := build_typo_match(query.query, corrections.imported):
+    if typo_match := build_typo_match(Place, query.query, corrections.imported):
         await collector.append_imported(typo_match)
     return collector.hits

@@ -4,12 +4,11 @@ from dataclasses import dataclass
 from string import ascii_lowercase
 
 from sqlalchemy import func, insert, literal, union_all
-from sqlmodel import col, delete, select
+from sqlmodel import ARRAY, Text, any_, bindparam, cast, col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.content.models import ClassicRoute, Country, Destination, FeedItem, Place, SearchToken
 from slowboat.content.search.normalization import extract_terms, normalize_text
-from slowboat.database import fetch_rows
 
 CORRECTABLE_LENGTHS = range(4, 17)
 # A short word is one edit from dozens of imported tokens, and each costs an index scan.
@@ -17,11 +16,13 @@ MAX_IMPORTED_CORRECTION_COUNT = 3
 
 # The driver binds one string much faster than an array of thousands of elements. The subquery hides
 # their count from the planner, which would otherwise estimate each one and scan the whole table.
-SELECT_KNOWN_TOKENS = """
-    SELECT token, is_curated FROM search_token
-    WHERE token = ANY((SELECT string_to_array(%(candidates)s, ' '))::text[]) AND {scope}
-    ORDER BY row_count DESC, token
-"""
+CANDIDATES = select(func.string_to_array(bindparam("candidates"), " ")).scalar_subquery()
+SELECT_KNOWN_TOKENS = (
+    select(SearchToken.token, SearchToken.is_curated)
+    .where(SearchToken.token == any_(cast(CANDIDATES, ARRAY(Text))))
+    .order_by(col(SearchToken.row_count).desc(), SearchToken.token)
+)
+SELECT_CURATED_TOKENS = SELECT_KNOWN_TOKENS.where(SearchToken.is_curated)
 
 # The known tokens one edit from each token, most frequent first.
 CorrectionsByToken = dict[str, list[str]]
@@ -40,8 +41,9 @@ async def find_corrections(
     tokens = {normalize_text(query), *extract_terms(query)}
     edits_by_token = {token: _generate_edits(token) for token in tokens}
     candidates = " ".join(set().union(*edits_by_token.values()))
-    statement = SELECT_KNOWN_TOKENS.format(scope="true" if include_imported else "is_curated")
-    rows = await fetch_rows(session, statement, candidates=candidates) if candidates else []
+    statement = SELECT_KNOWN_TOKENS if include_imported else SELECT_CURATED_TOKENS
+    parameters = {"candidates": candidates}
+    rows = (await session.exec(statement, params=parameters)).all() if candidates else []
     corrections = Corrections(curated={}, imported={})
     for token, edits in edits_by_token.items():
         curated = [known for known, is_curated in rows if is_curated and known in edits]
