@@ -2,15 +2,15 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from typing import Annotated
+from typing import Annotated, Any
 
 import orjson
 from fastapi import Depends, Request
-from sqlalchemy import URL, TableValuedAlias, make_url
-from sqlalchemy.dialects.postgresql import JSON
+from sqlalchemy import URL, Select, TableValuedAlias, TextClause, UpdateBase, make_url
+from sqlalchemy.dialects import postgresql
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlalchemy.orm import class_mapper
-from sqlmodel import SQLModel, Text, bindparam, column, func
+from sqlmodel import JSON, SQLModel, Text, bindparam, column, func, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 POOL_SIZE = 10
@@ -54,6 +54,20 @@ def bind_json_rows(model: type[SQLModel], parameter_name: str) -> TableValuedAli
     rows_json = bindparam(parameter_name, type_=Text).cast(JSON)
     columns = [column(source.name, source.type) for source in class_mapper(model).columns]
     return func.json_to_recordset(rows_json).table_valued(*columns).render_derived(with_types=True)
+
+
+def precompile_statement(statement: Select[Any] | UpdateBase) -> TextClause:
+    """Return `statement` as SQL text with the same typed parameters, and untyped result columns.
+
+    SQLAlchemy 2.0 does not cache a statement with ON CONFLICT, and compiles it at each execution.
+    """
+    dialect = postgresql.dialect(paramstyle="named")  # type: ignore[no-untyped-call]
+    compiled = statement.compile(dialect=dialect)
+    parameters = [
+        bindparam(name, parameter.value, parameter.type, required=parameter.required)
+        for parameter, name in compiled.bind_names.items()
+    ]
+    return text(str(compiled)).bindparams(*parameters)
 
 
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:

@@ -12,20 +12,25 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import bindparam, case, col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from slowboat.database import precompile_statement
 from slowboat.errors import ApiError
 from slowboat.rate_limits.models import RateLimitCounter
 
 IS_EXPIRED = col(RateLimitCounter.expires_at) <= bindparam("now")
-INSERT_COUNTER = insert(RateLimitCounter).values(request_count=1)
-INCREMENT_COUNTER = INSERT_COUNTER.on_conflict_do_update(
-    index_elements=[RateLimitCounter.key],
-    set_={
-        "request_count": case((IS_EXPIRED, 1), else_=RateLimitCounter.request_count + 1),
-        "expires_at": case(
-            (IS_EXPIRED, INSERT_COUNTER.excluded.expires_at), else_=RateLimitCounter.expires_at
-        ),
-    },
-).returning(col(RateLimitCounter.request_count), col(RateLimitCounter.expires_at))
+INSERT_COUNTER = insert(RateLimitCounter).values(
+    key=bindparam("key"), request_count=1, expires_at=bindparam("expires_at")
+)
+INCREMENT_COUNTER = precompile_statement(
+    INSERT_COUNTER.on_conflict_do_update(
+        index_elements=[RateLimitCounter.key],
+        set_={
+            "request_count": case((IS_EXPIRED, 1), else_=RateLimitCounter.request_count + 1),
+            "expires_at": case(
+                (IS_EXPIRED, INSERT_COUNTER.excluded.expires_at), else_=RateLimitCounter.expires_at
+            ),
+        },
+    ).returning(col(RateLimitCounter.request_count), col(RateLimitCounter.expires_at))
+)
 
 
 @dataclass(frozen=True)

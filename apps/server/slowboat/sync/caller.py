@@ -33,7 +33,8 @@ class Caller:
 
 
 async def get_caller(user_id: TokenSubject, session: DatabaseSession) -> Caller:
-    row = (await session.exec(SELECT_CALLER, params={"user_id": user_id})).first()
+    connection = await session.connection()
+    row = (await connection.execute(SELECT_CALLER, {"user_id": user_id})).first()
     if row is None:
         raise UnknownUserError(user_id)
     return Caller(*row)

@@ -9,14 +9,14 @@ from uuid import UUID
 
 import orjson
 from sqlalchemy import select
-from sqlalchemy.dialects import postgresql
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm.attributes import set_committed_value
-from sqlmodel import ARRAY, Text, any_, bindparam, cast, col, delete, insert, or_, update
+from sqlmodel import ARRAY, Text, any_, bindparam, cast, col, delete, or_, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from slowboat.clock import to_epoch_ms
-from slowboat.database import bind_json_rows
+from slowboat.database import bind_json_rows, precompile_statement
 from slowboat.sync.conflicts import Record
 from slowboat.sync.events import NOTIFY_USERS, build_notification_payload
 from slowboat.sync.models import NoteRevision, RecordRow, TripCommit
@@ -33,8 +33,9 @@ SELECT_RECORDS = select(
     col(RecordRow.data),
     col(RecordRow.private_user_id),
 ).where(col(RecordRow.trip_id) == bindparam("trip_id"))
-HAS_RECORD_ID = col(RecordRow.id) == any_(bindparam("record_ids", type_=ARRAY(Text)))
-SELECT_RECORDS_BY_ID = SELECT_RECORDS.where(HAS_RECORD_ID)
+SELECT_RECORDS_BY_ID = SELECT_RECORDS.where(
+    col(RecordRow.id) == any_(bindparam("record_ids", type_=ARRAY(Text)))
+)
 SELECT_RECORDS_BY_TYPE = SELECT_RECORDS.where(col(RecordRow.type) == bindparam("type"))
 
 SELECT_PAGE = (
@@ -61,29 +62,16 @@ SELECT_PAGE = (
 
 
 def build_commit_statement() -> SelectOfScalar[None]:
-    """Return one statement that stores records, advances their trip and notifies its users.
-
-    SQLAlchemy compiles an ON CONFLICT statement at each execution. UPDATE and INSERT are cached,
-    and under the trip's row lock they have the same effect.
-    """
-    # In an UPDATE or INSERT, SQLAlchemy reserves the parameters that are named after columns.
-    trip_id = bindparam("locked_trip_id", type_=Text)
-    rows = bind_json_rows(RecordRow, "rows_json").select().cte("pushed_records")
-    updated_records = (
-        update(RecordRow)
-        # Without HAS_RECORD_ID, the planner can join by reading every record of the trip.
-        .where(col(RecordRow.trip_id) == trip_id, HAS_RECORD_ID, col(RecordRow.id) == rows.c.id)
-        .values(data=rows.c.data, updated_at=rows.c.updated_at, version=rows.c.version)
-        .returning(col(RecordRow.id))
-        .cte("updated_records")
-    )
-    new_rows = rows.select().where(rows.c.id.not_in(updated_records.select()))
-    inserted_records = (
-        insert(RecordRow).from_select(rows.c.keys(), new_rows).cte("inserted_records")
-    )
+    """Return one statement that stores records, advances their trip and notifies its users."""
+    rows = bind_json_rows(RecordRow, "rows_json")
+    insert_records = insert(RecordRow).from_select(rows.c.keys(), rows.select())
+    stored_records = insert_records.on_conflict_do_update(
+        index_elements=[RecordRow.trip_id, RecordRow.id],
+        set_={name: insert_records.excluded[name] for name in ("data", "updated_at", "version")},
+    ).cte("stored_records")
     updated_trip = (
         update(Trip)
-        .where(col(Trip.id) == trip_id)
+        .where(col(Trip.id) == bindparam("trip_id"))
         .values(version=bindparam("new_version"), commit_id=bindparam("new_commit_id"))
         .returning(col(Trip.id), col(Trip.commit_id))
         .cte("updated_trip")
@@ -93,10 +81,10 @@ def build_commit_statement() -> SelectOfScalar[None]:
         .from_select(["trip_id", "id"], updated_trip.select())
         .cte("inserted_commit")
     )
-    return NOTIFY_USERS.add_cte(inserted_records, inserted_commit)
+    return NOTIFY_USERS.add_cte(stored_records, inserted_commit)
 
 
-STORE_COMMIT = build_commit_statement()
+STORE_COMMIT = precompile_statement(build_commit_statement())
 
 
 @dataclass(frozen=True)
@@ -185,14 +173,14 @@ async def store_records(
         user_ids.update(state.active_user_ids)
     version, commit_id = trip.version + len(records), generate_commit_id()
     parameters = {
-        "locked_trip_id": trip.id,
+        "trip_id": trip.id,
         "rows_json": orjson.dumps(rows).decode(),
-        "record_ids": [record.id for record in records],
         "new_version": version,
         "new_commit_id": commit_id,
         "payload": build_notification_payload(user_ids),
     }
-    await session.exec(STORE_COMMIT, params=parameters)
+    connection = await session.connection()
+    await connection.execute(STORE_COMMIT, parameters)
     # An assignment would make the session repeat the statement's UPDATE of the trip.
     set_committed_value(trip, "version", version)
     set_committed_value(trip, "commit_id", commit_id)
@@ -215,7 +203,7 @@ async def store_member_name(
 async def register_note_revision(session: AsyncSession, trip_id: str, revision_id: str) -> bool:
     """Record `revision_id` and return whether it is new."""
     result = await session.exec(
-        postgresql.insert(NoteRevision)
+        insert(NoteRevision)
         .values(trip_id=trip_id, id=revision_id)
         .on_conflict_do_nothing()
         .returning(col(NoteRevision.id))
