@@ -52,7 +52,7 @@ async def delete_personal_documents(session: AsyncSession, access: TripAccess) -
         and record.data["addedBy"] == access.caller.member_id
         and record.data["type"] in PERSONAL_DOCUMENT_TYPES
     ]
-    await store_records(session, access, tombstones)
+    await store_records(session, access.trip, tombstones, access.active_user_ids)
     return await delete_uploads(session, access.trip.id, [record.id for record in tombstones])
 
 

@@ -121,7 +121,7 @@ async def store_upload(
     )
     # A new commit lets the uploader detect a restore from a backup that has only the record.
     records = await get_records(session, target.trip_id, [target.document_id])
-    await store_records(session, access, records.values())
+    await store_records(session, access.trip, records.values(), access.active_user_ids)
     await session.commit()
 
 

@@ -26,16 +26,16 @@ from slowboat.trips.state import TripState
 
 PAGE_SIZE = 1000
 
-SELECT_RECORDS = select(
+RECORD_COLUMNS = (
     col(RecordRow.type),
     col(RecordRow.id),
     col(RecordRow.updated_at),
     col(RecordRow.data),
     col(RecordRow.private_user_id),
-).where(col(RecordRow.trip_id) == bindparam("trip_id"))
-SELECT_RECORDS_BY_ID = SELECT_RECORDS.where(
-    col(RecordRow.id) == any_(bindparam("record_ids", type_=ARRAY(Text)))
 )
+HAS_RECORD_ID = col(RecordRow.id) == any_(bindparam("record_ids", type_=ARRAY(Text)))
+SELECT_RECORDS = select(*RECORD_COLUMNS).where(col(RecordRow.trip_id) == bindparam("trip_id"))
+SELECT_RECORDS_BY_ID = SELECT_RECORDS.where(HAS_RECORD_ID)
 SELECT_RECORDS_BY_TYPE = SELECT_RECORDS.where(col(RecordRow.type) == bindparam("type"))
 
 SELECT_PAGE = (
@@ -155,7 +155,7 @@ async def get_page(session: AsyncSession, trip: Trip, user_id: UUID, after_versi
 
 
 async def store_records(
-    session: AsyncSession, state: TripState, records: Collection[Record]
+    session: AsyncSession, trip: Trip, records: Collection[Record], active_user_ids: list[UUID]
 ) -> None:
     """Store `records` as one commit, and notify the users who may see any of them.
 
@@ -163,14 +163,13 @@ async def store_records(
     """
     if not records:
         return
-    trip = state.trip
     rows = [
         vars(record) | {"trip_id": trip.id, "version": version}
         for version, record in enumerate(records, start=trip.version + 1)
     ]
     user_ids = {record.private_user_id for record in records if record.private_user_id}
     if any(record.private_user_id is None for record in records):
-        user_ids.update(state.active_user_ids)
+        user_ids.update(active_user_ids)
     version, commit_id = trip.version + len(records), generate_commit_id()
     parameters = {
         "trip_id": trip.id,
@@ -197,7 +196,7 @@ async def store_member_name(
         max(to_epoch_ms(now), stored.updated_at + 1 if stored else 0), MAX_SAFE_INTEGER
     )
     record = Record("member", member_id, updated_at, {"displayName": display_name})
-    await store_records(session, state, [record])
+    await store_records(session, state.trip, [record], state.active_user_ids)
 
 
 async def register_note_revision(session: AsyncSession, trip_id: str, revision_id: str) -> bool:

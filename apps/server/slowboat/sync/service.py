@@ -8,7 +8,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from slowboat.clock import to_epoch_ms
 from slowboat.documents.storage import delete_files, delete_uploads
 from slowboat.sync.caller import Caller
 from slowboat.sync.encoding import SyncResult, TripResult, encode_record
@@ -16,14 +15,13 @@ from slowboat.sync.models import TripCommit
 from slowboat.sync.push import push_changes
 from slowboat.sync.repository import Page, generate_commit_id, get_page, has_commit
 from slowboat.sync.schemas import (
-    SyncMembership,
     SyncRequest,
     TripSyncRefusal,
     TripSyncRequest,
     TripSyncSuccess,
 )
+from slowboat.sync.state import load_sync_state
 from slowboat.trips.models import MemberRole, Membership, Trip
-from slowboat.trips.state import load_trip_state
 
 
 async def create_trip_if_unknown(
@@ -48,16 +46,7 @@ async def create_trip_if_unknown(
             joined_at=now,
         )
     )
-
-
-def serialize_membership(membership: Membership) -> SyncMembership:
-    return SyncMembership(
-        member_id=membership.member_id,
-        user_id=membership.user_id,
-        role=membership.role,
-        joined_at=to_epoch_ms(membership.joined_at),
-        removed_at=to_epoch_ms(membership.removed_at) if membership.removed_at else None,
-    )
+    await session.flush()
 
 
 async def sync_trip(
@@ -71,11 +60,11 @@ async def sync_trip(
     if request.owner_member_id is not None and request.cursor is None:
         await create_trip_if_unknown(session, trip_id, request.owner_member_id, user_id, now)
 
-    state = await load_trip_state(session, trip_id, lock=bool(request.changes))
+    state = await load_sync_state(session, request, user_id)
     caller = state.find_by_user(user_id) if state else None
     if state is None or caller is None:
         return TripSyncRefusal(trip_id=trip_id, status="notFound")
-    if not caller.is_active:
+    if caller.removed_at is not None:
         return TripSyncRefusal(trip_id=trip_id, status="removed")
     if state.trip.deleted_at is not None:
         return TripSyncRefusal(trip_id=trip_id, status="deleted")
@@ -108,7 +97,7 @@ async def sync_trip(
         cursor=f"{page.end_version}:{state.trip.commit_id}",
         has_more=page.has_more,
         records=[],
-        memberships=[serialize_membership(membership) for membership in state.memberships],
+        memberships=state.memberships,
         rejections=push.rejections,
     )
     return TripResult(success, list(records.values()))

@@ -54,15 +54,22 @@ class TripState:
         return next((member for member in self.memberships if member.member_id == member_id), None)
 
 
+async def find_trip(session: AsyncSession, trip_id: str, *, lock: bool) -> Trip | None:
+    trips = await session.exec(LOCK_TRIP if lock else SELECT_TRIP, params={"trip_id": trip_id})
+    return trips.first()
+
+
+async def list_memberships(session: AsyncSession, trip_id: str) -> list[Membership]:
+    return list(await session.exec(SELECT_MEMBERSHIPS, params={"trip_id": trip_id}))
+
+
 async def load_trip_state(session: AsyncSession, trip_id: str, *, lock: bool) -> TripState | None:
     """Load a trip and its memberships, oldest first.
 
     Every write to a trip passes `lock=True`, which makes version order equal commit order.
     Memberships are read after the lock is granted, so a concurrent removal is visible.
     """
-    parameters = {"trip_id": trip_id}
-    trip = (await session.exec(LOCK_TRIP if lock else SELECT_TRIP, params=parameters)).first()
+    trip = await find_trip(session, trip_id, lock=lock)
     if trip is None:
         return None
-    memberships = await session.exec(SELECT_MEMBERSHIPS, params=parameters)
-    return TripState(trip, list(memberships))
+    return TripState(trip, await list_memberships(session, trip_id))
