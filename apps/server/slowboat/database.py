@@ -1,12 +1,21 @@
 """Database engine, sessions and the request dependency."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from typing import Annotated, Any
 
 import orjson
 from fastapi import Depends, Request
-from sqlalchemy import URL, Select, TableValuedAlias, TextClause, UpdateBase, make_url
+from sqlalchemy import (
+    URL,
+    Executable,
+    Result,
+    Select,
+    TableValuedAlias,
+    TextClause,
+    UpdateBase,
+    make_url,
+)
 from sqlalchemy.dialects import postgresql
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlalchemy.orm import class_mapper
@@ -68,6 +77,18 @@ def precompile_statement(statement: Select[Any] | UpdateBase) -> TextClause:
         for parameter, name in compiled.bind_names.items()
     ]
     return text(str(compiled)).bindparams(*parameters)
+
+
+async def execute_statement(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
+) -> Result[Any]:
+    """Run `statement` on the session's connection, which is faster than `session.exec`.
+
+    The session is not flushed, and a selected model is returned as its columns.
+    """
+    return await session.run_sync(
+        lambda sync_session: sync_session.connection().execute(statement, parameters)
+    )
 
 
 async def get_session(request: Request) -> AsyncIterator[AsyncSession]:

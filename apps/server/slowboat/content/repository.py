@@ -13,6 +13,7 @@ from slowboat.content.models import Dataset, DatasetId, Destination, FeedItem, P
 from slowboat.content.schemas.destinations import DestinationResponse, DestinationSummary
 from slowboat.content.schemas.feed import FeedItemResponse
 from slowboat.content.schemas.places import PlaceResponse
+from slowboat.database import execute_statement
 from slowboat.errors import NotFoundError
 
 RowT = TypeVar("RowT", bound=SQLModel)
@@ -88,6 +89,6 @@ async def attach_destinations(
     """Returns the fields of a `PlaceResponse` for each row of PLACE_COLUMN_NAMES."""
     places = [dict(zip(PLACE_COLUMN_NAMES, row, strict=True)) for row in place_rows]
     ids = list({place["destination_id"] for place in places} - {None})
-    rows = (await session.exec(SELECT_DESTINATIONS_BY_ID, params={"ids": ids})).all() if ids else []
+    rows = await execute_statement(session, SELECT_DESTINATIONS_BY_ID, {"ids": ids}) if ids else ()
     destinations = {row_id: DestinationSummary.model_validate_json(data) for row_id, data in rows}
     return [place | {"destination": destinations.get(place["destination_id"])} for place in places]

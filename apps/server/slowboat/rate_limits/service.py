@@ -12,7 +12,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import bindparam, case, col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from slowboat.database import precompile_statement
+from slowboat.database import execute_statement, precompile_statement
 from slowboat.errors import ApiError
 from slowboat.rate_limits.models import RateLimitCounter
 
@@ -65,9 +65,9 @@ async def count_request(
     concurrent requests cannot pass the limit together.
     """
     key = hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()
-    connection = await session.connection()
     parameters = {"key": key, "now": now, "expires_at": now + limit.window}
-    request_count, expires_at = (await connection.execute(INCREMENT_COUNTER, parameters)).one()
+    counters = await execute_statement(session, INCREMENT_COUNTER, parameters)
+    request_count, expires_at = counters.one()
     if request_count > limit.max_request_count:
         raise RateLimitedError(limit, retry_after=expires_at - now)
 

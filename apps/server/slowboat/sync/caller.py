@@ -9,7 +9,7 @@ from sqlmodel import bindparam, col, func, select
 
 from slowboat.auth.dependencies import TokenSubject, UnknownUserError
 from slowboat.auth.models import User
-from slowboat.database import DatabaseSession
+from slowboat.database import DatabaseSession, execute_statement
 from slowboat.trips.models import Membership, Trip
 
 ACTIVE_TRIP_IDS = (
@@ -33,8 +33,7 @@ class Caller:
 
 
 async def get_caller(user_id: TokenSubject, session: DatabaseSession) -> Caller:
-    connection = await session.connection()
-    row = (await connection.execute(SELECT_CALLER, {"user_id": user_id})).first()
+    row = (await execute_statement(session, SELECT_CALLER, {"user_id": user_id})).first()
     if row is None:
         raise UnknownUserError(user_id)
     return Caller(*row)

@@ -16,7 +16,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from slowboat.clock import to_epoch_ms
-from slowboat.database import bind_json_rows, precompile_statement
+from slowboat.database import bind_json_rows, execute_statement, precompile_statement
 from slowboat.sync.conflicts import Record
 from slowboat.sync.events import NOTIFY_USERS, build_notification_payload
 from slowboat.sync.models import NoteRevision, RecordRow, TripCommit
@@ -121,15 +121,13 @@ async def get_records(
     if not record_ids:
         return {}
     parameters = {"trip_id": trip_id, "record_ids": list(record_ids)}
-    connection = await session.connection()
-    rows = await connection.execute(SELECT_RECORDS_BY_ID, parameters)
+    rows = await execute_statement(session, SELECT_RECORDS_BY_ID, parameters)
     return {record.id: record for record in starmap(Record, rows)}
 
 
 async def list_records(session: AsyncSession, trip_id: str, record_type: str) -> list[Record]:
     parameters = {"trip_id": trip_id, "type": record_type}
-    connection = await session.connection()
-    rows = await connection.execute(SELECT_RECORDS_BY_TYPE, parameters)
+    rows = await execute_statement(session, SELECT_RECORDS_BY_TYPE, parameters)
     return [Record(*row) for row in rows]
 
 
@@ -144,8 +142,7 @@ async def get_page(session: AsyncSession, trip: Trip, user_id: UUID, after_versi
         "user_id": user_id,
         "row_limit": PAGE_SIZE + 1,
     }
-    connection = await session.connection()
-    rows = (await connection.execute(SELECT_PAGE, parameters)).all()
+    rows = (await execute_statement(session, SELECT_PAGE, parameters)).all()
     has_more = len(rows) > PAGE_SIZE
     return Page(
         records=[EncodedRecord(*row[:-1]) for row in rows[:PAGE_SIZE]],
@@ -178,8 +175,7 @@ async def store_records(
         "new_commit_id": commit_id,
         "payload": build_notification_payload(user_ids),
     }
-    connection = await session.connection()
-    await connection.execute(STORE_COMMIT, parameters)
+    await execute_statement(session, STORE_COMMIT, parameters)
     # An assignment would make the session repeat the statement's UPDATE of the trip.
     set_committed_value(trip, "version", version)
     set_committed_value(trip, "commit_id", commit_id)

@@ -9,6 +9,7 @@ from sqlmodel import and_, bindparam, col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.clock import to_epoch_ms
+from slowboat.database import execute_statement
 from slowboat.sync.conflicts import Record
 from slowboat.sync.models import RecordRow
 from slowboat.sync.repository import HAS_RECORD_ID, RECORD_COLUMNS
@@ -69,9 +70,7 @@ async def load_sync_state(
         return None
     record_ids = [change.id for change in request.changes if change]
     parameters = {"trip_id": trip.id, "user_id": user_id, "record_ids": record_ids}
-    # The connection returns plain columns, which load faster than the session's instances.
-    connection = await session.connection()
-    rows = (await connection.execute(SELECT_RECORDS_AND_MEMBERSHIPS, parameters)).all()
+    rows = (await execute_statement(session, SELECT_RECORDS_AND_MEMBERSHIPS, parameters)).all()
     membership_rows = {row.member_id: row for row in rows}
     records = {row.id: Record(*row[: len(RECORD_COLUMNS)]) for row in rows if row.id is not None}
     return SyncState(trip, [serialize_membership(row) for row in membership_rows.values()], records)

@@ -2,6 +2,8 @@ import unicodedata
 
 import pytest
 
+from slowboat.content.search.statements import build_page_statement
+
 pytestmark = pytest.mark.usefixtures("published_catalog")
 
 
@@ -184,3 +186,13 @@ async def test_unusual_input_is_answered(client, parameters):
 )
 async def test_invalid_input_is_refused(client, parameters):
     assert (await client.get("/search/places", params=parameters)).status_code == 422
+
+
+@pytest.mark.parametrize("path", ["/search/places", "/content/feed"])
+async def test_searches_of_one_shape_share_their_statements(list_ids, path):
+    await list_ids(path, query="submarine", country="VN")
+    miss_count = build_page_statement.cache_info().misses
+
+    await list_ids(path, query="zeppelin", country="CN")
+
+    assert build_page_statement.cache_info().misses == miss_count

@@ -17,6 +17,7 @@ from slowboat.content.search.statements import (
     build_equality_filters,
     build_page_statement,
 )
+from slowboat.database import execute_statement
 
 IS_IMPORTED = ~col(Place.is_curated)
 SELECT_HITS = select(col(Place.id), null())
@@ -76,8 +77,7 @@ class HitCollector:
         )
         bounds = {"limit": self._max_hit_count - len(self.hits), "offset": 0}
         parameters = match.parameters | self._filters.parameters | bounds
-        connection = await self._session.connection()
-        self.hits += (await connection.execute(statement, parameters)).tuples().all()
+        self.hits += (await execute_statement(self._session, statement, parameters)).tuples().all()
 
 
 async def search_places(
@@ -87,12 +87,11 @@ async def search_places(
     distances = dict(hits[query.offset :])
     if not distances:
         return query.build_page([])
-    connection = await session.connection()
-    rows = (await connection.execute(SELECT_PLACES_BY_ID, {"ids": " ".join(distances)})).all()
+    rows = await execute_statement(session, SELECT_PLACES_BY_ID, {"ids": " ".join(distances)})
     return query.build_page(
         [
             PlaceResult.model_validate(fields | {"distance_meters": distances[fields["id"]]})
-            for fields in await attach_destinations(session, rows)
+            for fields in await attach_destinations(session, rows.all())
         ]
     )
 

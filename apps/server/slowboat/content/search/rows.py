@@ -12,6 +12,7 @@ from slowboat.content.schemas.queries import ListQuery
 from slowboat.content.search.matching import TextMatch, build_exact_match, build_typo_match
 from slowboat.content.search.spelling import find_corrections
 from slowboat.content.search.statements import Filters, build_page_statement
+from slowboat.database import execute_statement
 
 
 async def search_rows(
@@ -27,8 +28,7 @@ async def search_rows(
         )
         bounds = {"limit": query.fetch_count, "offset": query.offset}
         parameters = match.parameters | filters.parameters | bounds
-        connection = await session.connection()
-        return list(await connection.scalars(statement, parameters))
+        return list((await execute_statement(session, statement, parameters)).scalars())
 
     items = await find_matches(build_exact_match(model, query.query))
     if not items:

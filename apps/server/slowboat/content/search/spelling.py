@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.content.models import ClassicRoute, Country, Destination, FeedItem, Place, SearchToken
 from slowboat.content.search.normalization import extract_terms, normalize_text
+from slowboat.database import execute_statement
 
 CORRECTABLE_LENGTHS = range(4, 17)
 # A short word is one edit from dozens of imported tokens, and each costs an index scan.
@@ -43,7 +44,7 @@ async def find_corrections(
     candidates = " ".join(set().union(*edits_by_token.values()))
     statement = SELECT_KNOWN_TOKENS if include_imported else SELECT_CURATED_TOKENS
     parameters = {"candidates": candidates}
-    rows = (await session.exec(statement, params=parameters)).all() if candidates else []
+    rows = (await execute_statement(session, statement, parameters)).all() if candidates else []
     corrections = Corrections(curated={}, imported={})
     for token, edits in edits_by_token.items():
         curated = [known for known, is_curated in rows if is_curated and known in edits]
