@@ -12,6 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from slowboat.auth.mailer import Mailer
 from slowboat.auth.models import EmailCode, User
 from slowboat.auth.schemas import CODE_LENGTH
+from slowboat.database import execute_statement, precompile_statement
 from slowboat.errors import ApiError
 from slowboat.rate_limits.service import RateLimit, count_request
 
@@ -22,6 +23,13 @@ MAX_ATTEMPT_COUNT = 5
 CODES_PER_IP = RateLimit("codes_per_ip", 300, timedelta(hours=1))
 CODES_PER_EMAIL = RateLimit("codes_per_email", 5, timedelta(minutes=10))
 DAILY_CODES_PER_EMAIL = RateLimit("daily_codes_per_email", 20, timedelta(days=1))
+
+INSERT_EMAIL_CODE = insert(EmailCode)
+UPSERT_EMAIL_CODE = precompile_statement(
+    INSERT_EMAIL_CODE.on_conflict_do_update(
+        index_elements=[EmailCode.email], set_=dict(INSERT_EMAIL_CODE.excluded)
+    )
+)
 
 
 class CodeInvalidError(ApiError):
@@ -53,16 +61,13 @@ async def send_email_code(
     await count_request(session, CODES_PER_EMAIL, email, now=now)
 
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
-    values = {
+    parameters = {
+        "email": email,
         "code_hash": hash_code(email, code, secret),
         "attempt_count": 0,
         "expires_at": now + CODE_LIFETIME,
     }
-    await session.exec(
-        insert(EmailCode)
-        .values(email=email, **values)
-        .on_conflict_do_update(index_elements=[EmailCode.email], set_=values)
-    )
+    await execute_statement(session, UPSERT_EMAIL_CODE, parameters)
     await session.commit()
     await mailer.send_code(email, code, CODE_LIFETIME)
 
