@@ -3,11 +3,10 @@ import { getTableName } from "drizzle-orm";
 import { documents, trips, type Connection } from "../database";
 import { isTripVisible } from "../repositories/trips";
 import { listVaultItems, type VaultItem } from "../repositories/vault";
-import { listDocumentRows, type DocumentRow, type TripSnapshot } from "./format";
+import { listDocumentRows, MAX_ID_LENGTH, type DocumentRow, type TripSnapshot } from "./format";
 import type { Backup } from "./open-backup";
 import { selectUnsentChanges, type UnsentChange } from "./unsent-changes";
 
-const MAX_ID_LENGTH = 64;
 const ACCOUNT_PREFIX_LENGTH = 8;
 
 export type AddedTrip = TripSnapshot & { isLocalCopy?: boolean };

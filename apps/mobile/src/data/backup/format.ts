@@ -18,6 +18,8 @@ export const MANIFEST_NAME = "slowboat-backup.json";
 export const FORMAT_VERSION = 1;
 /** Leaves room for the headers below the 4 GiB at which ZIP needs 64-bit offsets. */
 export const MAX_BACKUP_BYTES = 4_000_000_000;
+/** The server rejects a longer id. */
+export const MAX_ID_LENGTH = 64;
 
 const STORED_PATH_PATTERN = new RegExp(`^${FILE_DIRECTORY}/[\\w-]{1,64}\\.[a-z]{3,4}$`);
 const DATE_COLUMN_PATTERN = /^(date|dayId|\w+Date)$/;

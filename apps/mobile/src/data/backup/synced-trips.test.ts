@@ -1,7 +1,7 @@
 import { createFileBytes, createSourceFile } from "@dev/testing/documents/files";
 import { unzipSync } from "fflate";
 
-import { documents, expenses } from "../database";
+import { documents, expenses, notes } from "../database";
 import { deleteDocument } from "../repositories/documents";
 import { createExpense, deleteExpense, updateExpense } from "../repositories/expenses";
 import { updateTrip } from "../repositories/trips";
@@ -153,6 +153,70 @@ describe("unsent changes to a trip that sync has already brought", () => {
     await addExpense("Night bus");
     const archive = await createArchive(owner);
     const newPhone = await restoreAndSync(archive);
+
+    expect(await restoreArchive(newPhone, archive)).toMatchObject({ unsentChangeCount: 0 });
+  });
+});
+
+describe("an unsent note edit", () => {
+  let archive;
+  let newPhone;
+
+  async function editNote(device, text) {
+    await device.saveNote(text, (await device.listRows(notes))[0]);
+  }
+
+  async function listConflictTexts(device) {
+    return (await device.listRows(notes)).filter((note) => note.isConflictCopy).map((note) => note.text);
+  }
+
+  beforeEach(async () => {
+    await owner.saveNote("Door code", null);
+    newPhone = await createSecondPhone(owner);
+    await syncInOrder(owner, member, newPhone);
+    await editNote(owner, "Door code 4821");
+    archive = await createArchive(owner);
+  });
+
+  test("reaches the group as a conflict copy if the phone has a later version", async () => {
+    await editNote(member, "Wi-Fi password");
+    await syncInOrder(member, newPhone);
+
+    await restoreArchive(newPhone, archive);
+    await syncInOrder(newPhone, member);
+
+    expect(await listConflictTexts(member)).toEqual(["Door code 4821"]);
+  });
+
+  test("becomes a conflict copy if the phone has an unsent version", async () => {
+    await editNote(newPhone, "Wi-Fi password");
+
+    await restoreArchive(newPhone, archive);
+
+    expect(await listConflictTexts(newPhone)).toEqual(["Door code 4821"]);
+  });
+
+  test("is not copied if the phone's version contains its text", async () => {
+    await editNote(newPhone, "Door code 4821, second floor");
+
+    await restoreArchive(newPhone, archive);
+
+    expect(await listConflictTexts(newPhone)).toEqual([]);
+  });
+
+  test("is not copied if its installation made the later version", async () => {
+    await editNote(owner, "Door code 9000");
+
+    await restoreArchive(owner, archive);
+
+    expect(await listConflictTexts(owner)).toEqual([]);
+  });
+
+  test("is not copied again after its copy is edited", async () => {
+    await editNote(newPhone, "Wi-Fi password");
+    await restoreArchive(newPhone, archive);
+    const copy = (await newPhone.listRows(notes)).find((note) => note.isConflictCopy);
+    await newPhone.saveNote("Gate code", copy);
 
     expect(await restoreArchive(newPhone, archive)).toMatchObject({ unsentChangeCount: 0 });
   });

@@ -1,8 +1,9 @@
 import { and, eq, getTableName } from "drizzle-orm";
 
-import { documents, trips, type Connection } from "../database";
+import { documents, notes, trips, type Connection } from "../database";
+import type { Note } from "../repositories/notes";
 import { SYNC_TABLES, type SyncTable } from "../sync/tables";
-import type { DocumentRow, Row, TripSnapshot } from "./format";
+import { MAX_ID_LENGTH, type DocumentRow, type Row, type TripSnapshot } from "./format";
 
 /** A row of a backup that never reached the server. */
 export interface UnsentChange {
@@ -41,6 +42,22 @@ function mergeRow({ table }: SyncTable, row: Row, storedRow: Row | undefined): R
   return { ...row, accountId, cursor, readOnlyReason };
 }
 
+/** Returns a conflict copy of a `note` that is not restored, or null if no unsent text would be lost. */
+function buildConflictCopy(note: Note, storedNotes: Note[]): Note | null {
+  const storedNote = storedNotes.find(({ id }) => id === note.id);
+  if (!isUnsent(note) || note.deleted || !storedNote || storedNote.deleted) return null;
+
+  const isSuperseded =
+    storedNote.installationId === note.installationId && storedNote.updatedAt >= note.updatedAt;
+  // The id is the same at every restore, so that an edited or deleted copy is not made again.
+  const copyId = `${note.updatedAt}-${note.id}`.slice(0, MAX_ID_LENGTH);
+  const isStored = storedNotes.some(
+    ({ id, text, deleted }) => id === copyId || (!deleted && text.includes(note.text)),
+  );
+  if (isSuperseded || isStored) return null;
+  return { ...note, id: copyId, isConflictCopy: true, baseUpdatedAt: null, dirty: true, syncError: null };
+}
+
 /** The device must hold the same member's synced copy of the trip. */
 export async function selectUnsentChanges(
   db: Connection,
@@ -54,6 +71,10 @@ export async function selectUnsentChanges(
     for (const backupRow of table === trips ? [trip] : tables[getTableName(table)]) {
       const row = mergeRow(syncTable, backupRow, storedRowsById.get(backupRow.id));
       if (row) changes.push({ syncTable, tripId: trip.id, row, isNew: !storedRowsById.has(row.id) });
+      else if (table === notes) {
+        const copy = buildConflictCopy(backupRow as Note, storedRows as Note[]);
+        if (copy) changes.push({ syncTable, tripId: trip.id, row: copy, isNew: true });
+      }
     }
   }
   return changes;
