@@ -27,7 +27,14 @@ import { useServices } from "@/services";
 import { createNoteDraft } from "./note-draft";
 import { splitNoteText } from "./note-text";
 
-export function NoteEditor({ note }: { note: Note | null }): ReactNode {
+interface NoteEditorProps {
+  /** The note as it was opened; null for a new note. */
+  note: Note | null;
+  /** The stored version, which sync can change. */
+  latestNote?: Note;
+}
+
+export function NoteEditor({ note, latestNote }: NoteEditorProps): ReactNode {
   const { trip, isReadOnly } = useCurrentTrip();
   const dialogs = useDialogs();
   const keyboardOverlap = useKeyboardOverlap();
@@ -44,6 +51,10 @@ export function NoteEditor({ note }: { note: Note | null }): ReactNode {
   const isUnsaved = status === "failed" || status === "tooLong";
 
   useDiscardGuard(isUnsaved);
+  useEffect(() => {
+    if (latestNote) draft.receiveVersion(latestNote);
+  }, [draft, latestNote]);
+
   useEffect(() => {
     const subscription = AppState.addEventListener("change", draft.flushText);
     return () => {

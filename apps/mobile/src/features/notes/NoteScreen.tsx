@@ -13,7 +13,7 @@ export function NewNoteScreen(): ReactNode {
 /** Holds the note as it was opened, so that a delete from another phone does not close the editor. */
 function OpenedNote({ note }: { note: Note | undefined }): ReactNode {
   const [openedNote] = useState(note);
-  return openedNote ? <NoteEditor note={openedNote} /> : <NotFoundScreen />;
+  return openedNote ? <NoteEditor note={openedNote} latestNote={note} /> : <NotFoundScreen />;
 }
 
 export function NoteScreen({ noteId }: { noteId: string }): ReactNode {

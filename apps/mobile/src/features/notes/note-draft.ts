@@ -17,6 +17,8 @@ interface NoteDraftState {
 interface NoteDraft {
   store: StoreApi<NoteDraftState>;
   changeText(text: string): void;
+  /** Shows a version that sync has stored, unless typing has started. */
+  receiveVersion(version: NonNullable<NoteVersion>): void;
   /** Saves at once, and resolves when the attempt has ended. */
   flushText(): Promise<void>;
 }
@@ -55,6 +57,9 @@ export function createNoteDraft(
   return {
     store,
     flushText,
+    receiveVersion(version) {
+      if (store.getState().status === "idle") store.setState({ text: version.text, stored: version });
+    },
     changeText(text) {
       store.setState({ text, status: text.length > MAX_NOTE_LENGTH ? "tooLong" : "saving" });
       void scheduleSave();

@@ -2,7 +2,7 @@ import { act, screen } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
 import { enterText, flushUpdates, pressTestId, renderTrip } from "@dev/testing/render-app";
-import { getDatabase } from "@/data/database";
+import { getDatabase, notes } from "@/data/database";
 import { listNotes } from "@/data/repositories/notes";
 
 async function typeNewNote(text) {
@@ -68,4 +68,45 @@ test("restores a deleted note", async () => {
   await pressTestId("toast-action");
 
   expect(await readTexts()).toEqual(["Door code"]);
+});
+
+describe("another member's edit of an open note", () => {
+  let database;
+
+  async function receiveEdit(text) {
+    await act(() => database.write(({ db }) => db.update(notes).set({ text })));
+    await flushUpdates();
+  }
+
+  beforeEach(async () => {
+    database = getDatabase((await renderTrip("notes")).services);
+    await pressTestId("new-note");
+    await enterText("note-text", "Door code 1234");
+    await pressTestId("note-done");
+    await pressTestId("note-card");
+  });
+
+  test("replaces the text that is only being read", async () => {
+    await receiveEdit("Door code 9999");
+
+    expect(screen.getByTestId("note-text")).toHaveDisplayValue("Door code 9999");
+  });
+
+  test("makes no conflict copy when typing starts afterwards", async () => {
+    await receiveEdit("Door code 9999");
+
+    await enterText("note-text", "Gate code 9999");
+    await flushUpdates(500);
+
+    expect(await database.read((db) => db.select().from(notes))).toMatchObject([{ text: "Gate code 9999" }]);
+  });
+
+  test("does not replace typed text", async () => {
+    await enterText("note-text", "Gate code 1234");
+    await flushUpdates(500);
+
+    await receiveEdit("Door code 9999");
+
+    expect(screen.getByTestId("note-text")).toHaveDisplayValue("Gate code 1234");
+  });
 });
