@@ -13,6 +13,7 @@ import {
 } from "../database";
 
 export type StoredSettlement = typeof settlements.$inferSelect;
+type NewSettlement = Transfer & { tripId: string; date: string };
 
 /** Returns the trip's settlements in the order they were recorded, which is the same on every device. */
 export function listSettlements(db: Connection, tripId: string): Promise<StoredSettlement[]> {
@@ -40,10 +41,7 @@ export async function insertSettlement(
   await insertRecords(context, settlements, [{ ...settlement, id: prefix + sequenceNumber }]);
 }
 
-export async function createSettlement(
-  context: WriteContext,
-  settlement: Transfer & { tripId: string; date: string },
-): Promise<void> {
+export async function createSettlement(context: WriteContext, settlement: NewSettlement): Promise<void> {
   const [latest] = await context.db
     .select({ createdAt: max(settlements.createdAt) })
     .from(settlements)
@@ -51,6 +49,23 @@ export async function createSettlement(
   // Suggestions replay settlements in order, so this one must sort last even if this clock is slow.
   const createdAt = Math.max(context.now, (latest.createdAt ?? 0) + 1);
   await insertSettlement(context, { ...settlement, createdAt });
+}
+
+/**
+ * Returns false, and stores nothing, if a settlement between the same members is stored but missing from
+ * `knownSettlements`. Both parties can record one payment at once, and the second would reverse the debt.
+ */
+export async function createSettlementOnce(
+  context: WriteContext,
+  settlement: NewSettlement,
+  knownSettlements: StoredSettlement[],
+): Promise<boolean> {
+  const knownIds = new Set(knownSettlements.map(({ id }) => id));
+  const isRecorded = (await listSettlements(context.db, settlement.tripId)).some(
+    ({ id, fromId, toId }) => fromId === settlement.fromId && toId === settlement.toId && !knownIds.has(id),
+  );
+  if (!isRecorded) await createSettlement(context, settlement);
+  return !isRecorded;
 }
 
 export function deleteSettlement(context: WriteContext, { tripId, id }: StoredSettlement): Promise<void> {

@@ -9,6 +9,7 @@ import { expenses, getDatabase, trips } from "@/data/database";
 import { listDocuments } from "@/data/repositories/documents";
 import { createExpense, listExpenses } from "@/data/repositories/expenses";
 import { listMembers, removeLocalMember } from "@/data/repositories/members";
+import { createSettlement } from "@/data/repositories/settlements";
 import { buildExpense } from "@/domain/money/testing/builders";
 
 /** Renders Expenses for a trip on which Alex, the traveller, paid 600 THB for Alex and Mia. */
@@ -140,6 +141,26 @@ describe("balances", () => {
     await settleDebt("100");
 
     expect(screen.getByTestId("transfer")).toHaveTextContent("Mia pays you฿200");
+  });
+
+  test("does not repeat a payment that another member recorded while the sheet was open", async () => {
+    const services = await renderSharedExpense();
+    await pressTestId("expenses-view-balances");
+    await pressTestId("mark-settled");
+    await act(() =>
+      getDatabase(services).write(async (context) => {
+        const [{ id: tripId }] = await context.db.select().from(trips);
+        const [alex, mia] = await listMembers(context.db, tripId);
+        const payment = { fromId: mia.id, toId: alex.id, amountMinor: 30_000 };
+        await createSettlement(context, { ...payment, tripId, date: "2027-03-04" });
+      }),
+    );
+    await flushUpdates();
+
+    await pressTestId("payment-submit");
+
+    expect(screen.getAllByTestId("settlement-row")).toHaveLength(1);
+    expect(screen.getByTestId("toast")).toHaveTextContent(/just recorded on another phone/);
   });
 
   test("rejects a payment above the debt", async () => {

@@ -134,6 +134,7 @@ export const expenses = {
     paymentAmount: "Amount paid",
     paymentHint: "Paid only part of it? Change the amount.",
     paymentRemainder: "{{amount}} will still be owed.",
+    paidElsewhere: "A payment was just recorded on another phone, so this one wasn't added.",
     history: "Settled",
     deletePayment: "Delete payment",
     deletePaymentHint: "Balances go back to before it was paid",

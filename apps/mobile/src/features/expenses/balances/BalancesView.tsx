@@ -46,7 +46,11 @@ export function BalancesView({ ledger }: { ledger: StoredLedger }): ReactNode {
         <View className="gap-3 pb-1">
           <BalanceCard balances={summary.balances} />
           {summary.transfers.length > 0 && (
-            <SuggestedTransfers summary={summary} localConversion={getLocalConversion(ledger)} />
+            <SuggestedTransfers
+              summary={summary}
+              settlements={ledger.settlements}
+              localConversion={getLocalConversion(ledger)}
+            />
           )}
           {history.length > 0 && <SectionHeader title={t("expenses.balances.history")} />}
         </View>

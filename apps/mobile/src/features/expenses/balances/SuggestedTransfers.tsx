@@ -3,9 +3,9 @@ import { t } from "i18next";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Button, RowGroup, SectionHeader, useDeferredRows } from "@/components";
+import { Button, RowGroup, SectionHeader, useDeferredRows, useDialogs } from "@/components";
 import { useLocalMutation } from "@/data/mutations";
-import { createSettlement } from "@/data/repositories/settlements";
+import { createSettlementOnce, type StoredSettlement } from "@/data/repositories/settlements";
 import {
   formatAmount,
   formatSignedAmount,
@@ -24,22 +24,31 @@ const INITIAL_TRANSFER_COUNT = 3;
 
 interface SuggestedTransfersProps {
   summary: LedgerSummary;
+  settlements: StoredSettlement[];
   localConversion: Conversion | null;
 }
 
 export function SuggestedTransfers({
   summary: { balances, transfers },
+  settlements,
   localConversion,
 }: SuggestedTransfersProps): ReactNode {
   const { shareText } = useServices();
   const { trip } = useCurrentTrip();
+  const { showToast } = useDialogs();
   const today = useToday();
   const getMember = useMemberLookup();
   const renderedTransfers = useDeferredRows(transfers, INITIAL_TRANSFER_COUNT);
   const title = t("expenses.balances.transfers", { count: transfers.length });
   const settlement = useLocalMutation(
-    (context, payment: Transfer) => createSettlement(context, { ...payment, tripId: trip.id, date: today }),
-    { onSuccess: () => playHaptic("success") },
+    (context, { payment, knownSettlements }: { payment: Transfer; knownSettlements: StoredSettlement[] }) =>
+      createSettlementOnce(context, { ...payment, tripId: trip.id, date: today }, knownSettlements),
+    {
+      onSuccess(isCreated) {
+        if (isCreated) playHaptic("success");
+        else showToast(t("expenses.balances.paidElsewhere"));
+      },
+    },
   );
 
   // The text is for the other members, so it names the traveller instead of saying "You".
@@ -84,7 +93,8 @@ export function SuggestedTransfers({
             key={`${transfer.fromId}:${transfer.toId}`}
             transfer={transfer}
             localConversion={localConversion}
-            onSettle={settlement.mutate}
+            // The sheet calls the callback that it opened with, which holds the settlements of that time.
+            onSettle={(payment) => settlement.mutate({ payment, knownSettlements: settlements })}
           />
         ))}
       </RowGroup>
