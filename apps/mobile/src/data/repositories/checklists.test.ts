@@ -3,6 +3,7 @@ import { createTestServices } from "@dev/testing/services";
 
 import { checklistItems, getDatabase } from "../database";
 import {
+  appendChecklistItems,
   createChecklist,
   deleteChecklist,
   listChecklists,
@@ -55,4 +56,13 @@ test("leaves only tombstones shared when a list becomes private", async () => {
 
   const rows = await database.read((db) => db.select().from(checklistItems));
   expect(rows.filter((row) => !row.isPrivate).map((row) => row.deleted)).toEqual([true, true, true]);
+});
+
+test("a privacy change keeps an item that was added after the list was read", async () => {
+  const { database, list, readLists } = await createList();
+  await database.write((context) => appendChecklistItems(context, list, [{ text: "D", isDone: false }]));
+
+  await database.write((context) => toggleChecklistPrivacy(context, list));
+
+  expect((await readLists())[0].items.map((item) => item.text)).toEqual(["A", "B", "C", "D"]);
 });

@@ -89,23 +89,19 @@ export async function createChecklist(
   return list.id;
 }
 
-export async function deleteChecklist(
-  context: WriteContext,
-  { tripId, id, items }: Checklist,
-): Promise<void> {
-  await deleteRecords(
-    context,
-    checklistItems,
-    tripId,
-    items.map((item) => item.id),
-  );
-  await deleteRecords(context, checklists, tripId, [id]);
+/** Returns the deleted list, with the changes that sync stored after `list` was read. */
+export async function deleteChecklist(context: WriteContext, list: Checklist): Promise<Checklist> {
+  const storedList = (await listChecklists(context.db, list.tripId)).find(({ id }) => id === list.id) ?? list;
+  const itemIds = storedList.items.map((item) => item.id);
+  await deleteRecords(context, checklistItems, list.tripId, itemIds);
+  await deleteRecords(context, checklists, list.tripId, [list.id]);
+  return storedList;
 }
 
 /** Privacy is part of a record's type, so the list is replaced. Returns the replacement's id. */
 export async function toggleChecklistPrivacy(context: WriteContext, list: Checklist): Promise<string> {
-  await deleteChecklist(context, list);
-  return createChecklist(context, { ...list, isPrivate: !list.isPrivate });
+  const deletedList = await deleteChecklist(context, list);
+  return createChecklist(context, { ...deletedList, isPrivate: !list.isPrivate });
 }
 
 export async function moveChecklistItem(

@@ -9,6 +9,7 @@ import {
   expenses,
   insertRecords,
   matchLiveRecords,
+  matchRecord,
   readRows,
   recreateRecord,
   updateRecord,
@@ -90,6 +91,8 @@ export function deleteExpense(context: WriteContext, { tripId, id }: StoredExpen
   return deleteRecords(context, expenses, tripId, [id]);
 }
 
-export function restoreExpense(context: WriteContext, expense: StoredExpense): Promise<string> {
-  return recreateRecord(context, expenses, expense);
+/** Restores the deleted row, which has the edits that sync stored after `expense` was read. */
+export async function restoreExpense(context: WriteContext, expense: StoredExpense): Promise<string> {
+  const [deletedExpense] = await context.db.select().from(expenses).where(matchRecord(expenses, expense));
+  return recreateRecord(context, expenses, deletedExpense ?? expense);
 }

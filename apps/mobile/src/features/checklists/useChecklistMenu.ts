@@ -24,7 +24,7 @@ export function useChecklistMenu(list: Checklist): () => Promise<void> {
   const privacyChange = useLocalMutation(toggleChecklistPrivacy, { onSuccess: setExpandedId });
   const restoration = useLocalMutation(createChecklist, { onSuccess: setExpandedId });
   const deletion = useLocalMutation(deleteChecklist, {
-    onSuccess: (_result, deletedList) =>
+    onSuccess: (deletedList) =>
       dialogs.showUndoToast(deletedList.title, () => restoration.mutate(deletedList)),
   });
 

@@ -241,6 +241,49 @@ test("an edit of the title keeps an amount that another member changed while the
   expect(await screen.findByTestId("expense-row")).toHaveTextContent(/Dorm.*฿1,200/);
 });
 
+test("Undo restores an amount that another member changed while the form was open", async () => {
+  const services = await renderSharedExpense();
+  await pressTestId("expense-row");
+  await act(() => getDatabase(services).write(({ db }) => db.update(expenses).set({ amountMinor: 120_000 })));
+  await pressTestId("delete-expense");
+
+  await pressTestId("toast-action");
+
+  expect(await screen.findByTestId("expense-row")).toHaveTextContent(/฿1,200/);
+});
+
+describe("a refund", () => {
+  beforeEach(async () => {
+    await renderTrip("expenses", { memberNames: ["Alex", "Mia"] });
+    await pressTestId("add-expense");
+    await enterText("expense-amount", "40");
+    await enterText("expense-title", "Deposit");
+    await pressTestId("expense-refund");
+    await pressTestId("form-submit");
+  });
+
+  test("is confirmed as a refund", async () => {
+    expect(await screen.findByText("Added a refund of $40 · Deposit")).toBeOnTheScreen();
+  });
+
+  test("is named in the title of its form", async () => {
+    await pressTestId("expense-row");
+
+    expect(await screen.findByText("Edit refund")).toBeOnTheScreen();
+  });
+
+  test.each([
+    [0, "Got $40 back · share $20"],
+    [1, "Refund · share $20"],
+  ])("reads in the statement of member %i as %s", async (memberIndex, expected) => {
+    await pressTestId("expenses-view-balances");
+
+    fireEvent.press(screen.getAllByTestId("balance-row")[memberIndex]);
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+});
+
 test("explains why the form closes when its trip becomes read-only", async () => {
   const services = await renderSharedExpense();
   await pressTestId("add-expense");

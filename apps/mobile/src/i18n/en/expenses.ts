@@ -71,11 +71,13 @@ export const expenses = {
   },
   form: {
     editTitle: "Edit expense",
+    editRefundTitle: "Edit refund",
     detailTitle: "Expense",
     save: "Save expense",
 
     delete: "Delete expense",
     added: "Added {{amount}} · {{title}}",
+    addedRefund: "Added a refund of {{amount}} · {{title}}",
     deletedElsewhere: "This expense was deleted on another phone, so your changes weren't saved.",
     amount: "Amount",
     thousand: "Add three zeros",
@@ -151,7 +153,7 @@ export const expenses = {
     shareMinor: "Share of expenses",
     sentMinor: "Paid back to others",
     receivedMinor: "Received from others",
-    paidAndShare: "Paid {{paid}} · share {{share}}",
-    share: "Share {{share}}",
+    expense: { payer: "Paid {{paid}} · share {{share}}", participant: "Share {{share}}" },
+    refund: { payer: "Got {{paid}} back · share {{share}}", participant: "Refund · share {{share}}" },
   },
 } as const;

@@ -40,16 +40,17 @@ const StatementRow = memoizeRow(function StatementRow({
 }): ReactNode {
   const { t } = useTranslation();
   const { expense, paidMinor, shareMinor } = line;
-  const amounts = { paid: formatAmount(paidMinor, currency), share: formatAmount(shareMinor, currency) };
+  const kind = expense.isRefund ? "refund" : "expense";
+  const subtitle = t(`expenses.statement.${kind}.${paidMinor === 0 ? "participant" : "payer"}`, {
+    paid: formatAmount(Math.abs(paidMinor), currency),
+    share: formatAmount(Math.abs(shareMinor), currency),
+  });
   return (
     <GroupedRow {...position}>
       <ListRow
         testID="statement-row"
         title={getExpenseTitle(expense)}
-        subtitle={t(
-          paidMinor === 0 ? "expenses.statement.share" : "expenses.statement.paidAndShare",
-          amounts,
-        )}
+        subtitle={subtitle}
         leading={<IconTile {...CATEGORY_VISUALS[expense.category]} />}
         trailing={
           <Text

@@ -39,7 +39,7 @@ function ExpenseEditor({
   if (isReadOnly || deletion.isSuccess) return <ExpenseDetails expense={expense} />;
   return (
     <ExpenseForm
-      title={t("expenses.form.editTitle")}
+      title={t(expense.isRefund ? "expenses.form.editRefundTitle" : "expenses.form.editTitle")}
       actions={
         <IconButton
           testID="delete-expense"

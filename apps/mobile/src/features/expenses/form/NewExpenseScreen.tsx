@@ -50,7 +50,8 @@ export function NewExpenseScreen({ searchParams }: { searchParams: Record<string
   function showNewExpense(expense: StoredExpense): void {
     cacheNewExpense(services, expense);
     const amount = formatAmount(expense.amountMinor, expense.currency);
-    dialogs.showToast(t("expenses.form.added", { amount, title: getExpenseTitle(expense) }));
+    const messageKey = expense.isRefund ? "expenses.form.addedRefund" : "expenses.form.added";
+    dialogs.showToast(t(messageKey, { amount, title: getExpenseTitle(expense) }));
   }
 
   function buildDraft(expenses: ExpenseEntry[], stops: TripStop[]): ExpenseDraft {
