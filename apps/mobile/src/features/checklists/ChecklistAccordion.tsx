@@ -1,7 +1,7 @@
 import { SCREEN_GUTTER } from "@slowboat/tokens";
 import { t } from "i18next";
 import { useRef, useState, type ReactNode } from "react";
-import { View, type FlatList } from "react-native";
+import { View, type FlatList, type LayoutChangeEvent } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import ReorderableList, { reorderItems } from "react-native-reorderable-list";
 
@@ -25,6 +25,7 @@ import { ItemComposer } from "./ItemComposer";
 import { useExpandedList } from "./useExpandedList";
 
 const INITIAL_FOLLOWING_LIST_COUNT = 3;
+const CARD_GAP = 12;
 
 /** Shows a move at once, until the stored order replaces `storedItems` or the write fails. */
 function useOrderedItems(
@@ -72,6 +73,8 @@ export function ChecklistAccordion({
   const items = drag.frozenRows ?? orderedItems;
   const followingLists = useDeferredRows(lists.slice(expandedIndex + 1), INITIAL_FOLLOWING_LIST_COUNT);
   const isComposing = !isReadOnly && expandedList?.id === composingListId;
+  const revealedListId = useRef(expandedList?.id);
+  const revealedItemId = useRef<string>(undefined);
 
   const renderCollapsedList = (list: Checklist): ReactNode => (
     <Card key={list.id}>
@@ -79,9 +82,19 @@ export function ChecklistAccordion({
     </Card>
   );
 
+  /** The scroll offset of the previous list would otherwise hide the start of this one. */
+  function revealExpandedList({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height === 0 || revealedListId.current === expandedList?.id) return;
+    revealedListId.current = expandedList?.id;
+    listView.current?.scrollToOffset({ offset: layout.y - CARD_GAP, animated: false });
+  }
+
+  /** Scrolls when the composer opens and when an item is appended, but not when an earlier item changes. */
   function revealLastItem(): void {
-    if (isComposing && items.length > 0)
+    const itemId = isComposing ? items.at(-1)?.id : undefined;
+    if (itemId && itemId !== revealedItemId.current)
       listView.current?.scrollToIndex({ index: items.length - 1, viewPosition: 0.8 });
+    revealedItemId.current = itemId;
   }
 
   return (
@@ -114,7 +127,11 @@ export function ChecklistAccordion({
           <View className="gap-3 pt-3">
             {lists.slice(0, expandedIndex).map(renderCollapsedList)}
             {expandedList && (
-              <View className="rounded-t-card border-x border-t border-border bg-surface">
+              <View
+                key={expandedList.id}
+                onLayout={revealExpandedList}
+                className="rounded-t-card border-x border-t border-border bg-surface"
+              >
                 <ChecklistHeader list={expandedList} isExpanded />
               </View>
             )}
