@@ -104,3 +104,29 @@ test("a double tap on Add expense does not submit the empty form", async ({ devi
   await expect(device.getByTestId("expense-amount")).toBeVisible();
   await expect(device.getByText("Enter an amount.")).toBeHidden();
 });
+
+test("a changed filter shows its results from the start", async ({ device }) => {
+  await device.openSampleTrip("expense/search", { kind: "usual" });
+  await device.getByTestId("expense-list").hover();
+  await device.page.mouse.wheel(0, 900);
+  await expect(device.getByTestId("search-summary")).not.toBeInViewport();
+
+  await device.pressTestId("filter-category");
+  await device.pressTestId("option-food");
+
+  await expect(device.getByTestId("search-summary")).toBeInViewport();
+});
+
+test("the button of an empty budget covers no text on a short screen", async ({ createDevice }) => {
+  const device = await createDevice({ viewport: { width: 320, height: 568 } });
+  await device.openSampleTrip("expenses", { trip: { budgetMinor: 100_000 } });
+
+  const text = await device
+    .getByText(/^(No expenses yet|Log what you spend)/)
+    .last()
+    .boundingBox();
+  const button = await device.getByTestId("add-expense").boundingBox();
+
+  expect(button.y).toBeGreaterThan(text.y + text.height);
+  await expect(device.getByTestId("add-expense")).toBeInViewport({ ratio: 1 });
+});

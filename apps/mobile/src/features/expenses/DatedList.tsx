@@ -1,5 +1,5 @@
 import { SCREEN_GUTTER } from "@slowboat/tokens";
-import { memo, useState, type ReactElement, type ReactNode } from "react";
+import { memo, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { FlatList, View } from "react-native";
 
 import { SectionHeader, Text, useListBottomPadding, LIST_WINDOWING_PROPS } from "@/components";
@@ -42,6 +42,7 @@ export interface GroupPosition {
 }
 
 interface DatedListProps<Item> {
+  ref?: Ref<FlatList<Item>>;
   testID: string;
   /** Items with the same date are adjacent. */
   items: readonly Item[];
@@ -55,6 +56,7 @@ interface DatedListProps<Item> {
 
 /** A virtualized list with a heading and a card for each date. */
 export function DatedList<Item extends { id: string; date: string }>({
+  ref,
   testID,
   items,
   header,
@@ -78,6 +80,7 @@ export function DatedList<Item extends { id: string; date: string }>({
 
   return (
     <FlatList
+      ref={ref}
       testID={testID}
       data={items.slice(0, rowCount)}
       keyExtractor={(item) => item.id}

@@ -1,5 +1,6 @@
 import { t } from "i18next";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
+import type { FlatList } from "react-native";
 
 import type { StoredExpense } from "@/data/repositories/expenses";
 import { formatAmount, type Spending } from "@/domain/money";
@@ -9,6 +10,7 @@ import { DatedList } from "../DatedList";
 import { ExpenseRow } from "./ExpenseRow";
 
 interface ExpenseListProps {
+  ref?: Ref<FlatList<StoredExpense>>;
   expenses: StoredExpense[];
   /** The traveller's part of `expenses`. */
   spending: Spending;

@@ -1,5 +1,6 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { FlatList } from "react-native";
 
 import {
   Avatar,
@@ -38,6 +39,11 @@ function SearchResults({ expenses, filter, onClear }: SearchResultsProps): React
     [expenses, filter, t],
   );
   const spending = useSpending(matches);
+  const list = useRef<FlatList<StoredExpense>>(null);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
 
   if (matches.length === 0) {
     return (
@@ -58,6 +64,7 @@ function SearchResults({ expenses, filter, onClear }: SearchResultsProps): React
 
   return (
     <ExpenseList
+      ref={list}
       expenses={matches}
       spending={spending}
       initialRowCount={9}
