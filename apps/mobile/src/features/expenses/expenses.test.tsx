@@ -143,6 +143,15 @@ describe("balances", () => {
     expect(screen.getByTestId("transfer")).toHaveTextContent("Mia pays you฿200");
   });
 
+  test("records a second partial payment between the same members", async () => {
+    await renderSharedExpense();
+    await settleDebt("100");
+
+    await settleDebt("100");
+
+    expect(screen.getByTestId("transfer")).toHaveTextContent("Mia pays you฿100");
+  });
+
   test("does not repeat a payment that another member recorded while the sheet was open", async () => {
     const services = await renderSharedExpense();
     await pressTestId("expenses-view-balances");
