@@ -15,6 +15,13 @@ async function addItem(device: Device, title: string, time?: string) {
   await expect(device.getByText(title)).toBeInViewport();
 }
 
+async function changeEndDate(device: Device, endDate: string) {
+  await device.pressTestId("trip-menu");
+  await device.pressTestId("menu-edit");
+  await device.pickDateTime("trip-end", endDate);
+  await device.pressTestId("form-submit");
+}
+
 test(
   "a fresh install creates a trip with one day for each date",
   { tag: "@acceptance" },
@@ -160,4 +167,15 @@ test("a list that opened on day 1 keeps its offset when its height changes", asy
   await expect(device.getByText("Stop 12")).toBeHidden();
   await expect(device.getByTestId("sheet")).toBeHidden();
   await expect(device.getByText("Stop 11")).toBeInViewport();
+});
+
+test("the day strip shows the days that a shortened trip gains", async ({ device }) => {
+  await device.openSampleTrip("itinerary?date=2027-03-21", { trip: { endDate: "2027-03-21" } });
+  await changeEndDate(device, "2027-03-05");
+  await expect(device.getByTestId(/^day-tab-/)).toHaveCount(5);
+
+  await changeEndDate(device, "2027-03-15");
+
+  await expect(device.getByTestId("day-tab-2027-03-06")).toBeInViewport();
+  await expect(getSelectedTab(device)).toBeInViewport();
 });

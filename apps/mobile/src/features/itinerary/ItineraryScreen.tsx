@@ -81,6 +81,8 @@ export function ItineraryScreen(): ReactNode {
   return (
     <View testID="itinerary-screen" className="flex-1">
       <DayStrip
+        // New dates invalidate the strip's scroll offset and rendered range.
+        key={`${trip.startDate}:${trip.endDate}`}
         selectedDate={selectedDay.date}
         width={viewport.width}
         fontScale={viewport.fontScale}

@@ -1,11 +1,12 @@
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
-import { enterText, pickDateTime, pressTestId, renderTrip } from "@dev/testing/render-app";
+import { enterText, flushUpdates, pickDateTime, pressTestId, renderTrip } from "@dev/testing/render-app";
 import { createSourceFile } from "@dev/testing/documents/files";
 import { getSamplePlace } from "@dev/samples/itinerary-catalog";
 import { getDatabase } from "@/data/database";
 import { getItinerary } from "@/data/repositories/itinerary";
+import { updateTrip } from "@/data/repositories/trips";
 import { buildItem } from "@/domain/itinerary/testing/builders";
 
 const TODAY = "2027-03-04";
@@ -15,6 +16,11 @@ async function renderPlan(path, options?) {
   const { services, trip } = await renderTrip(path, options);
   const readItinerary = () => getDatabase(services).read((db) => getItinerary(db, trip.id));
   return { services, readItems: async () => (await readItinerary()).items };
+}
+
+async function changeDates({ services, trip }, dates) {
+  await act(() => getDatabase(services).write((context) => updateTrip(context, trip.id, dates)));
+  await flushUpdates();
 }
 
 test("Undo restores a deleted item", async () => {
@@ -70,6 +76,23 @@ test("a link to a date selects that day in the open itinerary", async () => {
   await act(async () => router.navigate(`/trips/${trip.id}/itinerary?date=2027-03-02`));
 
   expect(await screen.findByTestId("day-tab-2027-03-02")).toBeSelected();
+});
+
+test("a removed day is not selected again when the trip is extended", async () => {
+  const plan = await renderTrip("itinerary?date=2027-03-05");
+  await changeDates(plan, { endDate: "2027-03-03" });
+
+  await changeDates(plan, { endDate: "2027-03-05" });
+
+  expect(screen.getByTestId("day-tab-2027-03-03")).toBeSelected();
+});
+
+test("an upcoming trip that moves earlier opens on its first day", async () => {
+  const plan = await renderTrip("itinerary", { trip: { startDate: "2027-05-01" } });
+
+  await changeDates(plan, { startDate: "2027-04-01", endDate: "2027-04-05" });
+
+  expect(screen.getByTestId("day-tab-2027-04-01")).toBeSelected();
 });
 
 test("the day map has a pin for each place", async () => {

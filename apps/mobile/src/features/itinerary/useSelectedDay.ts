@@ -48,6 +48,14 @@ export function useSelectedDay(): SelectedDay {
     if (requestedDate !== undefined) setDate(resolveTripDate(trip, requestedDate, today));
   }
 
+  const [previousStartDate, setPreviousStartDate] = useState(trip.startDate);
+  if (trip.startDate !== previousStartDate) {
+    setPreviousStartDate(trip.startDate);
+    setDate(resolveTripDate(trip, date, today));
+  } else if (date > trip.endDate) {
+    setDate(trip.endDate);
+  }
+
   const scrollToRequestedDate = useEffectEvent(() => {
     listRef.current?.scrollToDay(date, false);
     // Clearing the parameter lets a later link request the same date again.
