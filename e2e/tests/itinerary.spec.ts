@@ -179,3 +179,18 @@ test("the day strip shows the days that a shortened trip gains", async ({ device
   await expect(device.getByTestId("day-tab-2027-03-06")).toBeInViewport();
   await expect(getSelectedTab(device)).toBeInViewport();
 });
+
+test("the list follows an item that a new time moves out of view", async ({ device }) => {
+  const items = Array.from({ length: 12 }, (_, index) => ({
+    ...buildItem(`Stop ${index}`, "2027-03-04"),
+    time: `${10 + index}:00`,
+  }));
+  await device.openSampleTrip("itinerary", { items });
+
+  await device.getByText("Stop 0").click();
+  await device.pickDateTime("item-time", "23:00");
+  await device.pressTestId("form-submit");
+
+  await expect(device.getByTestId("item-form-screen")).toBeHidden();
+  await expect(device.getByText("Stop 0")).toBeInViewport();
+});

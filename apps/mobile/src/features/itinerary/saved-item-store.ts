@@ -2,7 +2,7 @@ import { createStore } from "zustand";
 
 import { memoizePerServices } from "@/services";
 
-/** Holds the id of the item that the form last put on a day, until the list has scrolled to it. */
+/** Holds the id of the item that the form last added or rescheduled, until the list has scrolled to it. */
 export const getSavedItemStore = memoizePerServices(() =>
   createStore<{ itemId: string | null }>(() => ({ itemId: null })),
 );

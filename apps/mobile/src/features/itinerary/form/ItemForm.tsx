@@ -33,7 +33,8 @@ export function ItemForm(props: { item: NewItem | ItineraryItem }): ReactNode {
     const itemId = await getDatabase(services).write((context) =>
       isStored ? saveItem(context, { ...item, tripId }, fields) : insertItem(context, tripId, fields),
     );
-    if (!isStored || fields.dayId !== item.dayId) getSavedItemStore(services).setState({ itemId });
+    const isRescheduled = fields.dayId !== item.dayId || fields.time !== item.time;
+    if (!isStored || isRescheduled) getSavedItemStore(services).setState({ itemId });
   }
 
   function deleteAndClose(storedItem: ItineraryItem): void {
