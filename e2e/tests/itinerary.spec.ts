@@ -194,3 +194,11 @@ test("the list follows an item that a new time moves out of view", async ({ devi
   await expect(device.getByTestId("item-form-screen")).toBeHidden();
   await expect(device.getByText("Stop 0")).toBeInViewport();
 });
+
+test("the day picker of a long trip opens on the item's day", async ({ device }) => {
+  await device.openSampleTrip("item/new?date=2027-04-20", { trip: { endDate: "2027-05-31" } });
+
+  await device.pressTestId("item-day");
+
+  await expect(device.getByTestId("option-2027-04-20")).toBeInViewport();
+});

@@ -1,6 +1,6 @@
 import { t } from "i18next";
-import { useState, type ReactNode } from "react";
-import { FlatList } from "react-native";
+import { useRef, useState, type ReactNode } from "react";
+import { FlatList, ScrollView, View, type LayoutChangeEvent } from "react-native";
 
 import { matchesSearchQuery } from "@/domain/text";
 
@@ -12,6 +12,9 @@ import { Text } from "../Text";
 import { Sheet } from "./Sheet";
 
 const MAX_INLINE_OPTIONS = 12;
+/** This many rows are visible on the smallest phone without scrolling. */
+const MIN_VISIBLE_OPTIONS = 5;
+const PRECEDING_ROWS_HEIGHT = 150;
 
 export interface Option<Value extends string> {
   /** The row's test id is `option-${value}`. */
@@ -26,8 +29,29 @@ export interface SelectOptions<Value extends string> {
   message?: string;
   options: Option<Value>[];
   selectedValue?: Value | null;
+  /** The option that a long list without a search field opens on. */
+  initialValue?: Value;
   /** Adds a search field with this label. */
   searchLabel?: string;
+}
+
+/** Rows vary in height, so all of them are mounted to measure the offset of row `initialIndex`. */
+function ScrolledRows({ rows, initialIndex }: { rows: ReactNode[]; initialIndex: number }): ReactNode {
+  const scrollView = useRef<ScrollView>(null);
+  const scrollToRow = ({ nativeEvent }: LayoutChangeEvent): void =>
+    scrollView.current?.scrollTo({ y: nativeEvent.layout.y - PRECEDING_ROWS_HEIGHT, animated: false });
+
+  return (
+    <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled" contentContainerClassName="px-gutter">
+      {rows.map((row, index) => (
+        <View key={index} onLayout={index === initialIndex ? scrollToRow : undefined}>
+          <GroupedRow isFirst={index === 0} isLast={index === rows.length - 1}>
+            {row}
+          </GroupedRow>
+        </View>
+      ))}
+    </ScrollView>
+  );
 }
 
 export function OptionSheet<Value extends string>({
@@ -35,6 +59,7 @@ export function OptionSheet<Value extends string>({
   message,
   options,
   selectedValue,
+  initialValue,
   searchLabel,
   onClose,
 }: SelectOptions<Value> & { onClose(value?: Value): void }): ReactNode {
@@ -57,6 +82,15 @@ export function OptionSheet<Value extends string>({
     return (
       <Sheet title={title} message={message} onClose={onClose}>
         <RowGroup>{options.map(renderOption)}</RowGroup>
+      </Sheet>
+    );
+  }
+
+  const initialIndex = options.findIndex(({ value }) => value === initialValue);
+  if (searchLabel === undefined && initialIndex >= MIN_VISIBLE_OPTIONS) {
+    return (
+      <Sheet title={title} onClose={onClose} isFullHeight>
+        <ScrolledRows rows={options.map(renderOption)} initialIndex={initialIndex} />
       </Sheet>
     );
   }

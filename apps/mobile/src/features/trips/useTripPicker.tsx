@@ -65,6 +65,7 @@ export function useTripPicker(): TripPicker {
           label: joinParts([t("trips.dayNumber", { day: index + 1 }), dayNames.get(date)]),
           description: formatDate(date),
         })),
+        initialValue: options?.selectedValue ?? today,
         ...options,
       });
     },
