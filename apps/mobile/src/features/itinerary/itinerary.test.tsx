@@ -4,6 +4,7 @@ import { act, screen } from "expo-router/testing-library";
 import { enterText, flushUpdates, pickDateTime, pressTestId, renderTrip } from "@dev/testing/render-app";
 import { createSourceFile } from "@dev/testing/documents/files";
 import { getSamplePlace } from "@dev/samples/itinerary-catalog";
+import { buildSampleLeg } from "@dev/samples/itinerary-entries";
 import { getDatabase } from "@/data/database";
 import { getItinerary } from "@/data/repositories/itinerary";
 import { updateTrip } from "@/data/repositories/trips";
@@ -144,6 +145,46 @@ test("a night ride needs only its mode, destination and times", async () => {
       leg: { to: { name: "Hue" }, arrivalDayOffset: 1 },
     },
   ]);
+});
+
+describe("the title of an edited ride", () => {
+  async function openRide(title, stopName = "Sa Pa") {
+    const leg = buildSampleLeg("hanoi", "sa-pa", { mode: "bus" });
+    const ride = buildItem(title, TODAY, {
+      kind: "transport",
+      leg: { ...leg, to: { ...leg.to, name: stopName } },
+    });
+    const plan = await renderPlan("itinerary", { items: [ride] });
+    await pressTestId("item");
+    return plan;
+  }
+
+  test("follows a retyped destination", async () => {
+    const { readItems } = await openRide("Bus to Sa Pa");
+
+    await enterText("leg-to", "");
+    await enterText("leg-to", "Ha Giang");
+    await pressTestId("form-submit");
+
+    expect(await readItems()).toMatchObject([{ title: "Bus to Ha Giang" }]);
+  });
+
+  test("follows a new mode if it names the stop's destination", async () => {
+    await openRide("Bus to Sa Pa", "Sa Pa bus station");
+
+    await pressTestId("leg-mode");
+    await pressTestId("option-van");
+
+    expect(screen.getByTestId("item-title-input")).toHaveDisplayValue("Van to Sa Pa");
+  });
+
+  test("is kept if the traveller wrote it", async () => {
+    await openRide("Into the mountains");
+
+    await enterText("leg-to", "Ha Giang");
+
+    expect(screen.getByTestId("item-title-input")).toHaveDisplayValue("Into the mountains");
+  });
 });
 
 test("the form falls back to today for a link with bad parameters", async () => {

@@ -12,6 +12,7 @@ import { KindField } from "./KindField";
 import { LegFields } from "./LegFields";
 import { PlaceField } from "./PlaceField";
 import { ScheduleFields } from "./ScheduleFields";
+import { useGeneratedTitle } from "./useGeneratedTitle";
 
 interface ItemFieldsProps {
   control: Control<ItemFormValues, unknown, NewItem>;
@@ -25,6 +26,7 @@ export const ItemFields = memo(function ItemFields({ control, isStored }: ItemFi
   const { value: documentId, onChange: setDocumentId } = useController({ control, name: "documentId" }).field;
   const [title, place, leg] = useWatch({ control, name: ["title", "place", "leg"] });
   const suggestedTitle = suggestTitle({ kind, place, leg });
+  useGeneratedTitle(control);
 
   return (
     <>
