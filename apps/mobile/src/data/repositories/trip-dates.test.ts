@@ -118,6 +118,14 @@ describe("insertExtraNight", () => {
     ]);
   });
 
+  test("does not restore the title and destination of a removed day", async () => {
+    const plan = await createPlan({ days: [{ id: "2027-03-06", title: "Fly home", destination: HANOI }] });
+
+    await addNight(plan, "2027-03-05");
+
+    expect((await plan.readItinerary()).days).toMatchObject([{ title: null, destination: null }]);
+  });
+
   test("extends only the stay that covers the night", async () => {
     const plan = await createPlan({
       items: [

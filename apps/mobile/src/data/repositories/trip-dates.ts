@@ -101,7 +101,9 @@ export async function insertExtraNight(context: WriteContext, tripId: string, da
       { tripId, id },
       { nightCount: Math.min((nightCount ?? 1) + 1, MAX_NIGHT_COUNT) },
     );
-  const destination = itinerary.days.find((day) => day.id === date)?.destination;
-  if (destination) await saveDay(context, { tripId, id: insertedDate }, { destination });
+  const destination = itinerary.days.find((day) => day.id === date)?.destination ?? null;
+  // A shortened trip keeps the records of its removed days, and `insertedDate` can be one of them.
+  if (destination || itinerary.days.some((day) => day.id === insertedDate))
+    await saveDay(context, { tripId, id: insertedDate }, { title: null, destination });
   await updateTrip(context, tripId, { endDate: addDays(range.endDate, 1) });
 }
