@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { loadSampleTrip } from "@dev/samples";
 import { getSampleDestination } from "@dev/samples/itinerary-catalog";
-import { pickDateTime, pressTestId, renderApp } from "@dev/testing/render-app";
+import { flushUpdates, pickDateTime, pressTestId, renderApp } from "@dev/testing/render-app";
 import { createTestServices } from "@dev/testing/services";
 import { getDatabase } from "@/data/database";
 import { getItinerary } from "@/data/repositories/itinerary";
@@ -39,6 +39,16 @@ test("refuses a past date", async () => {
 
   expect(screen.getByText("That day has passed. Choose today or later.")).toBeOnTheScreen();
   expect(screen.queryByTestId("journey-card")).toBeNull();
+});
+
+test("searches today once the chosen date has passed", async () => {
+  const getCurrentTime = jest.fn(() => new Date("2027-03-04T23:59"));
+  await renderApp(`${SEARCH_URL}&date=2027-03-04`, await createTestServices({ getCurrentTime }));
+
+  getCurrentTime.mockReturnValue(new Date("2027-03-05T00:00"));
+  await flushUpdates(60_000);
+
+  expect(screen.getByTestId("journey-date")).toHaveTextContent(/Fri\s5\sMar/);
 });
 
 test("asks for a connection when no route is saved", async () => {

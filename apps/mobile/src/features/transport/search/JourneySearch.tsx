@@ -67,6 +67,12 @@ function SearchForm({ network, query, params }: SearchFormProps): ReactNode {
   });
   const [date = today, setDate] = useState(z.iso.date().safeParse(params.date).data);
   const isPastDate = date < today;
+  // The tab stays mounted for days, and a date that has passed meanwhile would block every search.
+  const [previousToday, setPreviousToday] = useState(today);
+  if (today !== previousToday) {
+    setPreviousToday(today);
+    if (isPastDate) setDate(undefined);
+  }
   const pair = fromId && toId && fromId !== toId ? { fromId, toId } : null;
   const availability = useRouteAvailability(query, [fromId, toId]);
 
