@@ -1,3 +1,4 @@
+import { fetchDestination } from "../support/catalog";
 import { expect, test } from "../support/fixtures";
 
 test("transport", async ({ device }) => {
@@ -32,4 +33,19 @@ test("transport", async ({ device }) => {
   await device.saveScreenshot("transport-connection");
   await device.getByText("Good to know").scrollIntoViewIfNeeded();
   await device.saveScreenshot("transport-connection-notes");
+});
+
+test("late arrival", async ({ device }) => {
+  await device.openSampleTrip("check", {
+    trip: { name: "Hanoi to Vientiane", startDate: "2027-03-08", countries: ["VN", "LA"] },
+    days: [
+      { id: "2027-03-08", title: null, destination: await fetchDestination("hanoi") },
+      { id: "2027-03-10", title: null, destination: await fetchDestination("vientiane") },
+    ],
+  });
+  await device.pressTestId("fix-missingTransport");
+  await device.getByTestId("journey-card").filter({ hasText: "Sleeper bus" }).first().click();
+  await device.pressTestId("add-journey");
+  await expect(device.getByTestId("option-earlier")).toBeVisible();
+  await device.saveScreenshot("transport-late-arrival");
 });
