@@ -129,3 +129,14 @@ test("a pinch zooms the map", async ({ createDevice }) => {
 
   await expect(device.getByTestId("map-scale")).toHaveText("50 m");
 });
+
+test("a new place query shows its best match after scrolling", async ({ device }) => {
+  await device.openPath("/places/search");
+  await device.getByTestId("result-list").hover();
+  await device.page.mouse.wheel(0, 1_000);
+  await expect(device.getByTestId(/^place-/).first()).not.toBeInViewport();
+
+  await device.getByTestId("search-query").fill("hanoi");
+
+  await expect(device.getByTestId(/^place-/).first()).toBeInViewport();
+});

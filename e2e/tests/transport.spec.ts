@@ -73,3 +73,15 @@ test("uses no closed crossing between Thailand and Cambodia", async () => {
 
   expect(new Set(statuses)).toEqual(new Set(["open"]));
 });
+
+test("shows the first result of a new sort order after scrolling", async ({ createDevice }) => {
+  const device = await createDevice({ viewport: { width: 320, height: 568 } });
+  await device.openPath("/journeys/search?from=hanoi&to=sa-pa&date=2027-03-10");
+  await device.getByTestId("journey-card").first().hover();
+  await device.page.mouse.wheel(0, 1_000);
+  await expect(device.getByTestId("journey-modes").first()).not.toBeInViewport();
+
+  await device.pressTestId("sort-fastest");
+
+  await expect(device.getByTestId("journey-modes").first()).toBeInViewport();
+});

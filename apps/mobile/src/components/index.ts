@@ -35,6 +35,7 @@ export * from "./lists/SectionHeader";
 export * from "./lists/useDeferredRows";
 export * from "./lists/usePullToRefresh";
 export * from "./lists/useRowDrag";
+export * from "./lists/useScrollReset";
 export * from "./lists/windowing";
 export * from "./map/MapOverlay";
 export { OutlineMap } from "./map/OutlineMap";

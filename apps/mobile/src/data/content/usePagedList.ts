@@ -21,6 +21,8 @@ import { useDebouncedQuery } from "./useDebouncedQuery";
 const DEFAULT_PAGE_SIZE = 30;
 
 export interface PagedContentQuery<Item> extends ContentQuery<Item[]> {
+  /** Changes with the parameters, but not when a page is added or refreshed. */
+  requestKey: string;
   hasMore: boolean;
   isLoadingMore: boolean;
   loadMore(): void;
@@ -107,6 +109,7 @@ export function usePagedList<Item extends { id: string }, Params extends { query
       : { data, status }),
     isFetching: remote.isFetching,
     refetch: async () => void (await Promise.all([remote.refetch(), saved.refetch()])),
+    requestKey: key,
     hasMore,
     isLoadingMore: remote.isFetchingNextPage,
     loadMore() {

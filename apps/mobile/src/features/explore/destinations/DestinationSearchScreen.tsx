@@ -12,8 +12,9 @@ import {
   SearchField,
   SectionHeader,
   useListBottomPadding,
+  useScrollReset,
 } from "@/components";
-import { useDestinationSearch, useRouteNetwork } from "@/data/content";
+import { useDestinationSearch, useRouteNetwork, type Destination } from "@/data/content";
 import type { Trip } from "@/data/repositories/trips";
 import { useFeaturedTrip, useTripStops } from "@/features/trips";
 
@@ -55,6 +56,7 @@ export function DestinationSearchScreen(): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const search = useDestinationSearch({ query });
+  const list = useScrollReset<Destination>(search.requestKey);
   const paddingBottom = useListBottomPadding();
 
   return (
@@ -85,6 +87,7 @@ export function DestinationSearchScreen(): ReactNode {
             </EmptyState>
           ) : (
             <FlatList
+              ref={list}
               data={destinations}
               initialNumToRender={query.trim() === "" ? 2 : 6}
               windowSize={5}

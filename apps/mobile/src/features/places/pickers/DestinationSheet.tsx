@@ -54,6 +54,7 @@ export function DestinationSheet({
       />
       <PickerList
         query={{ ...query, data: matches }}
+        searchKey={text}
         empty={
           <EmptyState
             illustration="no-results"

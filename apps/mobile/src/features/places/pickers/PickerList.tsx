@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { FlatList } from "react-native";
 
-import { ContentView, GroupedRow, SavedResultsBanner } from "@/components";
+import { ContentView, GroupedRow, SavedResultsBanner, useScrollReset } from "@/components";
 import type { PagedContentQuery } from "@/data/content";
 
 interface PickerListProps<Item> {
   query: PagedContentQuery<Item>;
+  /** The list scrolls to its first row when this changes. */
+  searchKey: string;
   empty: ReactElement;
   offline?: ReactElement;
   renderRow(item: Item): ReactNode;
@@ -13,10 +15,12 @@ interface PickerListProps<Item> {
 
 export function PickerList<Item extends { id: string }>({
   query,
+  searchKey,
   empty,
   offline,
   renderRow,
 }: PickerListProps<Item>): ReactNode {
+  const list = useScrollReset<Item>(searchKey);
   return (
     <>
       <SavedResultsBanner query={query} className="px-gutter pb-3" />
@@ -26,6 +30,7 @@ export function PickerList<Item extends { id: string }>({
             empty
           ) : (
             <FlatList
+              ref={list}
               data={items}
               keyboardShouldPersistTaps="handled"
               contentContainerClassName="px-gutter"

@@ -68,6 +68,7 @@ function PlacePicker({
       ) : (
         <PickerList
           query={query}
+          searchKey={query.requestKey}
           empty={
             <EmptyState
               illustration="no-results"

@@ -16,6 +16,7 @@ import {
   Text,
   useListBottomPadding,
   usePullToRefresh,
+  useScrollReset,
 } from "@/components";
 import type { PlaceResult } from "@/data/content";
 import { formatDistance } from "@/i18n";
@@ -64,6 +65,7 @@ function Results({ search, places }: { search: CategorySearch; places: PlaceResu
   const paddingBottom = useListBottomPadding();
   const { results } = search;
   const refreshProps = usePullToRefresh(results.refetch);
+  const list = useScrollReset<PlaceResult>(results.requestKey);
 
   if (places.length === 0) {
     const { message, button } = getEmptyAction(search);
@@ -80,6 +82,7 @@ function Results({ search, places }: { search: CategorySearch; places: PlaceResu
   }
   return (
     <FlatList
+      ref={list}
       testID="result-list"
       data={places}
       renderItem={({ item }) => <ResultCard place={item} />}

@@ -3,7 +3,7 @@ import { t } from "i18next";
 import { useMemo, useState, type ReactNode } from "react";
 import { FlatList } from "react-native";
 
-import { Banner, Button, Chip, ChipRow, EmptyState, Text } from "@/components";
+import { Banner, Button, Chip, ChipRow, EmptyState, Text, useScrollReset } from "@/components";
 import type { RouteNetwork } from "@/data/content";
 import {
   compareJourneys,
@@ -88,6 +88,7 @@ export function JourneyResults({
   const [filter, setFilter] = useState<JourneyFilter>({ sort: "cheapest", ...NO_FILTERS });
   const { paths, closedEdge } = useMemo(() => searchPaths(graph, fromId, toId), [graph, fromId, toId]);
   const options = compareJourneys(paths, { date, now: getCurrentTime().getTime() }, filter);
+  const list = useScrollReset<JourneyOption>(filter);
   const crossing = network.borderCrossings.find(({ id }) => id === closedEdge?.route.borderCrossingId)?.name;
 
   function openJourney({ legs, departureIndex }: JourneyOption): void {
@@ -136,6 +137,7 @@ export function JourneyResults({
         </EmptyState>
       ) : (
         <FlatList
+          ref={list}
           data={options}
           initialNumToRender={4}
           keyExtractor={({ legs }) => getPathId(legs)}
