@@ -14,9 +14,13 @@ export function useMapAreaState(): MapAreaState {
   return useStore(getMapAreaStore(useServices()));
 }
 
+/** An incomplete area takes storage, so it is in `sizeBytes` but not in `count`. */
 export function useMapAreaTotals(): { count: number; sizeBytes: number } {
   const entries = Object.values(useMapAreaState().entries);
-  return { count: entries.length, sizeBytes: entries.reduce((total, entry) => total + entry.sizeBytes, 0) };
+  return {
+    count: entries.filter(({ status }) => status === "saved").length,
+    sizeBytes: entries.reduce((total, entry) => total + entry.sizeBytes, 0),
+  };
 }
 
 /** Returns the areas of `destinations` that are not saved yet; none in a build without offline maps. */
