@@ -81,6 +81,17 @@ test("adds each leg once, on its own day", async () => {
   ]);
 });
 
+test("names an added leg that departs after the trip's last day", async () => {
+  const services = await createTestServices();
+  const trip = await loadSampleTrip(services, { trip: { endDate: "2027-03-04" } });
+  await renderApp(`${SEARCH_URL}&date=2027-03-04&tripId=${trip.id}`, services);
+  await selectJourney("Train + van", { services, trip });
+
+  await pressTestId("add-journey");
+
+  expect(screen.getByTestId("toast")).toHaveTextContent(/the ride on Fri\s5\sMar is after your trip ends/);
+});
+
 test("shares one line for each leg", async () => {
   const { services } = await openJourney("Train + van");
 

@@ -64,6 +64,7 @@ export const transport = {
     book: "Book",
     notBookable: "We have no booking link for this route. Ask at your hostel or where it leaves from.",
     itemTitle: "{{mode}} to {{name}}",
+    addedAfterTrip: "Added, but the ride on {{date}} is after your trip ends",
     whichDay: "{{date}} is outside this trip. Which day?",
   },
   lateArrival: {

@@ -6,6 +6,7 @@ import { Button, CheckMark, IconTile, ListRow, RowGroup, Sheet } from "@/compone
 import { useLocalMutation } from "@/data/mutations";
 import { saveRide } from "@/data/repositories/journeys";
 import type { Trip } from "@/data/repositories/trips";
+import { isDateInRange } from "@/domain/dates";
 import type { JourneyLeg } from "@/domain/journeys";
 import { DOCUMENT_TYPE_VISUALS, useAddDocument } from "@/features/documents";
 import { formatDate, joinParts } from "@/i18n";
@@ -53,7 +54,12 @@ export function BookedSheet({
         <ListRow
           testID="booked-ride"
           title={t("transport.booking.addLeg")}
-          subtitle={joinParts([formatDate(ride.dayId), ride.time, ride.title])}
+          subtitle={joinParts([
+            formatDate(ride.dayId),
+            ride.time,
+            ride.title,
+            !isDateInRange(ride.dayId, trip) && t("itinerary.outside.title"),
+          ])}
           leading={<IconTile icon={TRANSPORT_MODE_ICONS[leg.route.mode]} color="transport" />}
           trailing={<CheckMark isChecked={rideAddition.isSuccess || ticketLink.isSuccess} />}
           onPress={rideAddition.mutate}

@@ -21,7 +21,12 @@ export function useAddJourney(
       for (const leg of legs) await saveRide(context, trip.id, createRideItem(leg));
     },
     {
-      onSuccess: (_result, { trip, legs }) => showAddedToast(trip.id, legs[0].departure.date),
+      onSuccess(_result, { trip, legs }) {
+        const lateLeg = legs.find(({ departure }) => departure.date > trip.endDate);
+        const message =
+          lateLeg && t("transport.detail.addedAfterTrip", { date: formatDate(lateLeg.departure.date) });
+        showAddedToast(trip.id, legs[0].departure.date, message);
+      },
     },
   );
 
