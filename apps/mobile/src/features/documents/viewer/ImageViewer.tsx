@@ -1,11 +1,17 @@
-import { Image } from "expo-image";
+import { Image, type ImageProps } from "expo-image";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { fitContainer, ResumableZoom } from "react-native-zoom-toolkit";
 
 import { FileProblem } from "./FileProblem";
 
 const MAX_SCALE = 5;
+/**
+ * A bitmap downscaled to the view blurs a QR code when zoomed. Android crashes on a bitmap over 100 MB, and with
+ * `fill` it downscales only to that limit.
+ */
+const FULL_RESOLUTION_PROPS: ImageProps =
+  Platform.OS === "android" ? { contentFit: "fill" } : { contentFit: "contain", allowDownscaling: false };
 
 export function ImageViewer({ uri, title }: { uri: string; title: string }): ReactNode {
   const [containerSize, setContainerSize] = useState({ width: 0, height: 0 });
@@ -24,10 +30,9 @@ export function ImageViewer({ uri, title }: { uri: string; title: string }): Rea
           source={{ uri }}
           accessible
           alt={title}
-          // A downscaled bitmap blurs a QR code when zoomed, and a cached one would outlive its document.
-          allowDownscaling={false}
+          {...FULL_RESOLUTION_PROPS}
+          // A cached bitmap would outlive its document.
           cachePolicy="none"
-          contentFit="contain"
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           onError={() => setHasError(true)}
           style={fitContainer(aspectRatio, containerSize)}
