@@ -54,6 +54,7 @@ describe("permissions", () => {
       // expo-dev-launcher removes this key from a release build.
       "NSLocalNetworkUsageDescription",
       "NSLocationWhenInUseUsageDescription",
+      "NSPhotoLibraryAddUsageDescription",
       "NSPhotoLibraryUsageDescription",
     ]);
   });
