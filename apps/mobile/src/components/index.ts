@@ -24,6 +24,7 @@ export * from "./forms/Stepper";
 export * from "./forms/SwitchRow";
 export * from "./forms/TextField";
 export * from "./forms/TextInput";
+export * from "./forms/useAmountInput";
 export * from "./forms/useDiscardGuard";
 export * from "./forms/useExclusiveMutation";
 export * from "./lists/Card";

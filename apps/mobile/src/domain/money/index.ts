@@ -65,4 +65,4 @@ export { computeSpending, type CategoryTotal, type Spending } from "./spending";
 export { buildMemberStatement, type StatementLine } from "./statement";
 export { getSettledAmount, suggestTransfers, summarizeLedger, type LedgerSummary } from "./transfers";
 export { getDefaultCurrency, getDefaultRate, getLocalConversion } from "./trip-rates";
-export { applyAmountEdit, formatTypedAmount, groupTypedAmount } from "./typed-amount";
+export { applyAmountEdit, formatTypedAmount, groupTypedAmount, type AmountText } from "./typed-amount";

@@ -1,16 +1,8 @@
 import { t } from "i18next";
 import { useState, type ReactNode } from "react";
 
-import { Button, SegmentedControl, Sheet, TextField } from "@/components";
-import {
-  applyAmountEdit,
-  formatAmount,
-  formatTypedAmount,
-  getCurrency,
-  getSettledAmount,
-  groupTypedAmount,
-  parseAmount,
-} from "@/domain/money";
+import { Button, SegmentedControl, Sheet, TextField, useAmountInput } from "@/components";
+import { formatAmount, formatTypedAmount, getCurrency, getSettledAmount, parseAmount } from "@/domain/money";
 
 import { findPositiveAmountError } from "../amount-errors";
 
@@ -31,6 +23,7 @@ export function PaymentSheet({ title, debts, onClose }: PaymentSheetProps): Reac
   const [baseDebt] = debts;
   const [debt, setDebt] = useState(baseDebt);
   const [text, setText] = useState(formatTypedAmount(debt.amountMinor, debt.currency));
+  const inputProps = useAmountInput(text, setText);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const paidMinor = parseAmount(text, debt.currency) ?? 0;
   const isPartial = paidMinor > 0 && paidMinor < debt.amountMinor;
@@ -81,7 +74,7 @@ export function PaymentSheet({ title, debts, onClose }: PaymentSheetProps): Reac
         inputMode="decimal"
         selectTextOnFocus
         prefix={getCurrency(debt.currency).symbol}
-        value={groupTypedAmount(text)}
+        {...inputProps}
         error={isSubmitted ? error : undefined}
         hint={
           isPartial
@@ -90,7 +83,6 @@ export function PaymentSheet({ title, debts, onClose }: PaymentSheetProps): Reac
               })
             : t("expenses.balances.paymentHint")
         }
-        onChangeText={(editedText) => setText(applyAmountEdit(text, editedText))}
         onSubmitEditing={submitPayment}
       />
     </Sheet>

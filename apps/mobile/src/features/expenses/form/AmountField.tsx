@@ -3,8 +3,8 @@ import { useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 
-import { FieldError, TextInput } from "@/components";
-import { applyAmountEdit, getAmountPrefix, getCurrency, groupTypedAmount } from "@/domain/money";
+import { FieldError, TextInput, useAmountInput } from "@/components";
+import { getAmountPrefix, getCurrency } from "@/domain/money";
 
 import { findAmountError } from "./expense-schema";
 import { useExpenseForm } from "./useExpenseForm";
@@ -19,9 +19,10 @@ export function AmountField({ onFocus }: { onFocus(): void }): ReactNode {
   const {
     field: { ref, value, onChange },
   } = useController({ control, name: "amount" });
+  const input = useAmountInput(value, onChange);
   const [width, setWidth] = useState(0);
   const prefix = getAmountPrefix(values.currency);
-  const text = value === "" ? "" : prefix + groupTypedAmount(value);
+  const text = value === "" ? "" : prefix + input.value;
   const fontSize =
     width === 0 ? MAX_FONT_SIZE : Math.min(MAX_FONT_SIZE, width / (text.length * CHARACTER_WIDTH_RATIO));
 
@@ -38,7 +39,7 @@ export function AmountField({ onFocus }: { onFocus(): void }): ReactNode {
         maxLength={MAX_TEXT_LENGTH}
         placeholder={`${prefix}0`}
         value={text}
-        onChangeText={(editedText) => onChange(applyAmountEdit(value, editedText.replace(prefix, "")))}
+        onChangeText={(editedText) => input.onChangeText(editedText.replace(prefix, ""))}
         onFocus={onFocus}
         className="h-16 w-full p-0"
         style={{ fontSize, textAlign: "center", fontVariant: ["tabular-nums"] }}

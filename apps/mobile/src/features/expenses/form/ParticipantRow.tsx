@@ -9,15 +9,10 @@ import {
   getControlClassName,
   Text,
   TextInput,
+  useAmountInput,
   type TextInputProps,
 } from "@/components";
-import {
-  applyAmountEdit,
-  formatAmount,
-  getAmountPrefix,
-  groupTypedAmount,
-  type SplitMode,
-} from "@/domain/money";
+import { formatAmount, getAmountPrefix, type SplitMode } from "@/domain/money";
 import { playHaptic } from "@/theme";
 
 import { useMemberLookup } from "../useMemberLookup";
@@ -47,6 +42,7 @@ export function ParticipantRow({
   const getMember = useMemberLookup();
   const { memberId, isIncluded, exactAmount, weight } = participant;
   const member = getMember(memberId);
+  const amountProps = useAmountInput(exactAmount, (text) => onChange({ exactAmount: text }));
   const inputClassName = `my-1.5 px-3 py-0 ${getControlClassName({ hasError: error !== undefined })}`;
 
   return (
@@ -83,8 +79,7 @@ export function ParticipantRow({
             variant="subheading"
             inputMode="decimal"
             placeholder={`${getAmountPrefix(currency)}0`}
-            value={groupTypedAmount(exactAmount)}
-            onChangeText={(editedText) => onChange({ exactAmount: applyAmountEdit(exactAmount, editedText) })}
+            {...amountProps}
             onFocus={onFocusAmount}
             className={`w-32 ${inputClassName}`}
             style={{ textAlign: "right" }}

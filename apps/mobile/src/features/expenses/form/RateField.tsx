@@ -2,16 +2,8 @@ import { t } from "i18next";
 import { useState, type ReactNode } from "react";
 import { Pressable } from "react-native";
 
-import { FormTextField, Text } from "@/components";
-import {
-  applyAmountEdit,
-  convertAmount,
-  formatAmount,
-  getTableRate,
-  groupTypedAmount,
-  parseAmount,
-  type RateTable,
-} from "@/domain/money";
+import { FormTextField, Text, useAmountInput } from "@/components";
+import { convertAmount, formatAmount, getTableRate, parseAmount, type RateTable } from "@/domain/money";
 import { useCurrentTrip } from "@/features/trips";
 import { formatDate } from "@/i18n";
 
@@ -25,6 +17,7 @@ export function RateField({ rateTable }: { rateTable: RateTable }): ReactNode {
   const { control, values, hasFailedValidation, updateValues } = useExpenseForm();
   const { currency, initialRate } = values;
   const [isEditing, setIsEditing] = useState(initialRate === null);
+  const inputProps = useAmountInput(values.quote, (text) => updateValues({ quote: text }));
   const { quote, rateToBase, error } = parseRate(values, baseCurrency);
   const amountMinor = parseAmount(values.amount, currency);
   const convertedAmount =
@@ -61,8 +54,7 @@ export function RateField({ rateTable }: { rateTable: RateTable }): ReactNode {
           selectTextOnFocus
           prefix={t("expenses.form.quotePrefix", { currency: quote.unitCurrency })}
           suffix={quote.quoteCurrency}
-          value={groupTypedAmount(values.quote)}
-          onChangeText={(editedText) => updateValues({ quote: applyAmountEdit(values.quote, editedText) })}
+          {...inputProps}
           hint={describeInitialRate()}
           error={hasFailedValidation ? error : undefined}
         />

@@ -1,6 +1,5 @@
-import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from "react";
+import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { FlatList } from "react-native";
 
 import {
   Avatar,
@@ -12,6 +11,7 @@ import {
   Screen,
   SearchField,
   Text,
+  useScrollReset,
 } from "@/components";
 import type { StoredExpense } from "@/data/repositories/expenses";
 import { EXPENSE_CATEGORIES, EXPENSE_SCOPES, formatAmount } from "@/domain/money";
@@ -39,11 +39,7 @@ function SearchResults({ expenses, filter, onClear }: SearchResultsProps): React
     [expenses, filter, t],
   );
   const spending = useSpending(matches);
-  const list = useRef<FlatList<StoredExpense>>(null);
-
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
+  const list = useScrollReset<StoredExpense>(filter);
 
   if (matches.length === 0) {
     return (

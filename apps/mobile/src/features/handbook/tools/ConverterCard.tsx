@@ -2,16 +2,24 @@ import { t } from "i18next";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
-import { Card, FieldError, Flag, Icon, IconButton, Text, TextInput, useDialogs } from "@/components";
 import {
-  applyAmountEdit,
+  Card,
+  FieldError,
+  Flag,
+  Icon,
+  IconButton,
+  Text,
+  TextInput,
+  useAmountInput,
+  useDialogs,
+} from "@/components";
+import {
   convertAmount,
   formatAmount,
   formatAmountInput,
   formatTypedAmount,
   getCurrency,
   getMaxAmountMinor,
-  groupTypedAmount,
   parseAmount,
 } from "@/domain/money";
 
@@ -93,7 +101,7 @@ export function ConverterCard({
   const { amountMinor, error } = parseTypedAmount(text, fromCurrency);
   const resultMinor =
     amountMinor === null || rate === null ? null : convertAmount(amountMinor, { ...pair, rate });
-  const displayedText = groupTypedAmount(text);
+  const inputProps = useAmountInput(text, onTextChange);
   const resultText = resultMinor === null ? "–" : formatAmount(resultMinor, toCurrency);
 
   function swapCurrencies(): void {
@@ -111,13 +119,12 @@ export function ConverterCard({
       <TextInput
         testID="converter-amount"
         label={t("handbook.converter.amount", { currency: fromCurrency })}
-        variant={getAmountVariant(displayedText)}
+        variant={getAmountVariant(inputProps.value)}
         autoFocus
         inputMode={getCurrency(fromCurrency).minorDigits === 0 ? "numeric" : "decimal"}
         maxLength={MAX_TEXT_LENGTH}
         placeholder="0"
-        value={displayedText}
-        onChangeText={(editedText) => onTextChange(applyAmountEdit(text, editedText))}
+        {...inputProps}
         className="min-h-touch p-0"
       />
       <FieldError message={rate === null ? t("handbook.converter.noRate") : error} />
