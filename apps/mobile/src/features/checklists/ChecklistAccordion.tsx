@@ -1,17 +1,16 @@
 import { SCREEN_GUTTER } from "@slowboat/tokens";
 import { t } from "i18next";
-import { useRef, useState, type ReactNode } from "react";
-import { View, type FlatList, type LayoutChangeEvent } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import ReorderableList, { reorderItems } from "react-native-reorderable-list";
 
 import {
   Card,
   FloatingButton,
   Icon,
+  KeyboardInsetView,
   ListRow,
   useDeferredRows,
-  useKeyboardOverlap,
   useListBottomPadding,
   useRowDrag,
 } from "@/components";
@@ -22,10 +21,10 @@ import { useCurrentTrip } from "@/features/trips";
 import { ChecklistHeader } from "./ChecklistHeader";
 import { ChecklistItemRow } from "./ChecklistItemRow";
 import { ItemComposer } from "./ItemComposer";
+import { useChecklistScroll } from "./useChecklistScroll";
 import { useExpandedList } from "./useExpandedList";
 
 const INITIAL_FOLLOWING_LIST_COUNT = 3;
-const CARD_GAP = 12;
 
 /** Shows a move at once, until the stored order replaces `storedItems` or the write fails. */
 function useOrderedItems(
@@ -55,8 +54,6 @@ export function ChecklistAccordion({
 }): ReactNode {
   const { trip, isReadOnly } = useCurrentTrip();
   const paddingBottom = useListBottomPadding();
-  const keyboardOverlap = useKeyboardOverlap();
-  const listView = useRef<FlatList<ChecklistItem>>(null);
   const [expandedId] = useExpandedList(trip.id);
   const [composingListId, setComposingListId] = useState<string | null>(null);
 
@@ -72,9 +69,10 @@ export function ChecklistAccordion({
   const drag = useRowDrag(orderedItems, moveItem);
   const items = drag.frozenRows ?? orderedItems;
   const followingLists = useDeferredRows(lists.slice(expandedIndex + 1), INITIAL_FOLLOWING_LIST_COUNT);
-  const isComposing = !isReadOnly && expandedList?.id === composingListId;
-  const revealedListId = useRef(expandedList?.id);
-  const revealedItemId = useRef<string>(undefined);
+  // The composer stays mounted when another list is expanded, so that it keeps its text.
+  const composingList = expandedList ?? lists.find((list) => list.id === composingListId);
+  const isComposing = !isReadOnly && composingListId !== null && composingList !== undefined;
+  const scroll = useChecklistScroll(expandedList?.id, items, isComposing);
 
   const renderCollapsedList = (list: Checklist): ReactNode => (
     <Card key={list.id}>
@@ -82,39 +80,15 @@ export function ChecklistAccordion({
     </Card>
   );
 
-  /** The scroll offset of the previous list would otherwise hide the start of this one. */
-  function revealExpandedList({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.height === 0 || revealedListId.current === expandedList?.id) return;
-    revealedListId.current = expandedList?.id;
-    listView.current?.scrollToOffset({ offset: layout.y - CARD_GAP, animated: false });
-  }
-
-  /** Scrolls when the composer opens and when an item is appended, but not when an earlier item changes. */
-  function revealLastItem(): void {
-    const itemId = isComposing ? items.at(-1)?.id : undefined;
-    if (itemId && itemId !== revealedItemId.current)
-      listView.current?.scrollToIndex({ index: items.length - 1, viewPosition: 0.8 });
-    revealedItemId.current = itemId;
-  }
-
   return (
-    <KeyboardAvoidingView
-      automaticOffset
-      behavior="padding"
-      keyboardVerticalOffset={-keyboardOverlap}
-      style={{ flex: 1 }}
-    >
+    <KeyboardInsetView>
       <ReorderableList
-        ref={listView}
         data={items}
         keyExtractor={(item) => item.id}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER, paddingBottom }}
         {...drag.listProps}
-        onContentSizeChange={revealLastItem}
-        onScrollToIndexFailed={({ index, averageItemLength }) =>
-          listView.current?.scrollToOffset({ offset: index * averageItemLength })
-        }
+        {...scroll.listProps}
         renderItem={({ item, index }) => (
           <ChecklistItemRow
             item={item}
@@ -129,7 +103,7 @@ export function ChecklistAccordion({
             {expandedList && (
               <View
                 key={expandedList.id}
-                onLayout={revealExpandedList}
+                onLayout={scroll.onHeaderLayout}
                 className="rounded-t-card border-x border-t border-border bg-surface"
               >
                 <ChecklistHeader list={expandedList} isExpanded />
@@ -156,10 +130,10 @@ export function ChecklistAccordion({
           )
         }
       />
-      {isComposing && <ItemComposer list={expandedList} onClose={() => setComposingListId(null)} />}
+      {isComposing && <ItemComposer list={composingList} onClose={() => setComposingListId(null)} />}
       {!isComposing && !isReadOnly && (
         <FloatingButton testID="new-checklist" title={t("checklists.newList")} onPress={onCreateList} />
       )}
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }

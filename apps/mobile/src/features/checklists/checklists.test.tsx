@@ -101,3 +101,13 @@ test("offers no editing control on a read-only trip", async () => {
     screen.queryAllByTestId(/new-checklist|add-checklist-item|checklist-menu|checklist-item-handle/),
   ).toEqual([]);
 });
+
+test("keeps a typed item when its list is collapsed", async () => {
+  await renderList();
+  await pressTestId("add-checklist-item");
+  await enterText("checklist-item-input", "Sun hat");
+
+  await pressTestId("checklist-header");
+
+  expect(screen.getByTestId("checklist-item-input")).toHaveDisplayValue("Sun hat");
+});

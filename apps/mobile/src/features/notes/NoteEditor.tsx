@@ -1,7 +1,6 @@
 import { t } from "i18next";
 import { useEffect, useState, type ReactNode } from "react";
-import { AppState, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { AppState, ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 
 import {
@@ -10,13 +9,13 @@ import {
   Button,
   Icon,
   IconButton,
+  KeyboardInsetView,
   navigateBack,
   Screen,
   Text,
   TextInput,
   useDialogs,
   useDiscardGuard,
-  useKeyboardOverlap,
 } from "@/components";
 import { deleteRecords, notes } from "@/data/database";
 import { useLocalMutation } from "@/data/mutations";
@@ -26,6 +25,8 @@ import { useServices } from "@/services";
 
 import { createNoteDraft } from "./note-draft";
 import { splitNoteText } from "./note-text";
+
+const PAGE_CLASS_NAME = "flex-1 rounded-card border border-border bg-surface";
 
 interface NoteEditorProps {
   /** The note as it was opened; null for a new note. */
@@ -37,7 +38,6 @@ interface NoteEditorProps {
 export function NoteEditor({ note, latestNote }: NoteEditorProps): ReactNode {
   const { trip, isReadOnly } = useCurrentTrip();
   const dialogs = useDialogs();
-  const keyboardOverlap = useKeyboardOverlap();
   const { getInstallationId } = useServices();
   const saving = useLocalMutation((context, edit: Omit<NoteEdit, "installationId">) =>
     saveNote(context, { ...edit, installationId: getInstallationId() }),
@@ -93,27 +93,30 @@ export function NoteEditor({ note, latestNote }: NoteEditorProps): ReactNode {
         )
       }
     >
-      <KeyboardAvoidingView
-        automaticOffset
-        behavior="padding"
-        keyboardVerticalOffset={-keyboardOverlap}
-        style={{ flex: 1 }}
-      >
+      <KeyboardInsetView>
         <View className="flex-1 gap-3 px-gutter pb-3 pt-1">
           {note?.isConflictCopy && (
             <Banner testID="note-conflict" icon="git-branch-outline" message={t("notes.conflictMessage")} />
           )}
-          <TextInput
-            testID="note-text"
-            label={t("notes.title")}
-            placeholder={t("notes.placeholder")}
-            multiline
-            autoFocus={note === null}
-            readOnly={isReadOnly}
-            value={text}
-            onChangeText={draft.changeText}
-            className="flex-1 rounded-card border border-border bg-surface p-4"
-          />
+          {isReadOnly ? (
+            // Android does not scroll a read-only input.
+            <ScrollView className={PAGE_CLASS_NAME} contentContainerClassName="p-4">
+              <Text testID="note-text" selectable>
+                {text}
+              </Text>
+            </ScrollView>
+          ) : (
+            <TextInput
+              testID="note-text"
+              label={t("notes.title")}
+              placeholder={t("notes.placeholder")}
+              multiline
+              autoFocus={note === null}
+              value={text}
+              onChangeText={draft.changeText}
+              className={`${PAGE_CLASS_NAME} p-4`}
+            />
+          )}
           {status === "failed" && (
             <Banner
               testID="note-error"
@@ -139,7 +142,7 @@ export function NoteEditor({ note, latestNote }: NoteEditorProps): ReactNode {
           </Text>
           <Button testID="note-done" title={t("common.done")} onPress={navigateBack} className="min-w-28" />
         </BottomBar>
-      </KeyboardAvoidingView>
+      </KeyboardInsetView>
     </Screen>
   );
 }

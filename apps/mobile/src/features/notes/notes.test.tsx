@@ -1,4 +1,4 @@
-import { act, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
 import { enterText, flushUpdates, pressTestId, renderTrip } from "@dev/testing/render-app";
@@ -109,4 +109,12 @@ describe("another member's edit of an open note", () => {
 
     expect(screen.getByTestId("note-text")).toHaveDisplayValue("Gate code 1234");
   });
+});
+
+test("shows a note of a read-only trip as selectable text", async () => {
+  await renderTrip("notes", { kind: "showcase", trip: { readOnlyReason: "removed" } });
+
+  fireEvent.press((await screen.findAllByTestId("note-card"))[0]);
+
+  expect(await screen.findByTestId("note-text")).toHaveProp("selectable", true);
 });
