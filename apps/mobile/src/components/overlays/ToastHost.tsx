@@ -1,5 +1,6 @@
+import { t } from "i18next";
 import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, Pressable } from "react-native";
+import { AccessibilityInfo, Pressable, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
@@ -27,16 +28,18 @@ export function ToastHost(): ReactNode {
   const { message, action } = toast;
   return (
     <KeyboardStickyView style={{ position: "absolute", left: 0, right: 0, bottom }}>
-      <Pressable
-        testID="toast"
-        accessible={false}
-        focusable={false}
-        onPress={() => store.setState({ toast: null })}
-        className="mx-gutter min-h-[50px] flex-row items-center rounded-control bg-inverse"
-      >
-        <Text color="onInverse" numberOfLines={3} className="flex-1 px-4 py-3">
-          {message}
-        </Text>
+      <View testID="toast" className="mx-gutter flex-row items-center rounded-control bg-inverse">
+        <Pressable
+          testID="toast-message"
+          role="button"
+          accessibilityHint={t("common.close")}
+          onPress={() => store.setState({ toast: null })}
+          className="min-h-[50px] flex-1 justify-center px-4 py-3 active:opacity-60"
+        >
+          <Text color="onInverse" numberOfLines={3}>
+            {message}
+          </Text>
+        </Pressable>
         {action && (
           <Pressable
             testID="toast-action"
@@ -52,7 +55,7 @@ export function ToastHost(): ReactNode {
             </Text>
           </Pressable>
         )}
-      </Pressable>
+      </View>
     </KeyboardStickyView>
   );
 }
