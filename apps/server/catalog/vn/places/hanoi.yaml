@@ -102,6 +102,7 @@
   address: "Hanoi"
   sourceId: "wikivoyage:5cd525d5e7"
   summary: "Cross the red bridge on Hoan Kiem Lake to see the preserved giant turtles behind the city's sword legend."
+  cover: old-quarter
 
 - id: hanoi-tran-quoc-pagoda
   name: "Tran Quoc Pagoda"

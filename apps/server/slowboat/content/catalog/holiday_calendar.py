@@ -18,7 +18,8 @@ def list_holidays(country: CountryEntry, first_year: int) -> list[Holiday]:
             dated_holidays.append(
                 Holiday(
                     date=date,
-                    name=name,
+                    # The package has only American English for these countries.
+                    name=name.replace("Labor ", "Labour "),
                     is_major=note is not None,
                     festival=note.name if note else None,
                     note=note.note if note else None,
