@@ -33,3 +33,9 @@ test("notes", async ({ device }) => {
   await device.getByText("Sleeper bus tips").click();
   await device.saveScreenshot("notes-editor");
 });
+
+test("read-only note", async ({ device }) => {
+  await device.openSampleTrip("notes", { kind: "showcase", trip: { readOnlyReason: "removed" } });
+  await device.getByText("Sleeper bus tips").click();
+  await device.saveScreenshot("notes-read-only");
+});

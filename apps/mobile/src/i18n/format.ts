@@ -6,6 +6,7 @@ import { groupDigits } from "@/domain/money";
 
 import { countries } from "./en/countries";
 
+const MAX_DISPLAYED_KILOBYTES = 999;
 const BYTES_PER_KILOBYTE = 1_024;
 const METERS_PER_KILOMETER = 1_000;
 
@@ -49,7 +50,7 @@ export function formatDistance(meters: number): string {
 
 export function formatFileSize(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / BYTES_PER_KILOBYTE);
-  if (kilobytes < BYTES_PER_KILOBYTE) return t("common.units.kilobytes", { value: kilobytes });
+  if (kilobytes <= MAX_DISPLAYED_KILOBYTES) return t("common.units.kilobytes", { value: kilobytes });
   return t("common.units.megabytes", { value: Number((kilobytes / BYTES_PER_KILOBYTE).toFixed(1)) });
 }
 

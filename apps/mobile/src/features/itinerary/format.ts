@@ -44,7 +44,10 @@ export function formatLegDuration(departureTime: string | null, leg: ItemLeg): s
 function formatItemSpan(item: ItineraryItem): string | null {
   if (item.kind === "stay") {
     const nights = t("common.units.nights", { count: item.nightCount ?? 1 });
-    return joinParts([nights, t("itinerary.stayUntil", { date: formatDate(getCheckOutDate(item)) })]);
+    return joinParts([
+      nights,
+      t("itinerary.stayUntil", { date: formatDate(getCheckOutDate(item), "dayMonth") }),
+    ]);
   }
   const { leg } = item;
   if (!leg?.arrivalTime) return null;

@@ -111,7 +111,7 @@ test("a read-only trip has no control that changes the plan", async () => {
   await renderPlan("itinerary", { items: [PHO], trip: { readOnlyReason: "removed" } });
   await screen.findByText("Pho");
 
-  expect(screen.queryAllByTestId(/^(add-|day-menu-|item-handle)/)).toEqual([]);
+  expect(screen.queryAllByTestId(/^(add-|day-menu-|item-handle|trip-check-banner)/)).toEqual([]);
 });
 
 test.each([

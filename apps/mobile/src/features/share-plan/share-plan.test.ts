@@ -79,7 +79,7 @@ Day 1 · To Java (Mon 1 Mar)
    45 min · arrives 09:45
    Gilimanuk → Banyuwangi
 • Hostel
-   1 night · until Tue 2 Mar
+   1 night · until 2 Mar
 
 Day 2 (Tue 2 Mar)
 • Check out · Hostel

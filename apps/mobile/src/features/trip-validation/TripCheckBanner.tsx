@@ -37,10 +37,10 @@ export const TripCheckBanner = memo(function TripCheckBanner({
 }: {
   className?: string;
 }): ReactNode {
-  const { trip } = useCurrentTrip();
+  const { trip, isReadOnly } = useCurrentTrip();
   const today = useToday();
   const findings = useTripCheck(trip).data?.findings;
-  if (getTripPhase(trip, today) === "past") return null;
+  if (isReadOnly || getTripPhase(trip, today) === "past") return null;
   return (
     <View className={className}>
       <Banner

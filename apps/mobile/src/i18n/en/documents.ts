@@ -135,7 +135,7 @@ export const documents = {
     },
     damaged: {
       title: "This PDF can't be shown",
-      message: "The file looks damaged. Share it to try another app, or download it again.",
+      message: "The file looks damaged. Share it to try another app, or add it again.",
     },
     unreadableImage: {
       title: "This image can't be shown",

@@ -5,7 +5,11 @@ export const itinerary = {
   emptyDayLabel: "Add to {{day}}",
   emptyDayReadOnly: "Nothing planned",
   emptyPlan: "Start with a place, a bed or a ride. You can drag things around later.",
-  outside: { title: "Outside trip dates", message: "Move these to a day, or delete them" },
+  outside: {
+    title: "Outside trip dates",
+    message: "Move these to a day, or delete them",
+    readOnlyMessage: "Planned before or after the trip",
+  },
   overnight: "Overnight",
   walkingDistance: "About {{duration}} · {{distance}}",
   distance: "About {{distance}}",

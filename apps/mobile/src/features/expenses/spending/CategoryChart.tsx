@@ -13,7 +13,7 @@ const DONUT_SIZE = 122;
 const COMPACT_DONUT_SIZE = 96;
 /** Below this width, the legend does not fit beside a donut of `DONUT_SIZE`. */
 const COMPACT_CHART_WIDTH = 285;
-const RING_WIDTH = 17;
+const RING_WIDTH = 15;
 const SEGMENT_GAP = 2.5;
 const MIN_SEGMENT_LENGTH = 1;
 const RADIUS = (DONUT_SIZE - RING_WIDTH) / 2;

@@ -25,7 +25,7 @@ export function DayField({ control }: Pick<ItemFormApi, "control">): ReactNode {
       label={t("itinerary.form.day")}
       value={formatDate(dayId)}
       onPress={changeDay}
-      className="flex-1"
+      className="min-w-[136px] flex-1"
     />
   );
 }

@@ -30,7 +30,7 @@ export function LegFields({ control }: Pick<ItemFormApi, "control">): ReactNode 
 
   return (
     <>
-      <View className="flex-row gap-2.5">
+      <View className="flex-row flex-wrap gap-x-2.5 gap-y-3.5">
         <DayField control={control} />
         <ModeField value={leg.mode} onChange={(mode) => changeLeg({ mode })} />
       </View>

@@ -35,7 +35,7 @@ export function ModeField({
       label={label}
       value={t(`common.modes.${value}`)}
       onPress={selectMode}
-      className="flex-1"
+      className="min-w-[150px] flex-1"
     />
   );
 }

@@ -5,6 +5,7 @@ import ReorderableList from "react-native-reorderable-list";
 
 import { useListBottomPadding, useRowDrag, useStableCallback, LIST_WINDOWING_PROPS } from "@/components";
 import type { ItemMove, Schedule } from "@/domain/itinerary";
+import { useCurrentTrip } from "@/features/trips";
 import { useToday } from "@/services";
 
 import { useDayMenu } from "../actions/useDayMenu";
@@ -44,6 +45,7 @@ export function DayList({
   onMove,
   selectedDate,
 }: DayListProps): ReactNode {
+  const { isReadOnly } = useCurrentTrip();
   const today = useToday();
   const bottomPadding = useListBottomPadding();
   const [initialDate] = useState(selectedDate);
@@ -88,13 +90,13 @@ export function DayList({
         <View className="px-gutter">
           <DayHeading
             title={t("itinerary.outside.title")}
-            subtitle={t("itinerary.outside.message")}
+            subtitle={t(isReadOnly ? "itinerary.outside.readOnlyMessage" : "itinerary.outside.message")}
             height={row.length}
           />
         </View>
       );
     },
-    [metrics, today, showMap, showDayMenu, showItemMenu],
+    [metrics, today, isReadOnly, showMap, showDayMenu, showItemMenu],
   );
   const getRowKey = useRowKeys(rows);
   const getRowLayout = useCallback(

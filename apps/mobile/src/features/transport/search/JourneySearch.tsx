@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { z } from "zod";
 
 import {
-  Card,
   Chip,
   ChipRow,
   ContentView,
@@ -12,8 +11,6 @@ import {
   OfflineState,
   SavedResultsBanner,
   Screen,
-  Skeleton,
-  SkeletonBlock,
   TabScreen,
   useDialogs,
 } from "@/components";
@@ -25,30 +22,12 @@ import { useGraph } from "../useGraph";
 import { EndpointsCard } from "./EndpointsCard";
 import { JourneyResults } from "./JourneyResults";
 import { recordSearch, type DestinationPair } from "./recent-searches";
+import { ResultsSkeleton, SearchSkeleton } from "./SearchSkeleton";
 import { SearchSuggestions } from "./SearchSuggestions";
 import { useRouteAvailability } from "./useRouteAvailability";
 
 /** `from` and `to` are destination ids. `tripId` is the trip that a chosen journey is added to. */
 export type SearchParams = { from?: string; to?: string; date?: string; tripId?: string };
-
-function ResultsSkeleton(): ReactNode {
-  return (
-    <Skeleton>
-      <View className="gap-2.5 px-gutter">
-        {[0, 1, 2, 3].map((index) => (
-          <Card key={index} className="gap-4 p-3.5">
-            <View className="flex-row items-center gap-3">
-              <SkeletonBlock className="h-9 w-9" />
-              <SkeletonBlock className="h-4 w-2/5" />
-            </View>
-            <SkeletonBlock className="h-4" />
-            <SkeletonBlock className="h-5 w-1/4" />
-          </Card>
-        ))}
-      </View>
-    </Skeleton>
-  );
-}
 
 interface SearchFormProps {
   network: RouteNetwork;
@@ -134,7 +113,7 @@ function JourneySearch(params: SearchParams): ReactNode {
   return (
     <>
       <SavedResultsBanner query={query} className="px-gutter pb-2.5" />
-      <ContentView query={query} skeleton={<ResultsSkeleton />}>
+      <ContentView query={query} skeleton={<SearchSkeleton />}>
         {(network) => <SearchForm network={network} query={query} params={params} />}
       </ContentView>
     </>
