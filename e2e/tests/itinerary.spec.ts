@@ -169,15 +169,21 @@ test("a list that opened on day 1 keeps its offset when its height changes", asy
   await expect(device.getByText("Stop 11")).toBeInViewport();
 });
 
-test("the day strip shows the days that a shortened trip gains", async ({ device }) => {
-  await device.openSampleTrip("itinerary?date=2027-03-21", { trip: { endDate: "2027-03-21" } });
-  await changeEndDate(device, "2027-03-05");
-  await expect(device.getByTestId(/^day-tab-/)).toHaveCount(5);
+test.describe("the day strip of a trip that is shortened and then extended", () => {
+  test.beforeEach(async ({ device }) => {
+    await device.openSampleTrip("itinerary?date=2027-03-21", { trip: { endDate: "2027-03-21" } });
+    await changeEndDate(device, "2027-03-05");
+    await expect(device.getByTestId(/^day-tab-/)).toHaveCount(5);
+    await changeEndDate(device, "2027-03-15");
+  });
 
-  await changeEndDate(device, "2027-03-15");
+  test("shows the added days", async ({ device }) => {
+    await expect(device.getByTestId("day-tab-2027-03-06")).toBeInViewport();
+  });
 
-  await expect(device.getByTestId("day-tab-2027-03-06")).toBeInViewport();
-  await expect(getSelectedTab(device)).toBeInViewport();
+  test("shows the selected day", async ({ device }) => {
+    await expect(getSelectedTab(device)).toBeInViewport();
+  });
 });
 
 test("the list follows an item that a new time moves out of view", async ({ device }) => {

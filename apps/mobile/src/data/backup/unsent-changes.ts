@@ -47,8 +47,9 @@ function buildConflictCopy(note: Note, storedNotes: Note[]): Note | null {
   const storedNote = storedNotes.find(({ id }) => id === note.id);
   if (!isUnsent(note) || note.deleted || !storedNote || storedNote.deleted) return null;
 
-  const isSuperseded =
-    storedNote.installationId === note.installationId && storedNote.updatedAt >= note.updatedAt;
+  const isSameInstallation =
+    note.installationId !== null && note.installationId === storedNote.installationId;
+  const isSuperseded = isSameInstallation && storedNote.updatedAt >= note.updatedAt;
   // The id is the same at every restore, so that an edited or deleted copy is not made again.
   const copyId = `${note.updatedAt}-${note.id}`.slice(0, MAX_ID_LENGTH);
   const isStored = storedNotes.some(

@@ -69,9 +69,10 @@ export function ChecklistAccordion({
   const drag = useRowDrag(orderedItems, moveItem);
   const items = drag.frozenRows ?? orderedItems;
   const followingLists = useDeferredRows(lists.slice(expandedIndex + 1), INITIAL_FOLLOWING_LIST_COUNT);
-  // The composer stays mounted when another list is expanded, so that it keeps its text.
-  const composingList = expandedList ?? lists.find((list) => list.id === composingListId);
-  const isComposing = !isReadOnly && composingListId !== null && composingList !== undefined;
+  const composingList = lists.find((list) => list.id === composingListId);
+  // The composer follows the list that was expanded last, and so keeps its text.
+  if (composingList && expandedList && expandedList !== composingList) setComposingListId(expandedList.id);
+  const isComposing = !isReadOnly && composingList !== undefined;
   const scroll = useChecklistScroll(expandedList?.id, items, isComposing);
 
   const renderCollapsedList = (list: Checklist): ReactNode => (

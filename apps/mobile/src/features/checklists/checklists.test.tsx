@@ -5,7 +5,7 @@ import { enterText, pressTestId, renderApp, renderTrip } from "@dev/testing/rend
 import { createTestServices } from "@dev/testing/services";
 import { recordToasts } from "@dev/testing/toasts";
 import { getDatabase } from "@/data/database";
-import { createChecklist } from "@/data/repositories/checklists";
+import { createChecklist, listChecklists } from "@/data/repositories/checklists";
 
 const getItemTexts = () =>
   screen.queryAllByTestId("checklist-item").map((item) => item.props.accessibilityLabel);
@@ -110,4 +110,22 @@ test("keeps a typed item when its list is collapsed", async () => {
   await pressTestId("checklist-header");
 
   expect(screen.getByTestId("checklist-item-input")).toHaveDisplayValue("Sun hat");
+});
+
+test("adds an item to the list that was expanded last", async () => {
+  const { services, tripId } = await createTripWithList();
+  const database = getDatabase(services);
+  await database.write((context) =>
+    createChecklist(context, { tripId, kind: "todo", title: "Gifts", isPrivate: true, items: [] }),
+  );
+  await renderApp(`/trips/${tripId}/checklists`, services);
+  await pressTestId("add-checklist-item");
+  fireEvent.press(await screen.findByText("Gifts"));
+  await enterText("checklist-item-input", "Lantern");
+  fireEvent.press(screen.getByText("Gifts"));
+
+  await pressTestId("checklist-item-submit");
+
+  const lists = await database.read((db) => listChecklists(db, tripId));
+  expect(lists.find(({ title }) => title === "Gifts").items).toMatchObject([{ text: "Lantern" }]);
 });
