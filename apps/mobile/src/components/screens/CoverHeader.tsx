@@ -1,11 +1,10 @@
-import { useIsFocused } from "expo-router";
-import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Cover, type CoverProps } from "../display/Cover";
 import { Text } from "../Text";
+import { LightStatusBar } from "./LightStatusBar";
 import { BackButton } from "./Screen";
 
 interface CoverHeaderProps {
@@ -29,7 +28,6 @@ export function CoverHeader({
   children,
 }: CoverHeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   return (
     <Cover
       name={cover}
@@ -38,7 +36,7 @@ export function CoverHeader({
       className="justify-between"
       style={{ minHeight: top + height, paddingTop: top }}
     >
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       {title !== undefined && <View className="absolute inset-0 bg-scrim/30" />}
       <View className="min-h-14 flex-row items-center gap-2 px-3.5 py-1.5">
         <BackButton variant="cover" />

@@ -1,6 +1,4 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { useIsFocused } from "expo-router";
-import { StatusBar } from "expo-status-bar";
 import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +7,7 @@ import { useTheme } from "@/theme";
 
 import { IconButton, type IconButtonProps } from "../buttons/IconButton";
 import { Text } from "../Text";
+import { LightStatusBar } from "./LightStatusBar";
 import { BackButton } from "./Screen";
 
 /** Less than any hero's height below the toolbar. */
@@ -27,7 +26,6 @@ interface HeroScrollViewProps {
 export function HeroScrollView({ title, heroKind, action, children }: HeroScrollViewProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const { scrim } = useTheme().colors;
-  const isFocused = useIsFocused();
   const [isOpaque, setIsOpaque] = useState(false);
   const isOnCover = heroKind === "cover" && !isOpaque;
   const variant = isOnCover ? "cover" : "surface";
@@ -47,7 +45,7 @@ export function HeroScrollView({ title, heroKind, action, children }: HeroScroll
         {isOnCover && (
           <LinearGradient colors={[`${scrim}8C`, `${scrim}00`]} style={StyleSheet.absoluteFill} />
         )}
-        {isOnCover && isFocused && <StatusBar style="light" />}
+        {isOnCover && <LightStatusBar />}
         <View className="min-h-14 flex-row items-center justify-between gap-2 px-3.5 py-1.5">
           <BackButton variant={variant} />
           {isOpaque && (

@@ -322,3 +322,12 @@ describe.each([844, 568])("before the first expense, in a window of height %i", 
     expect(await screen.findByTestId("expense-form-screen")).toBeOnTheScreen();
   });
 });
+
+test("the form refuses an 81-character title", async () => {
+  await renderTrip("expense/new");
+  await enterText("expense-title", "x".repeat(81));
+
+  await pressTestId("form-submit");
+
+  expect(screen.getByText("Use 80 characters or fewer.")).toBeOnTheScreen();
+});

@@ -8,14 +8,13 @@ import { useToday } from "@/services";
 
 import { formatExpenseDate } from "../labels";
 import { useMemberLookup } from "../useMemberLookup";
+import { findTitleError } from "./expense-schema";
 import { useExpenseForm } from "./useExpenseForm";
 
 function TitleRow(): ReactNode {
-  const { control } = useExpenseForm();
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name: "title" });
+  const { control, values, hasFailedValidation } = useExpenseForm();
+  const { ref, value, onChange } = useController({ control, name: "title" }).field;
+  const error = hasFailedValidation ? findTitleError(values) : undefined;
   return (
     <View className={`px-3.5 ${error ? "pb-3" : ""}`}>
       <View className="flex-row items-center gap-3">
@@ -31,7 +30,7 @@ function TitleRow(): ReactNode {
           className="min-h-[52px] flex-1 p-0"
         />
       </View>
-      <FieldError message={error?.message} />
+      <FieldError message={error} />
     </View>
   );
 }

@@ -20,13 +20,16 @@ export function findAmountError({ amount, currency }: ExpenseValues): string | u
     : findPositiveAmountError(amount, currency);
 }
 
+export function findTitleError({ title }: ExpenseValues): string | undefined {
+  return findLengthError(title.trim(), MAX_TITLE_LENGTH);
+}
+
 export function createExpenseSchema({
   baseCurrency,
   selfMemberId,
 }: Pick<Trip, "baseCurrency" | "selfMemberId">): z.ZodType<ExpenseFields, ExpenseValues> {
   return expenseValuesSchema.transform((values, context): ExpenseFields => {
     const { scope, currency, category, date, payerId, splitMode, isRefund, receiptDocumentId } = values;
-    const title = values.title.trim();
     const amountMinor = parseAmount(values.amount, currency);
     const { rateToBase, error: rateError } = parseRate(values, baseCurrency);
     const split = parseSplit(values);
@@ -34,14 +37,14 @@ export function createExpenseSchema({
     const errors = {
       amount: findAmountError(values),
       quote: rateError,
-      title: findLengthError(title, MAX_TITLE_LENGTH),
+      title: findTitleError(values),
       splitMode: scope === "trip" && split.error?.message,
     };
     addFieldErrors(context, errors);
     if (amountMinor === null || rateToBase === null) return z.NEVER;
 
     const fields = {
-      title: title || null,
+      title: values.title.trim() || null,
       amountMinor,
       currency,
       rateToBase,
