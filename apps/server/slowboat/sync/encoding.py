@@ -8,9 +8,11 @@ from dataclasses import dataclass
 
 import orjson
 
+from slowboat.clock import to_epoch_ms
 from slowboat.sync.conflicts import Record
 from slowboat.sync.repository import EncodedRecord
-from slowboat.sync.schemas import TripSyncRefusal, TripSyncSuccess
+from slowboat.sync.schemas import SyncMembership, TripSyncRefusal, TripSyncSuccess
+from slowboat.trips.models import Membership
 
 
 @dataclass(frozen=True)
@@ -30,6 +32,16 @@ class SyncResult:
 def encode_record(record: Record) -> EncodedRecord:
     return EncodedRecord(
         record.type, record.id, record.updated_at, orjson.dumps(record.data).decode()
+    )
+
+
+def serialize_membership(membership: Membership) -> SyncMembership:
+    return SyncMembership(
+        member_id=membership.member_id,
+        user_id=membership.user_id,
+        role=membership.role,
+        joined_at=to_epoch_ms(membership.joined_at),
+        removed_at=to_epoch_ms(membership.removed_at) if membership.removed_at else None,
     )
 
 

@@ -18,9 +18,9 @@ from slowboat.sync.conflicts import (
 from slowboat.sync.record_schemas import SyncRecord
 from slowboat.sync.repository import get_records, register_note_revision, store_records
 from slowboat.sync.schemas import Rejection, TripSyncRequest
-from slowboat.sync.state import SyncState, serialize_membership
+from slowboat.sync.state import SyncState
 from slowboat.trips.models import Membership
-from slowboat.trips.state import TripState, list_memberships
+from slowboat.trips.state import TripState
 
 
 @dataclass
@@ -88,7 +88,7 @@ async def resolve_changes(
 
 def add_name_only_member(
     session: AsyncSession, state: TripState, member_id: str, *, is_removed: bool, now: datetime
-) -> Membership:
+) -> None:
     # A companion added offline beyond the limit is stored as removed, so their expenses balance.
     membership = Membership(
         trip_id=state.trip.id,
@@ -98,7 +98,6 @@ def add_name_only_member(
     )
     session.add(membership)
     state.memberships.append(membership)
-    return membership
 
 
 async def push_changes(
@@ -108,16 +107,8 @@ async def push_changes(
     records = result.accepted.values()
     await store_records(session, state.trip, records, state.active_user_ids)
 
-    member_ids = {membership.member_id for membership in state.memberships}
-    new_member_ids = [
-        record.id for record in records if record.type == "member" and record.id not in member_ids
-    ]
-    if new_member_ids:
-        trip_state = TripState(state.trip, await list_memberships(session, state.trip.id))
-        for member_id in new_member_ids:
-            is_removed = member_id in request.removed_member_ids
-            membership = add_name_only_member(
-                session, trip_state, member_id, is_removed=is_removed, now=now
-            )
-            state.memberships.append(serialize_membership(membership))
+    for record in records:
+        if record.type == "member" and state.find_by_member(record.id) is None:
+            is_removed = record.id in request.removed_member_ids
+            add_name_only_member(session, state, record.id, is_removed=is_removed, now=now)
     return result

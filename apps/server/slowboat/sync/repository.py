@@ -11,7 +11,7 @@ import orjson
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm.attributes import set_committed_value
-from sqlmodel import ARRAY, Text, any_, bindparam, cast, col, delete, or_, update
+from sqlmodel import ARRAY, Text, bindparam, cast, col, delete, func, or_, true, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -33,10 +33,15 @@ RECORD_COLUMNS = (
     col(RecordRow.data),
     col(RecordRow.private_user_id),
 )
-HAS_RECORD_ID = col(RecordRow.id) == any_(bindparam("record_ids", type_=ARRAY(Text)))
 SELECT_RECORDS = select(*RECORD_COLUMNS).where(col(RecordRow.trip_id) == bindparam("trip_id"))
-SELECT_RECORDS_BY_ID = SELECT_RECORDS.where(HAS_RECORD_ID)
 SELECT_RECORDS_BY_TYPE = SELECT_RECORDS.where(col(RecordRow.type) == bindparam("type"))
+
+RECORD_IDS = (
+    func.unnest(bindparam("record_ids", type_=ARRAY(Text))).table_valued("id").render_derived()
+)
+# LIMIT forces one key lookup per id. With `id = ANY(...)`, a cached plan can scan the whole trip.
+RECORD_BY_ID = SELECT_RECORDS.where(col(RecordRow.id) == RECORD_IDS.c.id).limit(1).lateral()
+SELECT_RECORDS_BY_ID = select(RECORD_BY_ID).join_from(RECORD_IDS, RECORD_BY_ID, true())
 
 SELECT_PAGE = (
     select(

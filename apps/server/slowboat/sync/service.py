@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from slowboat.documents.storage import delete_files, delete_uploads
 from slowboat.sync.caller import Caller
-from slowboat.sync.encoding import SyncResult, TripResult, encode_record
+from slowboat.sync.encoding import SyncResult, TripResult, encode_record, serialize_membership
 from slowboat.sync.models import TripCommit
 from slowboat.sync.push import push_changes
 from slowboat.sync.repository import Page, generate_commit_id, get_page, has_commit
@@ -97,7 +97,7 @@ async def sync_trip(
         cursor=f"{page.end_version}:{state.trip.commit_id}",
         has_more=page.has_more,
         records=[],
-        memberships=state.memberships,
+        memberships=[serialize_membership(membership) for membership in state.memberships],
         rejections=push.rejections,
     )
     return TripResult(success, list(records.values()))
