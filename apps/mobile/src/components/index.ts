@@ -46,6 +46,7 @@ export * from "./overlays/useDialogs";
 export * from "./screens/CoverHeader";
 export * from "./screens/HeroScrollView";
 export * from "./screens/KeyboardInsetView";
+export * from "./screens/LightStatusBar";
 export * from "./screens/NotFoundScreen";
 export * from "./screens/QueryScreen";
 export * from "./screens/Screen";

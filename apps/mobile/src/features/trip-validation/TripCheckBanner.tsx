@@ -3,6 +3,7 @@ import { memo, type ComponentProps, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Banner } from "@/components";
+import type { Trip } from "@/data/repositories/trips";
 import type { Finding } from "@/domain/trip-validation";
 import { getTripPhase } from "@/domain/trips";
 import { useCurrentTrip } from "@/features/trips";
@@ -28,6 +29,17 @@ function summarizeFindings(findings: Finding[] | undefined): BannerContent {
   };
 }
 
+function FindingsBanner({ trip }: { trip: Trip }): ReactNode {
+  const findings = useTripCheck(trip).data?.findings;
+  return (
+    <Banner
+      testID="trip-check-banner"
+      {...summarizeFindings(findings)}
+      onPress={() => openTripCheck(trip.id)}
+    />
+  );
+}
+
 /**
  * Stays mounted while loading and without findings, so that the content below it does not shift.
  * `className` is for layout only.
@@ -39,15 +51,10 @@ export const TripCheckBanner = memo(function TripCheckBanner({
 }): ReactNode {
   const { trip, isReadOnly } = useCurrentTrip();
   const today = useToday();
-  const findings = useTripCheck(trip).data?.findings;
   if (isReadOnly || getTripPhase(trip, today) === "past") return null;
   return (
     <View className={className}>
-      <Banner
-        testID="trip-check-banner"
-        {...summarizeFindings(findings)}
-        onPress={() => openTripCheck(trip.id)}
-      />
+      <FindingsBanner trip={trip} />
     </View>
   );
 });

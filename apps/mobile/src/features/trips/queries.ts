@@ -65,13 +65,17 @@ export function buildItineraryQuery(tripId: string): LocalQuery<Itinerary> {
   };
 }
 
-export function useItinerary(tripId: string): UseQueryResult<Itinerary> {
-  return useLocalQuery(buildItineraryQuery(tripId));
+/** Reads nothing without a `tripId`. */
+export function useItinerary(tripId: string | undefined): UseQueryResult<Itinerary> {
+  return useLocalQuery({ ...buildItineraryQuery(tripId ?? ""), enabled: tripId !== undefined });
 }
 
 /** Returns the destinations within the dates of `trip`, in travel order. */
-export function useTripStops(trip: Trip): QueryViewProps<TripStop[]>["query"] {
-  const { data: itinerary, isError, refetch } = useItinerary(trip.id);
-  const data = useMemo(() => itinerary && listTripStops(clipItinerary(itinerary, trip)), [itinerary, trip]);
+export function useTripStops(trip: Trip | undefined): QueryViewProps<TripStop[]>["query"] {
+  const { data: itinerary, isError, refetch } = useItinerary(trip?.id);
+  const data = useMemo(
+    () => trip && itinerary && listTripStops(clipItinerary(itinerary, trip)),
+    [itinerary, trip],
+  );
   return { data, isError, refetch };
 }

@@ -1,5 +1,4 @@
 import { useIsFocused } from "expo-router";
-import { StatusBar } from "expo-status-bar";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -12,6 +11,7 @@ import {
   ContentScreen,
   Cover,
   IconButton,
+  LightStatusBar,
   navigateBack,
   NotFoundScreen,
   Text,
@@ -56,7 +56,7 @@ function StoryViewer({ story }: { story: FeedItem }): ReactNode {
       className="flex-1 bg-scrim"
       style={{ paddingTop: top, paddingBottom: bottom }}
     >
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <StoryProgress
         frameIndex={frameIndex}
         frameCount={story.frames.length}

@@ -12,9 +12,9 @@ export function useCurrentCountry(): string | null {
   const today = useToday();
   const featuredTrip = useFeaturedTrip();
   const trip = featuredTrip.data?.trip;
-  const itinerary = useItinerary(trip?.id ?? "");
+  const itinerary = useItinerary(trip?.id);
   const packs = usePacks();
-  if ([featuredTrip, itinerary, packs].some(({ isPending }) => isPending)) return null;
+  if ([featuredTrip, itinerary, packs].some(({ isLoading }) => isLoading)) return null;
 
   const destination = trip && itinerary.data && findDestinationOn(buildPlan(trip, itinerary.data), today);
   return destination?.country ?? trip?.countries[0] ?? packs.data?.[0]?.country ?? REGION_COUNTRIES[0];

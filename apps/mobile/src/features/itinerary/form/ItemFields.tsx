@@ -7,7 +7,7 @@ import type { NewItem } from "@/domain/itinerary";
 import { DocumentField } from "@/features/documents";
 import { useCurrentTrip } from "@/features/trips";
 
-import { hasPlaceField, suggestTitle, type ItemFormValues } from "./item-schema";
+import { hasPlaceField, type ItemFormValues } from "./item-schema";
 import { KindField } from "./KindField";
 import { LegFields } from "./LegFields";
 import { PlaceField } from "./PlaceField";
@@ -24,9 +24,8 @@ export const ItemFields = memo(function ItemFields({ control, isStored }: ItemFi
   const { id: tripId } = useCurrentTrip().trip;
   const { value: kind, onChange: setKind } = useController({ control, name: "kind" }).field;
   const { value: documentId, onChange: setDocumentId } = useController({ control, name: "documentId" }).field;
-  const [title, place, leg] = useWatch({ control, name: ["title", "place", "leg"] });
-  const suggestedTitle = suggestTitle({ kind, place, leg });
-  useGeneratedTitle(control);
+  const title = useWatch({ control, name: "title" });
+  const suggestedTitle = useGeneratedTitle(control);
 
   return (
     <>

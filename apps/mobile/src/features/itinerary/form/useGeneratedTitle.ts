@@ -3,8 +3,11 @@ import { useController, useWatch } from "react-hook-form";
 
 import { suggestTitle, type ItemFormApi } from "./item-schema";
 
-/** Keeps a title that was generated from the place or the leg up to date. Any other title is left unchanged. */
-export function useGeneratedTitle(control: ItemFormApi["control"]): void {
+/**
+ * Returns the title that the place or the leg suggests, and keeps a title that was generated from them up to date.
+ * Any other title is left unchanged.
+ */
+export function useGeneratedTitle(control: ItemFormApi["control"]): string {
   const { value: title, onChange: setTitle } = useController({ control, name: "title" }).field;
   const [kind, place, leg] = useWatch({ control, name: ["kind", "place", "leg"] });
   const formTitle = suggestTitle({ kind, place, leg });
@@ -20,4 +23,6 @@ export function useGeneratedTitle(control: ItemFormApi["control"]): void {
     if (index !== -1 && titles[index] !== title) setTitle(titles[index]);
     previousTitles.current = titles;
   }, [formTitle, searchTitle, title, setTitle]);
+
+  return formTitle;
 }

@@ -1,6 +1,6 @@
 import { RADII } from "@slowboat/tokens";
 import { useMutation } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -66,7 +66,7 @@ function JourneyDetail({
     now: getCurrentTime().getTime(),
   }));
   const [selectedIndex, setSelectedIndex] = useState(Number(params.departureIndex));
-  const journeys = listJourneys(path, travelDate);
+  const journeys = useMemo(() => listJourneys(path, travelDate), [path, travelDate]);
   const departureIndex = selectedIndex in journeys ? selectedIndex : 0;
   const journey = journeys[departureIndex];
   const { data: featuredEntry } = useFeaturedTrip();
@@ -222,7 +222,8 @@ function JourneyDetail({
 }
 
 function ResolvedJourney({ network, params }: { network: RouteNetwork; params: JourneyParams }): ReactNode {
-  const path = resolvePath(useGraph(network), params.routeIds ?? "");
+  const graph = useGraph(network);
+  const path = useMemo(() => resolvePath(graph, params.routeIds ?? ""), [graph, params.routeIds]);
   return path && z.iso.date().safeParse(params.date).success ? (
     <JourneyDetail network={network} path={path} params={params} />
   ) : (

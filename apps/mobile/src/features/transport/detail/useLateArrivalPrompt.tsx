@@ -2,10 +2,8 @@ import { t } from "i18next";
 
 import { IconTile, useDialogs, type Option } from "@/components";
 import type { Trip } from "@/data/repositories/trips";
-import { clipItinerary } from "@/domain/itinerary";
 import { findLateArrival, type Journey } from "@/domain/journeys";
-import { listTripStops } from "@/domain/trip-route";
-import { useItinerary } from "@/features/trips";
+import { useTripStops } from "@/features/trips";
 import { formatDate } from "@/i18n";
 import { useServices } from "@/services";
 
@@ -36,10 +34,9 @@ export function useLateArrivalPrompt(
 ): (journey: Journey, departureIndex: number) => Promise<Journey | undefined> {
   const { getCurrentTime } = useServices();
   const { selectOption } = useDialogs();
-  const { data: itinerary } = useItinerary(trip?.id ?? "");
+  const { data: stops = [] } = useTripStops(trip);
 
   return async (journey, departureIndex) => {
-    const stops = trip && itinerary ? listTripStops(clipItinerary(itinerary, trip)) : [];
     const lateArrival = findLateArrival(journey, departureIndex, stops, getCurrentTime().getTime());
     if (!lateArrival) return journey;
 
