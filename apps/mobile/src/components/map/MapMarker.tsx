@@ -7,9 +7,8 @@ import { playHaptic, useTheme } from "@/theme";
 
 import { Icon } from "../Icon";
 import { Text } from "../Text";
-import type { Marker } from "./markers";
+import { BADGE_OVERHANG, type Marker } from "./markers";
 
-const BADGE_OVERHANG = 8;
 const TARGET_CLASS_NAME = "h-touch w-touch items-center justify-center";
 
 function MarkerDisc({ marker: { kind, pin, members, diameter } }: { marker: Marker }): ReactNode {

@@ -28,6 +28,12 @@ test("shows overlapping numbered pins as the first number with a badge", () => {
   expect(markers).toMatchObject([{ kind: "number", pin: { number: 1 }, hasBadge: true }]);
 });
 
+test("reserves room for a badge in the marker's box", () => {
+  const [{ box }] = listMarkers([buildPin("a", 0, { number: 1 }), buildPin("b", 0, { number: 2 })]);
+
+  expect(box).toEqual({ left: 178, top: 178, right: 222, bottom: 222 });
+});
+
 test("regroups around a selected pin that a cluster would hide", () => {
   const markers = listMarkers([buildPin("a", 0), buildPin("b", 40), buildPin("c", 50)], {
     selectedPinId: "b",

@@ -12,6 +12,8 @@ import type { MapPin, MapViewProps } from "@/services";
 
 /** Points drawn beyond each edge of the map, so that a pan reveals finished content. */
 export const OVERSCAN = 120;
+/** Points by which a badge extends beyond the top right corner of its marker. */
+export const BADGE_OVERHANG = 8;
 
 /** `radius` leaves room for a pin to become a cluster or to be selected. */
 const PIN_STYLES = {
@@ -33,6 +35,7 @@ export interface Marker {
   /** Shows the number of other members. */
   hasBadge: boolean;
   diameter: number;
+  /** Centred on the pin, and large enough for the badge. */
   box: Rectangle;
 }
 
@@ -97,7 +100,8 @@ export function createMarkers(props: MapViewProps, camera: Camera, size: Size): 
     .map((cluster) => {
       const marker = createMarker(cluster, props);
       const center = projectToScreen(marker.pin, camera, size);
-      return { ...marker, box: createRectangle(center, { width: marker.diameter, height: marker.diameter }) };
+      const width = marker.diameter + (marker.hasBadge ? 2 * BADGE_OVERHANG : 0);
+      return { ...marker, box: createRectangle(center, { width, height: width }) };
     })
     .filter(({ box }) => intersectsRectangle(box, getDrawnArea(size)));
 }
