@@ -208,3 +208,16 @@ test("the day picker of a long trip opens on the item's day", async ({ device })
 
   await expect(device.getByTestId("option-2027-04-20")).toBeInViewport();
 });
+
+test("a trip that moves into the past opens on its last day", async ({ device }) => {
+  await device.openSampleTrip("itinerary", { trip: MARCH_TRIP });
+  await device.pressTestId("trip-menu");
+  await device.pressTestId("menu-edit");
+  await device.pickDateTime("trip-start", "2027-01-01");
+  await device.pickDateTime("trip-end", "2027-01-05");
+  await device.pressTestId("form-submit");
+
+  await expect(device.getByTestId("day-2027-01-05")).toBeInViewport();
+  await expect(device.getByTestId("day-2027-01-04")).not.toBeInViewport({ ratio: 0.1 });
+  await expect(getSelectedTab(device)).toHaveAccessibleName("Day 5, Tue 5 Jan");
+});

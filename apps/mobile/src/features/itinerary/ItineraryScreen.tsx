@@ -49,7 +49,7 @@ function Plan({
     <>
       <DayList
         // These values move every row, so the list opens again on the selected day.
-        key={`${trip.startDate}:${viewport.width}:${viewport.fontScale}`}
+        key={`${viewport.width}:${viewport.fontScale}`}
         ref={listRef}
         schedule={schedule}
         documents={documents}
@@ -70,9 +70,8 @@ function Plan({
   );
 }
 
-export function ItineraryScreen(): ReactNode {
+function TripDays({ selectedDay }: { selectedDay: SelectedDay }): ReactNode {
   const { trip } = useCurrentTrip();
-  const selectedDay = useSelectedDay();
   const showDate = useStableCallback(selectedDay.showDate);
   const [viewport, handleLayout] = useViewport();
   const itineraryQuery = useItinerary(trip.id);
@@ -81,8 +80,6 @@ export function ItineraryScreen(): ReactNode {
   return (
     <View testID="itinerary-screen" className="flex-1">
       <DayStrip
-        // New dates invalidate the strip's scroll offset and rendered range.
-        key={`${trip.startDate}:${trip.endDate}`}
         selectedDate={selectedDay.date}
         width={viewport.width}
         fontScale={viewport.fontScale}
@@ -107,4 +104,11 @@ export function ItineraryScreen(): ReactNode {
       </View>
     </View>
   );
+}
+
+export function ItineraryScreen(): ReactNode {
+  const { trip } = useCurrentTrip();
+  const selectedDay = useSelectedDay();
+  // New dates invalidate the scroll offsets, and the viewport too, because a past trip has no banner.
+  return <TripDays key={`${trip.startDate}:${trip.endDate}`} selectedDay={selectedDay} />;
 }
