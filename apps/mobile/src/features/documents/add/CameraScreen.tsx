@@ -1,11 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 import { Image } from "expo-image";
+import { StatusBar } from "expo-status-bar";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Button, IconButton, LightStatusBar, Text } from "@/components";
+import { Button, IconButton, Text } from "@/components";
 import { useServices, type CameraHandle, type SourceFile } from "@/services";
 import { playHaptic } from "@/theme";
 
@@ -75,7 +76,7 @@ export function CameraScreen({ onClose }: { onClose(photo?: SourceFile): void })
       className="flex-1 bg-scrim"
       style={{ paddingTop: top, paddingBottom: bottom }}
     >
-      <LightStatusBar />
+      <StatusBar style="light" />
       <View className="min-h-14 flex-row items-center gap-2 px-3.5">
         <IconButton
           testID="camera-close"
