@@ -64,7 +64,7 @@ async def sync_trip(
     caller = state.find_by_user(user_id) if state else None
     if state is None or caller is None:
         return TripSyncRefusal(trip_id=trip_id, status="notFound")
-    if caller.removed_at is not None:
+    if not caller.is_active:
         return TripSyncRefusal(trip_id=trip_id, status="removed")
     if state.trip.deleted_at is not None:
         return TripSyncRefusal(trip_id=trip_id, status="deleted")
