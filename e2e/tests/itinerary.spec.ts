@@ -15,9 +15,10 @@ async function addItem(device: Device, title: string, time?: string) {
   await expect(device.getByText(title)).toBeInViewport();
 }
 
-async function changeEndDate(device: Device, endDate: string) {
+async function changeDates(device: Device, { startDate, endDate }: { startDate?: string; endDate: string }) {
   await device.pressTestId("trip-menu");
   await device.pressTestId("menu-edit");
+  if (startDate) await device.pickDateTime("trip-start", startDate);
   await device.pickDateTime("trip-end", endDate);
   await device.pressTestId("form-submit");
 }
@@ -172,9 +173,9 @@ test("a list that opened on day 1 keeps its offset when its height changes", asy
 test.describe("the day strip of a trip that is shortened and then extended", () => {
   test.beforeEach(async ({ device }) => {
     await device.openSampleTrip("itinerary?date=2027-03-21", { trip: { endDate: "2027-03-21" } });
-    await changeEndDate(device, "2027-03-05");
+    await changeDates(device, { endDate: "2027-03-05" });
     await expect(device.getByTestId(/^day-tab-/)).toHaveCount(5);
-    await changeEndDate(device, "2027-03-15");
+    await changeDates(device, { endDate: "2027-03-15" });
   });
 
   test("shows the added days", async ({ device }) => {
@@ -211,11 +212,8 @@ test("the day picker of a long trip opens on the item's day", async ({ device })
 
 test("a trip that moves into the past opens on its last day", async ({ device }) => {
   await device.openSampleTrip("itinerary", { trip: MARCH_TRIP });
-  await device.pressTestId("trip-menu");
-  await device.pressTestId("menu-edit");
-  await device.pickDateTime("trip-start", "2027-01-01");
-  await device.pickDateTime("trip-end", "2027-01-05");
-  await device.pressTestId("form-submit");
+
+  await changeDates(device, { startDate: "2027-01-01", endDate: "2027-01-05" });
 
   await expect(device.getByTestId("day-2027-01-05")).toBeInViewport();
   await expect(device.getByTestId("day-2027-01-04")).not.toBeInViewport({ ratio: 0.1 });
